@@ -1,0 +1,33 @@
+import * as z from 'zod';
+
+export const id = z.uuid().toLowerCase();
+
+/** Text kept exactly as typed. PostgreSQL cannot store NUL. */
+export const text = (max: number) =>
+  z
+    .string()
+    .max(max)
+    .regex(/^[^\0]*$/);
+
+/** A required, trimmed, single line of text. */
+export const line = (max: number) =>
+  z
+    .string()
+    .trim()
+    .min(1)
+    .max(max)
+    .regex(/^[^\0\r\n]*$/);
+
+/** A calendar day in the association's time zone: `2027-03-14`. */
+export const day = z.iso.date().regex(/^20/);
+
+/** A wall-clock time in the association's time zone: `20:00`. */
+export const clockTime = z.iso.time({ precision: -1 });
+
+export const month = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/);
+
+export const instant = z.iso.datetime();
+
+export const locales = ['fr', 'ar', 'en'] as const;
+export const locale = z.enum(locales);
+export type Locale = z.infer<typeof locale>;

@@ -1,0 +1,23 @@
+export const importRefusals = {
+  file_missing: [400, 'Attach the file as "file"'],
+  file_too_large: [413, 'The file is over 2 MB. Split it by month'],
+  file_too_long: [413, 'The file has over 10,000 rows. Split it by month'],
+  file_is_workbook: [422, 'The file is a workbook. Save its sheet as CSV UTF-8'],
+  file_not_utf8: [422, 'The file is not UTF-8 text. Save it as CSV UTF-8'],
+  row_too_wide: [
+    422,
+    'Line {{line}} has more cells than the header. Put quotes around text that holds a separator',
+  ],
+  file_empty: [422, 'The file holds no shift'],
+  file_bad_quote: [422, 'A quotation mark on line {{line}} is not closed. Close or remove it'],
+  columns_missing: [
+    422,
+    'Missing columns: {{columns}}. Write one shift per row, not a grid, under date,start,end,location,member_name',
+  ],
+  columns_ambiguous: [
+    422,
+    'The columns "{{first}}" and "{{second}}" mean the same. Keep one of them',
+  ],
+  import_unresolved: [422, 'Resolve every flagged row before importing'],
+  import_outdated: [409, 'The roster has changed since this preview. Preview it again'],
+} as const;

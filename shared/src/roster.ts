@@ -1,0 +1,96 @@
+import * as z from 'zod';
+import { clockTime, day, id, instant, line, locale, month, text } from './fields';
+
+export const LOCATION_MAX = 120;
+export const NOTE_MAX = 2000;
+
+/** When and where a shift is. Date and hours are wall-clock; the server derives the instants. */
+export const slot = z.object({
+  id,
+  date: day,
+  start: clockTime,
+  end: clockTime,
+  startsAt: instant,
+  endsAt: instant,
+  location: z.string(),
+  version: z.int(),
+});
+export type Slot = z.infer<typeof slot>;
+
+export const shift = slot.extend({
+  groupId: id,
+  assigneeId: id,
+  importBatchId: id.nullable(),
+  updatedAt: instant,
+});
+export type Shift = z.infer<typeof shift>;
+
+export const rosterMember = z.object({
+  id,
+  fullName: z.string(),
+  /** Set for those who can be asked to swap: members of the group with an active account. */
+  userId: id.nullable(),
+});
+export type RosterMember = z.infer<typeof rosterMember>;
+
+export const roster = z.object({
+  groupId: id,
+  /** The first day that this answer covers. */
+  from: day,
+  members: z.array(rosterMember),
+  /** When the group's members are on duty in other groups. */
+  busy: z.array(shift.pick({ assigneeId: true, startsAt: true, endsAt: true })),
+  /** The group's shifts by start, then the reader's own shifts in other groups. */
+  shifts: z.array(shift),
+});
+export type Roster = z.infer<typeof roster>;
+
+export const rosterFilter = z.object({ groupId: id.optional(), month: month.optional() });
+export type RosterFilter = z.infer<typeof rosterFilter>;
+
+/** All that calendar sync may act on, read at one instant. */
+export const ownShifts = z.object({
+  userId: id,
+  locale,
+  timeZone: z.string(),
+  now: instant,
+  /** Every shift of the reader that has not ended, in any group. */
+  shifts: z.array(slot),
+  /** Shifts that were the reader's, and are now someone else's or cancelled. */
+  releasedIds: z.array(id),
+});
+export type OwnShifts = z.infer<typeof ownShifts>;
+
+export const shiftValues = z.object({
+  assigneeId: id,
+  date: day,
+  start: clockTime,
+  end: clockTime,
+  location: line(LOCATION_MAX),
+});
+export type ShiftValues = z.infer<typeof shiftValues>;
+
+export const newShiftInput = shiftValues.extend({ id: id.optional(), groupId: id });
+export type NewShiftInput = z.infer<typeof newShiftInput>;
+
+/** `version` is the one that the officer saw; without it the edit applies whatever happened. */
+export const shiftEditInput = shiftValues.partial().extend({ version: z.int32().optional() });
+export type ShiftEditInput = z.infer<typeof shiftEditInput>;
+
+export const note = z.object({
+  id,
+  shiftId: id,
+  userId: id,
+  text: z.string(),
+  version: z.int(),
+  updatedAt: instant,
+});
+export type Note = z.infer<typeof note>;
+export const noteList = z.object({ notes: z.array(note) });
+
+/** `baseVersion` is the version that the text started from, 0 for a new note. */
+export const noteInput = z.object({
+  text: text(NOTE_MAX),
+  baseVersion: z.int32().nonnegative().optional(),
+});
+export type NoteInput = z.infer<typeof noteInput>;

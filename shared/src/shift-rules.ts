@@ -1,0 +1,47 @@
+import type { ShiftValues, Slot } from './roster';
+import { HOUR } from './time';
+
+export type Hours = Pick<Slot, 'start' | 'end'>;
+export type Span = Pick<Slot, 'startsAt' | 'endsAt'>;
+
+const MINIMUM_REST = 11 * HOUR;
+
+export const endsNextDay = ({ start, end }: Hours) => end <= start;
+
+/** `20:00–08:00 +1` */
+export const hoursText = (hours: Hours) =>
+  `${hours.start}–${hours.end}${endsNextDay(hours) ? ' +1' : ''}`;
+
+export const durationOf = (span: Span) => Date.parse(span.endsAt) - Date.parse(span.startsAt);
+
+export const hasStarted = (span: Span, now: number) => Date.parse(span.startsAt) <= now;
+
+export const hasEnded = (span: Span, now: number) => Date.parse(span.endsAt) <= now;
+
+/** Milliseconds between two shifts: 0 when they touch, negative when they overlap. */
+function gapBetween(a: Span, b: Span): number {
+  return Math.max(
+    Date.parse(a.startsAt) - Date.parse(b.endsAt),
+    Date.parse(b.startsAt) - Date.parse(a.endsAt),
+  );
+}
+
+export const overlaps = (a: Span, b: Span) => gapBetween(a, b) < 0;
+
+export type Strain = { kind: 'overlap' } | { kind: 'rest'; rest: number };
+
+/** The worst that taking a shift does to someone who keeps the `others`. */
+export function strainOf(taken: Span, others: readonly Span[]): Strain | undefined {
+  const gap = others.reduce((least, other) => Math.min(least, gapBetween(taken, other)), Infinity);
+  if (gap < 0) return { kind: 'overlap' };
+  return gap < MINIMUM_REST ? { kind: 'rest', rest: gap } : undefined;
+}
+
+export function valuesOf({ assigneeId, date, start, end, location }: ShiftValues): ShiftValues {
+  return { assigneeId, date, start, end, location };
+}
+
+/** Equal for two shifts exactly when person, date, hours and place are. */
+export const valuesKey = (shift: ShiftValues) => Object.values(valuesOf(shift)).join('|');
+
+export const sameValues = (a: ShiftValues, b: ShiftValues) => valuesKey(a) === valuesKey(b);

@@ -1,0 +1,35 @@
+import type { Locale } from './fields';
+import { sideOf, type Swap, type SwapStatus } from './swaps';
+
+const headlines: Record<Locale, (name: string) => Record<SwapStatus | 'handOver', string>> = {
+  en: (name) => ({
+    pending: `${name} asks you for a swap`,
+    handOver: `${name} asks you to take a shift`,
+    accepted: `${name} accepted your request`,
+    declined: `${name} declined your request`,
+    cancelled: `${name} cancelled their request`,
+    expired: `Your request with ${name} has expired`,
+  }),
+  fr: (name) => ({
+    pending: `${name} vous propose un échange`,
+    handOver: `${name} vous demande de reprendre une garde`,
+    accepted: `${name} a accepté votre demande`,
+    declined: `${name} a refusé votre demande`,
+    cancelled: `${name} a annulé sa demande`,
+    expired: `Votre demande avec ${name} a expiré`,
+  }),
+  ar: (name) => ({
+    pending: `طلب تبادل من ${name}`,
+    handOver: `طلب استلام مناوبة من ${name}`,
+    accepted: `تم قبول طلبك من طرف ${name}`,
+    declined: `تم رفض طلبك من طرف ${name}`,
+    cancelled: `تم إلغاء طلب ${name}`,
+    expired: `انتهت صلاحية طلبك مع ${name}`,
+  }),
+};
+
+/** One step of a request in a line: the subject of its e-mail and the title of its push. */
+export function swapHeadline(swap: Swap, step: SwapStatus, reader: { id: string; locale: Locale }) {
+  const lines = headlines[reader.locale](sideOf(swap, reader.id).otherName);
+  return lines[step === 'pending' && !swap.toShift ? 'handOver' : step];
+}
