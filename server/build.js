@@ -1,0 +1,16 @@
+import { readFileSync } from 'node:fs';
+import { build } from 'esbuild';
+
+const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+
+await build({
+  entryPoints: ['src/index.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  // The shared workspace is TypeScript, so it goes into the bundle.
+  external: Object.keys(dependencies).filter((name) => !name.startsWith('@tanawub/')),
+});

@@ -1,0 +1,168 @@
+CREATE TYPE "public"."account_status" AS ENUM('pending', 'active', 'suspended');--> statement-breakpoint
+CREATE TYPE "public"."code_purpose" AS ENUM('confirm');--> statement-breakpoint
+CREATE TYPE "public"."locale" AS ENUM('fr', 'ar', 'en');--> statement-breakpoint
+CREATE TYPE "public"."account_role" AS ENUM('guest', 'member', 'officer');--> statement-breakpoint
+CREATE TYPE "public"."member_status" AS ENUM('resident', 'assistant');--> statement-breakpoint
+CREATE TYPE "public"."expiry_reason" AS ENUM('shift_changed', 'shift_started', 'member_left');--> statement-breakpoint
+CREATE TYPE "public"."swap_status" AS ENUM('pending', 'accepted', 'declined', 'cancelled', 'expired');--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"user_id" uuid NOT NULL,
+	"purpose" "code_purpose" NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"tries" integer NOT NULL,
+	CONSTRAINT "email_codes_user_id_purpose_pk" PRIMARY KEY("user_id","purpose")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"email_confirmed" boolean DEFAULT false NOT NULL,
+	"password_hash" text NOT NULL,
+	"role" "account_role" DEFAULT 'guest' NOT NULL,
+	"status" "account_status" DEFAULT 'pending' NOT NULL,
+	"member_id" uuid,
+	"full_name" text DEFAULT '' NOT NULL,
+	"member_status" "member_status" DEFAULT 'resident' NOT NULL,
+	"hospital" text DEFAULT '' NOT NULL,
+	"service" text DEFAULT '' NOT NULL,
+	"group_id" uuid,
+	"locale" "locale" DEFAULT 'fr' NOT NULL,
+	"push_enabled" boolean DEFAULT true NOT NULL,
+	"calendar_sync" boolean DEFAULT false NOT NULL,
+	"calendar_id" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_member_unique" UNIQUE("member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "import_batches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"row_count" integer NOT NULL,
+	"added" integer NOT NULL,
+	"changed" integer NOT NULL,
+	"cancelled" integer NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "group_revisions" (
+	"group_id" uuid PRIMARY KEY NOT NULL,
+	"revision" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"service" text NOT NULL,
+	"hospital" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"full_name" text NOT NULL,
+	"member_status" "member_status" NOT NULL,
+	"group_id" uuid NOT NULL,
+	"member_number" text,
+	CONSTRAINT "members_number_unique" UNIQUE("member_number")
+);
+--> statement-breakpoint
+CREATE TABLE "notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"shift_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"version" integer NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "notes_user_shift_unique" UNIQUE("user_id","shift_id")
+);
+--> statement-breakpoint
+CREATE TABLE "released_shifts" (
+	"member_id" uuid NOT NULL,
+	"shift_id" uuid NOT NULL,
+	CONSTRAINT "released_shifts_member_id_shift_id_pk" PRIMARY KEY("member_id","shift_id")
+);
+--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"assignee_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"start" time NOT NULL,
+	"end" time NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"location" text NOT NULL,
+	"version" integer NOT NULL,
+	"cancelled" boolean DEFAULT false NOT NULL,
+	"import_batch_id" uuid,
+	"imported" jsonb,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "swap_holds" (
+	"shift_id" uuid PRIMARY KEY NOT NULL,
+	"swap_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "swaps" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"from_user_id" uuid,
+	"to_user_id" uuid,
+	"from_member_id" uuid NOT NULL,
+	"to_member_id" uuid NOT NULL,
+	"from_shift_id" uuid NOT NULL,
+	"to_shift_id" uuid,
+	"from_shift" jsonb NOT NULL,
+	"to_shift" jsonb,
+	"message" text NOT NULL,
+	"status" "swap_status" DEFAULT 'pending' NOT NULL,
+	"expiry_reason" "expiry_reason",
+	"created_at" timestamp with time zone NOT NULL,
+	"responded_at" timestamp with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "email_codes" ADD CONSTRAINT "email_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_batches" ADD CONSTRAINT "import_batches_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_batches" ADD CONSTRAINT "import_batches_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_revisions" ADD CONSTRAINT "group_revisions_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "released_shifts" ADD CONSTRAINT "released_shifts_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "released_shifts" ADD CONSTRAINT "released_shifts_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_assignee_id_members_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_import_batch_id_import_batches_id_fk" FOREIGN KEY ("import_batch_id") REFERENCES "public"."import_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swap_holds" ADD CONSTRAINT "swap_holds_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swap_holds" ADD CONSTRAINT "swap_holds_swap_id_swaps_id_fk" FOREIGN KEY ("swap_id") REFERENCES "public"."swaps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swaps" ADD CONSTRAINT "swaps_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swaps" ADD CONSTRAINT "swaps_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swaps" ADD CONSTRAINT "swaps_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swaps" ADD CONSTRAINT "swaps_from_member_id_members_id_fk" FOREIGN KEY ("from_member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swaps" ADD CONSTRAINT "swaps_to_member_id_members_id_fk" FOREIGN KEY ("to_member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swaps" ADD CONSTRAINT "swaps_from_shift_id_shifts_id_fk" FOREIGN KEY ("from_shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swaps" ADD CONSTRAINT "swaps_to_shift_id_shifts_id_fk" FOREIGN KEY ("to_shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_email" ON "users" USING btree ("email");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_confirmed_email_unique" ON "users" USING btree ("email") WHERE email_confirmed;--> statement-breakpoint
+CREATE INDEX "users_pending" ON "users" USING btree ("created_at") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "import_batches_created" ON "import_batches" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "members_group" ON "members" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "shifts_group_date" ON "shifts" USING btree ("group_id","date");--> statement-breakpoint
+CREATE INDEX "shifts_assignee_date" ON "shifts" USING btree ("assignee_id","date");--> statement-breakpoint
+CREATE INDEX "swap_holds_swap" ON "swap_holds" USING btree ("swap_id");--> statement-breakpoint
+CREATE INDEX "swaps_from_user" ON "swaps" USING btree ("from_user_id");--> statement-breakpoint
+CREATE INDEX "swaps_to_user" ON "swaps" USING btree ("to_user_id");--> statement-breakpoint
+CREATE INDEX "swaps_pending" ON "swaps" USING btree ("group_id") WHERE status = 'pending';

@@ -1,0 +1,34 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { Refusal } from '@tanawub/shared/refusals';
+import type { Context } from './context';
+import { stampAnswers } from './middleware/answers';
+import { identifyCaller } from './middleware/caller';
+import { answerFailures } from './middleware/failures';
+import { accountRoutes } from './routes/accounts';
+import { healthRoutes } from './routes/health';
+import { importRoutes } from './routes/imports';
+import { memberRoutes } from './routes/members';
+import { rosterRoutes } from './routes/roster';
+import { swapRoutes } from './routes/swaps';
+
+export function buildApp(context: Context, trustedProxies: number): Express {
+  const app = express();
+  app.set('trust proxy', trustedProxies);
+  app.set('etag', false);
+
+  app.use(helmet(), compression(), stampAnswers(context));
+  app.use(healthRoutes(context));
+  app.use(identifyCaller(context));
+  // Imports read their own, larger bodies, once they know that the sender is an officer.
+  app.use(importRoutes(context));
+  app.use(express.json({ limit: '256kb' }));
+  app.use(rosterRoutes(context));
+  app.use(swapRoutes(context));
+  app.use(accountRoutes(context));
+  app.use(memberRoutes(context));
+  app.use((_req, _res, next) => next(new Refusal('not_found')));
+  app.use(answerFailures(context));
+  return app;
+}

@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import { isZoneName } from './zone';
+
+const settings = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  TIME_ZONE: z.string().refine(isZoneName, 'must be an IANA zone such as Africa/Casablanca'),
+  SMTP_URL: z.string().regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
+  MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
+  HOST: z.string().optional(),
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Settings = z.infer<typeof settings>;
+
+/** Throws an error that names every setting that is missing or wrong. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const result = settings.safeParse(environment, {
+    error: (issue) => (issue.input === undefined ? 'is missing' : undefined),
+  });
+  if (result.success) return result.data;
+  const faults = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+  throw new Error(`Check the settings (see .env.example): ${faults.join('; ')}`);
+}

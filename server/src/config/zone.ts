@@ -1,0 +1,33 @@
+// The rules come from moment-timezone, not from Node, whose copy can be years old.
+import moment from 'moment-timezone';
+import { endsNextDay, type Hours } from '@tanawub/shared/shift-rules';
+import { MINUTE, plusDays } from '@tanawub/shared/time';
+
+export const isZoneName = (name: string) => moment.tz.zone(name) !== null;
+
+/** The association's time zone: the only place that turns wall-clock values into instants. */
+export function createZone(name: string) {
+  const rules = moment.tz.zone(name);
+  if (!rules) throw new Error(`Unknown time zone: ${name}`);
+
+  const minutesAheadOfUtc = (at: Date) => -rules.utcOffset(at.getTime());
+
+  const instantOf = (day: string, time: string) => {
+    const wall = Date.parse(`${day}T${time}Z`);
+    return new Date(wall + rules.parse(wall) * MINUTE);
+  };
+
+  return {
+    name: rules.name,
+    minutesAheadOfUtc,
+    instantOf,
+    dayOf: (at: Date) =>
+      new Date(at.getTime() + minutesAheadOfUtc(at) * MINUTE).toISOString().slice(0, 10),
+    spanOf: (shift: Hours & { date: string }) => ({
+      startsAt: instantOf(shift.date, shift.start).toISOString(),
+      endsAt: instantOf(plusDays(shift.date, endsNextDay(shift) ? 1 : 0), shift.end).toISOString(),
+    }),
+  };
+}
+
+export type Zone = ReturnType<typeof createZone>;

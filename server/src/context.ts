@@ -1,0 +1,13 @@
+import type { Logger } from 'pino';
+import type { Zone } from './config/zone';
+import type { Database } from './db/connection';
+import type { Mailer } from './mail/mailer';
+
+/** All that the routes, services and jobs know of the world outside them. */
+export interface Context {
+  db: Database;
+  clock: () => Date;
+  zone: Zone;
+  mailer: Mailer;
+  log: Logger;
+}

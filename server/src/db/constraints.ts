@@ -1,0 +1,23 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+import { Refusal, type RefusalCode } from '@tanawub/shared/refusals';
+
+const refusalsByConstraint: Record<string, RefusalCode> = {
+  members_number_unique: 'number_taken',
+  members_group_id_groups_id_fk: 'unknown_group',
+  users_member_unique: 'member_already_linked',
+  users_member_id_members_id_fk: 'unknown_member',
+  users_group_id_groups_id_fk: 'unknown_group',
+  users_confirmed_email_unique: 'email_taken',
+  shifts_assignee_id_members_id_fk: 'unknown_member',
+  swap_holds_pkey: 'shift_held',
+};
+
+/** The refusal that a broken constraint stands for, if it stands for one. */
+export function refusalOfConstraint(error: unknown): Refusal | undefined {
+  if (!(error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError)) return;
+  const constraint = error.cause.constraint ?? '';
+  const code = refusalsByConstraint[constraint];
+  if (code) return new Refusal(code);
+  return constraint.endsWith('_pkey') ? new Refusal('id_taken') : undefined;
+}

@@ -1,0 +1,85 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { accountStatuses, roles } from '@tanawub/shared/accounts';
+import { locales } from '@tanawub/shared/fields';
+import { instant, primaryId } from '../columns';
+import { groups, members, memberStatus } from './members';
+
+export const role = pgEnum('account_role', roles);
+export const accountStatus = pgEnum('account_status', accountStatuses);
+export const locale = pgEnum('locale', locales);
+export const codePurpose = pgEnum('code_purpose', ['confirm']);
+
+export const users = pgTable(
+  'users',
+  {
+    id: primaryId(),
+    email: text().notNull(),
+    emailConfirmed: boolean().notNull().default(false),
+    passwordHash: text().notNull(),
+    role: role().notNull().default('guest'),
+    status: accountStatus().notNull().default('pending'),
+    memberId: uuid()
+      .unique('users_member_unique')
+      .references(() => members.id),
+    // What the user typed in the profile form. Once linked, the member record is read instead.
+    fullName: text().notNull().default(''),
+    memberStatus: memberStatus().notNull().default('resident'),
+    hospital: text().notNull().default(''),
+    service: text().notNull().default(''),
+    groupId: uuid().references(() => groups.id),
+    locale: locale().notNull().default('fr'),
+    pushEnabled: boolean().notNull().default(true),
+    calendarSync: boolean().notNull().default(false),
+    calendarId: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('users_email').on(table.email),
+    // Several accounts may claim an address until one of them proves it.
+    uniqueIndex('users_confirmed_email_unique')
+      .on(table.email)
+      .where(sql`email_confirmed`),
+    index('users_pending')
+      .on(table.createdAt)
+      .where(sql`status = 'pending'`),
+  ],
+);
+
+/** A column for rows that are erased with their account. */
+export const ownerId = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+/** A column for rows that outlive the account that they name. */
+export const formerUserId = () => uuid().references(() => users.id, { onDelete: 'set null' });
+
+export const sessions = pgTable(
+  'sessions',
+  { tokenHash: text().primaryKey(), userId: ownerId(), createdAt: instant().notNull() },
+  (table) => [index('sessions_user').on(table.userId)],
+);
+
+export const emailCodes = pgTable(
+  'email_codes',
+  {
+    userId: ownerId(),
+    purpose: codePurpose().notNull(),
+    /** Hashed together with the address that it went to, so it proves that address alone. */
+    codeHash: text().notNull(),
+    expiresAt: instant().notNull(),
+    tries: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.purpose] })],
+);

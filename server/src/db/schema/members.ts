@@ -1,0 +1,37 @@
+import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { memberStatuses } from '@tanawub/shared/members';
+import { primaryId } from '../columns';
+
+export const memberStatus = pgEnum('member_status', memberStatuses);
+
+export const groups = pgTable('groups', {
+  id: primaryId(),
+  name: text().notNull(),
+  service: text().notNull(),
+  hospital: text().notNull(),
+});
+
+/**
+ * Changes whenever something that a group's members read in their roster or swaps changes.
+ * It is not a column of `groups`, whose rows are locked first: these are written last.
+ */
+export const groupRevisions = pgTable('group_revisions', {
+  groupId: uuid()
+    .primaryKey()
+    .references(() => groups.id, { onDelete: 'cascade' }),
+  revision: uuid().notNull(),
+});
+
+export const members = pgTable(
+  'members',
+  {
+    id: primaryId(),
+    fullName: text().notNull(),
+    memberStatus: memberStatus().notNull(),
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id),
+    memberNumber: text().unique('members_number_unique'),
+  },
+  (table) => [index('members_group').on(table.groupId)],
+);

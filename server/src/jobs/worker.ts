@@ -1,0 +1,37 @@
+import { sql } from 'drizzle-orm';
+import { Logger, run, type Runner } from 'graphile-worker';
+import type { Context } from '../context';
+import { accountTasks } from './accounts';
+import { rosterTasks } from './roster';
+import { swapTasks } from './swaps';
+
+// Shifts start on a whole minute, so a request expires as its shift begins.
+const crontab = ['* * * * * expire_swaps ?max=1', '* * * * * free_abandoned_jobs ?max=1'].join(
+  '\n',
+);
+
+/** graphile-worker alone would leave the jobs of a killed server locked for four hours. */
+export async function freeAbandonedJobs({ db }: Context): Promise<void> {
+  await db.execute(sql`
+    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    from graphile_worker.jobs where locked_at < now() - interval '3 minutes'`);
+}
+
+export function startWorker(context: Context): Promise<Runner> {
+  return run({
+    pgPool: context.db.$client,
+    concurrency: 3,
+    noHandleSignals: true,
+    logger: new Logger(() => (level, message) => {
+      // A failed query's parameters follow on the message's next line.
+      if (level === 'error') context.log.warn(message.split('\n')[0]);
+    }),
+    crontab,
+    taskList: {
+      ...accountTasks(context),
+      ...rosterTasks(context),
+      ...swapTasks(context),
+      free_abandoned_jobs: () => freeAbandonedJobs(context),
+    },
+  });
+}

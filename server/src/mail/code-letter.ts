@@ -1,0 +1,29 @@
+import { CODE_MINUTES } from '@tanawub/shared/accounts';
+import type { Locale } from '@tanawub/shared/fields';
+import type { codePurpose } from '../db/schema/accounts';
+import type { Letter } from './mailer';
+
+export type CodePurpose = (typeof codePurpose.enumValues)[number];
+
+const wording: Record<Locale, Record<CodePurpose | 'subject' | 'terms', string>> = {
+  en: {
+    subject: 'Your Tanawub code',
+    confirm: 'Enter this code in the app to confirm your address:',
+    terms: `It works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this message and give it to nobody.`,
+  },
+  fr: {
+    subject: 'Votre code Tanawub',
+    confirm: 'Saisissez ce code dans l’application pour confirmer votre adresse :',
+    terms: `Il est valable une fois, pendant ${CODE_MINUTES} minutes. Si vous ne l’avez pas demandé, ignorez ce message et ne le donnez à personne.`,
+  },
+  ar: {
+    subject: 'رمزك في تناوب',
+    confirm: 'أدخل هذا الرمز في التطبيق لتأكيد بريدك الإلكتروني:',
+    terms: `الرمز صالح مرة واحدة لمدة ${CODE_MINUTES} دقيقة. إن لم تطلبه فتجاهل هذه الرسالة ولا تعطه لأحد.`,
+  },
+};
+
+export function codeLetter(code: string, purpose: CodePurpose, locale: Locale): Letter {
+  const words = wording[locale];
+  return { subject: words.subject, paragraphs: [words[purpose], code, words.terms] };
+}

@@ -1,0 +1,25 @@
+import type { Request, RequestHandler } from 'express';
+import multer from 'multer';
+import { id } from '@tanawub/shared/fields';
+import { Refusal, type RefusalCode } from '@tanawub/shared/refusals';
+
+export const idOf = (req: Request) => id.parse(req.params.id);
+
+/** Reads a multipart form with one `file` into memory. */
+export function acceptFile(maxBytes: number, tooLarge: RefusalCode): RequestHandler {
+  const read = multer({
+    defParamCharset: 'utf8',
+    limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 },
+  }).single('file');
+
+  return (req, res, next) =>
+    read(req, res, (error: unknown) => {
+      const overLimit = error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE';
+      next(error ? new Refusal(overLimit ? tooLarge : 'invalid_input') : undefined);
+    });
+}
+
+export function fileOf(req: Request): Express.Multer.File {
+  if (!req.file) throw new Refusal('file_missing');
+  return req.file;
+}

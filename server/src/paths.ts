@@ -1,0 +1,4 @@
+import { fileURLToPath } from 'node:url';
+
+// This file and the built bundle both lie one folder below the workspace.
+export const migrationsFolder = fileURLToPath(new URL('../drizzle', import.meta.url));

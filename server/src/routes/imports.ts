@@ -1,0 +1,44 @@
+import { json, Router, type Request } from 'express';
+import {
+  IMPORT_MAX_BYTES,
+  importDraft,
+  importInput,
+  type ImportDraft,
+} from '@tanawub/shared/imports';
+import type { Context } from '../context';
+import { officerOf, only } from '../middleware/caller';
+import { acceptFile, fileOf } from '../middleware/input';
+import { applyImport, listImports } from '../services/imports/apply';
+import { previewImport } from '../services/imports/plan';
+import { readRosterFile } from '../services/imports/read-file';
+
+/** The first preview sends the file. Later ones send its rows back, with the officer's choices. */
+function draftOf(req: Request): ImportDraft {
+  if (req.is('json')) return importDraft.parse(req.body);
+  const { originalname, buffer } = fileOf(req);
+  return importDraft.parse({
+    ...req.body,
+    fileName: originalname,
+    fileRows: readRosterFile(buffer),
+  });
+}
+
+export function importRoutes(context: Context): Router {
+  const router = Router();
+  const file = acceptFile(IMPORT_MAX_BYTES, 'file_too_large');
+  const rows = json({ limit: 4 * IMPORT_MAX_BYTES });
+
+  router.get('/imports', only(officerOf), async (_req, res) => {
+    res.json({ imports: await listImports(context) });
+  });
+
+  router.post('/imports/preview', only(officerOf), file, rows, async (req, res) => {
+    res.json(await previewImport(context, draftOf(req)));
+  });
+
+  router.post('/imports', only(officerOf), rows, async (req, res) => {
+    res.status(201).json(await applyImport(context, officerOf(req), importInput.parse(req.body)));
+  });
+
+  return router;
+}

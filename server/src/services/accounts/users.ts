@@ -1,0 +1,48 @@
+import { eq, sql, type Column } from 'drizzle-orm';
+import type { User } from '@tanawub/shared/accounts';
+import type { MemberStatus } from '@tanawub/shared/members';
+import type { Executor } from '../../db/connection';
+import { one } from '../../db/rows';
+import { users } from '../../db/schema/accounts';
+import { groupRevisions, groups, members } from '../../db/schema/members';
+
+const recorded = <Value>(inRegister: Column, typed: Column) =>
+  sql<Value>`coalesce(${inRegister}, ${typed})`;
+
+const userColumns = {
+  id: users.id,
+  authId: users.email,
+  email: users.email,
+  emailConfirmed: users.emailConfirmed,
+  role: users.role,
+  status: users.status,
+  memberId: users.memberId,
+  fullName: recorded<string>(members.fullName, users.fullName),
+  memberStatus: recorded<MemberStatus>(members.memberStatus, users.memberStatus),
+  hospital: recorded<string>(groups.hospital, users.hospital),
+  service: recorded<string>(groups.service, users.service),
+  groupId: recorded<string | null>(members.groupId, users.groupId),
+  locale: users.locale,
+  pushEnabled: users.pushEnabled,
+  calendarSync: users.calendarSync,
+  calendarId: users.calendarId,
+  createdAt: users.createdAt,
+};
+
+/** Users as the API shows them, each with the revision of their group. */
+export const selectUsers = (executor: Executor) =>
+  executor
+    .select({ user: userColumns, revision: groupRevisions.revision })
+    .from(users)
+    .leftJoin(members, eq(members.id, users.memberId))
+    .leftJoin(groups, eq(groups.id, members.groupId))
+    .leftJoin(groupRevisions, eq(groupRevisions.groupId, members.groupId));
+
+export async function findUser(executor: Executor, id: string): Promise<User | undefined> {
+  const [row] = await selectUsers(executor).where(eq(users.id, id));
+  return row?.user;
+}
+
+export async function getUser(executor: Executor, id: string): Promise<User> {
+  return one(await selectUsers(executor).where(eq(users.id, id))).user;
+}

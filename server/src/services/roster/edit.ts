@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { Refusal } from '@tanawub/shared/refusals';
+import { shift, type NewShiftInput, type Shift, type ShiftEditInput } from '@tanawub/shared/roster';
+import { sameValues } from '@tanawub/shared/shift-rules';
+import type { Context } from '../../context';
+import type { Executor } from '../../db/connection';
+import { one } from '../../db/rows';
+import { shifts, type ShiftRow } from '../../db/schema/roster';
+import { expireSwapsHolding } from '../swaps/expiry';
+import { announceShifts } from './notices';
+import { storeShifts, type ShiftChange } from './store';
+import { writeRoster, type RosterWrite } from './write';
+
+/** Applies an officer's changes, typed or imported, with all that follows from them. */
+export async function publishShifts(write: RosterWrite, changes: ShiftChange[]) {
+  const stored = await storeShifts(write, changes);
+  const rows = stored.map(({ after }) => after);
+  await expireSwapsHolding(
+    write,
+    rows.filter((row) => row.cancelled),
+  );
+  await announceShifts(write, stored);
+  return rows;
+}
+
+const withId = (executor: Executor, id: string) =>
+  executor.select().from(shifts).where(eq(shifts.id, id));
+
+export function addShift(context: Context, input: NewShiftInput): Promise<Shift> {
+  const id = input.id ?? randomUUID();
+  return writeRoster(context, [input.groupId], async (write) => {
+    const [repeated] = await withId(write.tx, id);
+    if (repeated && repeated.groupId !== input.groupId) throw new Refusal('id_taken');
+    const after = { ...input, id, cancelled: false, importBatchId: null, imported: null };
+    return shift.parse(repeated ?? one(await publishShifts(write, [{ after }])));
+  });
+}
+
+async function changeShift(context: Context, id: string, change: (before: ShiftRow) => ShiftRow) {
+  const { groupId } = one(await withId(context.db, id));
+  return writeRoster(context, [groupId], async (write) => {
+    const before = one(await withId(write.tx, id));
+    return shift.parse(one(await publishShifts(write, [{ before, after: change(before) }])));
+  });
+}
+
+export function editShift(context: Context, id: string, { version, ...values }: ShiftEditInput) {
+  return changeShift(context, id, (before) => {
+    if (before.cancelled) throw new Refusal('shift_cancelled');
+    const after = { ...before, ...values };
+    const outdated = version !== undefined && version !== before.version;
+    if (outdated && !sameValues(before, after)) throw new Refusal('shift_outdated');
+    return after;
+  });
+}
+
+export async function cancelShift(context: Context, id: string): Promise<void> {
+  await changeShift(context, id, (before) => ({ ...before, cancelled: true }));
+}

@@ -1,0 +1,60 @@
+import { and, eq, ne, sql } from 'drizzle-orm';
+import type { ActiveMember } from '@tanawub/shared/accounts';
+import { Refusal } from '@tanawub/shared/refusals';
+import type { Note, NoteInput } from '@tanawub/shared/roster';
+import type { Context } from '../../context';
+import { one } from '../../db/rows';
+import { notes, releasedShifts, shifts } from '../../db/schema/roster';
+
+export function listNotes({ db }: Context, user: ActiveMember): Promise<Note[]> {
+  return db.select().from(notes).where(eq(notes.userId, user.id));
+}
+
+/** A member annotates their group's shifts, any that is or was theirs, and any they already did. */
+async function refuseIfUnseen({ db }: Context, user: ActiveMember, shiftId: string) {
+  const { shift, released, note } = one(
+    await db
+      .select({ shift: shifts, released: releasedShifts.shiftId, note: notes.id })
+      .from(shifts)
+      .leftJoin(
+        releasedShifts,
+        and(eq(releasedShifts.shiftId, shifts.id), eq(releasedShifts.memberId, user.memberId)),
+      )
+      .leftJoin(notes, and(eq(notes.shiftId, shifts.id), eq(notes.userId, user.id)))
+      .where(eq(shifts.id, shiftId)),
+  );
+  const seen = shift.groupId === user.groupId || shift.assigneeId === user.memberId;
+  if (!seen && !released && !note) throw new Refusal('not_found');
+}
+
+export async function saveNote(
+  context: Context,
+  user: ActiveMember,
+  shiftId: string,
+  { text, baseVersion }: NoteInput,
+): Promise<Note> {
+  await refuseIfUnseen(context, user, shiftId);
+  const updatedAt = context.clock().toISOString();
+  const [saved] = await context.db
+    .insert(notes)
+    .values({ userId: user.id, shiftId, text, version: 1, updatedAt })
+    .onConflictDoUpdate({
+      target: [notes.userId, notes.shiftId],
+      set: { text, version: sql`${notes.version} + 1`, updatedAt },
+      setWhere: and(
+        ne(notes.text, text),
+        baseVersion === undefined ? undefined : eq(notes.version, baseVersion),
+      ),
+    })
+    .returning();
+  if (saved) return saved;
+
+  const { note, repeated } = one(
+    await context.db
+      .select({ note: notes, repeated: eq(notes.text, text).mapWith(Boolean) })
+      .from(notes)
+      .where(and(eq(notes.userId, user.id), eq(notes.shiftId, shiftId))),
+  );
+  if (!repeated) throw new Refusal('note_conflict', { note });
+  return note;
+}

@@ -1,0 +1,56 @@
+import { getTableColumns, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { chunks } from '@tanawub/shared/collections';
+import { sameValues } from '@tanawub/shared/shift-rules';
+import { ROWS_PER_STATEMENT } from '../../db/rows';
+import { releasedShifts, shifts, type ShiftRow } from '../../db/schema/roster';
+import type { RosterWrite } from './write';
+
+type Derived = 'startsAt' | 'endsAt' | 'version' | 'updatedAt';
+
+export interface ShiftChange<After = Omit<ShiftRow, Derived>> {
+  /** Absent for a new shift. */
+  before?: ShiftRow;
+  after: After;
+}
+
+/** False for a change that only records what an import said. */
+export const isVisible = ({ before, after }: ShiftChange) =>
+  !before || before.cancelled !== after.cancelled || !sameValues(before, after);
+
+const everyColumnReplaced = Object.fromEntries(
+  Object.keys(getTableColumns(shifts))
+    .filter((name) => name !== 'id')
+    .map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]),
+);
+
+/** The only writer of shifts. It derives instants and versions, and records who lost a shift. */
+export async function storeShifts(
+  { tx, zone, now, touchedMemberIds }: RosterWrite,
+  changes: ShiftChange[],
+): Promise<ShiftChange<ShiftRow>[]> {
+  const stored = changes.map((change) => {
+    const { before, after } = change;
+    const stamp =
+      before && !isVisible(change)
+        ? { version: before.version, updatedAt: before.updatedAt }
+        : { version: (before?.version ?? 0) + 1, updatedAt: now };
+    touchedMemberIds.add(after.assigneeId).add((before ?? after).assigneeId);
+    return { before, after: { ...after, ...zone.spanOf(after), ...stamp } };
+  });
+
+  for (const part of chunks(stored, ROWS_PER_STATEMENT)) {
+    await tx
+      .insert(shifts)
+      .values(part.map(({ after }) => after))
+      .onConflictDoUpdate({ target: shifts.id, set: everyColumnReplaced });
+
+    const released = part.flatMap(({ before, after }) =>
+      before && (after.cancelled || after.assigneeId !== before.assigneeId)
+        ? { memberId: before.assigneeId, shiftId: before.id }
+        : [],
+    );
+    if (released.length > 0) await tx.insert(releasedShifts).values(released).onConflictDoNothing();
+  }
+  return stored;
+}

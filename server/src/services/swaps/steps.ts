@@ -1,0 +1,37 @@
+import { audienceOf, type ExpiryReason, type SwapStatus } from '@tanawub/shared/swaps';
+import { mailKind } from '../../db/queue';
+import { among } from '../../db/rows';
+import { swapHolds, swaps, type RecordedShift, type SwapRow } from '../../db/schema/swaps';
+import type { RosterWrite } from '../roster/write';
+
+export const swapMail = mailKind<{ swapId: string; step: SwapStatus }>('mail_swap');
+
+export const recordedShifts = ({ fromShift, toShift }: SwapRow): RecordedShift[] =>
+  toShift ? [fromShift, toShift] : [fromShift];
+
+/** Queues a step's notices in the transaction that takes the step. */
+export function announceStep({ tx }: RosterWrite, requests: SwapRow[], step: SwapStatus) {
+  return swapMail.queue(
+    tx,
+    requests.flatMap((request) =>
+      audienceOf(request, step).map((userId) => ({ userId, swapId: request.id, step })),
+    ),
+  );
+}
+
+/** Ends pending requests, frees their shifts and tells those who should know. */
+export async function closeSwaps(
+  write: RosterWrite,
+  requests: SwapRow[],
+  status: Exclude<SwapStatus, 'pending'>,
+  expiryReason?: ExpiryReason,
+): Promise<void> {
+  if (requests.length === 0) return;
+  const ids = requests.map((request) => request.id);
+  await write.tx
+    .update(swaps)
+    .set({ status, expiryReason, respondedAt: write.now })
+    .where(among(swaps.id, ids));
+  await write.tx.delete(swapHolds).where(among(swapHolds.swapId, ids));
+  await announceStep(write, requests, status);
+}
