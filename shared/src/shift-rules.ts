@@ -1,5 +1,5 @@
 import type { ShiftValues, Slot } from './roster';
-import { HOUR } from './time';
+import { DAY, HOUR } from './time';
 
 export type Hours = Pick<Slot, 'start' | 'end'>;
 export type Span = Pick<Slot, 'startsAt' | 'endsAt'>;
@@ -13,6 +13,12 @@ export const hoursText = (hours: Hours) =>
   `${hours.start}–${hours.end}${endsNextDay(hours) ? ' +1' : ''}`;
 
 export const durationOf = (span: Span) => Date.parse(span.endsAt) - Date.parse(span.startsAt);
+
+/** By the clock on the wall, for hours that have no date yet. */
+export function wallDurationOf(hours: Hours): number {
+  const sinceMidnight = (time: string) => Date.parse(`1970-01-01T${time}:00Z`);
+  return sinceMidnight(hours.end) - sinceMidnight(hours.start) + (endsNextDay(hours) ? DAY : 0);
+}
 
 export const hasStarted = (span: Span, now: number) => Date.parse(span.startsAt) <= now;
 

@@ -22,6 +22,8 @@ export function startWorker(context: Context): Promise<Runner> {
     pgPool: context.db.$client,
     concurrency: 3,
     noHandleSignals: true,
+    // Only batched results are retried through a database outage and awaited at shutdown.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => {
       // A failed query's parameters follow on the message's next line.
       if (level === 'error') context.log.warn(message.split('\n')[0]);

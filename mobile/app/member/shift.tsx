@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { isOfficer } from '@tanawub/shared/accounts';
+import type { Shift } from '@tanawub/shared/roster';
+import { endsNextDay, hasEnded } from '@tanawub/shared/shift-rules';
+import { NoteEditor } from '@/components/roster/note-editor';
+import { ShiftHero } from '@/components/roster/shift-hero';
+import { ServiceRow } from '@/components/roster/shift-rows';
+import { RequestSwapButton } from '@/components/swaps/request-button';
+import { IconButton } from '@/components/ui/button';
+import { RowCard } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { LargeTitle, Scroll, StackPage } from '@/components/ui/page';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { useGroup } from '@/hooks/members';
+import { useRoster } from '@/hooks/roster';
+import { useMember } from '@/hooks/runtime';
+import { useNow, useTimeWords } from '@/hooks/time';
+import { dotted } from '@/lib/names';
+import type { RosterIndex } from '@/lib/roster';
+import type { ScreenProps } from '@/lib/routes';
+
+function Summary({ shift, roster, own }: { shift: Shift; roster: RosterIndex; own: boolean }) {
+  const { t } = useTranslation();
+  const words = useTimeWords();
+  const group = useGroup(shift.groupId);
+  return (
+    <>
+      <LargeTitle
+        title={words.day(shift.date, 'heading')}
+        subtitle={dotted(roster.nameOf(shift.assigneeId), group?.service)}
+      />
+      <ShiftHero
+        shift={shift}
+        eyebrow={t(`roster.${own ? 'own' : 'any'}${endsNextDay(shift) ? 'Night' : 'Day'}`)}
+        trailing={
+          <Text variant="small" tone="heroMuted" align="end" className="shrink">
+            {group?.hospital}
+          </Text>
+        }
+      />
+    </>
+  );
+}
+
+export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>) {
+  const { t } = useTranslation();
+  const { shiftId, month } = route.params;
+  const member = useMember();
+  const now = useNow();
+  const { data: roster } = useRoster({ month });
+  const shift = roster?.find(shiftId);
+  const own = shift?.assigneeId === member?.memberId;
+  const team = (shift && roster?.alongside(shift)) ?? [];
+
+  const edit = shift && isOfficer(member) && (
+    <IconButton
+      icon="create-outline"
+      label={t('roster.editShift')}
+      onPress={() => navigation.navigate('ShiftForm', { groupId: shift.groupId, shift })}
+    />
+  );
+  const footer = shift && own && !hasEnded(shift, now) && <RequestSwapButton shift={shift} />;
+
+  return (
+    <StackPage title={t('roster.detail')} action={edit} footer={footer}>
+      <Scroll>
+        {shift && roster ? (
+          <Summary {...{ shift, roster, own }} />
+        ) : (
+          <Notice text={t('roster.gone')} />
+        )}
+        <NoteEditor shiftId={shiftId} />
+        {roster && team.length > 0 && (
+          <Section title={t(own ? 'roster.withYou' : 'roster.atTheSameTime')}>
+            <RowCard>
+              {team.map((other) => (
+                <ServiceRow
+                  key={other.id}
+                  shift={other}
+                  roster={roster}
+                  onOpen={() => navigation.push('Shift', { shiftId: other.id, month })}
+                />
+              ))}
+            </RowCard>
+          </Section>
+        )}
+      </Scroll>
+    </StackPage>
+  );
+}

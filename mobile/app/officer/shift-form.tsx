@@ -1,0 +1,123 @@
+import { Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { shiftValues } from '@tanawub/shared/roster';
+import { endsNextDay, wallDurationOf } from '@tanawub/shared/shift-rules';
+import { readEndTime, readStartTime } from '@tanawub/shared/typed-time';
+import { MemberPicker } from '@/components/members/pickers';
+import { ConfirmedButton } from '@/components/ui/confirmed-button';
+import { DayField } from '@/components/ui/day-field';
+import { FormField } from '@/components/ui/form-field';
+import { FormPage } from '@/components/ui/form-page';
+import { Hint } from '@/components/ui/notice';
+import { Scroll } from '@/components/ui/page';
+import { SelectField } from '@/components/ui/select-field';
+import { typedTime, useCheckedForm } from '@/hooks/form';
+import { useMembers } from '@/hooks/members';
+import { useCancelShift, useSaveShift } from '@/hooks/roster';
+import { useTimeWords } from '@/hooks/time';
+import type { ScreenProps } from '@/lib/routes';
+
+const typedShift = shiftValues.extend({
+  start: typedTime(readStartTime),
+  end: typedTime(readEndTime),
+});
+const blank = { assigneeId: '', date: '', start: '', end: '', location: '' };
+
+/** Says how the typed hours were understood. */
+function Length({ typed }: { typed: [string, string] }) {
+  const { t } = useTranslation();
+  const words = useTimeWords();
+  const [start, end] = [readStartTime(typed[0]), readEndTime(typed[1])];
+  if (!start || !end) return null;
+  const length = words.length(wallDurationOf({ start, end }));
+  return (
+    <Hint
+      icon="time-outline"
+      text={t(endsNextDay({ start, end }) ? 'roster.endsNextDay' : 'roster.endsSameDay', {
+        length,
+      })}
+    />
+  );
+}
+
+export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>) {
+  const { t } = useTranslation();
+  const { groupId, shift } = route.params;
+  const { data: members } = useMembers();
+  const save = useSaveShift(groupId, shift);
+  const cancel = useCancelShift();
+  const { control, handleSubmit, formState } = useCheckedForm(typedShift, shift ?? blank);
+  const hours = useWatch({ control, name: ['start', 'end'] });
+
+  return (
+    <FormPage
+      title={t(shift ? 'roster.editShift' : 'roster.addShift')}
+      dirty={formState.isDirty}
+      done={save.isSuccess || cancel.isSuccess}
+      submit={{
+        label: t('common.save'),
+        busy: save.isPending,
+        onPress: handleSubmit((values) => save.mutate(values)),
+      }}
+    >
+      <Scroll>
+        <View className="gap-4">
+          <Controller
+            control={control}
+            name="assigneeId"
+            render={({ field, fieldState }) => (
+              <SelectField
+                label={t('roster.assignee')}
+                value={members?.find(({ id }) => id === field.value)?.fullName}
+                error={fieldState.error?.message}
+              >
+                {(close) => (
+                  <MemberPicker
+                    groupId={groupId}
+                    chosenId={field.value}
+                    onChoose={({ id }) => field.onChange(id)}
+                    onClose={close}
+                  />
+                )}
+              </SelectField>
+            )}
+          />
+          <DayField control={control} name="date" label={t('roster.date')} />
+          <View className="gap-2">
+            <View className="flex-row gap-3">
+              <FormField
+                control={control}
+                name="start"
+                label={t('roster.start')}
+                placeholder="08:00"
+                keyboardType="numbers-and-punctuation"
+                className="flex-1"
+              />
+              <FormField
+                control={control}
+                name="end"
+                label={t('roster.end')}
+                placeholder="20:00"
+                keyboardType="numbers-and-punctuation"
+                className="flex-1"
+              />
+            </View>
+            <Length typed={hours} />
+          </View>
+          <FormField control={control} name="location" label={t('roster.location')} />
+          <Hint icon="mail-outline" text={t('roster.peopleAreTold')} />
+          {shift && (
+            <ConfirmedButton
+              icon="trash-outline"
+              label={t('roster.cancelShift')}
+              warning={t('roster.cancelShiftText')}
+              busy={cancel.isPending}
+              onPress={() => cancel.mutate(shift.id)}
+            />
+          )}
+        </View>
+      </Scroll>
+    </FormPage>
+  );
+}

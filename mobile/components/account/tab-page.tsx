@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '../ui/button';
+import { LargeTitle, Page } from '../ui/page';
+import { StandingBanner } from './standing';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+}
+
+/** One of the five tabs: the account's banner, the large title and the way to Settings. */
+export function TabPage({ children, ...titles }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Page>
+      <StandingBanner />
+      <View className="flex-row justify-between gap-3 px-4 pt-3">
+        <LargeTitle {...titles} />
+        <View className="pt-2">
+          <IconButton
+            shape="round"
+            icon="settings-outline"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </View>
+      </View>
+      {children}
+    </Page>
+  );
+}

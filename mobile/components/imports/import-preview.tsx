@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isRefusal } from '@tanawub/shared/refusals';
+import { useImport } from '@/hooks/imports';
+import type { PickedFile } from '@/lib/api/upload';
+import { explain } from '@/lib/i18n';
+import { Button, IconButton } from '../ui/button';
+import { FormPage } from '../ui/form-page';
+import { Notice } from '../ui/notice';
+import { Scroll } from '../ui/page';
+import { Skeleton } from '../ui/states';
+import { FormatExample } from './format-example';
+import { PreviewList } from './preview-list';
+
+interface Props {
+  file: PickedFile;
+  groupId: string;
+  /** The card that names the file and the group. */
+  source: ReactElement;
+}
+
+export function ImportPreview({ file, groupId, source }: Props) {
+  const { t } = useTranslation();
+  const run = useImport(file, groupId);
+  const { data: preview, error, isFetching, refetch } = run.preview;
+  const count = preview?.rows.filter((row) => row.outcome !== 'skipped').length;
+  const waitsOn = preview?.missing.length ? 'imports.decideMissing' : 'imports.resolveFirst';
+  const blocked = error
+    ? t('imports.noPreview')
+    : run.unresolved > 0 && t(waitsOn, { count: run.unresolved });
+
+  return (
+    <FormPage
+      title={t('imports.preview')}
+      action={
+        run.answered > 0 && (
+          <IconButton icon="arrow-undo-outline" label={t('imports.undo')} onPress={run.undo} />
+        )
+      }
+      dirty={run.answered > 0}
+      done={run.importing.isSuccess}
+      blocked={blocked}
+      submit={{
+        label: count === undefined ? t('imports.import') : t('imports.importShifts', { count }),
+        busy: isFetching || run.importing.isPending,
+        onPress: run.confirm,
+      }}
+    >
+      {preview && !error ? (
+        <PreviewList {...{ preview, groupId, run }} header={source} />
+      ) : (
+        <Scroll>
+          {source}
+          {error ? (
+            <Notice tint="red" text={explain(error)} className="mt-4" />
+          ) : (
+            <Skeleton className="mt-4" />
+          )}
+          {error &&
+            (isRefusal(error) ? (
+              <FormatExample />
+            ) : (
+              <Button kind="soft" label={t('common.retry')} onPress={refetch} className="mt-3" />
+            ))}
+        </Scroll>
+      )}
+    </FormPage>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import type { ImportBatch } from '@tanawub/shared/imports';
+import { usePastImports, useTally } from '@/hooks/imports';
+import { useGroup } from '@/hooks/members';
+import { useTimeWords, useToday } from '@/hooks/time';
+import { dotted, groupTitle } from '@/lib/names';
+import { RowCard } from '../ui/card';
+import { Row } from '../ui/row';
+import { Section } from '../ui/section';
+import { Loaded } from '../ui/states';
+import { Text } from '../ui/text';
+
+function BatchRow({ batch }: { batch: ImportBatch }) {
+  const when = useTimeWords().moment(batch.createdAt, useToday());
+  const group = groupTitle(useGroup(batch.groupId));
+  const tally = useTally();
+  return <Row title={batch.fileName} detail={`${dotted(group, when)}\n${tally(batch)}`} />;
+}
+
+export function PastImports() {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('imports.past')}>
+      <Loaded query={usePastImports()} className="">
+        {(batches) =>
+          batches.length === 0 ? (
+            <Text tone="muted">{t('imports.noPast')}</Text>
+          ) : (
+            <RowCard>
+              {batches.map((batch) => (
+                <BatchRow key={batch.id} batch={batch} />
+              ))}
+            </RowCard>
+          )
+        }
+      </Loaded>
+    </Section>
+  );
+}

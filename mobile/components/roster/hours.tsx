@@ -1,0 +1,23 @@
+import { endsNextDay, type Hours as ShiftHours } from '@tanawub/shared/shift-rules';
+import { Icon, type IconName } from '../ui/icon';
+import { Text, type TextProps } from '../ui/text';
+
+export const skyOf = (hours: ShiftHours): IconName => (endsNextDay(hours) ? 'moon' : 'sunny');
+
+export const Sky = ({ of }: { of: ShiftHours }) => (
+  <Icon name={skyOf(of)} size={15} tone={endsNextDay(of) ? 'muted' : 'accent'} />
+);
+
+/** `20:00–08:00 +1`, left to right in every language. */
+export function Hours({ of, ...props }: TextProps & { of: ShiftHours }) {
+  return (
+    <Text weight="medium" {...props} direction="ltr">
+      {`${of.start}–${of.end}`}
+      {endsNextDay(of) && (
+        <Text variant="caption" weight="bold" tone="accentText" direction="ltr">
+          {'\u00A0+1'}
+        </Text>
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,124 @@
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Shift } from '@tanawub/shared/roster';
+import { useHasNote } from '@/hooks/roster';
+import { useLook } from '@/hooks/look';
+import { useMember } from '@/hooks/runtime';
+import { useTimeWords, useToday } from '@/hooks/time';
+import { dotted, shortName } from '@/lib/names';
+import type { RosterIndex } from '@/lib/roster';
+import { Avatar } from '../ui/avatar';
+import { Card, Stripe } from '../ui/card';
+import { Chip } from '../ui/chip';
+import { Chevron, Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { Touch } from '../ui/touch';
+import { Hours, Sky } from './hours';
+
+interface RowProps {
+  shift: Shift;
+  roster: RosterIndex;
+  onOpen: (shift: Shift) => void;
+}
+
+/** A row of "My shifts". `held` means that it is in a pending request. */
+export function OwnShiftRow({ shift, roster, held, onOpen }: RowProps & { held: boolean }) {
+  const { t } = useTranslation();
+  const words = useTimeWords();
+  const arabic = useLook().locale === 'ar';
+  const hasNote = useHasNote(shift.id);
+
+  return (
+    <Touch testID="shift-row" className="pb-2" onPress={() => onOpen(shift)}>
+      <Card
+        stripe={held ? 'waiting' : 'yours'}
+        className="min-h-16 flex-row items-center gap-2 py-2 pe-3 ps-2"
+      >
+        <View className={clsx('items-center', arabic ? 'min-w-14' : 'min-w-12')}>
+          <Text variant="eyebrow" tone="muted">
+            {words.day(shift.date, 'weekday')}
+          </Text>
+          <Text variant="title" direction="ltr">
+            {Number(shift.date.slice(8))}
+          </Text>
+        </View>
+        <View className="me-1 h-9 w-px bg-border" />
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            <Hours of={shift} />
+            <View className="grow items-start">
+              <Sky of={shift} />
+            </View>
+            {held && <Chip tint="gold" label={t('swaps.pending')} />}
+          </View>
+          <Text variant="small" tone="muted">
+            {dotted(shift.location, shortName(roster.nameOf(shift.assigneeId)))}
+          </Text>
+        </View>
+        {hasNote && (
+          <View role="img" aria-label={t('roster.note')}>
+            <Icon name="document-text-outline" size={16} tone="muted" />
+          </View>
+        )}
+        <Chevron />
+      </Card>
+    </Touch>
+  );
+}
+
+/** A row of "Full service". */
+export function ServiceRow({ shift, roster, onOpen }: RowProps) {
+  const { t } = useTranslation();
+  const own = useMember()?.memberId === shift.assigneeId;
+  const name = roster.nameOf(shift.assigneeId);
+
+  return (
+    <Touch
+      testID="shift-row"
+      onPress={() => onOpen(shift)}
+      className={clsx(
+        'min-h-14 flex-row items-center gap-3 py-2 pe-2 ps-4',
+        own ? 'bg-primary-soft' : 'bg-surface',
+      )}
+    >
+      <Avatar name={name} kind={own ? 'marked' : 'plain'} />
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View className="grow basis-28">
+          <Text weight="medium">{name}</Text>
+          <Text variant="small" tone="muted">
+            {own && (
+              <Text variant="small" weight="bold" tone="primaryText">
+                {t('roster.you')}
+              </Text>
+            )}
+            {own && ' · '}
+            {shift.location}
+          </Text>
+        </View>
+        <View className="min-w-[134px] flex-row items-center gap-1.5">
+          <Sky of={shift} />
+          <Hours of={shift} />
+        </View>
+      </View>
+      {own && <Stripe kind="yours" />}
+    </Touch>
+  );
+}
+
+export function DayHeading({ day, count, first }: { day: string; count: number; first?: boolean }) {
+  const { t } = useTranslation();
+  const words = useTimeWords();
+  const today = useToday();
+  return (
+    <View className={clsx('flex-row flex-wrap items-center gap-x-2 pb-2', !first && 'pt-4')}>
+      <Text role="heading" aria-level={2} weight="bold">
+        {words.day(day, 'heading')}
+      </Text>
+      {day === today && <Chip tint="gold" label={t('common.today')} />}
+      <Text variant="caption" tone="muted" align="end" className="grow">
+        {t('roster.shifts', { count })}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { Shift } from '@tanawub/shared/roster';
+import { hasStarted } from '@tanawub/shared/shift-rules';
+import { useMember, useOffline } from '@/hooks/runtime';
+import { useSwapHolding } from '@/hooks/swaps';
+import { useNow } from '@/hooks/time';
+import { Button } from '../ui/button';
+import { Hint } from '../ui/notice';
+
+/** "Request swap" on an own future shift, or the reason why it cannot be asked now. */
+export function RequestSwapButton({ shift }: { shift: Shift }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const member = useMember();
+  const offline = useOffline();
+  const now = useNow();
+  const holder = useSwapHolding()(shift);
+  if (shift.assigneeId !== member?.memberId || hasStarted(shift, now)) return null;
+
+  if (holder) {
+    const box = holder.toUserId === member.id ? 'incoming' : 'outgoing';
+    const open = () =>
+      navigation.navigate('Tabs', { screen: 'Swaps', params: { box } }, { pop: true });
+    return <Button icon="time-outline" label={t('swaps.seeRequest')} onPress={open} />;
+  }
+
+  const reason =
+    shift.groupId === member.groupId ? offline && t('swaps.requestOffline') : t('swaps.otherGroup');
+  return (
+    <>
+      {reason ? <Hint text={reason} className="justify-center" /> : null}
+      <Button
+        icon="swap-horizontal"
+        label={t('swaps.request')}
+        disabled={Boolean(reason)}
+        onPress={() => navigation.navigate('RequestSwap', { shiftId: shift.id })}
+      />
+    </>
+  );
+}

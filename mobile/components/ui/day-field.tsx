@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { monthOf } from '@tanawub/shared/time';
+import { useTimeWords, useToday } from '@/hooks/time';
+import type { Bound } from './form-field';
+import { MonthGrid } from './month-grid';
+import { SelectField } from './select-field';
+import { Sheet } from './sheet';
+
+/** A form's date, chosen on a month grid. */
+export function DayField<Typed extends FieldValues, Checked>({
+  label,
+  ...bound
+}: Bound<Typed, Checked> & { label: string }) {
+  const words = useTimeWords();
+  const today = useToday();
+  const { field, fieldState } = useController(bound);
+  const day: string = field.value;
+  const [month, setMonth] = useState(monthOf(day || today));
+
+  return (
+    <SelectField
+      label={label}
+      value={day && `${words.day(day, 'heading')} ${day.slice(0, 4)}`}
+      error={fieldState.error?.message}
+    >
+      {(close) => (
+        <Sheet title={label} onClose={close}>
+          <MonthGrid
+            month={month}
+            onMonth={setMonth}
+            selected={day}
+            onSelect={(chosen) => {
+              field.onChange(chosen);
+              close();
+            }}
+          />
+        </Sheet>
+      )}
+    </SelectField>
+  );
+}

@@ -1,0 +1,38 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { useTranslation } from 'react-i18next';
+import type { PickedFile } from '@/lib/api/upload';
+import { report } from '@/lib/feedback';
+import { IconTile } from './avatar';
+import { Row } from './row';
+import { Text } from './text';
+
+interface Props {
+  /** Of the file chosen so far. */
+  name?: string;
+  detail?: string;
+  onPick: (file: PickedFile) => void;
+}
+
+export function FileRow({ name, detail, onPick }: Props) {
+  const { t } = useTranslation();
+
+  async function pick() {
+    // Every type is offered, since Android greys out a CSV that it gives another type.
+    const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
+    if (assets?.[0]) onPick(assets[0]);
+  }
+
+  return (
+    <Row
+      title={name ?? t('common.chooseFile')}
+      detail={detail}
+      leading={<IconTile icon="document-text-outline" />}
+      trailing={
+        <Text variant="small" weight="medium" tone="primaryText">
+          {t(name ? 'common.change' : 'common.browse')}
+        </Text>
+      }
+      onPress={() => pick().catch(() => report('error', t('common.unreadableFile')))}
+    />
+  );
+}

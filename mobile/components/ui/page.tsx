@@ -1,0 +1,91 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOffline } from '@/hooks/runtime';
+import { OfflineBanner } from './banner';
+import { IconButton } from './button';
+import { Text } from './text';
+
+/** Keeps a screen clear of the status bar and the keyboard, and says when it is offline. */
+export function Page({ children }: { children: ReactNode }) {
+  const { top } = useSafeAreaInsets();
+  const offline = useOffline();
+  return (
+    <View className="flex-1 bg-bg" style={{ paddingTop: top }}>
+      {offline && <OfflineBanner />}
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+export interface StackPageProps {
+  title?: string;
+  /** Shows a cross in place of the back arrow. */
+  modal?: boolean;
+  /** A button at the end of the bar. */
+  action?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen pushed over the tabs. */
+export function StackPage({ title, modal, action, footer, children }: StackPageProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Page>
+      <View className="min-h-12 flex-row items-center px-1">
+        <IconButton
+          icon={modal ? 'close' : 'chevron-back'}
+          label={t(modal ? 'common.close' : 'common.back')}
+          onPress={navigation.goBack}
+        />
+        <View className="flex-1">
+          {title ? (
+            <Text role="heading" variant="headline" align="center" numberOfLines={2}>
+              {title}
+            </Text>
+          ) : null}
+        </View>
+        <View className="min-w-11">{action}</View>
+      </View>
+      <View className="flex-1">{children}</View>
+      <View
+        className={footer ? 'border-t border-border bg-surface' : 'bg-bg'}
+        style={{ paddingBottom: bottom }}
+      >
+        {footer ? <View className="gap-2 px-4 py-3">{footer}</View> : null}
+      </View>
+    </Page>
+  );
+}
+
+/** Content that scrolls as one, within the page's gutter. */
+export function Scroll({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-4 pb-5 pt-1">
+      {children}
+    </ScrollView>
+  );
+}
+
+export function LargeTitle({ title, subtitle }: { title: string; subtitle?: string }) {
+  return (
+    <View className="shrink pb-4">
+      <Text role="heading" variant="display">
+        {title}
+      </Text>
+      {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+    </View>
+  );
+}
+
+/** For a screen whose top is dark in both themes. */
+export const LightStatusBar = () => (useIsFocused() ? <StatusBar style="light" /> : null);

@@ -1,0 +1,51 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { byId } from '@tanawub/shared/collections';
+import type { Member } from '@tanawub/shared/members';
+import { leftToRight } from '@tanawub/shared/spelling';
+import { MINUTE } from '@tanawub/shared/time';
+import { getApplicants, getGroups, getMembers, linkAccount } from '@/lib/api/members';
+import { dotted, groupTitle } from '@/lib/names';
+import { keptQuery } from '@/lib/offline/kept-query';
+import { useRuntime, useUser } from './runtime';
+import { useAction, useLiveQuery } from './server';
+
+export function useGroups() {
+  const runtime = useRuntime();
+  const enabled = useUser() !== null;
+  const query = keptQuery(runtime, { key: ['groups'], fetch: () => getGroups(runtime.api) });
+  return useQuery({ ...query, enabled, staleTime: MINUTE });
+}
+
+export const useGroup = (id: string | null | undefined) =>
+  useGroups().data?.find((group) => group.id === id);
+
+export const useMembers = () => useLiveQuery(['members', 'register'], getMembers);
+
+export const useApplicants = () => useLiveQuery(['members', 'applicants'], getApplicants);
+
+export function useLinkAccount() {
+  const { t } = useTranslation();
+  return useAction(linkAccount, { outdates: ['members', 'roster'], success: t('members.linked') });
+}
+
+/** What tells namesakes apart: status, number and, unless it goes without saying, the group. */
+export function useMemberDetails(evidentGroupId?: string) {
+  const { t } = useTranslation();
+  const { data: groups } = useGroups();
+  return useMemo(() => {
+    const groupsById = byId(groups ?? []);
+    const statuses = {
+      resident: t('members.residentShort'),
+      assistant: t('members.assistantShort'),
+    };
+    const numberSign = t('members.numberSign');
+    return ({ memberStatus, memberNumber, groupId }: Member) =>
+      dotted(
+        statuses[memberStatus],
+        memberNumber && `${numberSign}\u00A0${leftToRight(memberNumber)}`,
+        groupId !== evidentGroupId && groupTitle(groupsById.get(groupId)),
+      );
+  }, [t, groups, evidentGroupId]);
+}

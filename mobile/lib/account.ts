@@ -1,0 +1,101 @@
+import type { PreferencesInput, Session, User } from '@tanawub/shared/accounts';
+import { getAccount, savePreferences, signOut } from './api/accounts';
+import type { Core } from './core';
+import { eraseShelvesOf, shelfOf } from './offline/shelf';
+import { oneAtATime } from './one-at-a-time';
+import { signedOut, standingOf } from './stores/session';
+
+/** Erases what one feature keeps of a user outside the shelves. */
+export type Eraser = (userId: string) => void | Promise<void>;
+
+/** Every step runs, whichever of the others fail. */
+const runAll = (steps: Eraser[], userId: string) =>
+  Promise.allSettled(steps.map(async (step) => step(userId)));
+
+/** Who is signed in on this phone, and what becomes of their data when that changes. */
+export function createAccount(core: Core, erasers: Eraser[]) {
+  const { api, db, ports, queries, session, credentials } = core;
+
+  /** Drops the copy of what the server showed this user. Their notes stay. */
+  function dropCopy(user: User) {
+    const standing = standingOf(user);
+    return runAll(
+      [
+        (userId) => shelfOf(db, `answers:${userId}`).clear(),
+        () => queries.removeQueries({ predicate: ({ queryKey }) => queryKey.at(-1) === standing }),
+        ...erasers,
+      ],
+      user.id,
+    );
+  }
+
+  /** Takes the server's word on the user, unless someone else has signed in meanwhile. */
+  function update(user: User): void {
+    const { user: known, unsentPreferences } = session.getState();
+    if (known?.id !== user.id) return;
+    const next = { ...user, ...unsentPreferences };
+    if (JSON.stringify(next) !== JSON.stringify(known)) session.setState({ user: next });
+    if (standingOf(known) !== standingOf(user)) void dropCopy(known);
+  }
+
+  const refresh = oneAtATime(async () => {
+    const { user, unsentPreferences: sent } = session.getState();
+    if (!user) return;
+    const fresh = await (sent ? savePreferences(api, sent) : getAccount(api)).catch(() => null);
+    // A newer answer or choice has arrived meanwhile; the next refresh follows it.
+    if (!fresh || session.getState().user !== user) return;
+    if (sent) session.setState({ unsentPreferences: null });
+    update(fresh);
+  });
+
+  function interrupt(): void {
+    const { user } = session.getState();
+    credentials.setState({ token: null });
+    if (user) session.setState({ ...signedOut, interrupted: user });
+  }
+
+  core.refusals.subscribe(({ last }) => {
+    if (last?.code === 'signed_out') interrupt();
+    if (last?.code === 'members_only' || last?.code === 'officers_only') void refresh();
+  });
+  if (!credentials.getState().token) interrupt();
+
+  /** Leaves nothing of the account on the phone. It needs no network. */
+  async function leave(): Promise<void> {
+    const { user } = session.getState();
+    if (!user) return;
+    signOut(api).catch(() => undefined);
+    credentials.setState({ token: null });
+    session.setState(signedOut);
+    await dropCopy(user);
+    await runAll(
+      [(userId) => eraseShelvesOf(db, userId), () => ports.secureStore.erase('session-token')],
+      user.id,
+    );
+  }
+
+  return {
+    update,
+    refresh,
+    leave,
+
+    async enter({ token, user }: Session): Promise<void> {
+      const { interrupted } = session.getState();
+      if (interrupted && standingOf(interrupted) !== standingOf(user)) await dropCopy(interrupted);
+      await ports.secureStore.write('session-token', token);
+      credentials.setState({ token });
+      session.setState({ ...signedOut, user });
+    },
+
+    /** Takes effect at once, and reaches the server when it can. */
+    prefer(changes: PreferencesInput): void {
+      const { user, unsentPreferences } = session.getState();
+      if (!user) return;
+      session.setState({
+        user: { ...user, ...changes },
+        unsentPreferences: { ...unsentPreferences, ...changes },
+      });
+      void refresh();
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import {
+  IMPORT_MAX_BYTES,
+  importBatch,
+  importList,
+  importPreview,
+  type ImportDraft,
+  type ImportInput,
+} from '@tanawub/shared/imports';
+import { Refusal } from '@tanawub/shared/refusals';
+import type { Api } from './client';
+import { formWith, patiently, type PickedFile } from './upload';
+
+export const getImports = async (api: Api) => (await api.get(importList, '/imports')).imports;
+
+export async function previewFile(api: Api, file: PickedFile, groupId: string) {
+  if ((file.size ?? 0) > IMPORT_MAX_BYTES) throw new Refusal('file_too_large');
+  return api.post(importPreview, '/imports/preview', formWith(file, { groupId }), patiently);
+}
+
+export const previewDraft = (api: Api, draft: ImportDraft) =>
+  api.post(importPreview, '/imports/preview', draft, patiently);
+
+export const applyImport = (api: Api, input: ImportInput) =>
+  api.post(importBatch, '/imports', input, patiently);

@@ -1,0 +1,10 @@
+import { swap, swapList, type Swap, type SwapAnswer, type SwapInput } from '@tanawub/shared/swaps';
+import type { Api, Tagged } from './client';
+
+export const getSwaps = (api: Api, previous?: Tagged<{ swaps: Swap[] }>) =>
+  api.getTagged(swapList, '/swaps', previous);
+
+export const requestSwap = (api: Api, input: SwapInput) => api.post(swap, '/swaps', input);
+
+export const answerSwap = (api: Api, { id, answer }: { id: string; answer: SwapAnswer }) =>
+  api.post(swap, `/swaps/${id}/${answer}`);

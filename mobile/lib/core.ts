@@ -1,0 +1,78 @@
+import { QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
+import type { Refusal } from '@tanawub/shared/refusals';
+import { SECOND } from '@tanawub/shared/time';
+import { createClient, Unreachable } from './api/client';
+import { migrate } from './offline/migrations';
+import { shelfOf } from './offline/shelf';
+import type { Ports } from './ports';
+import { offsetAfter, unsetClock } from './stores/connection';
+import { keptStore } from './stores/kept-store';
+import { signedOut } from './stores/session';
+import { defaultSettings } from './stores/settings';
+
+const createQueries = () =>
+  new QueryClient({
+    defaultOptions: {
+      // Reads are not retried: they are all made again as soon as the server answers.
+      queries: { networkMode: 'always', retry: false, staleTime: 2 * SECOND },
+      // Every write is safe to repeat, so a lost answer is simply asked for again.
+      mutations: {
+        networkMode: 'always',
+        retry: (failures, error) => error instanceof Unreachable && failures < 2,
+        retryDelay: SECOND / 2,
+      },
+    },
+  });
+
+/** What every feature stands on: the phone's database, its stores and the line to the server. */
+export async function openCore(ports: Ports) {
+  const db = await ports.openDatabase();
+  migrate(db);
+  const phone = shelfOf(db, 'phone');
+  const session = keptStore(phone, 'session', signedOut);
+  const clock = keptStore(phone, 'clock', unsetClock());
+  const token = session.getState().user && (await ports.secureStore.read('session-token'));
+  const credentials = createStore(() => ({ token }));
+  const connection = createStore(() => ({ offline: false }));
+  /** The server's last refusal of the current token's requests. */
+  const refusals = createStore<{ last?: Refusal }>(() => ({}));
+  let heardAt = 0;
+
+  const api = createClient(ports.server, {
+    token: () => credentials.getState().token,
+    onAnswer({ serverTime, utcOffset, sentAt }) {
+      heardAt = Date.now();
+      const offset = offsetAfter(clock.getState().offset, {
+        serverTime,
+        sentAt,
+        receivedAt: heardAt,
+      });
+      clock.setState({ offset, utcOffset, lastAnswerAt: serverTime });
+      connection.setState({ offline: false });
+    },
+    onSilence(sentAt) {
+      const answeredSince = heardAt > sentAt && heardAt <= Date.now();
+      if (!answeredSince) connection.setState({ offline: true });
+    },
+    onRefusal(last, carried) {
+      if (carried === credentials.getState().token) refusals.setState({ last });
+    },
+  });
+
+  const settings = keptStore(phone, 'settings', defaultSettings);
+  return {
+    ports,
+    db,
+    api,
+    queries: createQueries(),
+    session,
+    credentials,
+    refusals,
+    connection,
+    clock,
+    settings,
+  };
+}
+
+export type Core = Awaited<ReturnType<typeof openCore>>;

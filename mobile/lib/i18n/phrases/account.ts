@@ -1,0 +1,141 @@
+import type { Phrases } from '../phrase';
+
+export const account = {
+  signIn: { en: 'Sign in', fr: 'Se connecter', ar: 'تسجيل الدخول' },
+  signInTitle: { en: 'Welcome back', fr: 'Connexion', ar: 'مرحبًا بعودتك' },
+  signInText: {
+    en: 'Find your shifts and your card.',
+    fr: 'Retrouvez vos gardes et votre carte.',
+    ar: 'مناوباتك وبطاقتك في انتظارك.',
+  },
+  signInQuestion: { en: 'Already have an account?', fr: 'Déjà un compte ?', ar: 'لديك حساب؟' },
+  signUp: { en: 'Create an account', fr: 'Créer un compte', ar: 'إنشاء حساب' },
+  signUpTitle: { en: 'Join Tanawub', fr: 'Inscription', ar: 'حساب جديد' },
+  signUpText: {
+    en: 'The association then verifies that you are a member.',
+    fr: 'L’association vérifie ensuite que vous êtes membre.',
+    ar: 'تتحقّق الجمعية بعد ذلك من عضويتك.',
+  },
+  signUpQuestion: { en: 'First visit?', fr: 'Première visite ?', ar: 'أول زيارة؟' },
+  email: { en: 'E-mail address', fr: 'Adresse e-mail', ar: 'البريد الإلكتروني' },
+  password: { en: 'Password', fr: 'Mot de passe', ar: 'كلمة المرور' },
+  code: { en: '6-digit code', fr: 'Code à 6 chiffres', ar: 'الرمز المكوّن من 6 أرقام' },
+  confirmTitle: {
+    en: 'Confirm your address',
+    fr: 'Confirmez votre adresse',
+    ar: 'أكّد بريدك الإلكتروني',
+  },
+  confirmText: {
+    en: 'We sent a code to {{email}}. It works for 15 minutes.',
+    fr: 'Un code a été envoyé à {{email}}. Il est valable 15 minutes.',
+    ar: 'أرسلنا رمزًا إلى {{email}}، وهو صالح لمدة 15 دقيقة.',
+  },
+  confirm: { en: 'Confirm', fr: 'Confirmer', ar: 'تأكيد' },
+  confirmed: { en: 'Address confirmed', fr: 'Adresse confirmée', ar: 'تم تأكيد البريد' },
+  resend: { en: 'Send a new code', fr: 'Renvoyer un code', ar: 'إرسال رمز جديد' },
+  sendCode: { en: 'Send the code', fr: 'Envoyer le code', ar: 'إرسال الرمز' },
+  codeSent: { en: 'Code sent', fr: 'Code envoyé', ar: 'تم إرسال الرمز' },
+  correctEmail: { en: 'Correct my address', fr: 'Corriger mon adresse', ar: 'تصحيح البريد' },
+  correctEmailText: {
+    en: 'A new code will go to this address.',
+    fr: 'Un nouveau code partira à cette adresse.',
+    ar: 'سنرسل رمزًا جديدًا إلى هذا العنوان.',
+  },
+  profileTitle: { en: 'Your profile', fr: 'Votre profil', ar: 'ملفك الشخصي' },
+  profileText: {
+    en: 'An officer uses these details to find you in the association’s register.',
+    fr: 'Le bureau s’en sert pour vous retrouver dans le registre de l’association.',
+    ar: 'يستعين المكتب بهذه المعلومات للعثور عليك في سجل الجمعية.',
+  },
+  nameHint: {
+    en: 'As it is written on the roster',
+    fr: 'Tel qu’il figure sur le planning',
+    ar: 'كما هو مكتوب في جدول المناوبات',
+  },
+  groupHint: {
+    en: 'Leave it empty if yours is not listed',
+    fr: 'Laissez vide si le vôtre n’y figure pas',
+    ar: 'اتركه فارغًا إن لم تجد مجموعتك',
+  },
+  sendProfile: { en: 'Send for verification', fr: 'Envoyer pour vérification', ar: 'إرسال للتحقّق' },
+  profileSent: { en: 'Profile sent', fr: 'Profil envoyé', ar: 'تم إرسال الملف' },
+  editProfile: { en: 'Edit my profile', fr: 'Modifier mon profil', ar: 'تعديل ملفي' },
+  waiting: {
+    en: 'Waiting for verification',
+    fr: 'En attente de vérification',
+    ar: 'في انتظار التحقّق',
+  },
+  almostThere: { en: 'Almost there', fr: 'Plus qu’une étape', ar: 'بقيت خطوة واحدة' },
+  waitingText: {
+    en: 'An officer will link your account to your member record. This tab then opens by itself.',
+    fr: 'Le bureau va relier votre compte à votre fiche de membre. Cet onglet s’ouvrira alors tout seul.',
+    ar: 'سيربط المكتب حسابك بسجل عضويتك، ثم تُفتح هذه الصفحة تلقائيًا.',
+  },
+  unfinished: { en: 'Finish signing up', fr: 'Terminez votre inscription', ar: 'أكمل التسجيل' },
+  unfinishedText: {
+    en: 'The association can verify you once your address is confirmed and your profile is filled in.',
+    fr: 'L’association pourra vous vérifier une fois votre adresse confirmée et votre profil rempli.',
+    ar: 'يمكن للجمعية التحقّق منك بعد تأكيد بريدك وملء ملفك.',
+  },
+  suspended: { en: 'Account suspended', fr: 'Compte suspendu', ar: 'الحساب موقوف' },
+  suspendedText: {
+    en: 'Contact the association to have it restored.',
+    fr: 'Contactez l’association pour le rétablir.',
+    ar: 'تواصل مع الجمعية لإعادة تفعيله.',
+  },
+  noRecord: {
+    en: 'You have no member record',
+    fr: 'Vous n’avez pas de fiche de membre',
+    ar: 'ليس لديك سجل عضوية',
+  },
+  noRecordText: {
+    en: 'Shifts, swaps and the card belong to a member record. The groups’ rosters are in the officer area.',
+    fr: 'Gardes, échanges et carte dépendent d’une fiche de membre. Les plannings des groupes sont dans l’espace du bureau.',
+    ar: 'ترتبط المناوبات والتبادلات والبطاقة بسجل العضوية. تجد جداول المجموعات في فضاء المكتب.',
+  },
+  membersOnly: { en: 'For members only', fr: 'Réservé aux membres', ar: 'للأعضاء فقط' },
+  membersArea: { en: 'Members’ area', fr: 'Espace membres', ar: 'فضاء الأعضاء' },
+  whoMayJoin: {
+    en: 'For residents and assistant doctors registered with the association.',
+    fr: 'Pour les résidents et les assistants inscrits à l’association.',
+    ar: 'للأطباء المقيمين والمساعدين المسجّلين في الجمعية.',
+  },
+  perkRoster: {
+    en: 'Your roster, even offline',
+    fr: 'Votre planning, même hors ligne',
+    ar: 'جدولك، حتى دون اتصال',
+  },
+  perkSwaps: {
+    en: 'Swaps with colleagues',
+    fr: 'Des échanges entre collègues',
+    ar: 'تبادل المناوبات مع الزملاء',
+  },
+  perkCard: { en: 'Your member card', fr: 'Votre carte de membre', ar: 'بطاقة عضويتك' },
+  newsStayOpen: {
+    en: 'News stays open without an account.',
+    fr: 'Les actualités restent accessibles sans compte.',
+    ar: 'تبقى الأخبار متاحة دون حساب.',
+  },
+  signOut: { en: 'Sign out', fr: 'Se déconnecter', ar: 'تسجيل الخروج' },
+  signOutText: {
+    en: 'Your roster, notes and downloads are removed from this phone.',
+    fr: 'Votre planning, vos notes et vos téléchargements seront retirés de ce téléphone.',
+    ar: 'سيُحذف جدولك وملاحظاتك وتنزيلاتك من هذا الهاتف.',
+  },
+  unsentNotes: {
+    en: {
+      one: '{{count}} note has not been sent and will be lost.',
+      other: '{{count}} notes have not been sent and will be lost.',
+    },
+    fr: {
+      one: '{{count}} note n’a pas été envoyée et sera perdue.',
+      other: '{{count}} notes n’ont pas été envoyées et seront perdues.',
+    },
+    ar: {
+      one: 'ملاحظة واحدة لم تُرسل وستضيع.',
+      two: 'ملاحظتان لم تُرسلا وستضيعان.',
+      few: '{{count}} ملاحظات لم تُرسل وستضيع.',
+      other: '{{count}} ملاحظة لم تُرسل وستضيع.',
+    },
+  },
+} as const satisfies Phrases;

@@ -1,0 +1,34 @@
+import type { Group } from '@tanawub/shared/members';
+import { plainText, plainWords } from '@tanawub/shared/spelling';
+
+const wordsOf = (fullName: string) => fullName.trim().split(/\s+/);
+
+export const isArabic = (text: string) => /^[^a-zà-ÿ]*[\u0621-\u064a]/i.test(text);
+
+/** Arabic initials would join into a word, so an Arabic name gives one letter. */
+export function initialsOf(fullName: string): string {
+  const [first = '', ...rest] = wordsOf(fullName).map((word) => [...word][0] ?? '');
+  return (isArabic(fullName) ? first : first + (rest.at(-1) ?? '')).toUpperCase();
+}
+
+/** `Y. Belkacem`. Arabic names are not shortened. */
+export function shortName(fullName: string): string {
+  const [first = '', ...rest] = wordsOf(fullName);
+  return rest.length === 0 || isArabic(fullName) ? fullName : `${[...first][0]}. ${rest.join(' ')}`;
+}
+
+export const dotted = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+export const groupTitle = (group?: Group) => dotted(group?.service, group?.name);
+
+/** Returns a search that ignores case, accents and word order. */
+export function createSearch<Item>(items: Item[], textOf: (item: Item) => string) {
+  let texts: string[] | undefined;
+  return (typed: string): Item[] => {
+    const words = plainWords(typed);
+    if (words.length === 0) return items;
+    texts ??= items.map((item) => plainText(textOf(item)));
+    return items.filter((_, index) => words.every((word) => texts?.[index]?.includes(word)));
+  };
+}

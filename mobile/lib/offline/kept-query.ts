@@ -1,0 +1,36 @@
+import { queryOptions } from '@tanstack/react-query';
+import type { Core } from '../core';
+import { standingOf } from '../stores/session';
+import { shelfOf } from './shelf';
+
+/** The first word of a query's key. A write names the topics that it outdates. */
+export type Topic = 'roster' | 'swaps' | 'groups' | 'members' | 'imports';
+
+interface Read<Data> {
+  key: [Topic, ...(string | undefined)[]];
+  /** Returning `previous` itself means that nothing changed. */
+  fetch: (previous: Data | undefined) => Promise<Data>;
+  /** The same for everyone, so it outlives a sign-out. */
+  public?: boolean;
+}
+
+/** A server read that starts from its last answer in SQLite, and puts each new answer there. */
+export function keptQuery<Data>({ db, session }: Core, read: Read<Data>) {
+  const { user } = session.getState();
+  const reader = () => (read.public ? 'anyone' : standingOf(session.getState().user));
+  const askedBy = reader();
+  const shelf = shelfOf(db, user && !read.public ? `answers:${user.id}` : 'public');
+  const name = read.key.join('/');
+
+  return queryOptions<Data>({
+    queryKey: [...read.key, askedBy],
+    initialData: () => shelf.read<Data>(name),
+    initialDataUpdatedAt: 0,
+    async queryFn({ client, queryKey, signal }) {
+      const previous = client.getQueryData<Data>(queryKey);
+      const data = await read.fetch(previous);
+      if (data !== previous && !signal.aborted && reader() === askedBy) shelf.write(name, data);
+      return data;
+    },
+  });
+}

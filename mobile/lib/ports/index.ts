@@ -1,0 +1,16 @@
+import type { CreateAxiosDefaults } from 'axios';
+import type { Database } from './database';
+import type { PushChannel } from './push-channel';
+import type { SecureStore } from './secure-store';
+
+/** What an entry point hands to the app: all that only a phone, or only one build, can provide. */
+export interface Ports {
+  server: Pick<CreateAxiosDefaults, 'adapter'> & { baseURL: string };
+  openDatabase(): Promise<Database>;
+  secureStore: SecureStore;
+  /** Lays the app out in a direction. On a phone that takes a restart, if `mayRestart` allows. */
+  setDirection(direction: 'ltr' | 'rtl', mayRestart: boolean): void;
+  /** Calls back when the phone gains or loses its network. Returns the way to stop. */
+  watchNetwork(listener: () => void): () => void;
+  push?: PushChannel;
+}

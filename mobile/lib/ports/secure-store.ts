@@ -1,0 +1,8 @@
+export type SecretName = 'session-token';
+
+/** The keychain. `read` rejects while it is locked, which is not the same as an absent value. */
+export interface SecureStore {
+  read(name: SecretName): Promise<string | null>;
+  write(name: SecretName, value: string): Promise<void>;
+  erase(name: SecretName): Promise<void>;
+}

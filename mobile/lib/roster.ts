@@ -1,0 +1,45 @@
+import { byId, groupBy } from '@tanawub/shared/collections';
+import type { Roster, RosterFilter, Shift } from '@tanawub/shared/roster';
+import { overlaps } from '@tanawub/shared/shift-rules';
+import type { Tagged } from './api/client';
+import { getRoster } from './api/roster';
+import type { Core } from './core';
+import { keptQuery } from './offline/kept-query';
+
+export const rosterQuery = (core: Core, filter: RosterFilter = {}) =>
+  keptQuery<Tagged<Roster>>(core, {
+    key: ['roster', filter.groupId, filter.month],
+    fetch: (previous) => getRoster(core.api, filter, previous),
+  });
+
+function buildIndex(roster: Roster) {
+  const members = byId(roster.members);
+  const service = roster.shifts.filter((shift) => shift.groupId === roster.groupId);
+  const byAssignee = groupBy(roster.shifts, (shift) => shift.assigneeId);
+  for (const own of byAssignee.values()) own.sort((a, b) => (a.startsAt < b.startsAt ? -1 : 1));
+
+  return {
+    ...roster,
+    /** The group's own shifts, by start. */
+    service,
+    nameOf: (memberId: string) => members.get(memberId)?.fullName ?? '',
+    shiftsOf: (memberId: string): Shift[] => byAssignee.get(memberId) ?? [],
+    find: (shiftId: string) => roster.shifts.find((shift) => shift.id === shiftId),
+    alongside: (shift: Shift) =>
+      service.filter(
+        (other) =>
+          other.groupId === shift.groupId && other.id !== shift.id && overlaps(other, shift),
+      ),
+  };
+}
+
+export type RosterIndex = ReturnType<typeof buildIndex>;
+
+const indexes = new WeakMap<Roster, RosterIndex>();
+
+/** A roster with its look-ups, built once however many screens show it. */
+export function indexRoster(roster: Roster): RosterIndex {
+  const index = indexes.get(roster) ?? buildIndex(roster);
+  indexes.set(roster, index);
+  return index;
+}

@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Applicant } from '@tanawub/shared/members';
+import type { Shift } from '@tanawub/shared/roster';
+
+export type SwapBox = 'incoming' | 'outgoing';
+
+export type TabRoutes = {
+  Home: undefined;
+  Roster: undefined;
+  Swaps: { box: SwapBox } | undefined;
+  Community: undefined;
+  Card: undefined;
+};
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Settings: undefined;
+  Access: { creating: boolean } | undefined;
+  Profile: undefined;
+  /** `month` is set for a shift older than the roster that the phone keeps. */
+  Shift: { shiftId: string; month?: string };
+  RequestSwap: { shiftId: string };
+  Officer: undefined;
+  Applicants: undefined;
+  Applicant: { applicant: Applicant };
+  GroupShifts: undefined;
+  ShiftForm: { groupId: string; shift?: Shift };
+  Import: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation is typed
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,24 @@
+import { createAccount } from './account';
+import { openCore } from './core';
+import { createNoteQueue } from './offline/note-queue';
+import type { Ports } from './ports';
+
+async function start(ports: Ports) {
+  const core = await openCore(ports);
+  // The keychain outlives a reinstall on iOS; the database does not.
+  if (!core.session.getState().user) await ports.secureStore.erase('session-token');
+  return { ...core, notes: createNoteQueue(core), account: createAccount(core, []) };
+}
+
+/** The app without its screens. */
+export type Runtime = Awaited<ReturnType<typeof start>>;
+
+const started = new WeakMap<Ports, Promise<Runtime>>();
+
+/** The screens and the background task share one runtime. A start that failed is tried anew. */
+export function runtimeFor(ports: Ports): Promise<Runtime> {
+  const runtime = started.get(ports) ?? start(ports);
+  started.set(ports, runtime);
+  runtime.catch(() => started.delete(ports));
+  return runtime;
+}

@@ -1,0 +1,21 @@
+import type { PreferencesInput, User } from '@tanawub/shared/accounts';
+
+export interface SessionState {
+  user: User | null;
+  /** Changed on this phone, and not yet on the server. */
+  unsentPreferences: PreferencesInput | null;
+  /** Whom the server signed out. What they kept on the phone waits for their return. */
+  interrupted: User | null;
+}
+
+export const signedOut: SessionState = { user: null, unsentPreferences: null, interrupted: null };
+
+/** Changes whenever what was read earlier may no longer be shown. */
+export const standingOf = (user: User | null) =>
+  user ? `${user.id} ${user.status} ${user.memberId}` : 'guest';
+
+/** What a new account still has to do before an officer can verify it. */
+export function nextStepOf(user: User): 'confirm' | 'profile' | undefined {
+  if (!user.emailConfirmed) return 'confirm';
+  return user.status === 'pending' && !user.fullName ? 'profile' : undefined;
+}

@@ -1,0 +1,53 @@
+import type { RosterMember, Slot } from '@tanawub/shared/roster';
+import { hasStarted, strainOf, type Strain } from '@tanawub/shared/shift-rules';
+import type { Swap, SwapSide } from '@tanawub/shared/swaps';
+import type { Tagged } from './api/client';
+import { getSwaps } from './api/swaps';
+import type { Core } from './core';
+import { keptQuery } from './offline/kept-query';
+import type { RosterIndex } from './roster';
+
+export const swapsQuery = (core: Core) =>
+  keptQuery<Tagged<{ swaps: Swap[] }>>(core, {
+    key: ['swaps'],
+    fetch: (previous) => getSwaps(core.api, previous),
+  });
+
+/** A request whose shift has begun is expired, also on a phone that has not heard so yet. */
+export function asOf(swap: Swap, now: number): Swap {
+  const begun = [swap.fromShift, swap.toShift].some((shift) => shift && hasStarted(shift, now));
+  return swap.status === 'pending' && begun
+    ? { ...swap, status: 'expired', expiryReason: 'shift_started' }
+    : swap;
+}
+
+function strainOn(roster: RosterIndex, memberId: string, takes: Slot | null, gives: Slot | null) {
+  if (!takes) return undefined;
+  const kept = roster.shiftsOf(memberId).filter(({ id }) => id !== gives?.id && id !== takes.id);
+  return strainOf(takes, [...kept, ...roster.busy.filter((duty) => duty.assigneeId === memberId)]);
+}
+
+/** What an exchange would do to the rest of the reader and of the other person. */
+export function strainsOf(roster: RosterIndex, memberId: string, side: SwapSide) {
+  return {
+    mine: strainOn(roster, memberId, side.takes, side.gives),
+    theirs: strainOn(roster, side.otherMemberId, side.gives, side.takes),
+  };
+}
+
+export interface Colleague extends RosterMember {
+  userId: string;
+  strain?: Strain;
+}
+
+/** Those who can be asked to take a shift, the most rested first. */
+export function colleaguesFor(roster: RosterIndex, memberId: string, shift: Slot): Colleague[] {
+  const rank = ({ strain }: Colleague) => (strain ? { rest: 1, overlap: 2 }[strain.kind] : 0);
+  return roster.members
+    .flatMap(({ userId, ...member }) =>
+      userId && member.id !== memberId
+        ? { ...member, userId, strain: strainOn(roster, member.id, shift, null) }
+        : [],
+    )
+    .sort((a, b) => rank(a) - rank(b));
+}
