@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { Root } from '@/app/root';
+import { mountPanel } from './panel/panel';
+import { phonePorts } from './phone';
+import { createBrowserPhone } from './stand-ins/browser-phone';
+
+function browserPorts() {
+  const phone = createBrowserPhone();
+  mountPanel(phone);
+  return phone.ports;
+}
+
+const ports = Platform.OS === 'web' ? browserPorts() : phonePorts();
+
+registerRootComponent(() => <Root ports={ports} />);

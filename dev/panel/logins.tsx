@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { signIn } from '@/lib/api/accounts';
+import { explain } from '@/lib/i18n';
+import { runtimeFor } from '@/lib/runtime';
+import logins from '../logins.json';
+import type { BrowserPhone } from '../stand-ins/browser-phone';
+
+export function Logins({ phone }: { phone: BrowserPhone }) {
+  const { cut } = useStore(phone.network);
+  const [failure, setFailure] = useState('');
+
+  async function become(login: (typeof logins)[number]) {
+    const { api, account } = await runtimeFor(phone.ports);
+    const session = await signIn(api, login);
+    await account.leave();
+    await account.enter(session);
+    phone.tray.setState({ notices: [] });
+  }
+
+  return (
+    <section>
+      <h2>This phone</h2>
+      <div className="tools">
+        {logins.map((login) => (
+          <button
+            key={login.email}
+            onClick={() =>
+              void become(login)
+                .then(() => '', explain)
+                .then(setFailure)
+            }
+          >
+            <b>{login.email.split('.')[0]}</b>
+            <small>{login.role}</small>
+          </button>
+        ))}
+        <label>
+          <input
+            type="checkbox"
+            checked={cut}
+            onChange={() => phone.network.setState({ cut: !cut })}
+          />
+          Airplane mode
+        </label>
+      </div>
+      <small>
+        {failure || 'Each tab is its own phone. Open a second one to play both sides of a swap.'}
+      </small>
+    </section>
+  );
+}

@@ -1,0 +1,18 @@
+import { sql } from 'drizzle-orm';
+import type { Context } from '@tanawub/server/context';
+import { users } from '@tanawub/server/db/schema/accounts';
+import { seedPeople } from './people';
+import { seedRoster } from './roster';
+import { seedSwaps } from './swaps';
+
+/** Fills a database that has no account with a sample association, dated from today. */
+export async function seedOnce(context: Context): Promise<void> {
+  if ((await context.db.$count(users)) > 0) return;
+  const people = await seedPeople(context);
+  await seedRoster(context, people);
+  await seedSwaps(context, people);
+  // Made-up history sends no mail.
+  await context.db.execute(
+    sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`,
+  );
+}

@@ -1,0 +1,68 @@
+import type { Context } from '@tanawub/server/context';
+import { one } from '@tanawub/server/db/rows';
+import { saveNote } from '@tanawub/server/services/roster/notes';
+import { readOwnShifts } from '@tanawub/server/services/roster/own-shifts';
+import { answerSwap } from '@tanawub/server/services/swaps/answer';
+import { requestSwap } from '@tanawub/server/services/swaps/request';
+import { earlier } from './earlier';
+import type { People } from './people';
+
+/** `gives` and `takes` count along each person's coming shifts. */
+const REQUESTS = [
+  {
+    from: 'Walid',
+    to: 'Yasmine',
+    gives: 4,
+    takes: 5,
+    hoursAgo: 120,
+    answer: 'accept',
+    message: '',
+  },
+  {
+    from: 'Yasmine',
+    to: 'Anis',
+    gives: 3,
+    takes: null,
+    hoursAgo: 70,
+    answer: 'decline',
+    message: '',
+  },
+  { from: 'Salma', to: 'Yasmine', gives: 3, takes: null, hoursAgo: 20, answer: null, message: '' },
+  {
+    from: 'Yasmine',
+    to: 'Hamza',
+    gives: 4,
+    takes: 3,
+    hoursAgo: 3,
+    answer: null,
+    message: 'Je suis en formation ce jour-là. On échange\u00A0?',
+  },
+  {
+    from: 'Sara',
+    to: 'Yasmine',
+    gives: 1,
+    takes: 2,
+    hoursAgo: 0.4,
+    answer: null,
+    message: 'Ma sœur se marie ce jour-là. Merci d’avance\u00A0!',
+  },
+] as const;
+
+export async function seedSwaps(context: Context, { named }: People): Promise<void> {
+  const shiftOf = async (name: string, index: number) =>
+    one((await readOwnShifts(context, named(name))).shifts.slice(index)).id;
+
+  for (const { from, to, gives, takes, hoursAgo, answer, message } of REQUESTS) {
+    const { id } = await requestSwap(earlier(context, hoursAgo), named(from), {
+      toUserId: named(to).id,
+      fromShiftId: await shiftOf(from, gives),
+      toShiftId: takes === null ? null : await shiftOf(to, takes),
+      message,
+    });
+    if (answer) await answerSwap(earlier(context, hoursAgo - 1), named(to), id, answer);
+  }
+
+  await saveNote(context, named('Yasmine'), await shiftOf('Yasmine', 0), {
+    text: 'Relève avec Karim à 19:45.\nRécupérer le bip au secrétariat.\nPréparer le staff du matin.',
+  });
+}

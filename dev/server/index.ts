@@ -1,0 +1,27 @@
+import { readSettings } from '@tanawub/server/config/settings';
+import { launch, openContext } from '@tanawub/server/launch';
+import logins from '../logins.json' with { type: 'json' };
+import { seedOnce } from '../seed';
+import { openMailbox } from './mailbox';
+import { createDatabaseIfMissing, findPostgres } from './postgres';
+import { browserFront, localEnvironment } from './surroundings';
+
+try {
+  const databaseUrl = await findPostgres();
+  await createDatabaseIfMissing(databaseUrl);
+  const mailbox = await openMailbox(({ to, subject, text }) =>
+    console.log(`\nMail to ${to}: ${subject}\n${text.replace(/^/gm, '  ')}`),
+  );
+  const local = localEnvironment(databaseUrl, mailbox);
+  const settings = readSettings({ ...local, ...process.env, SMTP_URL: local.SMTP_URL });
+  const context = await openContext(settings);
+  await seedOnce(context);
+  const { port } = await launch(context, settings, browserFront(mailbox));
+
+  console.log(`\nAPI  http://localhost:${port}`);
+  if (process.argv.includes('--with-app')) console.log('App  http://localhost:8081');
+  console.table(logins);
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+}
