@@ -1,0 +1,57 @@
+import { login, tour } from './tour';
+
+tour('roster', login('member'), async ({ shot, press, open, all, back, page }) => {
+  await shot('roster-mine');
+  await all('shift-row').first().click();
+  await shot('shift');
+  await press('swaps.request');
+  await shot('swap-request-empty');
+  await page.getByRole('radio').first().click();
+  await page.getByRole('radio').nth(5).click();
+  await shot('swap-request');
+  await press('common.close');
+  await back();
+  await open('roster.service');
+  await shot('roster-service');
+  await press('roster.showMonth');
+  await shot('roster-month');
+});
+
+tour('swaps', login('member'), async ({ shot, open, cutNetwork, text, words }) => {
+  await open('swaps.title');
+  await shot('swaps-incoming');
+  await open('swaps.outgoing');
+  await cutNetwork();
+  await text(words('common.offline')).waitFor();
+  await shot('swaps-outgoing-offline');
+});
+
+tour('no swaps', login('member', 1), async ({ shot, open }) => {
+  await open('swaps.title');
+  await open('swaps.outgoing');
+  await shot('swaps-empty');
+});
+
+tour('note conflict', login('member'), async ({ shot, all, field, text, words, world }) => {
+  await all('shift-row').first().click();
+  await text(words('roster.saved')).waitFor();
+  await world.sql("update notes set text = 'Staff déplacé à 8:30.', version = 9");
+  await field(words('roster.note')).fill('Relève avec Karim à 19:30.');
+  await text(words('roster.keepBoth')).waitFor();
+  await shot('shift-note-conflict');
+});
+
+tour(
+  'officer shifts',
+  login('officer'),
+  async ({ shot, press, all, tap, words, openOfficerArea }) => {
+    await openOfficerArea();
+    await shot('officer');
+    await press('roster.manage');
+    await shot('officer-shifts');
+    await all('shift-row').first().click();
+    await shot('officer-shift-form');
+    await tap(`${words('roster.assignee')},`);
+    await shot('member-picker');
+  },
+);

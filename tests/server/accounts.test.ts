@@ -1,0 +1,147 @@
+import { expect } from 'vitest';
+import { codeIn, PASSWORD } from '../support/builders';
+import { outcome, test } from '../support/server-test';
+
+const email = 'nadia@example.org';
+
+async function signUp(world, fields = {}) {
+  const { body } = await world.guest
+    .post('/auth/signup', { email, password: PASSWORD, ...fields })
+    .expect(201);
+  const [mail] = await world.takeMail();
+  return { ...body.user, token: body.token, code: mail && codeIn(mail), ...world.as(body.token) };
+}
+
+const confirm = (account, code = account.code) => account.post('/auth/confirm', { code });
+
+test('from sign-up to the roster', async ({ world, ward: { group, officer } }) => {
+  const record = await world.record(group, 'Nadia Mernissi');
+  const nadia = await signUp(world, { email: ' Nadia@Example.org ' });
+  const link = () => officer.post(`/users/${nadia.id}/link`, { memberId: record.id });
+  const profile = {
+    fullName: 'MERNISI Nadia',
+    memberStatus: 'assistant',
+    hospital: 'CHU',
+    service: 'Cardio',
+    groupId: null,
+  };
+  expect(nadia).toMatchObject({
+    email,
+    status: 'pending',
+    emailConfirmed: false,
+    pushEnabled: true,
+  });
+  expect(outcome(await link())).toBe('409 email_unconfirmed');
+
+  await confirm(nadia).expect(200);
+  await nadia.put('/account/profile', profile).expect(200);
+  expect(outcome(await nadia.get('/shifts'))).toBe('403 members_only');
+  expect((await officer.get('/users/pending')).body.users).toMatchObject([
+    { id: nadia.id, suggestions: [{ id: record.id }] },
+  ]);
+
+  for (const _attempt of [1, 2]) await link().expect(200);
+  expect((await nadia.get('/account')).body).toMatchObject({
+    status: 'active',
+    role: 'member',
+    fullName: 'Nadia Mernissi',
+    memberStatus: 'resident',
+    groupId: group.id,
+  });
+  await nadia.get('/shifts').expect(200);
+  expect(outcome(await nadia.put('/account/profile', profile))).toBe('403 profile_locked');
+});
+
+test('a record takes one account', async ({ world, ward: { amina, officer } }) => {
+  const { id } = await world.account();
+  expect(outcome(await officer.post(`/users/${id}/link`, { memberId: amina.memberId }))).toBe(
+    '409 member_already_linked',
+  );
+});
+
+test('nobody grants themselves anything', async ({ world }) => {
+  const nadia = await signUp(world, { role: 'officer', status: 'active' });
+  const { body } = await nadia.patch('/account', {
+    locale: 'ar',
+    role: 'officer',
+    emailConfirmed: true,
+  });
+  expect(body).toMatchObject({
+    locale: 'ar',
+    role: 'guest',
+    status: 'pending',
+    emailConfirmed: false,
+  });
+});
+
+test('passwords and tokens are stored hashed, and signing out ends one session', async ({
+  world,
+}) => {
+  const first = await signUp(world);
+  const repeated = await signUp(world);
+  expect(repeated.id).toBe(first.id);
+  const stored = JSON.stringify(
+    await world.sql('select * from users join sessions on user_id = id'),
+  );
+  expect(stored).toContain('$argon2id$');
+  for (const secret of [PASSWORD, first.token]) expect(stored).not.toContain(secret);
+
+  await first.post('/auth/signout').expect(204);
+  expect(outcome(await first.get('/account'))).toBe('401 signed_out');
+  await repeated.get('/account').expect(200);
+});
+
+test('a code allows five tries and fifteen minutes', async ({ world }) => {
+  const nadia = await signUp(world);
+  const resend = async () => {
+    await nadia.post('/auth/resend').expect(204);
+    return codeIn((await world.takeMail())[0]);
+  };
+  await Promise.all([1, 2, 3, 4, 5].map(() => confirm(nadia, 'abcdef').expect(400)));
+  expect(outcome(await confirm(nadia))).toBe('400 wrong_code');
+
+  const late = await resend();
+  world.advance(15 * 60_000);
+  expect(outcome(await confirm(nadia, late))).toBe('400 wrong_code');
+
+  const inArabicDigits = (await resend()).replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
+  expect((await confirm(nadia, inArabicDigits)).body.emailConfirmed).toBe(true);
+});
+
+test('a code proves only the address that it went to', async ({ world }) => {
+  const nadia = await signUp(world);
+  await world.sql("update users set email = 'someone.else@example.org'");
+  expect(outcome(await confirm(nadia))).toBe('400 wrong_code');
+
+  await nadia.put('/account/email', { email: 'right@example.org' }).expect(200);
+  const [mail] = await world.takeMail();
+  expect((await confirm(nadia, codeIn(mail))).body).toMatchObject({
+    email: mail.to,
+    emailConfirmed: true,
+  });
+  expect(outcome(await nadia.put('/account/email', { email }))).toBe('409 email_already_confirmed');
+});
+
+test('an unconfirmed address yields to whoever proves it', async ({ world }) => {
+  const earlier = { email, password: 'typed by mistake' };
+  const mistaken = await signUp(world, earlier);
+  await confirm(await signUp(world)).expect(200);
+  expect(outcome(await mistaken.get('/account'))).toBe('401 signed_out');
+  expect(outcome(await world.guest.post('/auth/signin', earlier))).toBe('401 wrong_credentials');
+  expect(outcome(await world.guest.post('/auth/signup', earlier))).toBe('409 email_taken');
+});
+
+test('wrong passwords are limited per address, alike for one without an account', async ({
+  world,
+  ward: { amina, bilal },
+}) => {
+  for (const address of [amina.email, 'nobody@example.org']) {
+    const answers = [];
+    for (let attempt = 0; attempt < 11; attempt++)
+      answers.push(
+        outcome(await world.guest.post('/auth/signin', { email: address, password: 'wrong' })),
+      );
+    expect(answers).toEqual([...Array(10).fill('401 wrong_credentials'), '429 too_many_requests']);
+  }
+  await world.guest.post('/auth/signin', { email: bilal.email, password: PASSWORD }).expect(200);
+});

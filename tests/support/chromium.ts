@@ -1,0 +1,16 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const onPath = ['chromium', 'chromium-browser', 'google-chrome']
+  .flatMap((name) =>
+    process.env.PATH.split(path.delimiter).map((folder) => path.join(folder, name)),
+  )
+  .find(existsSync);
+
+const executablePath = process.env.CHROMIUM_PATH ?? onPath;
+if (!executablePath) throw new Error('Put chromium on PATH, or set CHROMIUM_PATH');
+
+export const launchOptions = {
+  executablePath,
+  args: ['--disable-quic', '--font-render-hinting=none', '--disable-lcd-text'],
+};

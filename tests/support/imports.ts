@@ -1,0 +1,53 @@
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+export const samplePath = (name) => fileURLToPath(new URL(`rosters/${name}`, import.meta.url));
+export const sample = (name) => readFileSync(samplePath(name));
+
+export const csv = (...rows) => ['date,start,end,location,member_name', ...rows].join('\n');
+
+/** The group that the sample files were written for. */
+export async function sampleGroup(world) {
+  const group = await world.group('Group B');
+  const amina = await world.member(group, 'Amina Benali');
+  const youssef = await world.member(group, 'Youssef El Idrissi');
+  const helene = await world.member(group, 'Hélène Traoré');
+  const namesakes = [
+    await world.record(group, 'Mohamed Alaoui', {
+      memberNumber: '21-00958',
+      memberStatus: 'assistant',
+    }),
+    await world.record(group, 'Mohamed Alaoui', { memberNumber: '25-03102' }),
+  ];
+  for (const name of ['أحمد بن عيسى', 'فاطمة الزهراء']) await world.record(group, name);
+  const officer = await world.officer();
+  return { group, amina, youssef, helene, namesakes, officer, ...importerFor(officer, group) };
+}
+
+/** The calls that the import screen makes. */
+export function importerFor(officer, { id: groupId }) {
+  const upload = (content, name = 'roster.csv') =>
+    officer
+      .post('/imports/preview')
+      .field('groupId', groupId)
+      .attach('file', Buffer.from(content), name);
+
+  async function preview(content, choices?) {
+    const { body } = await upload(content).expect(200);
+    if (!choices) return body;
+    const { fileName, fileRows } = body;
+    return (
+      await officer.post('/imports/preview', { groupId, fileName, fileRows, choices }).expect(200)
+    ).body;
+  }
+
+  const confirm = ({ fileName, fileRows, basis }, choices?, id?) =>
+    officer.post('/imports', { id, groupId, fileName, fileRows, basis, choices });
+
+  const importFile = async (content, choices?) =>
+    (await confirm(await preview(content, choices), choices).expect(201)).body;
+
+  const roster = async () => (await officer.get(`/shifts?groupId=${groupId}`)).body.shifts;
+
+  return { upload, preview, confirm, importFile, roster };
+}

@@ -1,0 +1,15 @@
+import { test as base } from 'vitest';
+import { createWorld } from './world';
+
+export const test = base.extend({
+  async world({}, provide) {
+    const world = await createWorld();
+    await provide(world);
+    await world.close();
+  },
+  ward: async ({ world }, provide) => provide(await world.ward()),
+});
+
+/** A response as `409 shift_held`, or as its status alone when it is no refusal. */
+export const outcome = ({ status, body }) =>
+  status < 400 ? String(status) : `${status} ${body.code}`;
