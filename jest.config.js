@@ -31,6 +31,7 @@ export default {
       `/node_modules/(?!${untranspiled.join('|')})`,
       '/react-native-(reanimated|worklets)/plugin/',
       '/@react-native/babel-preset/',
+      '/(nativewind|react-native-css-interop)/(dist/)?babel',
     ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/mobile/$1',

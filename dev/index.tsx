@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { Root } from '@/app/root';
+import { refreshInBackground } from '@/lib/background';
 import { mountPanel } from './panel/panel';
 import { phonePorts } from './phone';
 import { createBrowserPhone } from './stand-ins/browser-phone';
@@ -13,4 +14,5 @@ function browserPorts() {
 
 const ports = Platform.OS === 'web' ? browserPorts() : phonePorts();
 
+ports.backgroundTask.define(() => refreshInBackground(ports));
 registerRootComponent(() => <Root ports={ports} />);

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { createRoot } from 'react-dom/client';
 import type { BrowserPhone } from '../stand-ins/browser-phone';
+import { Calendar } from './calendar';
 import { Logins } from './logins';
 import { Mailbox } from './mailbox';
 import './panel.css';
@@ -18,6 +19,7 @@ function Panel({ phone }: { phone: BrowserPhone }) {
     <div className="panel">
       <Logins phone={phone} />
       <Tray phone={phone} />
+      <Calendar phone={phone} />
       <Mailbox address={phone.ports.server.baseURL} />
     </div>
   );

@@ -78,18 +78,16 @@ export async function seedPeople({ db, clock }: Context) {
     .insert(groups)
     .values({ service: 'Réanimation', name: 'Groupe A', hospital: 'Hôpital des Oliviers' });
   const { groupId, hospital, service } = one(teams);
-  await db
-    .insert(users)
-    .values(
-      APPLICANTS.map((fullName) => ({
-        ...account,
-        email: emailOf(fullName),
-        fullName,
-        groupId,
-        hospital,
-        service,
-      })),
-    );
+  await db.insert(users).values(
+    APPLICANTS.map((fullName) => ({
+      ...account,
+      email: emailOf(fullName),
+      fullName,
+      groupId,
+      hospital,
+      service,
+    })),
+  );
 
   const accounts = (await selectUsers(db)).map(({ user }) => user).filter(isActiveMember);
   const named = (firstName: string): ActiveMember =>

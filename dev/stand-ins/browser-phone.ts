@@ -1,11 +1,14 @@
 import { getAdapter } from 'axios';
 import type { Ports } from '@/lib/ports';
+import { createTabCalendar } from './calendar/tab-calendar';
 import { createPollingPush, type Notice } from './polling-push';
 import { openTabDatabase, tabSecureStore, tabStore } from './tab-storage';
 
 /** A phone made of a browser tab: its ports, and the state that the panel shows and changes. */
 export function createBrowserPhone() {
   const port = process.env.EXPO_PUBLIC_API_PORT;
+  const options = new URLSearchParams(location.search);
+  const calendar = createTabCalendar(options.get('os') === 'android' ? 'android' : 'ios');
   const network = tabStore('network', { cut: false });
   const tray = tabStore('tray', { notices: [] as Notice[] });
 
@@ -31,6 +34,10 @@ export function createBrowserPhone() {
     server,
     openDatabase: openTabDatabase,
     secureStore: tabSecureStore,
+    calendar: calendar.port,
+    // A tab has no scheduler. The panel has a button that runs the task.
+    backgroundTask: { define() {}, async setScheduled() {} },
+    openSystemSettings: () => calendar.permit(true),
     setDirection: (direction) => (document.documentElement.dir = direction),
     watchNetwork(listener) {
       const stop = new AbortController();
@@ -39,10 +46,10 @@ export function createBrowserPhone() {
       return () => stop.abort();
     },
     // `?push=off` runs the app as a release build does, with no channel.
-    push: new URLSearchParams(location.search).get('push') === 'off' ? undefined : push,
+    push: options.get('push') === 'off' ? undefined : push,
   };
 
-  return { ports, network, tray, tap: push.tap };
+  return { ports, network, calendar, tray, tap: push.tap };
 }
 
 export type BrowserPhone = ReturnType<typeof createBrowserPhone>;

@@ -7,6 +7,7 @@ import type { Routes } from '@/lib/routes';
 import { AccessScreen } from './account/access';
 import { ProfileScreen } from './account/profile';
 import { SettingsScreen } from './account/settings';
+import { CalendarScreen } from './member/calendar';
 import { RequestSwapScreen } from './member/request-swap';
 import { ShiftScreen } from './member/shift';
 import { ApplicantScreen } from './officer/applicant';
@@ -43,6 +44,7 @@ export function Navigation() {
         {isActiveMember(user) && (
           <>
             <Stack.Screen name="Shift" component={ShiftScreen} />
+            <Stack.Screen name="Calendar" component={CalendarScreen} />
             <Stack.Screen
               name="RequestSwap"
               component={RequestSwapScreen}

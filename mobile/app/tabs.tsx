@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useCalendarFollowing } from '@/hooks/calendar';
 import { useFreshness } from '@/hooks/freshness';
 import { usePushChannel } from '@/hooks/push';
 import { useRuntime } from '@/hooks/runtime';
@@ -19,6 +20,7 @@ function Upkeep({ navigation }: Pick<ScreenProps<'Tabs'>, 'navigation'>) {
   const interrupted = useStore(useRuntime().session, (session) => session.interrupted !== null);
   useFreshness();
   usePushChannel();
+  useCalendarFollowing();
   useEffect(() => {
     if (interrupted) navigation.navigate('Access');
   }, [interrupted, navigation]);

@@ -4,7 +4,6 @@ import { SECOND } from '@tanawub/shared/time';
 import { nothing } from '@/lib/api/client';
 import type { Topic } from '@/lib/offline/kept-query';
 import type { Runtime } from '@/lib/runtime';
-import { useRoster } from './roster';
 import { useMember, useOffline, useRuntime } from './runtime';
 
 const POLL_EVERY = 30 * SECOND;
@@ -20,11 +19,9 @@ export function useFreshness(): void {
   const runtime = useRuntime();
   const offline = useOffline();
   const memberId = useMember()?.memberId;
-  // The roster is followed from any tab. The tab bar's badge does the same for swaps.
-  useRoster();
 
   useEffect(() => {
-    const { account, connection, notes, ports, queries } = runtime;
+    const { account, calendar, connection, notes, ports, queries } = runtime;
 
     function refresh(topics?: Topic[]) {
       void account.refresh();
@@ -35,6 +32,7 @@ export function useFreshness(): void {
       if (!memberId) return;
       void notes.flush();
       if (!topics) notes.pull().catch(ignore);
+      if (!topics || calendar.store.getState().pause) void calendar.sync();
     }
 
     refresh();

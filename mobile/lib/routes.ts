@@ -21,6 +21,7 @@ export type Routes = {
   /** `month` is set for a shift older than the roster that the phone keeps. */
   Shift: { shiftId: string; month?: string };
   RequestSwap: { shiftId: string };
+  Calendar: undefined;
   Officer: undefined;
   Applicants: undefined;
   Applicant: { applicant: Applicant };
@@ -32,7 +33,6 @@ export type Routes = {
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation is typed
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends Routes {}

@@ -1,4 +1,6 @@
 import { createAccount } from './account';
+import { createCalendarSync } from './calendar';
+import { eraseLinks } from './calendar/links';
 import { openCore } from './core';
 import { createNoteQueue } from './offline/note-queue';
 import type { Ports } from './ports';
@@ -7,7 +9,13 @@ async function start(ports: Ports) {
   const core = await openCore(ports);
   // The keychain outlives a reinstall on iOS; the database does not.
   if (!core.session.getState().user) await ports.secureStore.erase('session-token');
-  return { ...core, notes: createNoteQueue(core), account: createAccount(core, []) };
+  const account = createAccount(core, [(userId) => eraseLinks(core.db, userId)]);
+  return {
+    ...core,
+    account,
+    notes: createNoteQueue(core),
+    calendar: createCalendarSync(core, account.prefer),
+  };
 }
 
 /** The app without its screens. */

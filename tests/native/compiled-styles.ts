@@ -2,6 +2,7 @@
 import { execSync } from 'node:child_process';
 import { Platform } from 'react-native';
 import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn';
+import 'react-native-css-interop/dist/runtime/components';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 
 const css = execSync('npx tailwindcss --input global.css', {

@@ -12,7 +12,7 @@ jest.mock(
 // The real adapter runs, over sql.js in place of the native module.
 jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync() {
-    const sqlite = new (await jest.requireActual('sql.js/dist/sql-asm.js')()).Database();
+    const sqlite = new (await jest.requireActual('sql.js/dist/sql-wasm-inline.js')()).Database();
     const { run, all } = jest.requireActual('../../dev/stand-ins/database').databaseOver(sqlite);
     return {
       execAsync: async (statements) => sqlite.exec(statements),

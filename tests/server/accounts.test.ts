@@ -40,7 +40,7 @@ test('from sign-up to the roster', async ({ world, ward: { group, officer } }) =
     { id: nadia.id, suggestions: [{ id: record.id }] },
   ]);
 
-  for (const _attempt of [1, 2]) await link().expect(200);
+  for (let attempt = 0; attempt < 2; attempt++) await link().expect(200);
   expect((await nadia.get('/account')).body).toMatchObject({
     status: 'active',
     role: 'member',

@@ -95,7 +95,7 @@ describe('officers', () => {
     expect(outcome(await officer.patch(`/shifts/${aminas.id}`, { ...edit, version: 1 }))).toBe(
       '409 shift_outdated',
     );
-    for (const _attempt of [1, 2])
+    for (let attempt = 0; attempt < 2; attempt++)
       expect(
         (await officer.patch(`/shifts/${aminas.id}`, { ...edit, version: 2 })).body.version,
       ).toBe(3);

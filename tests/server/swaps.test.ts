@@ -136,7 +136,7 @@ describe('expiry', () => {
     await officer.patch(`/shifts/${bilals.id}`, { location: 'Theatre' }).expect(200);
     expect(await statuses(bilal)).toEqual(['pending']);
 
-    for (const _attempt of [1, 2]) {
+    for (let attempt = 0; attempt < 2; attempt++) {
       const { body } = await bilal.post(`/swaps/${id}/accept`).expect(409);
       expect(body).toEqual({ code: 'shift_changed', message: 'Shift changed, request expired' });
     }

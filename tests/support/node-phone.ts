@@ -19,7 +19,7 @@ export const networks = {
 };
 
 /** The app without its screens. Its storage outlives `start`, which is a cold start each time. */
-export function nodePhone(baseURL, morePorts = {}, transport = getAdapter('http')) {
+export function nodePhone(baseURL, morePorts = (_isAlive) => ({}), transport = getAdapter('http')) {
   const sqlite = new engine.Database();
   let life = 0;
 
@@ -59,8 +59,13 @@ export function nodePhone(baseURL, morePorts = {}, transport = getAdapter('http'
           write: async (name, value) => void phone.secrets.set(name, value),
           erase: async (name) => void phone.secrets.delete(name),
         },
-        ...morePorts,
+        ...morePorts(() => born === life),
       };
+    },
+
+    discard() {
+      life++;
+      sqlite.close();
     },
 
     async start(user?) {

@@ -6,6 +6,7 @@ import { isActiveMember, isOfficer, type User } from '@tanawub/shared/accounts';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { LanguageChoice } from '@/components/account/language-choice';
 import { SignOutRow } from '@/components/account/sign-out-row';
+import { CalendarRow } from '@/components/calendar/calendar-row';
 import { PersonCard } from '@/components/members/person-card';
 import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
@@ -102,6 +103,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
                 on={user.pushEnabled}
                 onChange={(pushEnabled) => account.prefer({ pushEnabled })}
               />
+              <CalendarRow />
             </RowCard>
           </Section>
         )}

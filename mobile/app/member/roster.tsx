@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { ActiveMember } from '@tanawub/shared/accounts';
 import { MembersOnly } from '@/components/account/members-only';
 import { TabPage } from '@/components/account/tab-page';
+import { SyncAlert } from '@/components/calendar/sync-status';
 import { LayoutButton, MonthView } from '@/components/roster/month-view';
 import { OwnList } from '@/components/roster/own-list';
 import { ServiceList } from '@/components/roster/service-list';
@@ -45,6 +46,7 @@ function Roster({ member }: { member: ActiveMember }) {
           <Segmented options={scopes} value={onlyOwn} onChange={setOnlyOwn} className="flex-1" />
           <LayoutButton monthly={monthly} onChange={setMonthly} />
         </View>
+        <SyncAlert />
         {conflicted && (
           <Notice text={t('roster.noteToSettle')} onPress={() => onOpen({ id: conflicted })} />
         )}

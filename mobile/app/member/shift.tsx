@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isOfficer } from '@tanawub/shared/accounts';
 import type { Shift } from '@tanawub/shared/roster';
 import { endsNextDay, hasEnded } from '@tanawub/shared/shift-rules';
+import { AddToCalendarButton } from '@/components/calendar/add-button';
 import { NoteEditor } from '@/components/roster/note-editor';
 import { ShiftHero } from '@/components/roster/shift-hero';
 import { ServiceRow } from '@/components/roster/shift-rows';
@@ -60,7 +61,12 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>) {
       onPress={() => navigation.navigate('ShiftForm', { groupId: shift.groupId, shift })}
     />
   );
-  const footer = shift && own && !hasEnded(shift, now) && <RequestSwapButton shift={shift} />;
+  const footer = shift && roster && !hasEnded(shift, now) && (
+    <>
+      <RequestSwapButton shift={shift} />
+      <AddToCalendarButton shift={shift} assigneeName={roster.nameOf(shift.assigneeId)} />
+    </>
+  );
 
   return (
     <StackPage title={t('roster.detail')} action={edit} footer={footer}>

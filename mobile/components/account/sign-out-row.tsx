@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnsentNoteCount } from '@/hooks/roster';
 import { useRuntime } from '@/hooks/runtime';
+import { useRemovalOffer } from '../calendar/removal-offer';
 import { Icon } from '../ui/icon';
 import { Notice } from '../ui/notice';
 import { Row } from '../ui/row';
@@ -13,10 +14,12 @@ export function SignOutRow() {
   const navigation = useNavigation();
   const { account } = useRuntime();
   const unsent = useUnsentNoteCount();
+  const { offer, removeIfAsked } = useRemovalOffer();
   const [asking, setAsking] = useState(false);
   const label = t('account.signOut');
 
   async function signOut() {
+    await removeIfAsked();
     await account.leave();
     navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
   }
@@ -42,6 +45,7 @@ export function SignOutRow() {
               className="mb-2"
             />
           )}
+          {offer}
         </ConfirmSheet>
       )}
     </>

@@ -1,5 +1,9 @@
+import * as ExpoCalendar from 'expo-calendar';
 import { addNetworkStateListener } from 'expo-network';
+import { Linking, Platform } from 'react-native';
 import type { Ports } from '../ports';
+import { backgroundTask } from './background-task';
+import { calendarOver } from './calendar';
 import { openDatabase } from './database';
 import { setDirection } from './direction';
 import { secureStore } from './secure-store';
@@ -8,6 +12,9 @@ export const devicePorts = (baseURL: string): Ports => ({
   server: { baseURL },
   openDatabase,
   secureStore,
+  calendar: calendarOver(ExpoCalendar, Platform.OS === 'ios' ? 'ios' : 'android'),
+  backgroundTask,
+  openSystemSettings: () => void Linking.openSettings(),
   setDirection,
   watchNetwork(listener) {
     const subscription = addNetworkStateListener(listener);

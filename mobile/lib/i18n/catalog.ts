@@ -1,4 +1,5 @@
 import { account } from './phrases/account';
+import { calendar } from './phrases/calendar';
 import { common } from './phrases/common';
 import { imports } from './phrases/imports';
 import { members } from './phrases/members';
@@ -10,6 +11,7 @@ import { swaps } from './phrases/swaps';
 
 export const catalog = {
   account,
+  calendar,
   common,
   imports,
   members,

@@ -5,6 +5,10 @@ const migrations: string[][] = [
   [
     `create table shelves (
       shelf text not null, key text not null, value text not null, primary key (shelf, key))`,
+    `create table calendar_links (
+      userId text not null, calendarId text not null, shiftId text not null, eventId text not null,
+      copy text not null, title text not null, startsAt text not null, endsAt text not null,
+      primary key (userId, calendarId, shiftId))`,
   ],
 ];
 

@@ -1,4 +1,6 @@
 import type { CreateAxiosDefaults } from 'axios';
+import type { BackgroundTask } from './background-task';
+import type { CalendarPort } from './calendar';
 import type { Database } from './database';
 import type { PushChannel } from './push-channel';
 import type { SecureStore } from './secure-store';
@@ -8,6 +10,10 @@ export interface Ports {
   server: Pick<CreateAxiosDefaults, 'adapter'> & { baseURL: string };
   openDatabase(): Promise<Database>;
   secureStore: SecureStore;
+  calendar: CalendarPort;
+  backgroundTask: BackgroundTask;
+  /** Opens the app's page in the system's settings, where a refused permission can be granted. */
+  openSystemSettings(): void;
   /** Lays the app out in a direction. On a phone that takes a restart, if `mayRestart` allows. */
   setDirection(direction: 'ltr' | 'rtl', mayRestart: boolean): void;
   /** Calls back when the phone gains or loses its network. Returns the way to stop. */

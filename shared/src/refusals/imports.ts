@@ -8,7 +8,7 @@ export const importRefusals = {
     422,
     'Line {{line}} has more cells than the header. Put quotes around text that holds a separator',
   ],
-  file_empty: [422, 'The file holds no shift'],
+  file_empty: [422, 'The file holds no shift. Add one row per shift under the header'],
   file_bad_quote: [422, 'A quotation mark on line {{line}} is not closed. Close or remove it'],
   columns_missing: [
     422,

@@ -136,4 +136,9 @@ export const common = {
       other: 'بعد {{count}} يوم',
     },
   },
+  openSettings: {
+    en: 'Open the phone’s settings',
+    fr: 'Ouvrir les réglages du téléphone',
+    ar: 'فتح إعدادات الهاتف',
+  },
 } as const satisfies Phrases;

@@ -1,0 +1,24 @@
+import { calendarOver } from '@/lib/device/calendar';
+import { tabStore } from '../tab-storage';
+import { createCalendarDevice, type CalendarDevice } from './device';
+import { calendarModuleOver } from './module';
+
+/** The real calendar adapter over a stand-in device that the tab keeps and the panel shows. */
+export function createTabCalendar(platform: CalendarDevice['platform']) {
+  const store = tabStore('calendar', { device: createCalendarDevice(platform) });
+  const { device } = store.getState();
+
+  function change<Result>(effect: () => Result): Result {
+    const result = effect();
+    store.setState({ device });
+    return result;
+  }
+
+  const port = calendarOver(
+    calendarModuleOver(device, (_call, effect) => change(effect)),
+    device.platform,
+  );
+  const permit = (granted: boolean) =>
+    change(() => (device.permission = granted ? 'granted' : 'denied'));
+  return { store, change, permit, port };
+}

@@ -1,0 +1,17 @@
+import { isActiveMember } from '@tanawub/shared/accounts';
+import type { Ports } from './ports';
+import { rosterQuery } from './roster';
+import { runtimeFor } from './runtime';
+import { swapsQuery } from './swaps';
+
+/** The background task. With the keychain locked it fails, and has changed nothing. */
+export async function refreshInBackground(ports: Ports): Promise<void> {
+  const runtime = await runtimeFor(ports);
+  if (!isActiveMember(runtime.session.getState().user)) return;
+  await Promise.all([
+    runtime.calendar.sync(),
+    runtime.notes.flush(),
+    runtime.queries.prefetchQuery(rosterQuery(runtime)),
+    runtime.queries.prefetchQuery(swapsQuery(runtime)),
+  ]);
+}

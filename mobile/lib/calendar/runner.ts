@@ -1,0 +1,77 @@
+import { createStore } from 'zustand/vanilla';
+import { isActiveMember } from '@tanawub/shared/accounts';
+import { getOwnShifts } from '../api/roster';
+import type { Core } from '../core';
+import { shelfOf } from '../offline/shelf';
+import { oneAtATime } from '../one-at-a-time';
+import { runPass, type Workplace } from './pass';
+import { initialCalendarState, isActive, unsynced, type CalendarState } from './state';
+
+export const denied = {
+  ...unsynced,
+  enabled: false,
+  pause: 'denied',
+} satisfies Partial<CalendarState>;
+
+/** Holds the signed-in user's sync state, and runs its passes one at a time. */
+export function createRunner({ api, db, ports, session }: Core) {
+  const store = createStore(() => initialCalendarState);
+  let userId: string | undefined;
+  /** Counts what outdates a running pass: another user, or other settings. */
+  let era = 0;
+
+  function followSession(): void {
+    if (session.getState().user?.id === userId) return;
+    userId = session.getState().user?.id;
+    era += 1;
+    const kept = userId
+      ? shelfOf(db, `state:${userId}`).read<CalendarState>('calendar')
+      : undefined;
+    store.setState({ ...initialCalendarState, ...kept });
+  }
+  followSession();
+  session.subscribe(followSession);
+
+  function record(changes: Partial<CalendarState>): void {
+    if (!userId) return;
+    shelfOf(db, `state:${userId}`).write('calendar', { ...store.getState(), ...changes });
+    store.setState(changes);
+  }
+
+  function workplace(): Workplace | undefined {
+    const begun = era;
+    return userId
+      ? { port: ports.calendar, db, userId, isCurrent: () => era === begun }
+      : undefined;
+  }
+
+  async function attempt(place: Workplace): Promise<Partial<CalendarState>> {
+    if (!(await place.port.hasAccess())) return denied;
+    // Only a fresh answer is acted on, so a phone with an old copy of the roster undoes nothing.
+    const answer = await getOwnShifts(api).catch(() => undefined);
+    if (answer?.userId !== place.userId) return { pause: 'offline' };
+    const result = await runPass(place, answer, store.getState()).catch(
+      () => ({ pause: 'failed' }) as const,
+    );
+    return result.pause === 'failed' && !(await place.port.hasAccess()) ? denied : result;
+  }
+
+  const sync = oneAtATime(async () => {
+    const place = workplace();
+    if (!place || !isActiveMember(session.getState().user) || !isActive(store.getState())) return;
+    const result = await attempt(place).catch(() => ({ pause: 'failed' }) as const);
+    if (place.isCurrent()) record(result);
+  });
+
+  return {
+    store,
+    sync,
+    workplace,
+    /** Stops the running pass, and settles once one has run with the new settings. */
+    change(changes: Partial<CalendarState>): Promise<void> {
+      era += 1;
+      record(changes);
+      return sync();
+    },
+  };
+}

@@ -1,0 +1,470 @@
+import { describe, expect, vi } from 'vitest';
+import { createZone } from '@tanawub/server/config/zone';
+import { DAY, HOUR } from '@tanawub/shared/time';
+import { refreshInBackground } from '@/lib/background';
+import { rosterQuery } from '@/lib/roster';
+import { addEvent, deleteEvent, editEvent } from '../../dev/stand-ins/calendar/device';
+import { createGoogle } from '../../dev/stand-ins/calendar/google';
+import { askSwap, swapShifts } from '../support/builders';
+import { calendarPhone, GARDES, MAIN } from '../support/calendar-phone';
+import { csv, importerFor } from '../support/imports';
+import { networks } from '../support/node-phone';
+import { test as base } from '../support/server-test';
+
+const startsOf = (phone, calendarId?) =>
+  phone.events(calendarId).map(({ start }) => new Date(start).toISOString());
+
+const rewriting = (rewrite) => async (request, send) => {
+  const response = await send(request);
+  return request.url === '/shifts/mine'
+    ? { ...response, data: rewrite(JSON.parse(response.data)) }
+    : response;
+};
+
+function share(google, ...phones) {
+  for (const { device } of [...phones, ...phones]) google.sync(device);
+}
+
+describe.each(['ios', 'android'])('on %s', (platform) => {
+  const test = base.extend({
+    idle: ({ world }, provide) => provide((user) => calendarPhone(world.url, platform, user)),
+    syncing: ({ idle }, provide) =>
+      provide(async (user) => {
+        const phone = await idle(user);
+        await phone.app.calendar.turnOn();
+        return phone;
+      }),
+    /** Amina's shifts, once she has three. */
+    three: async ({ world, ward: { amina, aminas } }, provide) =>
+      provide(
+        [
+          aminas,
+          await world.shift(amina, '2027-02-23'),
+          await world.shift(amina, '2027-02-26'),
+        ].map(({ startsAt }) => startsAt),
+      ),
+  });
+
+  test('1. a first sync makes an event for each own shift, without private notes', async ({
+    world,
+    three,
+    syncing,
+    ward: { group, amina, aminas, bilal },
+  }) => {
+    await world.shifts(group, Array(35).fill({ assigneeId: bilal.memberId, date: '2027-03-01' }));
+    await amina.put(`/shifts/${aminas.id}/note`, { text: 'Private' });
+    const phone = await syncing(amina);
+    expect(startsOf(phone)).toEqual(three);
+    expect(phone.events()[0]).toMatchObject({
+      title: 'Shift 08:00–20:00',
+      location: 'Emergency',
+      alarms: [],
+      timeZone: 'Africa/Casablanca',
+    });
+    expect(JSON.stringify(phone.device)).not.toContain('Private');
+    await expect
+      .poll(async () => (await amina.get('/account')).body)
+      .toMatchObject({ calendarSync: true, calendarId: MAIN });
+  });
+
+  test('2. no change, or the same import again, writes nothing', async ({
+    syncing,
+    ward: { group, amina, officer },
+  }) => {
+    const importAgain = () =>
+      importerFor(officer, group).importFile(csv('2027-03-01,8,20,Ward,Amina Benali'));
+    await importAgain();
+    const phone = await syncing(amina);
+    await importAgain();
+    expect(await phone.sync()).toEqual([]);
+    expect(phone.calls.filter((call) => call === 'list')).toHaveLength(1);
+  });
+
+  test('3. an edit, also after a swap, updates in place and keeps the user’s alarms and notes', async ({
+    syncing,
+    ward: { amina, aminas, bilal, bilals, officer },
+  }) => {
+    await swapShifts(amina, aminas, bilal, bilals);
+    const phone = await syncing(amina);
+    const [{ id, notes }] = phone.events();
+    const theirs = { alarms: [-45], notes: `Park behind\n${notes}` };
+    editEvent(phone.device, id, theirs);
+    await officer.patch(`/shifts/${bilals.id}`, { start: '21:00', location: 'Theatre' });
+    expect(await phone.sync()).toEqual(['update']);
+    expect(phone.events()).toMatchObject([
+      { id, title: 'Shift 21:00–08:00', location: 'Theatre', ...theirs },
+    ]);
+  });
+
+  test('4. only an accepted swap moves events, on both phones', async ({
+    syncing,
+    ward: { amina, aminas, bilal, bilals },
+  }) => {
+    const phones = [await syncing(amina), await syncing(bilal)];
+    const syncBoth = () => Promise.all(phones.map((phone) => phone.sync()));
+    const { id } = (await askSwap(amina, aminas, bilal, bilals)).body;
+    expect(await syncBoth()).toEqual([[], []]);
+    await bilal.post(`/swaps/${id}/decline`);
+    expect(await syncBoth()).toEqual([[], []]);
+    await swapShifts(amina, aminas, bilal, bilals);
+    expect(await syncBoth()).toEqual(Array(2).fill(['create', 'delete']));
+    expect(phones.map((phone) => startsOf(phone))).toEqual([[bilals.startsAt], [aminas.startsAt]]);
+  });
+
+  test('5. the only shift’s event goes when it is swapped away or cancelled', async ({
+    syncing,
+    ward: { amina, aminas, bilal, chaima, chaimas, officer },
+  }) => {
+    const phones = [await syncing(amina), await syncing(chaima)];
+    await swapShifts(amina, aminas, bilal);
+    await officer.delete(`/shifts/${chaimas.id}`);
+    for (const phone of phones)
+      expect([await phone.sync(), phone.events()]).toEqual([['delete'], []]);
+  });
+
+  test('6. a failed, malformed or foreign answer writes nothing', async ({
+    syncing,
+    ward: { amina, aminas, bilal },
+  }) => {
+    const phone = await syncing(amina);
+    await swapShifts(amina, aminas, bilal);
+    const faults = [
+      networks.cut,
+      networks.captivePortal,
+      rewriting((own) => ({ ...own, shifts: null })),
+      rewriting((own) => ({ ...own, userId: bilal.id })),
+    ];
+    for (phone.network of faults)
+      expect([await phone.sync(), phone.state().pause]).toEqual([[], 'offline']);
+  });
+
+  test.for([
+    ['remove', 0],
+    ['keep', 1],
+  ])(
+    '7. an unexplained empty roster is held until the user says %s',
+    async ([verdict, left], { syncing, ward: { amina, aminas } }) => {
+      const phone = await syncing(amina);
+      phone.network = rewriting((own) => ({ ...own, shifts: [] }));
+      expect([await phone.sync(), phone.state().unexplainedIds]).toEqual([[], [aminas.id]]);
+      await phone.app.calendar.settleUnexplained(verdict);
+      expect([phone.events().length, phone.state().unexplainedIds]).toEqual([left, []]);
+    },
+  );
+
+  test('8. events last what their shifts really last, whatever the phone’s zone', async ({
+    world,
+    syncing,
+  }) => {
+    world.context.zone = createZone('Europe/Paris');
+    const nadia = await world.member(await world.group(), 'Nadia Mernissi');
+    const shifts = [
+      ['2027-03-27', '20:00', '08:00'],
+      ['2027-05-01', '08:00', '08:00'],
+      ['2027-06-01', '12:00', '00:00'],
+      ['2027-10-30', '20:00', '08:00'],
+    ];
+    for (const [date, start, end] of shifts) await world.shift(nadia, date, { start, end });
+    const phone = await syncing(nadia);
+    expect(phone.events().map(({ start, end, allDay }) => allDay || (end - start) / HOUR)).toEqual([
+      11, 24, 12, 13,
+    ]);
+    expect(startsOf(phone)[0]).toBe('2027-03-27T19:00:00.000Z');
+
+    vi.stubEnv('TZ', 'America/Montreal');
+    expect(await phone.sync()).toEqual([]);
+    vi.unstubAllEnvs();
+  });
+
+  test('9. a running shift is not doubled, and an ended one is left alone', async ({
+    world,
+    syncing,
+    ward: { amina, aminas, officer },
+  }) => {
+    const phone = await syncing(amina);
+    world.setTime(Date.parse(aminas.startsAt) + HOUR);
+    expect(await phone.sync()).toEqual([]);
+    world.advance(DAY);
+    await officer.delete(`/shifts/${aminas.id}`);
+    expect([await phone.sync(), phone.events().length, phone.state().unexplainedIds]).toEqual([
+      [],
+      1,
+      [],
+    ]);
+  });
+
+  test('10. a crash after any write, or a create that saves and throws, doubles nothing', async ({
+    three,
+    idle,
+    ward: { amina },
+  }) => {
+    const mishaps = [1, 2, 3].map((nth) => (phone) => phone.crashAfterWrite(nth));
+    if (platform === 'android')
+      mishaps.push((phone) =>
+        phone.afterWrite(2, () => Promise.reject(new Error('Saved, then failed'))),
+      );
+    for (const arrange of mishaps) {
+      const phone = await idle(amina);
+      arrange(phone);
+      await phone.app.calendar.turnOn();
+      await phone.restart();
+      await phone.sync();
+      expect(startsOf(phone)).toEqual(three);
+    }
+  });
+
+  test('11. triggers at the same moment give one pass and one rerun', async ({
+    syncing,
+    ward: { amina },
+  }) => {
+    const phone = await syncing(amina);
+    await Promise.all([1, 2, 3, 4, 5].map(phone.sync));
+    expect(phone.calls.filter((call) => call === 'list')).toHaveLength(2);
+  });
+
+  test('12. a reinstall finds its calendar again and adopts the events', async ({
+    syncing,
+    ward: { amina, aminas },
+  }) => {
+    const phone = await syncing(amina);
+    await phone.target(GARDES);
+    const before = structuredClone(phone.device.events);
+    await phone.reinstall();
+    await phone.app.calendar.turnOn();
+    expect(phone.device.events).toEqual(before);
+    expect(phone.state()).toMatchObject({ target: { id: GARDES }, syncedIds: [aminas.id] });
+  });
+
+  test('13. when an old id names a private event, that one is left and ours is found', async ({
+    syncing,
+    ward: { amina, aminas, officer },
+  }) => {
+    const phone = await syncing(amina);
+    const [{ id, ...ours }] = phone.events();
+    const dentist = { ...ours, uid: 'dentist', title: 'Dentist', notes: '' };
+    phone.device.events = { [id]: { ...dentist }, 77: ours };
+    await officer.patch(`/shifts/${aminas.id}`, { location: 'Theatre' });
+    expect(await phone.sync()).toEqual(['update']);
+    expect(phone.device.events).toMatchObject({ [id]: dentist, 77: { location: 'Theatre' } });
+  });
+
+  test('14. two phones that both created keep the same copy, then stop', async ({
+    world,
+    syncing,
+    ward: { amina },
+  }) => {
+    const first = await syncing(amina);
+    world.advance(1000);
+    const phones = [first, await syncing(amina)];
+    const [{ uid }] = first.events();
+    const google = createGoogle();
+    share(google, ...phones);
+    for (const phone of phones) expect(await phone.sync()).toEqual(['delete']);
+    share(google, ...phones);
+    for (const phone of phones)
+      expect([await phone.sync(), phone.events()]).toMatchObject([[], [{ uid }]]);
+  });
+
+  test('15. a second phone with an old copy undoes nothing', async ({
+    syncing,
+    ward: { amina, aminas, bilal, bilals },
+  }) => {
+    const [fresh, stale] = [await syncing(amina), await syncing(amina)];
+    const google = createGoogle();
+    await stale.app.queries.fetchQuery(rosterQuery(stale.app));
+    share(google, fresh, stale);
+    await swapShifts(amina, aminas, bilal, bilals);
+    await fresh.sync();
+    share(google, fresh, stale);
+    for (stale.network of [networks.cut, networks.good])
+      expect([await stale.sync(), startsOf(stale)]).toEqual([[], [bilals.startsAt]]);
+  });
+
+  test('16. HTML notes, an added reminder, a renamed zone and Arabic digits write nothing', async ({
+    syncing,
+    ward: { amina },
+  }) => {
+    const phone = await syncing(amina);
+    const google = createGoogle();
+    google.sync(phone.device);
+    google.editOnWebsite();
+    google.sync(phone.device);
+    phone.device.arabicDigits = true;
+    expect(await phone.sync()).toEqual([]);
+    expect([phone.state().pause, phone.events()]).toMatchObject([
+      null,
+      [{ notes: expect.stringContaining('<wbr>'), alarms: [-30] }],
+    ]);
+  });
+
+  test('17. an event that is deleted, moved or unmarked is restored; moved and unmarked, it is theirs', async ({
+    syncing,
+    ward: { amina, aminas },
+  }) => {
+    const phone = await syncing(amina);
+    const current = () => phone.events()[0];
+    const moved = { start: current().start + DAY, end: current().end + DAY };
+    deleteEvent(phone.device, current().id);
+    expect(await phone.sync()).toEqual(['create']);
+    for (const edit of [moved, { notes: 'Mine' }, { allDay: true }]) {
+      editEvent(phone.device, current().id, edit);
+      expect([await phone.sync(), startsOf(phone)]).toEqual([['update'], [aminas.startsAt]]);
+    }
+    expect(current().notes).toMatch(/^Mine\n\ntanawub-/);
+
+    editEvent(phone.device, current().id, { ...moved, notes: '' });
+    expect(await phone.sync()).toEqual(['create']);
+    expect(phone.events()[1]).toMatchObject({ ...moved, notes: '' });
+  });
+
+  test('18. look-alikes, and a colleague’s events in a shared calendar, are untouched', async ({
+    syncing,
+    ward: { amina, bilal, bilals },
+  }) => {
+    const [hers, his] = [await syncing(amina), await syncing(bilal)];
+    const { title, start, end, location } = hers.events()[0];
+    addEvent(hers.device, MAIN, { title, start, end, location });
+    share(createGoogle(), hers, his);
+    const foreign = hers.events().slice(1);
+    await swapShifts(bilal, bilals, amina);
+    expect(await hers.sync()).toEqual(['create']);
+    await hers.app.calendar.removeFutureEvents();
+    expect(hers.events()).toEqual(foreign);
+    expect(foreign).toHaveLength(2);
+  });
+
+  test('19. a hidden, read-only or missing target pauses sync with its reason', async ({
+    syncing,
+    ward: { amina, aminas },
+  }) => {
+    const phone = await syncing(amina);
+    const target = phone.device.calendars.find(({ id }) => id === MAIN);
+    const troubles = [
+      [{ visible: false }, platform === 'ios' ? null : 'hidden'],
+      [{ writable: false }, 'read_only'],
+      [{ provider: 'local' }, 'gone'],
+    ];
+    for (const [trouble, pause] of troubles) {
+      Object.assign(target, trouble);
+      expect([await phone.sync(), phone.state().pause]).toEqual([[], pause]);
+    }
+    await phone.target(GARDES);
+    expect([phone.state().pause, startsOf(phone, GARDES)]).toEqual([null, [aminas.startsAt]]);
+  });
+
+  test('20. a change of target resumes, and fills the new one before it clears the old', async ({
+    three,
+    syncing,
+    ward: { amina },
+  }) => {
+    for (const [nth, halfway] of [
+      [2, [3, 2]],
+      [4, [2, 3]],
+    ]) {
+      const phone = await syncing(amina);
+      phone.crashAfterWrite(nth);
+      await phone.target(GARDES);
+      expect([phone.events().length, phone.events(GARDES).length]).toEqual(halfway);
+      await phone.restart();
+      await phone.sync();
+      expect([startsOf(phone), startsOf(phone, GARDES), phone.state().leaving]).toEqual([
+        [],
+        three,
+        [],
+      ]);
+    }
+  });
+
+  test.for(['denied', 'write-only'])(
+    '21. permission %s or withdrawn turns sync off, and a new grant doubles nothing',
+    async (refusal, { three, idle, ward: { amina } }) => {
+      const phone = await idle(amina);
+      const turnOnWith = (permission) => {
+        phone.device.permission = permission;
+        return phone.app.calendar.turnOn().then(phone.state);
+      };
+      expect(await turnOnWith(refusal)).toMatchObject({ enabled: false, pause: 'denied' });
+      phone.afterWrite(2, () => (phone.device.permission = refusal));
+      expect(await turnOnWith('granted')).toMatchObject({ enabled: false, pause: 'denied' });
+      expect(await turnOnWith('granted')).toMatchObject({ enabled: true, pause: null });
+      expect(startsOf(phone)).toEqual(three);
+    },
+  );
+
+  test('22. signing out stops a pass, and the next user inherits nothing', async ({
+    three,
+    idle,
+    ward: { amina, bilal },
+  }) => {
+    const phone = await idle(amina);
+    phone.afterWrite(1, () =>
+      phone.app.account.leave().then(() => phone.app.account.enter(bilal.session)),
+    );
+    await phone.app.calendar.turnOn();
+    expect([await phone.sync(), startsOf(phone)]).toEqual([[], three.slice(0, 1)]);
+    expect(phone.state()).toMatchObject({ enabled: null, target: null });
+    expect(phone.dump()).not.toContain(amina.id);
+  });
+
+  test('23. a background run follows a swap; a locked keychain or a 401 touches nothing', async ({
+    syncing,
+    ward: { amina, aminas, bilal, bilals, officer },
+  }) => {
+    const phone = await syncing(amina);
+    await swapShifts(amina, aminas, bilal, bilals);
+    phone.keychainLocked = true;
+    const ports = phone.ports();
+    await expect(refreshInBackground(ports)).rejects.toThrow('Locked');
+    expect(startsOf(phone)).toEqual([aminas.startsAt]);
+
+    phone.keychainLocked = false;
+    await refreshInBackground(ports);
+    expect(startsOf(phone)).toEqual([bilals.startsAt]);
+    expect(phone.dump()).toContain('Chaïma Ferhat');
+
+    await officer.delete(`/shifts/${bilals.id}`);
+    await amina.post('/auth/signout');
+    await refreshInBackground(phone.ports());
+    expect(startsOf(phone)).toEqual([bilals.startsAt]);
+  });
+
+  test('24. a shift added twice by hand has one event, is followed alone, and sync adopts it', async ({
+    three,
+    idle,
+    ward: { amina, aminas, officer },
+  }) => {
+    const phone = await idle(amina);
+    await Promise.all([1, 2].map(() => phone.app.calendar.add(aminas.id)));
+    await officer.patch(`/shifts/${aminas.id}`, { location: 'Theatre' });
+    await phone.sync();
+    expect(phone.events()).toMatchObject([{ location: 'Theatre' }]);
+    await phone.app.calendar.turnOn();
+    expect(startsOf(phone)).toEqual(three);
+  });
+
+  test('a new reminder reaches future events once, and later ones as they are made', async ({
+    world,
+    syncing,
+    ward: { amina },
+  }) => {
+    const phone = await syncing(amina);
+    await phone.app.calendar.chooseReminder(120);
+    expect(phone.events()).toMatchObject([{ alarms: [-120] }]);
+    editEvent(phone.device, phone.events()[0].id, { alarms: [-5] });
+    await world.shift(amina, '2027-03-01');
+    await phone.sync();
+    expect(phone.events()).toMatchObject([{ alarms: [-5] }, { alarms: [-120] }]);
+  });
+
+  test('a zone unknown to the phone, and a shift typed decades ahead, double nothing', async ({
+    world,
+    idle,
+    ward: { amina, aminas },
+  }) => {
+    await world.shift(amina, '2072-02-15');
+    const phone = await idle(amina);
+    phone.network = rewriting((own) => ({ ...own, timeZone: 'Africa/Newly_Named' }));
+    await phone.app.calendar.turnOn();
+    expect([await phone.sync(), startsOf(phone)]).toEqual([[], [aminas.startsAt]]);
+  });
+});
