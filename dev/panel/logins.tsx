@@ -8,6 +8,8 @@ import type { BrowserPhone } from '../stand-ins/browser-phone';
 
 export function Logins({ phone }: { phone: BrowserPhone }) {
   const { cut } = useStore(phone.network);
+  const { filmsOtherTabs } = useStore(phone.camera);
+  const { brightness } = useStore(phone.screen);
   const [failure, setFailure] = useState('');
 
   async function become(login: (typeof logins)[number]) {
@@ -43,6 +45,15 @@ export function Logins({ phone }: { phone: BrowserPhone }) {
           />
           Airplane mode
         </label>
+        <label>
+          <input
+            type="checkbox"
+            checked={filmsOtherTabs}
+            onChange={() => phone.camera.setState({ filmsOtherTabs: !filmsOtherTabs })}
+          />
+          Scan another tab’s card, even with a camera
+        </label>
+        <span>Brightness {brightness * 100}%</span>
       </div>
       <small>
         {failure || 'Each tab is its own phone. Open a second one to play both sides of a swap.'}

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '@tanawub/server/context';
 import { users } from '@tanawub/server/db/schema/accounts';
+import { seedCards } from './cards';
 import { seedPeople } from './people';
 import { seedRoster } from './roster';
 import { seedSwaps } from './swaps';
@@ -11,6 +12,7 @@ export async function seedOnce(context: Context): Promise<void> {
   const people = await seedPeople(context);
   await seedRoster(context, people);
   await seedSwaps(context, people);
+  await seedCards(context, people);
   // Made-up history sends no mail.
   await context.db.execute(
     sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`,

@@ -4,7 +4,8 @@ import { one } from '@tanawub/server/db/rows';
 import { users } from '@tanawub/server/db/schema/accounts';
 import { groups, members } from '@tanawub/server/db/schema/members';
 import { selectUsers } from '@tanawub/server/services/accounts/users';
-import { isActiveMember, type ActiveMember } from '@tanawub/shared/accounts';
+import { searchable } from '@tanawub/server/services/members/search';
+import { isActiveMember, isOfficer, type ActiveMember } from '@tanawub/shared/accounts';
 import { plainWords } from '@tanawub/shared/spelling';
 import { DAY } from '@tanawub/shared/time';
 import logins from '../logins.json' with { type: 'json' };
@@ -49,12 +50,14 @@ export async function seedPeople({ db, clock }: Context) {
     const records = await db
       .insert(members)
       .values(
-        names.map((fullName, index) => ({
-          fullName,
-          groupId,
-          memberStatus: index % 5 === 4 ? ('assistant' as const) : ('resident' as const),
-          memberNumber: `${26 - (index % 4)}-0${serial++}`,
-        })),
+        names.map((fullName, index) =>
+          searchable({
+            fullName,
+            groupId,
+            memberStatus: index % 5 === 4 ? ('assistant' as const) : ('resident' as const),
+            memberNumber: `${26 - (index % 4)}-0${serial++}`,
+          }),
+        ),
       )
       .returning();
     await db.insert(users).values(
@@ -89,10 +92,11 @@ export async function seedPeople({ db, clock }: Context) {
     })),
   );
 
-  const accounts = (await selectUsers(db)).map(({ user }) => user).filter(isActiveMember);
+  const everyone = (await selectUsers(db)).map(({ user }) => user);
+  const accounts = everyone.filter(isActiveMember);
   const named = (firstName: string): ActiveMember =>
     one(accounts.filter(({ fullName }) => fullName.startsWith(`${firstName} `)));
-  return { teams, named };
+  return { teams, named, officer: one(everyone.filter(isOfficer)) };
 }
 
 export type People = Awaited<ReturnType<typeof seedPeople>>;

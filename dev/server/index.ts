@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { readSettings } from '@tanawub/server/config/settings';
 import { launch, openContext } from '@tanawub/server/launch';
 import logins from '../logins.json' with { type: 'json' };
@@ -13,7 +14,12 @@ try {
     console.log(`\nMail to ${to}: ${subject}\n${text.replace(/^/gm, '  ')}`),
   );
   const local = localEnvironment(databaseUrl, mailbox);
-  const settings = readSettings({ ...local, ...process.env, SMTP_URL: local.SMTP_URL });
+  const settings = readSettings({
+    ...local,
+    MEDIA_DIR: fileURLToPath(new URL('../.data/media', import.meta.url)),
+    ...process.env,
+    SMTP_URL: local.SMTP_URL,
+  });
   const context = await openContext(settings);
   await seedOnce(context);
   const { port } = await launch(context, settings, browserFront(mailbox));

@@ -1,6 +1,8 @@
 import { getAdapter } from 'axios';
+import { brightnessOver } from '@/lib/device/brightness';
 import type { Ports } from '@/lib/ports';
 import { createTabCalendar } from './calendar/tab-calendar';
+import { prepareCamera } from './camera';
 import { createPollingPush, type Notice } from './polling-push';
 import { openTabDatabase, tabSecureStore, tabStore } from './tab-storage';
 
@@ -9,6 +11,7 @@ export function createBrowserPhone() {
   const port = process.env.EXPO_PUBLIC_API_PORT;
   const options = new URLSearchParams(location.search);
   const calendar = createTabCalendar(options.get('os') === 'android' ? 'android' : 'ios');
+  const screen = tabStore('screen', { brightness: 0.4 });
   const network = tabStore('network', { cut: false });
   const tray = tabStore('tray', { notices: [] as Notice[] });
 
@@ -35,6 +38,14 @@ export function createBrowserPhone() {
     openDatabase: openTabDatabase,
     secureStore: tabSecureStore,
     calendar: calendar.port,
+    brightness: brightnessOver(
+      {
+        getBrightnessAsync: async () => screen.getState().brightness,
+        setBrightnessAsync: async (brightness) => void screen.setState({ brightness }),
+        restoreSystemBrightnessAsync: async () => void screen.setState(screen.getInitialState()),
+      },
+      calendar.port.platform,
+    ),
     // A tab has no scheduler. The panel has a button that runs the task.
     backgroundTask: { define() {}, async setScheduled() {} },
     openSystemSettings: () => calendar.permit(true),
@@ -49,7 +60,7 @@ export function createBrowserPhone() {
     push: options.get('push') === 'off' ? undefined : push,
   };
 
-  return { ports, network, calendar, tray, tap: push.tap };
+  return { ports, screen, camera: prepareCamera(), network, calendar, tray, tap: push.tap };
 }
 
 export type BrowserPhone = ReturnType<typeof createBrowserPhone>;

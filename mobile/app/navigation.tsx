@@ -12,6 +12,9 @@ import { RequestSwapScreen } from './member/request-swap';
 import { ShiftScreen } from './member/shift';
 import { ApplicantScreen } from './officer/applicant';
 import { ApplicantsScreen } from './officer/applicants';
+import { CardReviewScreen } from './officer/card-review';
+import { CardsScreen } from './officer/cards';
+import { ScannerScreen } from './officer/scanner';
 import { GroupShiftsScreen } from './officer/group-shifts';
 import { ImportScreen } from './officer/import';
 import { OfficerScreen } from './officer/officer';
@@ -60,6 +63,9 @@ export function Navigation() {
             <Stack.Screen name="GroupShifts" component={GroupShiftsScreen} />
             <Stack.Screen name="ShiftForm" component={ShiftFormScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Cards" component={CardsScreen} />
+            <Stack.Screen name="CardReview" component={CardReviewScreen} />
+            <Stack.Screen name="Scanner" component={ScannerScreen} />
           </>
         )}
       </Stack.Navigator>

@@ -1,8 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useAssociation } from '@/hooks/association';
 import { useCalendarFollowing } from '@/hooks/calendar';
+import { useOwnCard } from '@/hooks/cards';
 import { useFreshness } from '@/hooks/freshness';
+import { useGroups } from '@/hooks/members';
 import { usePushChannel } from '@/hooks/push';
 import { useRuntime } from '@/hooks/runtime';
 import type { ScreenProps, TabRoutes } from '@/lib/routes';
@@ -21,6 +24,10 @@ function Upkeep({ navigation }: Pick<ScreenProps<'Tabs'>, 'navigation'>) {
   useFreshness();
   usePushChannel();
   useCalendarFollowing();
+  // Fetched ahead, so that the card shows at a door with no network.
+  useOwnCard();
+  useAssociation();
+  useGroups();
   useEffect(() => {
     if (interrupted) navigation.navigate('Access');
   }, [interrupted, navigation]);

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import * as z from 'zod';
 import { clockTime } from '@tanawub/shared/fields';
+import type { Attachment } from '@/lib/api/upload';
 import { i18n } from '@/lib/i18n';
 
 const describeIssue: z.core.$ZodErrorMap = (issue) => {
@@ -9,6 +10,8 @@ const describeIssue: z.core.$ZodErrorMap = (issue) => {
     return i18n.t('common.required');
   if (issue.code === 'invalid_format' && issue.format === 'email') return i18n.t('common.badEmail');
   if (issue.code === 'invalid_format' && issue.format === 'time') return i18n.t('common.badTime');
+  if (issue.code === 'custom' && issue.params?.rule === 'oneLanguage')
+    return i18n.t('common.oneLanguage');
   if (issue.code === 'too_small' && issue.origin === 'string') {
     return i18n.t('common.tooShort', { limit: String(issue.minimum) });
   }
@@ -35,3 +38,6 @@ export const typedTime = (read: (typed: string) => string | undefined) =>
     .string()
     .overwrite((typed) => read(typed) ?? typed)
     .pipe(clockTime);
+
+/** A required file or image. */
+export const attachment = z.custom<Attachment>(Boolean);

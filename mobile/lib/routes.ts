@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { HeldCard } from '@tanawub/shared/cards';
 import type { Applicant } from '@tanawub/shared/members';
 import type { Shift } from '@tanawub/shared/roster';
 
@@ -28,6 +29,9 @@ export type Routes = {
   GroupShifts: undefined;
   ShiftForm: { groupId: string; shift?: Shift };
   Import: undefined;
+  Cards: undefined;
+  CardReview: { card: HeldCard };
+  Scanner: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

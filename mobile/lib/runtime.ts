@@ -4,12 +4,16 @@ import { eraseLinks } from './calendar/links';
 import { openCore } from './core';
 import { createNoteQueue } from './offline/note-queue';
 import type { Ports } from './ports';
+import { secretNames } from './ports/secure-store';
 
 async function start(ports: Ports) {
   const core = await openCore(ports);
   // The keychain outlives a reinstall on iOS; the database does not.
-  if (!core.session.getState().user) await ports.secureStore.erase('session-token');
-  const account = createAccount(core, [(userId) => eraseLinks(core.db, userId)]);
+  if (!core.session.getState().user) await Promise.all(secretNames.map(ports.secureStore.erase));
+  const account = createAccount(core, [
+    (userId) => eraseLinks(core.db, userId),
+    () => ports.secureStore.erase('card-secret'),
+  ]);
   return {
     ...core,
     account,

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { MediaStore } from './config/media-store';
 import type { Zone } from './config/zone';
 import type { Database } from './db/connection';
 import type { Mailer } from './mail/mailer';
@@ -9,5 +10,6 @@ export interface Context {
   clock: () => Date;
   zone: Zone;
   mailer: Mailer;
+  media: MediaStore;
   log: Logger;
 }

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import { buildApp } from './app';
 import { createLog } from './config/log';
+import { openMediaStore } from './config/media-store';
 import type { Settings } from './config/settings';
 import { createZone } from './config/zone';
 import type { Context } from './context';
@@ -22,6 +23,7 @@ export async function openContext(settings: Settings, handed: Partial<Context> =
     clock: () => new Date(),
     zone: createZone(settings.TIME_ZONE),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    media: await openMediaStore(settings.MEDIA_DIR),
     ...handed,
   };
   await migrateDatabase(context.db);

@@ -1,4 +1,5 @@
 import { accountRefusals } from './refusals/accounts';
+import { cardRefusals } from './refusals/cards';
 import { commonRefusals } from './refusals/common';
 import { importRefusals } from './refusals/imports';
 import { memberRefusals } from './refusals/members';
@@ -13,6 +14,7 @@ const refusals = {
   ...rosterRefusals,
   ...swapRefusals,
   ...importRefusals,
+  ...cardRefusals,
 } satisfies Record<string, readonly [number, string]>;
 
 export type RefusalCode = keyof typeof refusals;

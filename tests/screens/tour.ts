@@ -99,7 +99,8 @@ export function tour(title, user, walk) {
 
       const press = (key) => phone.tap(words(key));
       const open = (key) => phone.tab(words(key)).click();
-      await walk({ ...phone, world, shot, press, open });
+      const openTab = (other) => openPhone(other, { locale: look.locale, beside: phone });
+      await walk({ ...phone, openTab, world, shot, press, open });
     });
   }
 }

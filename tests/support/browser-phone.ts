@@ -5,13 +5,15 @@ import { PASSWORD } from './builders';
 export async function phoneIn(
   browser,
   url,
-  { path = '/', locale = 'en', before = undefined, ...options } = {},
+  { path = '/', locale = 'en', before = undefined, beside = undefined, ...options } = {},
 ) {
-  const context = await browser.newContext({
-    viewport: { width: 390, height: 844 },
-    locale,
-    ...options,
-  });
+  const context =
+    beside?.page.context() ??
+    (await browser.newContext({
+      viewport: { width: 390, height: 844 },
+      locale,
+      ...options,
+    }));
   const page = await context.newPage();
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.message));

@@ -2,8 +2,9 @@ import { test as base } from 'vitest';
 import { createWorld } from './world';
 
 export const test = base.extend({
-  async world({}, provide) {
-    const world = await createWorld();
+  settings: {},
+  async world({ settings }, provide) {
+    const world = await createWorld({ settings });
     await provide(world);
     await world.close();
   },

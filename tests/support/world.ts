@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import supertest from 'supertest';
 import { createLog } from '@tanawub/server/config/log';
@@ -39,7 +42,13 @@ export async function createWorld({ settings = {}, webBuild = undefined } = {}) 
   );
   await createDatabaseIfMissing(databaseUrl);
   const mailbox = await openMailbox();
-  const environment = { ...localEnvironment(databaseUrl, mailbox), PORT: '0', ...settings };
+  const MEDIA_DIR = await mkdtemp(path.join(tmpdir(), 'tanawub-media-'));
+  const environment = {
+    ...localEnvironment(databaseUrl, mailbox),
+    MEDIA_DIR,
+    PORT: '0',
+    ...settings,
+  };
   const logs = [];
   let offset = Date.parse(START) - Date.now();
 
@@ -83,6 +92,7 @@ export async function createWorld({ settings = {}, webBuild = undefined } = {}) 
       await server.stop();
       await mailbox.close();
       await dropDatabase(databaseUrl);
+      await rm(MEDIA_DIR, { recursive: true });
       if (unexpected) throw new Error(`Unexpected server log:\n${unexpected}`);
     },
   };

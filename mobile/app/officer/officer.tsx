@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ScanBanner } from '@/components/cards/scan-banner';
 import { IconTile } from '@/components/ui/avatar';
 import { RowCard } from '@/components/ui/card';
 import { Badge } from '@/components/ui/chip';
@@ -21,8 +22,15 @@ export function OfficerScreen({ navigation }: ScreenProps<'Officer'>) {
             waiting > 0 ? t('officer.waiting', { count: waiting }) : t('officer.nothingWaits')
           }
         />
+        <ScanBanner />
         <Section title={t('officer.queue')}>
           <RowCard stripe={waiting > 0 && 'waiting'}>
+            <LinkRow
+              title={t('cards.queue')}
+              detail={t('cards.queueText')}
+              leading={<IconTile icon="id-card-outline" />}
+              onPress={() => navigation.navigate('Cards')}
+            />
             <LinkRow
               title={t('members.applicants')}
               detail={t('members.applicantsText')}

@@ -10,6 +10,7 @@ const kinds = {
   soft: ['bg-primary-soft', 'primaryText'],
   outlined: ['border border-control', 'text'],
   danger: ['bg-danger-soft', 'danger'],
+  fixed: ['bg-hero', 'onHero'],
   plain: ['bg-transparent', 'primaryText'],
   disabled: ['bg-fill', 'muted'],
 } satisfies Record<string, [string, Tone]>;

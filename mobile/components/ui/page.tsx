@@ -70,7 +70,11 @@ export function StackPage({ title, modal, action, footer, children }: StackPageP
 /** Content that scrolls as one, within the page's gutter. */
 export function Scroll({ children }: { children: ReactNode }) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-4 pb-5 pt-1">
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="px-4 pb-5 pt-1"
+    >
       {children}
     </ScrollView>
   );

@@ -5,21 +5,24 @@ import { useOffline } from '@/hooks/runtime';
 import { explain } from '@/lib/i18n';
 import { Button, type ButtonProps } from './button';
 import { RowCard } from './card';
+import { tints, type Tint } from './chip';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
 interface EmptyProps {
   icon: IconName;
+  tint?: Tint;
   title: string;
   text?: string;
   action?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
-export function EmptyState({ icon, title, text, action }: EmptyProps) {
+export function EmptyState({ icon, tint = 'green', title, text, action }: EmptyProps) {
+  const [ground, tone] = tints[tint];
   return (
     <View className="items-center gap-2 px-6 py-10">
-      <View className="mb-2 h-[72px] w-[72px] items-center justify-center rounded-full bg-primary-soft">
-        <Icon name={icon} size={32} tone="primaryText" />
+      <View className={`mb-2 h-[72px] w-[72px] items-center justify-center rounded-full ${ground}`}>
+        <Icon name={icon} size={32} tone={tone} />
       </View>
       <Text variant="headline" align="center">
         {title}

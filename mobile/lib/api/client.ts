@@ -78,6 +78,12 @@ export function createClient(server: Ports['server'], listeners: Listeners) {
     patch: write('patch'),
     delete: write('delete'),
 
+    getBytes: async (url: string) =>
+      new Uint8Array((await exchange({ url, responseType: 'arraybuffer' })).data as ArrayBuffer),
+
+    /** For what the phone fetches by itself: images and downloads. */
+    sourceOf: (url: string) => ({ uri: server.baseURL + url, headers: bearer(listeners.token()) }),
+
     /** Asks only for what changed since `previous`, and returns that same object if nothing did. */
     async getTagged<Data extends object>(
       shape: z.ZodType<Data>,

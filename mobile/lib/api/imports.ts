@@ -14,7 +14,7 @@ export const getImports = async (api: Api) => (await api.get(importList, '/impor
 
 export async function previewFile(api: Api, file: PickedFile, groupId: string) {
   if ((file.size ?? 0) > IMPORT_MAX_BYTES) throw new Refusal('file_too_large');
-  return api.post(importPreview, '/imports/preview', formWith(file, { groupId }), patiently);
+  return api.post(importPreview, '/imports/preview', await formWith(file, { groupId }), patiently);
 }
 
 export const previewDraft = (api: Api, draft: ImportDraft) =>

@@ -1,24 +1,29 @@
 import { MINUTE } from '@tanawub/shared/time';
 
-/** A file as Expo's pickers return it. Only a browser has `file`. */
+/** A file as Expo's pickers return it. */
 export interface PickedFile {
   uri: string;
   name: string;
   mimeType?: string;
   size?: number;
-  file?: Blob;
+}
+
+/** A form's file under its media key. `local` is set for one that was picked on this phone. */
+export interface Attachment {
+  key: string;
+  local?: PickedFile;
 }
 
 export const patiently = { timeout: 5 * MINUTE };
 
-export function formWith(
-  { uri, name, mimeType, file }: PickedFile,
+export async function formWith(
+  { uri, name, mimeType }: PickedFile,
   fields: Record<string, string>,
 ) {
   const form = new FormData();
   for (const [field, value] of Object.entries(fields)) form.append(field, value);
-  if (file) form.append('file', file, name);
-  // React Native streams a part from its address.
+  // A browser holds the file in memory. React Native streams it from its address.
+  if (/^(blob|data):/.test(uri)) form.append('file', await (await fetch(uri)).blob(), name);
   else
     form.append('file', {
       uri,

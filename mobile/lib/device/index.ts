@@ -1,18 +1,23 @@
+import * as ExpoBrightness from 'expo-brightness';
 import * as ExpoCalendar from 'expo-calendar';
 import { addNetworkStateListener } from 'expo-network';
 import { Linking, Platform } from 'react-native';
 import type { Ports } from '../ports';
 import { backgroundTask } from './background-task';
+import { brightnessOver } from './brightness';
 import { calendarOver } from './calendar';
 import { openDatabase } from './database';
 import { setDirection } from './direction';
 import { secureStore } from './secure-store';
 
+const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+
 export const devicePorts = (baseURL: string): Ports => ({
   server: { baseURL },
   openDatabase,
   secureStore,
-  calendar: calendarOver(ExpoCalendar, Platform.OS === 'ios' ? 'ios' : 'android'),
+  calendar: calendarOver(ExpoCalendar, platform),
+  brightness: brightnessOver(ExpoBrightness, platform),
   backgroundTask,
   openSystemSettings: () => void Linking.openSettings(),
   setDirection,

@@ -1,5 +1,6 @@
 import { account } from './phrases/account';
 import { calendar } from './phrases/calendar';
+import { cards } from './phrases/cards';
 import { common } from './phrases/common';
 import { imports } from './phrases/imports';
 import { members } from './phrases/members';
@@ -12,6 +13,7 @@ import { swaps } from './phrases/swaps';
 export const catalog = {
   account,
   calendar,
+  cards,
   common,
   imports,
   members,

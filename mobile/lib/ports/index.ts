@@ -1,5 +1,6 @@
 import type { CreateAxiosDefaults } from 'axios';
 import type { BackgroundTask } from './background-task';
+import type { Brightness } from './brightness';
 import type { CalendarPort } from './calendar';
 import type { Database } from './database';
 import type { PushChannel } from './push-channel';
@@ -12,6 +13,7 @@ export interface Ports {
   secureStore: SecureStore;
   calendar: CalendarPort;
   backgroundTask: BackgroundTask;
+  brightness: Brightness;
   /** Opens the app's page in the system's settings, where a refused permission can be granted. */
   openSystemSettings(): void;
   /** Lays the app out in a direction. On a phone that takes a restart, if `mayRestart` allows. */

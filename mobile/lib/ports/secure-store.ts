@@ -1,4 +1,5 @@
-export type SecretName = 'session-token';
+export const secretNames = ['session-token', 'card-secret'] as const;
+export type SecretName = (typeof secretNames)[number];
 
 /** The keychain. `read` rejects while it is locked, which is not the same as an absent value. */
 export interface SecureStore {

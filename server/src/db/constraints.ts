@@ -11,6 +11,7 @@ const refusalsByConstraint: Record<string, RefusalCode> = {
   users_confirmed_email_unique: 'email_taken',
   shifts_assignee_id_members_id_fk: 'unknown_member',
   swap_holds_pkey: 'shift_held',
+  cards_one_open: 'card_open',
 };
 
 /** The refusal that a broken constraint stands for, if it stands for one. */

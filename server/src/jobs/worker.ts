@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { Logger, run, type Runner } from 'graphile-worker';
 import type { Context } from '../context';
 import { accountTasks } from './accounts';
+import { cardTasks } from './cards';
 import { rosterTasks } from './roster';
 import { swapTasks } from './swaps';
 
@@ -31,6 +32,7 @@ export function startWorker(context: Context): Promise<Runner> {
     crontab,
     taskList: {
       ...accountTasks(context),
+      ...cardTasks(context),
       ...rosterTasks(context),
       ...swapTasks(context),
       free_abandoned_jobs: () => freeAbandonedJobs(context),

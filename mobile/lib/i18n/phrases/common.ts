@@ -141,4 +141,15 @@ export const common = {
     fr: 'Ouvrir les réglages du téléphone',
     ar: 'فتح إعدادات الهاتف',
   },
+  saved: { en: 'Saved', fr: 'Enregistré', ar: 'تم الحفظ' },
+  uploading: {
+    en: 'Sending… {{percent}}%',
+    fr: 'Envoi… {{percent}} %',
+    ar: 'جارٍ الإرسال… {{percent}}%',
+  },
+  oneLanguage: {
+    en: 'Write this in at least one language',
+    fr: 'Renseignez au moins une langue',
+    ar: 'اكتبه بلغة واحدة على الأقل',
+  },
 } as const satisfies Phrases;

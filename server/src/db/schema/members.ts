@@ -32,6 +32,11 @@ export const members = pgTable(
       .notNull()
       .references(() => groups.id),
     memberNumber: text().unique('members_number_unique'),
+    /** Name and number without case or accents, to search and sort by. */
+    searchText: text().notNull(),
   },
-  (table) => [index('members_group').on(table.groupId)],
+  (table) => [
+    index('members_group').on(table.groupId),
+    index('members_order').on(table.searchText, table.id),
+  ],
 );

@@ -8,6 +8,7 @@ import { among } from '../../db/rows';
 import { members } from '../../db/schema/members';
 import { createNameSearch, nameKey } from '../members/names';
 import { selectMembers } from '../members/register';
+import { searchable } from '../members/search';
 
 const PLACEHOLDERS = new Set(
   ',x,xx,xxx,vacant,vacante,poste vacant,libre,à pourvoir,à définir,à confirmer,non attribué,personne,aucun,néant,férié,repos,total,tbd,tba,tbc,n/a,none,open,unassigned,locum,شاغر,شاغرة,غير محدد,لا أحد'
@@ -70,7 +71,7 @@ export async function identifyPeople(
       memberInput.safeParse({ ...choice, groupId, fullName: name }).data;
     if (record && key) {
       const id = randomUUID();
-      created.set(id, { ...record, id });
+      created.set(id, searchable({ ...record, id }));
       assignees.set(key, id);
     }
   }

@@ -9,9 +9,11 @@ export function listGroups({ db }: Context): Promise<Group[]> {
   return db.select().from(groups).orderBy(groups.hospital, groups.service, groups.name);
 }
 
+const { searchText, ...memberColumns } = getTableColumns(members);
+
 export const selectMembers = (executor: Executor) =>
   executor
-    .select({ ...getTableColumns(members), userId: users.id })
+    .select({ ...memberColumns, userId: users.id })
     .from(members)
     .leftJoin(users, eq(users.memberId, members.id));
 

@@ -10,6 +10,7 @@ import { getUser } from '../accounts/users';
 import { writeRoster } from '../roster/write';
 import { createNameSearch } from './names';
 import { selectMembers } from './register';
+import { searchable } from './search';
 
 /** Accounts that have confirmed their address and filled in their profile, oldest first. */
 export async function listApplicants({ db }: Context): Promise<Applicant[]> {
@@ -35,7 +36,9 @@ export async function linkAccount(context: Context, userId: string, to: LinkInpu
     if (!user.emailConfirmed) throw new Refusal('email_unconfirmed');
 
     const memberId =
-      'member' in to ? one(await tx.insert(members).values(to.member).returning()).id : to.memberId;
+      'member' in to
+        ? one(await tx.insert(members).values(searchable(to.member)).returning()).id
+        : to.memberId;
     await tx
       .update(users)
       .set({ memberId, status: 'active', role: user.role === 'officer' ? 'officer' : 'member' })

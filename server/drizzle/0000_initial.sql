@@ -2,6 +2,8 @@ CREATE TYPE "public"."account_status" AS ENUM('pending', 'active', 'suspended');
 CREATE TYPE "public"."code_purpose" AS ENUM('confirm');--> statement-breakpoint
 CREATE TYPE "public"."locale" AS ENUM('fr', 'ar', 'en');--> statement-breakpoint
 CREATE TYPE "public"."account_role" AS ENUM('guest', 'member', 'officer');--> statement-breakpoint
+CREATE TYPE "public"."card_status" AS ENUM('requested', 'active', 'rejected', 'expired', 'revoked');--> statement-breakpoint
+CREATE TYPE "public"."media_purpose" AS ENUM('card', 'image', 'document');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('resident', 'assistant');--> statement-breakpoint
 CREATE TYPE "public"."expiry_reason" AS ENUM('shift_changed', 'shift_started', 'member_left');--> statement-breakpoint
 CREATE TYPE "public"."swap_status" AS ENUM('pending', 'accepted', 'declined', 'cancelled', 'expired');--> statement-breakpoint
@@ -41,6 +43,29 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_member_unique" UNIQUE("member_id")
 );
 --> statement-breakpoint
+CREATE TABLE "association" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"name" jsonb NOT NULL,
+	"about" jsonb NOT NULL,
+	"email" text NOT NULL,
+	"phone" text NOT NULL,
+	"address" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"member_number" text NOT NULL,
+	"photo_key" uuid,
+	"status" "card_status" DEFAULT 'requested' NOT NULL,
+	"reject_reason" text,
+	"valid_until" date,
+	"secret" text,
+	"approved_by" uuid,
+	"requested_at" timestamp with time zone NOT NULL,
+	"approved_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "import_batches" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"group_id" uuid NOT NULL,
@@ -50,6 +75,15 @@ CREATE TABLE "import_batches" (
 	"changed" integer NOT NULL,
 	"cancelled" integer NOT NULL,
 	"created_by" uuid,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"purpose" "media_purpose" NOT NULL,
+	"uploader_id" uuid,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -71,6 +105,7 @@ CREATE TABLE "members" (
 	"member_status" "member_status" NOT NULL,
 	"group_id" uuid NOT NULL,
 	"member_number" text,
+	"search_text" text NOT NULL,
 	CONSTRAINT "members_number_unique" UNIQUE("member_number")
 );
 --> statement-breakpoint
@@ -134,8 +169,12 @@ ALTER TABLE "email_codes" ADD CONSTRAINT "email_codes_user_id_users_id_fk" FOREI
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_photo_key_media_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."media"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_approved_by_users_id_fk" FOREIGN KEY ("approved_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_batches" ADD CONSTRAINT "import_batches_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_batches" ADD CONSTRAINT "import_batches_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_revisions" ADD CONSTRAINT "group_revisions_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -158,8 +197,15 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "users_email" ON "users" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_confirmed_email_unique" ON "users" USING btree ("email") WHERE email_confirmed;--> statement-breakpoint
 CREATE INDEX "users_pending" ON "users" USING btree ("created_at") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "cards_user" ON "cards" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "cards_photo" ON "cards" USING btree ("photo_key");--> statement-breakpoint
+CREATE INDEX "cards_approver" ON "cards" USING btree ("approved_by");--> statement-breakpoint
+CREATE INDEX "cards_status" ON "cards" USING btree ("status","requested_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "cards_one_open" ON "cards" USING btree ("user_id") WHERE status in ('requested', 'active');--> statement-breakpoint
 CREATE INDEX "import_batches_created" ON "import_batches" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "media_uploader" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "members_group" ON "members" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "members_order" ON "members" USING btree ("search_text","id");--> statement-breakpoint
 CREATE INDEX "shifts_group_date" ON "shifts" USING btree ("group_id","date");--> statement-breakpoint
 CREATE INDEX "shifts_assignee_date" ON "shifts" USING btree ("assignee_id","date");--> statement-breakpoint
 CREATE INDEX "swap_holds_swap" ON "swap_holds" USING btree ("swap_id");--> statement-breakpoint

@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { readIn } from '@tanawub/shared/localized';
+import { MINUTE } from '@tanawub/shared/time';
+import { getAssociation, saveAssociation } from '@/lib/api/association';
+import { keptQuery } from '@/lib/offline/kept-query';
+import { useLook } from './look';
+import { useRuntime } from './runtime';
+import { useAction } from './server';
+
+export function useAssociation() {
+  const runtime = useRuntime();
+  const query = keptQuery(runtime, {
+    key: ['association'],
+    public: true,
+    fetch: () => getAssociation(runtime.api),
+  });
+  return useQuery({ ...query, staleTime: MINUTE });
+}
+
+/** Empty until officers have named the association. */
+export function useAssociationName(): string {
+  const { locale } = useLook();
+  const { data } = useAssociation();
+  return data ? readIn(data.name, locale) : '';
+}
+
+export const useSaveAssociation = () =>
+  useAction(saveAssociation, {
+    outdates: ['association'],
+    success: useTranslation().t('common.saved'),
+  });

@@ -1,0 +1,121 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { CODE_LIFE, windowAt } from '@tanawub/shared/card-code';
+import type { CardFilter } from '@tanawub/shared/cards';
+import { decideCard, getCards, getOwnCard, requestCard, verifyCard } from '@/lib/api/cards';
+import { getInlineImage } from '@/lib/api/media';
+import type { Attachment } from '@/lib/api/upload';
+import { signCode, type Sha256 } from '@/lib/cards/code';
+import { secretFor } from '@/lib/cards/secret';
+import { feelOutcome } from '@/lib/feedback';
+import { keptQuery } from '@/lib/offline/kept-query';
+import { standingOf } from '@/lib/stores/session';
+import { useUploads } from './media';
+import { usePagedQuery } from './paging';
+import { useMember, useRuntime } from './runtime';
+import { useAction, useNewId } from './server';
+import { useNow } from './time';
+
+/** The member's latest card, with all that showing it offline takes. */
+export function useOwnCard() {
+  const runtime = useRuntime();
+  const { api } = runtime;
+  const member = useMember();
+  const query = useQuery({
+    ...keptQuery(runtime, { key: ['cards', 'mine'], fetch: () => getOwnCard(api) }),
+    enabled: member !== undefined,
+    refetchInterval: ({ state }) => state.data?.card?.status === 'requested' && CODE_LIFE,
+  });
+  const card = query.data?.card;
+  const photoKey = card?.photoKey ?? '';
+
+  const { data: photo } = useQuery({
+    ...keptQuery<string>(runtime, {
+      key: ['cards', 'photo', photoKey],
+      fetch: async (kept) => kept ?? getInlineImage(api, photoKey),
+    }),
+    enabled: photoKey !== '',
+  });
+  const { data: secret } = useQuery({
+    queryKey: ['cards', 'secret', card?.id, standingOf(member ?? null)],
+    queryFn: () => secretFor(runtime, card?.id ?? ''),
+    enabled: card?.status === 'active',
+  });
+  return { query, photo, secret };
+}
+
+const sha256: Sha256 = (data) => digest(CryptoDigestAlgorithm.SHA256, data);
+
+/** The current window's payload and never an older one. The next is signed ahead, so none blinks. */
+export function useCardPayload(cardId: string, secret?: string): string | undefined {
+  const current = windowAt(useNow(CODE_LIFE));
+  const sign = async (key: string) => ({
+    [current]: await signCode(sha256, key, { cardId, window: current }),
+    [current + 1]: await signCode(sha256, key, { cardId, window: current + 1 }),
+  });
+  const { data } = useQuery({
+    queryKey: ['card-code', cardId, current],
+    queryFn: secret ? () => sign(secret) : skipToken,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  return data?.[current];
+}
+
+/** Raises the brightness while the screen is in view and the app is in the foreground. */
+export function useRaisedBrightness(): void {
+  const { brightness } = useRuntime().ports;
+  useFocusEffect(
+    useCallback(() => {
+      void brightness.raise();
+      const watch = AppState.addEventListener(
+        'change',
+        (state) => void (state === 'active' ? brightness.raise() : brightness.restore()),
+      );
+      return () => {
+        watch.remove();
+        void brightness.restore();
+      };
+    }, [brightness]),
+  );
+}
+
+export function useRequestCard() {
+  const { t } = useTranslation();
+  const id = useNewId();
+  const { upload, progress } = useUploads('card');
+  const request = useAction(
+    async (api, { photo, memberNumber }: { photo: Attachment; memberNumber: string }) => {
+      await upload([photo]);
+      return requestCard(api, { id, memberNumber, photoKey: photo.key });
+    },
+    { outdates: ['cards'], success: t('cards.requestSent'), quiet: true },
+  );
+  return { request, progress };
+}
+
+export const useCards = (filter: Omit<CardFilter, 'offset'>) =>
+  usePagedQuery(['cards', 'list', filter], (api, offset) => getCards(api, { ...filter, offset }));
+
+export function useDecideCard() {
+  const { t } = useTranslation();
+  return useAction(decideCard, {
+    outdates: ['cards', 'members'],
+    success: (_card, { step }) => t(`cards.${step}Done`),
+  });
+}
+
+/** Not retried: the officer is told at once that there was no answer, and scans again. */
+export function useVerifyCard() {
+  const { api } = useRuntime();
+  return useMutation({
+    mutationFn: (payload: string) => verifyCard(api, payload),
+    onSuccess: ({ valid }) => feelOutcome(valid ? 'success' : 'error'),
+    retry: false,
+    gcTime: 0,
+  });
+}

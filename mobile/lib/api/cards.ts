@@ -1,0 +1,33 @@
+import {
+  card,
+  cardList,
+  cardSecret,
+  ownCard,
+  verdict,
+  type CardFilter,
+  type CardInput,
+} from '@tanawub/shared/cards';
+import { SECOND } from '@tanawub/shared/time';
+import type { Api } from './client';
+
+export const getOwnCard = (api: Api) => api.get(ownCard, '/cards/mine');
+
+export const getCardSecret = (api: Api, id: string) => api.get(cardSecret, `/cards/${id}/secret`);
+
+export const requestCard = (api: Api, input: CardInput) => api.post(card, '/cards', input);
+
+export const getCards = async (api: Api, filter: CardFilter) =>
+  (await api.get(cardList, '/cards', filter)).cards;
+
+export interface CardDecision {
+  id: string;
+  step: 'approve' | 'reject' | 'revoke';
+  reason?: string;
+}
+
+export const decideCard = (api: Api, { id, step, reason }: CardDecision) =>
+  api.post(card, `/cards/${id}/${step}`, { reason });
+
+/** Gives up early: a queue is waiting, and a good code would grow stale on the way. */
+export const verifyCard = (api: Api, payload: string) =>
+  api.post(verdict, '/cards/verify', { payload }, { timeout: 8 * SECOND });

@@ -1,0 +1,23 @@
+import { fromByteArray } from 'base64-js';
+import { DOCUMENT_MAX_BYTES, storedMedia, type MediaPurpose } from '@tanawub/shared/media';
+import { Refusal } from '@tanawub/shared/refusals';
+import type { Api } from './client';
+import { formWith, patiently, type PickedFile } from './upload';
+
+export async function uploadMedia(
+  api: Api,
+  file: PickedFile,
+  fields: { id: string; purpose: MediaPurpose },
+  onProgress: (share: number) => void,
+) {
+  if ((file.size ?? 0) > DOCUMENT_MAX_BYTES) throw new Refusal('document_too_large');
+  return api.post(storedMedia, '/media', await formWith(file, fields), {
+    ...patiently,
+    onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
+  });
+}
+
+/** An image as a `data:` address, which can be kept with the rest of the user's offline copy. */
+export async function getInlineImage(api: Api, key: string): Promise<string> {
+  return `data:image/jpeg;base64,${fromByteArray(await api.getBytes(`/media/${key}`))}`;
+}

@@ -1,0 +1,12 @@
+import { boolean, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import type { Localized } from '@tanawub/shared/localized';
+
+/** Has one row at most. */
+export const association = pgTable('association', {
+  only: boolean().primaryKey().default(true),
+  name: jsonb().$type<Localized>().notNull(),
+  about: jsonb().$type<Localized>().notNull(),
+  email: text().notNull(),
+  phone: text().notNull(),
+  address: text().notNull(),
+});

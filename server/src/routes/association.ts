@@ -1,0 +1,19 @@
+import { Router } from 'express';
+import { associationInput } from '@tanawub/shared/association';
+import type { Context } from '../context';
+import { officerOf, only } from '../middleware/caller';
+import { readAssociation, saveAssociation } from '../services/association';
+
+export function associationRoutes(context: Context): Router {
+  const router = Router();
+
+  router.get('/association', async (_req, res) => {
+    res.json(await readAssociation(context));
+  });
+
+  router.put('/association', only(officerOf), async (req, res) => {
+    res.json(await saveAssociation(context, associationInput.parse(req.body)));
+  });
+
+  return router;
+}

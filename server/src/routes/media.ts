@@ -1,0 +1,53 @@
+import { Router, type RequestHandler } from 'express';
+import { isOfficer } from '@tanawub/shared/accounts';
+import {
+  DOCUMENT_MAX_BYTES,
+  IMAGE_MAX_BYTES,
+  mediaFilter,
+  mediaInput,
+} from '@tanawub/shared/media';
+import type { Context } from '../context';
+import { accountOf, memberOf } from '../middleware/caller';
+import { acceptFile, fileOf, idOf } from '../middleware/input';
+import { byAccount, throttle } from '../middleware/rate-limits';
+import { findReadableFile } from '../services/media/access';
+import { storeMedia } from '../services/media/store';
+
+const anyFile = acceptFile(DOCUMENT_MAX_BYTES, 'document_too_large');
+const photo = acceptFile(IMAGE_MAX_BYTES, 'image_too_large');
+
+const upload: RequestHandler = (req, res, next) => {
+  if (isOfficer(accountOf(req))) return anyFile(req, res, next);
+  memberOf(req);
+  return photo(req, res, next);
+};
+
+export function mediaRoutes(context: Context): Router {
+  const router = Router();
+  const photos = throttle(20, byAccount, { skip: (req) => isOfficer(req.caller?.user) });
+
+  router.post('/media', photos, upload, async (req, res) => {
+    const { buffer } = fileOf(req);
+    res
+      .status(201)
+      .json(await storeMedia(context, accountOf(req), mediaInput.parse(req.body), buffer));
+  });
+
+  router.get('/media/:id', async (req, res) => {
+    const { size } = mediaFilter.parse(req.query);
+    const { name, mime, isPublic } = await findReadableFile(
+      context,
+      req.caller?.user,
+      idOf(req),
+      size,
+    );
+    const headers = {
+      'Content-Type': mime,
+      'Cross-Origin-Resource-Policy': 'cross-origin',
+      ...(isPublic && { 'Cache-Control': 'public, max-age=86400' }),
+    };
+    res.sendFile(name, { root: context.media.directory, headers });
+  });
+
+  return router;
+}

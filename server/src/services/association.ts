@@ -1,0 +1,19 @@
+import type { Association } from '@tanawub/shared/association';
+import { unwritten } from '@tanawub/shared/localized';
+import type { Context } from '../context';
+import { association } from '../db/schema/association';
+
+const blank = { only: true, name: unwritten, about: unwritten, email: '', phone: '', address: '' };
+
+export async function readAssociation({ db }: Context): Promise<Association> {
+  const [{ only, ...information } = blank] = await db.select().from(association);
+  return information;
+}
+
+export async function saveAssociation({ db }: Context, information: Association) {
+  await db
+    .insert(association)
+    .values(information)
+    .onConflictDoUpdate({ target: association.only, set: information });
+  return information;
+}

@@ -1,0 +1,23 @@
+import * as z from 'zod';
+import { locales, text, type Locale } from './fields';
+
+/** A text in up to three languages. An empty one has not been written. */
+export const localized = z.object({ fr: z.string(), ar: z.string(), en: z.string() });
+export type Localized = z.infer<typeof localized>;
+
+export const unwritten: Localized = { fr: '', ar: '', en: '' };
+
+export function localizedInput(max: number) {
+  const version = text(max).trim().default('');
+  return z.object({ fr: version, ar: version, en: version });
+}
+
+/** Needs at least one language. */
+export const localizedTitle = (max: number) =>
+  localizedInput(max).refine((versions) => locales.some((locale) => versions[locale]), {
+    params: { rule: 'oneLanguage' },
+  });
+
+/** The chosen language, or else French, Arabic, English. */
+export const readIn = (versions: Localized, locale: Locale) =>
+  versions[locale] || versions.fr || versions.ar || versions.en;

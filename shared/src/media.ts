@@ -1,0 +1,23 @@
+import * as z from 'zod';
+import { id } from './fields';
+
+export const IMAGE_MAX_BYTES = 5 * 1024 * 1024;
+export const DOCUMENT_MAX_BYTES = 25 * 1024 * 1024;
+
+/** A card's photo, an image to publish, or a document's file. */
+export const mediaPurposes = ['card', 'image', 'document'] as const;
+export type MediaPurpose = (typeof mediaPurposes)[number];
+
+export const imageSizes = ['thumb', 'medium', 'full'] as const;
+export type ImageSize = (typeof imageSizes)[number];
+
+export const mediaInput = z.object({
+  id: id.optional(),
+  purpose: z.enum(mediaPurposes).default('card'),
+});
+export type MediaInput = z.infer<typeof mediaInput>;
+
+export const mediaFilter = z.object({ size: z.enum(imageSizes).default('full') });
+
+export const storedMedia = z.object({ key: id, mime: z.string(), sizeBytes: z.int() });
+export type StoredMedia = z.infer<typeof storedMedia>;
