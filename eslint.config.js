@@ -34,6 +34,20 @@ export default defineConfig([
     },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          pathGroups: [
+            { pattern: '@tanawub/**', group: 'internal', position: 'before' },
+            { pattern: '@/**', group: 'internal' },
+          ],
+          pathGroupsExcludedImportTypes: ['builtin'],
+          alphabetize: { order: 'asc' },
+        },
+      ],
+      // Metro's configuration generates viewer.html, so a fresh clone does not have it.
+      'import/no-unresolved': ['error', { ignore: ['/viewer\\.html$'] }],
       // TypeScript checks these, and far faster.
       'import/namespace': 'off',
       'import/no-named-as-default-member': 'off',

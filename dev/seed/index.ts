@@ -2,7 +2,9 @@ import { sql } from 'drizzle-orm';
 import type { Context } from '@tanawub/server/context';
 import { users } from '@tanawub/server/db/schema/accounts';
 import { seedCards } from './cards';
+import { seedDocuments } from './documents';
 import { seedPeople } from './people';
+import { seedPublishing } from './publishing';
 import { seedRoster } from './roster';
 import { seedSwaps } from './swaps';
 
@@ -13,6 +15,8 @@ export async function seedOnce(context: Context): Promise<void> {
   await seedRoster(context, people);
   await seedSwaps(context, people);
   await seedCards(context, people);
+  await seedPublishing(context, people);
+  await seedDocuments(context, people);
   // Made-up history sends no mail.
   await context.db.execute(
     sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`,

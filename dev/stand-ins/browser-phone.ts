@@ -1,10 +1,13 @@
 import { getAdapter } from 'axios';
 import { brightnessOver } from '@/lib/device/brightness';
+import { createFileAdapter } from '@/lib/device/files';
 import type { Ports } from '@/lib/ports';
 import { createTabCalendar } from './calendar/tab-calendar';
 import { prepareCamera } from './camera';
+import { downloadsThrough, fileSystemOver } from './file-system';
 import { createPollingPush, type Notice } from './polling-push';
-import { openTabDatabase, tabSecureStore, tabStore } from './tab-storage';
+import { openTabDatabase, tabDisk, tabSecureStore, tabStore } from './tab-storage';
+import { FrameViewer } from './web-view';
 
 /** A phone made of a browser tab: its ports, and the state that the panel shows and changes. */
 export function createBrowserPhone() {
@@ -38,6 +41,8 @@ export function createBrowserPhone() {
     openDatabase: openTabDatabase,
     secureStore: tabSecureStore,
     calendar: calendar.port,
+    files: createFileAdapter(fileSystemOver({ ...tabDisk(), fetch: downloadsThrough(server) })),
+    DocumentViewer: FrameViewer,
     brightness: brightnessOver(
       {
         getBrightnessAsync: async () => screen.getState().brightness,

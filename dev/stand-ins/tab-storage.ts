@@ -40,3 +40,16 @@ export async function openTabDatabase(): Promise<Database> {
     pending = setTimeout(save, 500);
   });
 }
+
+const cache = () => caches.open('files');
+
+/** Files are too large for session storage, which holds only their index. */
+export const tabDisk = () => ({
+  index: tabStore('disk', { files: {} }),
+  contents: {
+    get: async (id: string) => (await (await cache()).match(id))?.bytes(),
+    set: async (id: string, bytes: Uint8Array<ArrayBuffer>) =>
+      (await cache()).put(id, new Response(bytes)),
+    delete: async (id: string) => (await cache()).delete(id),
+  },
+});

@@ -30,3 +30,13 @@ export const useSaveAssociation = () =>
     outdates: ['association'],
     success: useTranslation().t('common.saved'),
   });
+
+/** For editing: never the phone's copy, which could undo another officer's changes. */
+export function useCurrentAssociation() {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: ['association', 'current'],
+    queryFn: () => getAssociation(api),
+    gcTime: 0,
+  });
+}

@@ -15,6 +15,7 @@ const describeIssue: z.core.$ZodErrorMap = (issue) => {
   if (issue.code === 'too_small' && issue.origin === 'string') {
     return i18n.t('common.tooShort', { limit: String(issue.minimum) });
   }
+  if (issue.code === 'too_small' && issue.origin === 'array') return i18n.t('common.required');
   if (issue.code === 'too_big' && issue.origin === 'string') {
     return i18n.t('common.tooLong', { limit: String(issue.maximum) });
   }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { MediaPurpose } from '@tanawub/shared/media';
 import { uploadMedia } from '@/lib/api/media';
 import type { Attachment } from '@/lib/api/upload';
+import { pickImages } from '@/lib/attachments';
 import { report } from '@/lib/feedback';
-import { pickImages } from '@/lib/pick-images';
 import { useRuntime } from './runtime';
 
 /** Uploads a form's new attachments. Sending the form again skips those that already arrived. */

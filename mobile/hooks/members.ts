@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { byId } from '@tanawub/shared/collections';
 import type { Member } from '@tanawub/shared/members';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { MINUTE } from '@tanawub/shared/time';
 import { getApplicants, getGroups, getMembers, linkAccount } from '@/lib/api/members';
-import { dotted, groupTitle } from '@/lib/names';
+import { createSearch, dotted, groupTitle } from '@/lib/names';
 import { keptQuery } from '@/lib/offline/kept-query';
 import { useRuntime, useUser } from './runtime';
 import { useAction, useLiveQuery } from './server';
@@ -48,4 +48,18 @@ export function useMemberDetails(evidentGroupId?: string) {
         groupId !== evidentGroupId && groupTitle(groupsById.get(groupId)),
       );
   }, [t, groups, evidentGroupId]);
+}
+
+/** The groups and a search over them, as a searched list takes them. */
+export function useGroupSearch() {
+  const { data: groups, error, refetch } = useGroups();
+  const [typed, setTyped] = useState('');
+  const search = useMemo(
+    () => groups && createSearch(groups, (group) => `${groupTitle(group)} ${group.hospital}`),
+    [groups],
+  );
+  return {
+    search: { value: typed, onChange: setTyped },
+    query: { data: search?.(typed), error, refetch },
+  };
 }

@@ -1,10 +1,5 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
 import { byId } from '@tanawub/shared/collections';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import type { Api } from '@/lib/api/client';
@@ -12,43 +7,31 @@ import type { Topic } from '@/lib/offline/kept-query';
 import { standingOf } from '@/lib/stores/session';
 import { useRuntime, useUser } from './runtime';
 
-/** Options for a list that the server sends by offset. An item pushed onto the next page shows once. */
-export const byOffset = {
-  initialPageParam: 0,
-  getNextPageParam: (page: unknown[], pages: unknown[]) =>
-    page.length < PAGE_SIZE ? undefined : pages.length * PAGE_SIZE,
-  select: <Item extends { id: string }>({ pages }: InfiniteData<Item[], number>) => [
-    ...byId(pages.flat()).values(),
-  ],
-};
-
-export function withMore<Item>({
-  data,
-  error,
-  refetch,
-  hasNextPage,
-  fetchNextPage,
-}: UseInfiniteQueryResult<Item[]>) {
-  return { data, error, refetch, more: () => void (hasNextPage && fetchNextPage()) };
-}
-
-export type Paged<Item> = ReturnType<typeof withMore<Item>>;
+/** An item that a newer one pushed onto the next page shows once. */
+export const joinPages = <Item extends { id: string }>(pages: Item[][]) => [
+  ...byId(pages.flat()).values(),
+];
 
 /** A long list for officers, read page by page. A new search replaces the old once it arrives. */
 export function usePagedQuery<Item extends { id: string }>(
   key: [Topic, ...unknown[]],
   fetch: (api: Api, offset: number) => Promise<Item[]>,
-): Paged<Item> {
+) {
   const { api } = useRuntime();
-  return withMore(
-    useInfiniteQuery({
-      queryKey: [...key, standingOf(useUser())],
-      queryFn: ({ pageParam }) => fetch(api, pageParam),
-      ...byOffset,
-      select: byOffset.select<Item>,
-      placeholderData: keepPreviousData,
-    }),
-  );
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: [...key, standingOf(useUser())],
+    queryFn: ({ pageParam }) => fetch(api, pageParam),
+    initialPageParam: 0,
+    getNextPageParam: (page, pages) =>
+      page.length < PAGE_SIZE ? undefined : pages.length * PAGE_SIZE,
+    placeholderData: keepPreviousData,
+  });
+  return {
+    data: useMemo(() => data && joinPages(data.pages), [data]),
+    error,
+    refetch,
+    more: () => void (hasNextPage && fetchNextPage()),
+  };
 }
 
 /** What is typed in a search field, and the same once typing has paused. */

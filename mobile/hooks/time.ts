@@ -81,6 +81,8 @@ export function useTimeWords() {
       return t('common.dayAt', { day: day(date, 'dayMonth'), time });
     }
 
-    return { day, wall, length, countdown, moment };
+    const date = (at: string) => day(wall(at).day, 'date');
+
+    return { day, date, wall, length, countdown, moment };
   }, [t, locale, utcOffset]);
 }

@@ -1,7 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Activity } from '@tanawub/shared/activities';
 import type { HeldCard } from '@tanawub/shared/cards';
+import type { GroupDocument } from '@tanawub/shared/documents';
 import type { Applicant } from '@tanawub/shared/members';
+import type { NewsItem, NewsKind } from '@tanawub/shared/news';
 import type { Shift } from '@tanawub/shared/roster';
 
 export type SwapBox = 'incoming' | 'outgoing';
@@ -19,6 +22,11 @@ export type Routes = {
   Settings: undefined;
   Access: { creating: boolean } | undefined;
   Profile: undefined;
+  News: { item: NewsItem };
+  Photos: { imageKeys: string[]; index: number };
+  Activity: { activityId: string };
+  About: undefined;
+  Document: { document: GroupDocument };
   /** `month` is set for a shift older than the roster that the phone keeps. */
   Shift: { shiftId: string; month?: string };
   RequestSwap: { shiftId: string };
@@ -32,6 +40,14 @@ export type Routes = {
   Cards: undefined;
   CardReview: { card: HeldCard };
   Scanner: undefined;
+  PublishedNews: { kind: NewsKind };
+  PublishedActivities: undefined;
+  PublishedDocuments: undefined;
+  NewsForm: { kind: NewsKind; item?: NewsItem };
+  ActivityForm: { activity?: Activity };
+  Registrations: { activityId: string };
+  DocumentForm: { document?: GroupDocument };
+  AssociationForm: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -2,6 +2,7 @@ import { createAccount } from './account';
 import { createCalendarSync } from './calendar';
 import { eraseLinks } from './calendar/links';
 import { openCore } from './core';
+import { createDownloads } from './offline/downloads';
 import { createNoteQueue } from './offline/note-queue';
 import type { Ports } from './ports';
 import { secretNames } from './ports/secure-store';
@@ -10,13 +11,16 @@ async function start(ports: Ports) {
   const core = await openCore(ports);
   // The keychain outlives a reinstall on iOS; the database does not.
   if (!core.session.getState().user) await Promise.all(secretNames.map(ports.secureStore.erase));
+  const downloads = createDownloads(core);
   const account = createAccount(core, [
+    downloads.erase,
     (userId) => eraseLinks(core.db, userId),
     () => ports.secureStore.erase('card-secret'),
   ]);
   return {
     ...core,
     account,
+    downloads,
     notes: createNoteQueue(core),
     calendar: createCalendarSync(core, account.prefer),
   };

@@ -5,6 +5,7 @@ CREATE TYPE "public"."account_role" AS ENUM('guest', 'member', 'officer');--> st
 CREATE TYPE "public"."card_status" AS ENUM('requested', 'active', 'rejected', 'expired', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."media_purpose" AS ENUM('card', 'image', 'document');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('resident', 'assistant');--> statement-breakpoint
+CREATE TYPE "public"."news_kind" AS ENUM('announcement', 'event', 'gallery');--> statement-breakpoint
 CREATE TYPE "public"."expiry_reason" AS ENUM('shift_changed', 'shift_started', 'member_left');--> statement-breakpoint
 CREATE TYPE "public"."swap_status" AS ENUM('pending', 'accepted', 'declined', 'cancelled', 'expired');--> statement-breakpoint
 CREATE TABLE "email_codes" (
@@ -43,6 +44,26 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_member_unique" UNIQUE("member_id")
 );
 --> statement-breakpoint
+CREATE TABLE "activities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" jsonb NOT NULL,
+	"description" jsonb NOT NULL,
+	"date" date NOT NULL,
+	"time" time NOT NULL,
+	"place" text NOT NULL,
+	"capacity" integer NOT NULL,
+	"public" boolean NOT NULL,
+	"image_key" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "registrations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"activity_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "registrations_seat_unique" UNIQUE("activity_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "association" (
 	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"name" jsonb NOT NULL,
@@ -64,6 +85,16 @@ CREATE TABLE "cards" (
 	"approved_by" uuid,
 	"requested_at" timestamp with time zone NOT NULL,
 	"approved_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_ids" uuid[] NOT NULL,
+	"folder" text NOT NULL,
+	"title" text NOT NULL,
+	"file_key" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "import_batches" (
@@ -107,6 +138,15 @@ CREATE TABLE "members" (
 	"member_number" text,
 	"search_text" text NOT NULL,
 	CONSTRAINT "members_number_unique" UNIQUE("member_number")
+);
+--> statement-breakpoint
+CREATE TABLE "news" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" "news_kind" NOT NULL,
+	"title" jsonb NOT NULL,
+	"body" jsonb NOT NULL,
+	"image_keys" uuid[] NOT NULL,
+	"published_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notes" (
@@ -169,9 +209,13 @@ ALTER TABLE "email_codes" ADD CONSTRAINT "email_codes_user_id_users_id_fk" FOREI
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_image_key_media_key_fk" FOREIGN KEY ("image_key") REFERENCES "public"."media"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registrations" ADD CONSTRAINT "registrations_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registrations" ADD CONSTRAINT "registrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_photo_key_media_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."media"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_approved_by_users_id_fk" FOREIGN KEY ("approved_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_file_key_media_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."media"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_batches" ADD CONSTRAINT "import_batches_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_batches" ADD CONSTRAINT "import_batches_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -197,15 +241,23 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "users_email" ON "users" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_confirmed_email_unique" ON "users" USING btree ("email") WHERE email_confirmed;--> statement-breakpoint
 CREATE INDEX "users_pending" ON "users" USING btree ("created_at") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "activities_date" ON "activities" USING btree ("date");--> statement-breakpoint
+CREATE INDEX "activities_image" ON "activities" USING btree ("image_key");--> statement-breakpoint
+CREATE INDEX "registrations_user" ON "registrations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "cards_user" ON "cards" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "cards_photo" ON "cards" USING btree ("photo_key");--> statement-breakpoint
 CREATE INDEX "cards_approver" ON "cards" USING btree ("approved_by");--> statement-breakpoint
 CREATE INDEX "cards_status" ON "cards" USING btree ("status","requested_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cards_one_open" ON "cards" USING btree ("user_id") WHERE status in ('requested', 'active');--> statement-breakpoint
+CREATE INDEX "documents_groups" ON "documents" USING gin ("group_ids");--> statement-breakpoint
+CREATE INDEX "documents_file" ON "documents" USING btree ("file_key");--> statement-breakpoint
+CREATE INDEX "documents_updated" ON "documents" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "import_batches_created" ON "import_batches" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "media_uploader" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "members_group" ON "members" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "members_order" ON "members" USING btree ("search_text","id");--> statement-breakpoint
+CREATE INDEX "news_feed" ON "news" USING btree ("kind","published_at","id");--> statement-breakpoint
+CREATE INDEX "news_images" ON "news" USING gin ("image_keys");--> statement-breakpoint
 CREATE INDEX "shifts_group_date" ON "shifts" USING btree ("group_id","date");--> statement-breakpoint
 CREATE INDEX "shifts_assignee_date" ON "shifts" USING btree ("assignee_id","date");--> statement-breakpoint
 CREATE INDEX "swap_holds_swap" ON "swap_holds" USING btree ("swap_id");--> statement-breakpoint

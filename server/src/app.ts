@@ -7,12 +7,15 @@ import { stampAnswers } from './middleware/answers';
 import { identifyCaller } from './middleware/caller';
 import { answerFailures } from './middleware/failures';
 import { accountRoutes } from './routes/accounts';
+import { activityRoutes } from './routes/activities';
 import { associationRoutes } from './routes/association';
 import { cardRoutes } from './routes/cards';
+import { documentRoutes } from './routes/documents';
 import { healthRoutes } from './routes/health';
 import { importRoutes } from './routes/imports';
 import { mediaRoutes } from './routes/media';
 import { memberRoutes } from './routes/members';
+import { newsRoutes } from './routes/news';
 import { rosterRoutes } from './routes/roster';
 import { swapRoutes } from './routes/swaps';
 
@@ -33,6 +36,9 @@ export function buildApp(context: Context, trustedProxies: number): Express {
   app.use(memberRoutes(context));
   app.use(cardRoutes(context));
   app.use(mediaRoutes(context));
+  app.use(newsRoutes(context));
+  app.use(documentRoutes(context));
+  app.use(activityRoutes(context));
   app.use(associationRoutes(context));
   app.use((_req, _res, next) => next(new Refusal('not_found')));
   app.use(answerFailures(context));

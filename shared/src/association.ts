@@ -14,7 +14,7 @@ export type Association = z.infer<typeof association>;
 export const ABOUT_MAX = 5000;
 
 export const associationInput = z.object({
-  name: localizedTitle(120),
+  name: localizedTitle,
   about: localizedInput(ABOUT_MAX).prefault({}),
   email: text(254)
     .trim()

@@ -12,11 +12,15 @@ export function localizedInput(max: number) {
   return z.object({ fr: version, ar: version, en: version });
 }
 
+export const TITLE_MAX = 160;
+
 /** Needs at least one language. */
-export const localizedTitle = (max: number) =>
-  localizedInput(max).refine((versions) => locales.some((locale) => versions[locale]), {
+export const localizedTitle = localizedInput(TITLE_MAX).refine(
+  (versions) => locales.some((locale) => versions[locale]),
+  {
     params: { rule: 'oneLanguage' },
-  });
+  },
+);
 
 /** The chosen language, or else French, Arabic, English. */
 export const readIn = (versions: Localized, locale: Locale) =>

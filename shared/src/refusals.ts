@@ -2,7 +2,9 @@ import { accountRefusals } from './refusals/accounts';
 import { cardRefusals } from './refusals/cards';
 import { commonRefusals } from './refusals/common';
 import { importRefusals } from './refusals/imports';
+import { mediaRefusals } from './refusals/media';
 import { memberRefusals } from './refusals/members';
+import { publishingRefusals } from './refusals/publishing';
 import { rosterRefusals } from './refusals/roster';
 import { swapRefusals } from './refusals/swaps';
 
@@ -15,6 +17,8 @@ const refusals = {
   ...swapRefusals,
   ...importRefusals,
   ...cardRefusals,
+  ...mediaRefusals,
+  ...publishingRefusals,
 } satisfies Record<string, readonly [number, string]>;
 
 export type RefusalCode = keyof typeof refusals;

@@ -107,18 +107,23 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             </RowCard>
           </Section>
         )}
-        {isOfficer(user) && (
-          <Section title={t('settings.association')}>
-            <RowCard>
+        <Section title={t('settings.association')}>
+          <RowCard>
+            {isOfficer(user) && (
               <LinkRow
                 title={t('officer.title')}
                 leading={<Icon name="shield-checkmark-outline" tone="primaryText" />}
                 trailing={<WaitingWork />}
                 onPress={() => navigation.navigate('Officer')}
               />
-            </RowCard>
-          </Section>
-        )}
+            )}
+            <LinkRow
+              title={t('association.about')}
+              leading={<Icon name="information-circle-outline" tone="primaryText" />}
+              onPress={() => navigation.navigate('About')}
+            />
+          </RowCard>
+        </Section>
         {user && (
           <Section title={t('settings.account')}>
             <RowCard>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScanBanner } from '@/components/cards/scan-banner';
+import { PublishTiles } from '@/components/publishing/publish-tiles';
 import { IconTile } from '@/components/ui/avatar';
 import { RowCard } from '@/components/ui/card';
 import { Badge } from '@/components/ui/chip';
@@ -55,6 +56,9 @@ export function OfficerScreen({ navigation }: ScreenProps<'Officer'>) {
               onPress={() => navigation.navigate('GroupShifts')}
             />
           </RowCard>
+        </Section>
+        <Section title={t('publish.publish')}>
+          <PublishTiles />
         </Section>
       </Scroll>
     </StackPage>

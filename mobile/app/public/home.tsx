@@ -1,13 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { newsKinds, type NewsKind } from '@tanawub/shared/news';
 import { TabPage } from '@/components/account/tab-page';
-import { EmptyState } from '@/components/ui/states';
+import { NewsFeed } from '@/components/news/feed';
+import { Segmented } from '@/components/ui/segmented';
+import { useRefreshOnFocus } from '@/hooks/server';
 import { useTimeWords, useToday } from '@/hooks/time';
 
 export function HomeScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [kind, setKind] = useState<NewsKind>('announcement');
+  useRefreshOnFocus('news');
+
   return (
     <TabPage title={t('common.homeTab')} subtitle={useTimeWords().day(useToday(), 'heading')}>
-      <EmptyState icon="newspaper-outline" title={t('common.nothingYet')} />
+      <Segmented
+        options={newsKinds.map((value) => ({ value, label: t(`news.${value}Tab`) }))}
+        value={kind}
+        onChange={setKind}
+        className="mx-4 mb-3"
+      />
+      <NewsFeed key={kind} kind={kind} onOpen={(item) => navigation.navigate('News', { item })} />
     </TabPage>
   );
 }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAssociationName } from '@/hooks/association';
 import { useLook } from '@/hooks/look';
 import { IconButton } from '../ui/button';
 import { GoldRule } from '../ui/card';
@@ -11,7 +12,7 @@ import { Icon } from '../ui/icon';
 import { Mark } from '../ui/mark';
 import { LightStatusBar } from '../ui/page';
 import { Sheet } from '../ui/sheet';
-import { Text } from '../ui/text';
+import { Passage, Text } from '../ui/text';
 import { Touch } from '../ui/touch';
 import { LanguageChoice, languageNames } from './language-choice';
 
@@ -61,6 +62,9 @@ function Masthead() {
             تناوب
           </Text>
         </Direction>
+        <Passage variant="eyebrow" tone="heroGold" align="center">
+          {useAssociationName()}
+        </Passage>
       </View>
       <GoldRule />
     </View>

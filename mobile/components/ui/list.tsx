@@ -46,6 +46,7 @@ export function List<Item extends { id: string }>({
   return (
     <FlashList
       {...props}
+      tabIndex={0}
       data={items}
       keyExtractor={(item) => item.id}
       getItemType={kindOf}

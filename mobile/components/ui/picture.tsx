@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ImageSize } from '@tanawub/shared/media';
 import { useRuntime } from '@/hooks/runtime';
+import type { Attachment } from '@/lib/api/upload';
 
 interface Props extends Pick<ImageProps, 'contentFit' | 'alt'> {
   /** Gives the picture its size and corners. */
@@ -43,5 +44,17 @@ export function MediaPicture({ mediaKey, size, restricted, ...props }: MediaProp
       recyclingKey={mediaKey}
       cachePolicy={restricted ? 'memory' : 'memory-disk'}
     />
+  );
+}
+
+/** A form's image: from the phone if it was just picked, or else from the server. */
+export function AttachedPicture({
+  image,
+  ...props
+}: Omit<MediaProps, 'mediaKey'> & { image: Attachment }) {
+  return image.local ? (
+    <Picture source={image.local.uri} className={props.className} />
+  ) : (
+    <MediaPicture {...props} mediaKey={image.key} />
   );
 }

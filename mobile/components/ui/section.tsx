@@ -7,14 +7,18 @@ interface Props {
   title: string;
   aside?: string;
   asideIcon?: IconName;
+  /** Has no space above it. */
+  first?: boolean;
   children?: ReactNode;
 }
 
 /** A gold eyebrow, and what stands under it. */
-export function Section({ title, aside, asideIcon, children }: Props) {
+export function Section({ title, aside, asideIcon, first, children }: Props) {
   return (
     <View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-2 pt-5">
+      <View
+        className={`flex-row flex-wrap items-center justify-between gap-x-3 pb-2 ${first ? 'pt-1' : 'pt-5'}`}
+      >
         <Text role="heading" aria-level={2} variant="eyebrow" tone="accentText" className="shrink">
           {title}
         </Text>

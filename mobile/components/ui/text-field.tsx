@@ -77,7 +77,7 @@ export const Counter = ({ length, max }: { length: number; max: number }) => (
   <Text variant="caption" tone="muted" direction="ltr">{`${length} / ${max}`}</Text>
 );
 
-export type TextFieldProps = FieldProps & InputProps;
+export type TextFieldProps = FieldProps & InputProps & { /** For a long text. */ roomy?: boolean };
 
 export function TextField({
   label,
@@ -85,6 +85,7 @@ export function TextField({
   error,
   hint,
   className,
+  roomy,
   secureTextEntry,
   onBlur,
   ...input
@@ -108,7 +109,11 @@ export function TextField({
             {...input}
             aria-label={label}
             secureTextEntry={secureTextEntry && !revealed}
-            className={clsx('flex-1 px-3', input.multiline ? 'min-h-[72px] py-2.5' : 'min-h-11')}
+            className={clsx(
+              'flex-1 px-3',
+              input.multiline ? 'min-h-[72px] py-2.5' : 'min-h-11',
+              roomy && 'h-44',
+            )}
             onFocus={() => setFocused(true)}
             onBlur={(event) => {
               setFocused(false);

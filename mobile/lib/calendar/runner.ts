@@ -4,6 +4,7 @@ import { getOwnShifts } from '../api/roster';
 import type { Core } from '../core';
 import { shelfOf } from '../offline/shelf';
 import { oneAtATime } from '../one-at-a-time';
+import { followUser } from '../stores/session';
 import { runPass, type Workplace } from './pass';
 import { initialCalendarState, isActive, unsynced, type CalendarState } from './state';
 
@@ -20,17 +21,14 @@ export function createRunner({ api, db, ports, session }: Core) {
   /** Counts what outdates a running pass: another user, or other settings. */
   let era = 0;
 
-  function followSession(): void {
-    if (session.getState().user?.id === userId) return;
-    userId = session.getState().user?.id;
+  followUser(session, (signedIn) => {
+    userId = signedIn;
     era += 1;
     const kept = userId
       ? shelfOf(db, `state:${userId}`).read<CalendarState>('calendar')
       : undefined;
     store.setState({ ...initialCalendarState, ...kept });
-  }
-  followSession();
-  session.subscribe(followSession);
+  });
 
   function record(changes: Partial<CalendarState>): void {
     if (!userId) return;

@@ -1,5 +1,6 @@
 import * as ExpoBrightness from 'expo-brightness';
 import * as ExpoCalendar from 'expo-calendar';
+import { Directory, File, Paths } from 'expo-file-system';
 import { addNetworkStateListener } from 'expo-network';
 import { Linking, Platform } from 'react-native';
 import type { Ports } from '../ports';
@@ -8,6 +9,8 @@ import { brightnessOver } from './brightness';
 import { calendarOver } from './calendar';
 import { openDatabase } from './database';
 import { setDirection } from './direction';
+import { DocumentViewer } from './document-viewer';
+import { createFileAdapter } from './files';
 import { secureStore } from './secure-store';
 
 const platform = Platform.OS === 'ios' ? 'ios' : 'android';
@@ -18,6 +21,8 @@ export const devicePorts = (baseURL: string): Ports => ({
   secureStore,
   calendar: calendarOver(ExpoCalendar, platform),
   brightness: brightnessOver(ExpoBrightness, platform),
+  files: createFileAdapter<File>({ Directory, File, Paths }),
+  DocumentViewer,
   backgroundTask,
   openSystemSettings: () => void Linking.openSettings(),
   setDirection,

@@ -1,10 +1,15 @@
 import { account } from './phrases/account';
+import { activities } from './phrases/activities';
+import { association } from './phrases/association';
 import { calendar } from './phrases/calendar';
 import { cards } from './phrases/cards';
 import { common } from './phrases/common';
+import { documents } from './phrases/documents';
 import { imports } from './phrases/imports';
 import { members } from './phrases/members';
+import { news } from './phrases/news';
 import { officer } from './phrases/officer';
+import { publish } from './phrases/publish';
 import { refusal } from './phrases/refusal';
 import { roster } from './phrases/roster';
 import { settings } from './phrases/settings';
@@ -12,12 +17,17 @@ import { swaps } from './phrases/swaps';
 
 export const catalog = {
   account,
+  activities,
+  association,
   calendar,
   cards,
   common,
+  documents,
   imports,
   members,
+  news,
   officer,
+  publish,
   refusal,
   roster,
   settings,

@@ -4,7 +4,17 @@ import { standingOf } from '../stores/session';
 import { shelfOf } from './shelf';
 
 /** The first word of a query's key. A write names the topics that it outdates. */
-export type Topic = 'roster' | 'swaps' | 'groups' | 'members' | 'imports' | 'cards' | 'association';
+export type Topic =
+  | 'roster'
+  | 'swaps'
+  | 'groups'
+  | 'members'
+  | 'imports'
+  | 'cards'
+  | 'association'
+  | 'news'
+  | 'documents'
+  | 'activities';
 
 interface Read<Data> {
   key: [Topic, ...(string | undefined)[]];

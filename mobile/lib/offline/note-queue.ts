@@ -4,6 +4,7 @@ import { note as serverNote, type Note } from '@tanawub/shared/roster';
 import { getNotes, saveNote } from '../api/roster';
 import type { Core } from '../core';
 import { oneAtATime } from '../one-at-a-time';
+import { followUser } from '../stores/session';
 import { shelfOf } from './shelf';
 
 const PAUSE_BEFORE_SENDING = 700;
@@ -25,15 +26,11 @@ export function createNoteQueue({ api, db, session }: Core) {
   let authorId: string | undefined;
   let pause: ReturnType<typeof setTimeout> | undefined;
 
-  function followSession(): void {
-    const userId = session.getState().user?.id;
-    if (userId === authorId) return;
+  followUser(session, (userId) => {
     authorId = userId;
     clearTimeout(pause);
     store.setState(userId ? shelfOf(db, `notes:${userId}`).readAll<LocalNote>() : {}, true);
-  }
-  followSession();
-  session.subscribe(followSession);
+  });
 
   function change(shiftId: string, changes: Partial<LocalNote>): void {
     if (!authorId) return;

@@ -3,6 +3,8 @@ import type { BackgroundTask } from './background-task';
 import type { Brightness } from './brightness';
 import type { CalendarPort } from './calendar';
 import type { Database } from './database';
+import type { DocumentViewer } from './document-viewer';
+import type { Files } from './files';
 import type { PushChannel } from './push-channel';
 import type { SecureStore } from './secure-store';
 
@@ -14,6 +16,8 @@ export interface Ports {
   calendar: CalendarPort;
   backgroundTask: BackgroundTask;
   brightness: Brightness;
+  files: Files;
+  DocumentViewer: DocumentViewer;
   /** Opens the app's page in the system's settings, where a refused permission can be granted. */
   openSystemSettings(): void;
   /** Lays the app out in a direction. On a phone that takes a restart, if `mayRestart` allows. */

@@ -1,3 +1,4 @@
+import type { StoreApi } from 'zustand/vanilla';
 import type { PreferencesInput, User } from '@tanawub/shared/accounts';
 
 export interface SessionState {
@@ -18,4 +19,13 @@ export const standingOf = (user: User | null) =>
 export function nextStepOf(user: User): 'confirm' | 'profile' | undefined {
   if (!user.emailConfirmed) return 'confirm';
   return user.status === 'pending' && !user.fullName ? 'profile' : undefined;
+}
+
+/** Calls back with the signed-in user's id, now and whenever it is someone else or nobody. */
+export function followUser(
+  session: StoreApi<SessionState>,
+  listener: (userId: string | undefined) => void,
+): void {
+  listener(session.getState().user?.id);
+  session.subscribe(({ user }, before) => user?.id !== before.user?.id && listener(user?.id));
 }

@@ -1,15 +1,18 @@
 import { sql } from 'drizzle-orm';
 import { Logger, run, type Runner } from 'graphile-worker';
 import type { Context } from '../context';
+import { sweepMedia } from '../services/media/access';
 import { accountTasks } from './accounts';
 import { cardTasks } from './cards';
 import { rosterTasks } from './roster';
 import { swapTasks } from './swaps';
 
 // Shifts start on a whole minute, so a request expires as its shift begins.
-const crontab = ['* * * * * expire_swaps ?max=1', '* * * * * free_abandoned_jobs ?max=1'].join(
-  '\n',
-);
+const crontab = [
+  '* * * * * expire_swaps ?max=1',
+  '* * * * * free_abandoned_jobs ?max=1',
+  '17 * * * * sweep_media ?max=1',
+].join('\n');
 
 /** graphile-worker alone would leave the jobs of a killed server locked for four hours. */
 export async function freeAbandonedJobs({ db }: Context): Promise<void> {
@@ -35,6 +38,7 @@ export function startWorker(context: Context): Promise<Runner> {
       ...cardTasks(context),
       ...rosterTasks(context),
       ...swapTasks(context),
+      sweep_media: () => sweepMedia(context),
       free_abandoned_jobs: () => freeAbandonedJobs(context),
     },
   });

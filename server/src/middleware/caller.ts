@@ -33,6 +33,9 @@ export function callerOf(req: Request): Caller {
 /** Any account, also a pending or a suspended one. */
 export const accountOf = (req: Request) => callerOf(req).user;
 
+/** For what guests may read too. An ended session is refused, not served as a guest's. */
+export const readerOf = (req: Request) => (req.headers.authorization ? accountOf(req) : undefined);
+
 export function memberOf(req: Request): ActiveMember {
   const user = accountOf(req);
   if (!isActiveMember(user)) throw new Refusal('members_only');

@@ -35,16 +35,12 @@ export function mediaRoutes(context: Context): Router {
 
   router.get('/media/:id', async (req, res) => {
     const { size } = mediaFilter.parse(req.query);
-    const { name, mime, isPublic } = await findReadableFile(
-      context,
-      req.caller?.user,
-      idOf(req),
-      size,
-    );
+    const { name, mime } = await findReadableFile(context, req.caller?.user, idOf(req), size);
     const headers = {
       'Content-Type': mime,
       'Cross-Origin-Resource-Policy': 'cross-origin',
-      ...(isPublic && { 'Cache-Control': 'public, max-age=86400' }),
+      // What a guest could read is public, and a key's content never changes.
+      ...(!req.caller && { 'Cache-Control': 'public, max-age=86400' }),
     };
     res.sendFile(name, { root: context.media.directory, headers });
   });

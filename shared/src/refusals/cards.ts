@@ -1,9 +1,4 @@
 export const cardRefusals = {
-  not_jpeg: [415, 'The image is not a readable JPEG'],
-  image_too_large: [413, 'The image is over 5 MB'],
-  not_a_document: [415, 'A document is a PDF or a JPEG'],
-  document_too_large: [413, 'The document is over 25 MB'],
-  unknown_media: [422, 'The file was not found. Upload it again'],
   card_open: [409, 'You already have a card or a request'],
   card_decided: [409, 'This request has already been decided'],
 } as const;

@@ -4,7 +4,6 @@ export const common = {
   homeTab: { en: 'Home', fr: 'Accueil', ar: 'الرئيسية' },
   communityTab: { en: 'Community', fr: 'Communauté', ar: 'المجتمع' },
   cardTab: { en: 'Card', fr: 'Carte', ar: 'البطاقة' },
-  nothingYet: { en: 'Nothing here yet.', fr: 'Rien pour le moment.', ar: 'لا شيء هنا بعد.' },
   back: { en: 'Back', fr: 'Retour', ar: 'رجوع' },
   close: { en: 'Close', fr: 'Fermer', ar: 'إغلاق' },
   continue: { en: 'Continue', fr: 'Continuer', ar: 'متابعة' },
@@ -151,5 +150,13 @@ export const common = {
     en: 'Write this in at least one language',
     fr: 'Renseignez au moins une langue',
     ar: 'اكتبه بلغة واحدة على الأقل',
+  },
+  add: { en: 'Add', fr: 'Ajouter', ar: 'إضافة' },
+  done: { en: 'Done', fr: 'Terminé', ar: 'تم' },
+  selectAll: { en: 'Select all', fr: 'Tout cocher', ar: 'تحديد الكل' },
+  noAppForLink: {
+    en: 'No app on this phone opens this link.',
+    fr: 'Aucune application de ce téléphone n’ouvre ce lien.',
+    ar: 'لا يوجد على هذا الهاتف تطبيق يفتح هذا الرابط.',
   },
 } as const satisfies Phrases;

@@ -45,4 +45,15 @@ export const members = {
   },
   link: { en: 'Link the account', fr: 'Relier le compte', ar: 'ربط الحساب' },
   linked: { en: 'Account verified', fr: 'Compte vérifié', ar: 'تم التحقّق من الحساب' },
+  groups: { en: 'Groups', fr: 'Groupes', ar: 'المجموعات' },
+  groupCount: {
+    en: { one: '{{count}} group', other: '{{count}} groups' },
+    fr: { one: '{{count}} groupe', other: '{{count}} groupes' },
+    ar: {
+      one: 'مجموعة واحدة',
+      two: 'مجموعتان',
+      few: '{{count}} مجموعات',
+      other: '{{count}} مجموعة',
+    },
+  },
 } as const satisfies Phrases;

@@ -1,20 +1,67 @@
-import { eq } from 'drizzle-orm';
-import { isOfficer, type User } from '@tanawub/shared/accounts';
+import { and, arrayContains, eq, lt, notExists, sql } from 'drizzle-orm';
+import { isActiveMember, isOfficer, type User } from '@tanawub/shared/accounts';
 import type { ImageSize } from '@tanawub/shared/media';
 import { Refusal } from '@tanawub/shared/refusals';
+import { DAY } from '@tanawub/shared/time';
 import type { Context } from '../../context';
 import { one } from '../../db/rows';
-import { media } from '../../db/schema/media';
-import { fileNameOf } from './store';
+import { activities } from '../../db/schema/activities';
+import { cards } from '../../db/schema/cards';
+import { documents } from '../../db/schema/documents';
+import { media, type MediaRow } from '../../db/schema/media';
+import { news } from '../../db/schema/news';
+import { visibleTo } from '../activities/read';
+import { sharedWith } from '../documents';
+import { eraseMedia, fileNameOf } from './store';
+
+/** A key is no permission: a file is for those who may read a record that names it. */
+async function mayRead({ db }: Context, { key, purpose, uploaderId }: MediaRow, reader?: User) {
+  if (isOfficer(reader)) return true;
+  switch (purpose) {
+    case 'card':
+      return uploaderId === reader?.id;
+    case 'document':
+      return (
+        isActiveMember(reader) &&
+        (await db.$count(documents, and(eq(documents.fileKey, key), sharedWith(reader)))) > 0
+      );
+    case 'image':
+      return (
+        (await db.$count(news, arrayContains(news.imageKeys, [key]))) > 0 ||
+        (await db.$count(activities, and(eq(activities.imageKey, key), visibleTo(reader)))) > 0
+      );
+  }
+}
 
 export async function findReadableFile(
-  { db }: Context,
+  context: Context,
   reader: User | undefined,
   key: string,
   size: ImageSize,
 ) {
-  const row = one(await db.select().from(media).where(eq(media.key, key)));
-  if (!isOfficer(reader) && row.uploaderId !== reader?.id)
+  const row = one(await context.db.select().from(media).where(eq(media.key, key)));
+  if (!(await mayRead(context, row, reader)))
     throw new Refusal(reader ? 'not_found' : 'signed_out');
-  return { name: fileNameOf(key, size), mime: row.mime, isPublic: false };
+  return { name: fileNameOf(key, row.purpose === 'document' ? 'full' : size), mime: row.mime };
+}
+
+/** Erases the files that no record names, once a form that might still do so is long closed. */
+export function sweepMedia(context: Context): Promise<void> {
+  const { db, clock } = context;
+  return eraseMedia(
+    context,
+    db,
+    and(
+      lt(media.createdAt, new Date(clock().getTime() - DAY).toISOString()),
+      notExists(db.select().from(cards).where(eq(cards.photoKey, media.key))),
+      notExists(db.select().from(documents).where(eq(documents.fileKey, media.key))),
+      notExists(db.select().from(activities).where(eq(activities.imageKey, media.key))),
+      notExists(
+        db
+          .select()
+          .from(news)
+          .where(arrayContains(news.imageKeys, sql`array[${media.key}]`)),
+      ),
+    ),
+  );
 }

@@ -1,7 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
-import type { Attachment } from './api/upload';
+import type { Attachment, PickedFile } from './api/upload';
+
+/** The key is made here, so that uploading the file again stores it once. */
+export const attach = (local: PickedFile): Attachment => ({ key: randomUUID(), local });
 
 /** The picker may return HEIC or PNG under any name, and far larger than is of use. */
 async function asJpeg(
@@ -14,10 +17,7 @@ async function asJpeg(
   const saved = await (
     await editing.renderAsync()
   ).saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
-  return {
-    key: randomUUID(),
-    local: { uri: saved.uri, name: 'image.jpg', mimeType: 'image/jpeg' },
-  };
+  return attach({ uri: saved.uri, name: 'image.jpg', mimeType: 'image/jpeg' });
 }
 
 export async function pickImages(most: number, longestSide: number): Promise<Attachment[]> {

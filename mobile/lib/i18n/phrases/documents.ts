@@ -1,0 +1,70 @@
+import type { Phrases } from '../phrase';
+
+export const documents = {
+  title: { en: 'Documents', fr: 'Documents', ar: 'الوثائق' },
+  one: { en: 'Document', fr: 'Document', ar: 'وثيقة' },
+  count: {
+    en: { one: '{{count}} document', other: '{{count}} documents' },
+    fr: { one: '{{count}} document', other: '{{count}} documents' },
+    ar: { one: 'وثيقة واحدة', two: 'وثيقتان', few: '{{count}} وثائق', other: '{{count}} وثيقة' },
+  },
+  none: { en: 'No document yet', fr: 'Aucun document', ar: 'لا وثائق بعد' },
+  noneText: {
+    en: 'Your group’s documents show here, ready to download.',
+    fr: 'Les documents de votre groupe s’afficheront ici, prêts à télécharger.',
+    ar: 'تظهر وثائق مجموعتك هنا جاهزة للتنزيل.',
+  },
+  kilobytes: { en: '{{size}} kB', fr: '{{size}} ko', ar: '{{size}} ك.ب' },
+  megabytes: { en: '{{size}} MB', fr: '{{size}} Mo', ar: '{{size}} م.ب' },
+  absent: { en: 'Not downloaded', fr: 'À télécharger', ar: 'لم تُنزَّل' },
+  running: {
+    en: 'Downloading… {{percent}}%',
+    fr: 'Téléchargement… {{percent}} %',
+    ar: 'جارٍ التنزيل… {{percent}}%',
+  },
+  failed: { en: 'Download failed, retry', fr: 'Échec, réessayez', ar: 'فشل التنزيل، أعد المحاولة' },
+  current: { en: 'Available offline', fr: 'Disponible hors ligne', ar: 'متاحة دون اتصال' },
+  outdated: { en: 'Update available', fr: 'Mise à jour disponible', ar: 'يتوفّر تحديث' },
+  download: { en: 'Download', fr: 'Télécharger', ar: 'تنزيل' },
+  cancel: { en: 'Stop the download', fr: 'Arrêter le téléchargement', ar: 'إيقاف التنزيل' },
+  retry: { en: 'Retry', fr: 'Réessayer', ar: 'إعادة المحاولة' },
+  update: { en: 'Update', fr: 'Mettre à jour', ar: 'تحديث' },
+  remove: { en: 'Remove download', fr: 'Retirer du téléphone', ar: 'حذف التنزيل' },
+  removeText: {
+    en: 'You will need a connection to read it again.',
+    fr: 'Il faudra une connexion pour le relire.',
+    ar: 'ستحتاج إلى اتصال لقراءتها من جديد.',
+  },
+  unreadable: {
+    en: 'This document could not be opened.',
+    fr: 'Ce document n’a pas pu être ouvert.',
+    ar: 'تعذّر فتح هذه الوثيقة.',
+  },
+  again: { en: 'Download it again', fr: 'Le télécharger à nouveau', ar: 'تنزيلها من جديد' },
+  search: { en: 'Search the document', fr: 'Chercher dans le document', ar: 'البحث في الوثيقة' },
+  previousMatch: { en: 'Previous match', fr: 'Résultat précédent', ar: 'النتيجة السابقة' },
+  nextMatch: { en: 'Next match', fr: 'Résultat suivant', ar: 'النتيجة التالية' },
+  zoomIn: { en: 'Zoom in', fr: 'Agrandir', ar: 'تكبير' },
+  zoomOut: { en: 'Zoom out', fr: 'Réduire', ar: 'تصغير' },
+  page: {
+    en: 'Page {{page}} of {{pages}}',
+    fr: 'Page {{page}} sur {{pages}}',
+    ar: 'الصفحة {{page}} من {{pages}}',
+  },
+  version: {
+    en: 'Current file, version {{version}}',
+    fr: 'Fichier actuel, version {{version}}',
+    ar: 'الملف الحالي، النسخة {{version}}',
+  },
+  formats: {
+    en: 'PDF or JPEG, up to 25 MB',
+    fr: 'PDF ou JPEG, 25 Mo au plus',
+    ar: 'بصيغة PDF أو JPEG، حتى 25 ميغابايت',
+  },
+  folder: { en: 'Folder', fr: 'Dossier', ar: 'المجلد' },
+  folderHint: {
+    en: 'Documents with the same folder are listed together.',
+    fr: 'Les documents d’un même dossier sont regroupés.',
+    ar: 'تُعرض وثائق المجلد الواحد معًا.',
+  },
+} as const satisfies Phrases;

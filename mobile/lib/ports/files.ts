@@ -1,0 +1,18 @@
+export interface Transfer {
+  uri: string;
+  headers: Record<string, string>;
+  /** A download of any other size, such as a captive portal's page, fails. */
+  sizeBytes: number;
+  signal: AbortSignal;
+  onProgress(share: number): void;
+}
+
+/** Downloaded files, by name. iOS moves the app's folder at each update, so no full path is kept. */
+export interface Files {
+  /** Leaves the whole file under its name, or changes nothing. */
+  download(name: string, transfer: Transfer): Promise<void>;
+  readBase64(name: string): Promise<string>;
+  remove(name: string): void;
+  /** Removes every download, and the copies that the pickers made. */
+  clear(): void;
+}

@@ -1,0 +1,33 @@
+import { Router } from 'express';
+import { newsFilter, newsInput } from '@tanawub/shared/news';
+import type { Context } from '../context';
+import { officerOf, only } from '../middleware/caller';
+import { idOf } from '../middleware/input';
+import { editNews, getNews, listNews, publishNews, removeNews } from '../services/news';
+
+export function newsRoutes(context: Context): Router {
+  const router = Router();
+
+  router.get('/news', async (req, res) => {
+    res.json({ news: await listNews(context, newsFilter.parse(req.query)) });
+  });
+
+  router.get('/news/:id', async (req, res) => {
+    res.json(await getNews(context, idOf(req)));
+  });
+
+  router.post('/news', only(officerOf), async (req, res) => {
+    res.status(201).json(await publishNews(context, newsInput.parse(req.body)));
+  });
+
+  router.put('/news/:id', only(officerOf), async (req, res) => {
+    res.json(await editNews(context, idOf(req), newsInput.parse(req.body)));
+  });
+
+  router.delete('/news/:id', only(officerOf), async (req, res) => {
+    await removeNews(context, idOf(req));
+    res.status(204).end();
+  });
+
+  return router;
+}

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import type { Officer } from '@tanawub/shared/accounts';
+import type { ActivityInput } from '@tanawub/shared/activities';
+import { Refusal } from '@tanawub/shared/refusals';
+import type { Context } from '../../context';
+import { activities } from '../../db/schema/activities';
+import { requireMedia } from '../media/store';
+import { getActivity } from './read';
+import { lockSeats } from './seats';
+
+export async function publishActivity(
+  context: Context,
+  officer: Officer,
+  { id = randomUUID(), ...input }: ActivityInput,
+) {
+  if (input.imageKey) await requireMedia(context.db, [input.imageKey], 'image');
+  await context.db
+    .insert(activities)
+    .values({ ...input, id })
+    .onConflictDoNothing();
+  return getActivity(context, officer, id);
+}
+
+export async function editActivity(
+  context: Context,
+  officer: Officer,
+  id: string,
+  input: ActivityInput,
+) {
+  if (input.imageKey) await requireMedia(context.db, [input.imageKey], 'image');
+  await context.db.transaction(async (tx) => {
+    const { taken } = await lockSeats(tx, id);
+    if (input.capacity < taken) throw new Refusal('capacity_too_low', { taken });
+    await tx.update(activities).set(input).where(eq(activities.id, id));
+  });
+  return getActivity(context, officer, id);
+}
+
+export async function removeActivity({ db }: Context, id: string): Promise<void> {
+  await db.delete(activities).where(eq(activities.id, id));
+}

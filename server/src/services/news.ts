@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { desc, eq } from 'drizzle-orm';
+import type { NewsFilter, NewsInput, NewsItem } from '@tanawub/shared/news';
+import { PAGE_SIZE } from '@tanawub/shared/paging';
+import { Refusal } from '@tanawub/shared/refusals';
+import type { Context } from '../context';
+import { one } from '../db/rows';
+import { news } from '../db/schema/news';
+import { requireMedia } from './media/store';
+
+export function listNews({ db }: Context, { kind, offset }: NewsFilter): Promise<NewsItem[]> {
+  return db
+    .select()
+    .from(news)
+    .where(kind && eq(news.kind, kind))
+    .orderBy(desc(news.publishedAt), desc(news.id))
+    .offset(offset)
+    .limit(PAGE_SIZE);
+}
+
+export async function getNews({ db }: Context, id: string): Promise<NewsItem> {
+  return one(await db.select().from(news).where(eq(news.id, id)));
+}
+
+async function checkImages({ db }: Context, { kind, imageKeys }: NewsInput) {
+  if (kind === 'gallery' && imageKeys.length === 0) throw new Refusal('gallery_empty');
+  await requireMedia(db, imageKeys, 'image');
+}
+
+export async function publishNews(context: Context, { id = randomUUID(), ...input }: NewsInput) {
+  await checkImages(context, input);
+  await context.db
+    .insert(news)
+    .values({ ...input, id, publishedAt: context.clock().toISOString() })
+    .onConflictDoNothing();
+  return getNews(context, id);
+}
+
+export async function editNews(context: Context, id: string, input: NewsInput): Promise<NewsItem> {
+  await checkImages(context, input);
+  return one(
+    await context.db
+      .update(news)
+      .set({ ...input, id })
+      .where(eq(news.id, id))
+      .returning(),
+  );
+}
+
+export async function removeNews({ db }: Context, id: string): Promise<void> {
+  await db.delete(news).where(eq(news.id, id));
+}

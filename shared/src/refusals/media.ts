@@ -1,0 +1,7 @@
+export const mediaRefusals = {
+  not_jpeg: [415, 'The image is not a readable JPEG'],
+  image_too_large: [413, 'The image is over 5 MB'],
+  not_a_document: [415, 'A document is a PDF or a JPEG'],
+  document_too_large: [413, 'The document is over 25 MB'],
+  unknown_media: [422, 'The file was not found. Upload it again'],
+} as const;

@@ -1,0 +1,6 @@
+export const publishingRefusals = {
+  gallery_empty: [422, 'A gallery needs at least one image'],
+  full: [409, 'Full'],
+  activity_started: [409, 'This activity has started'],
+  capacity_too_low: [409, '{{taken}} seats are already taken'],
+} as const;
