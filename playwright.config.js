@@ -3,7 +3,7 @@ import { launchOptions } from './tests/support/chromium.ts';
 
 export default defineConfig({
   tsconfig: './tests/tsconfig.json',
-  globalSetup: './tests/support/web-build.ts',
+  globalSetup: ['./tests/support/build-server.ts', './tests/support/web-build.ts'],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

@@ -1,14 +1,14 @@
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Storage } from 'expo-sqlite/kv-store';
-import { devicePorts } from '@/lib/device';
+import { createDevicePorts } from '@/lib/device';
 import type { Ports } from '@/lib/ports';
 import { createPollingPush, type Notice } from './stand-ins/polling-push';
 
 /** On a phone: the real adapters, and the polling channel with the phone's own notifications. */
 export function phonePorts(): Ports {
   const host = Constants.expoConfig?.hostUri?.split(':')[0];
-  const ports = devicePorts(`http://${host}:${process.env.EXPO_PUBLIC_API_PORT}`);
+  const ports = createDevicePorts(`http://${host}:${process.env.EXPO_PUBLIC_API_PORT}`);
   const channelId = 'swaps';
 
   const push = createPollingPush(ports.server, {

@@ -3,9 +3,9 @@ import Constants from 'expo-constants';
 import { createElement } from 'react';
 import { Root } from './app/root';
 import { refreshInBackground } from './lib/background';
-import { devicePorts } from './lib/device';
+import { createDevicePorts } from './lib/device';
 
-const ports = devicePorts(String(Constants.expoConfig?.extra?.apiUrl));
+const ports = createDevicePorts(String(Constants.expoConfig?.extra?.apiUrl));
 
 ports.backgroundTask.define(() => refreshInBackground(ports));
 registerRootComponent(() => createElement(Root, { ports }));

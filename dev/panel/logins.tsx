@@ -15,7 +15,7 @@ export function Logins({ phone }: { phone: BrowserPhone }) {
   async function become(login: (typeof logins)[number]) {
     const { api, account } = await runtimeFor(phone.ports);
     const session = await signIn(api, login);
-    await account.leave();
+    await account.signOut();
     await account.enter(session);
     phone.tray.setState({ notices: [] });
   }

@@ -3,9 +3,10 @@ import { readSettings } from '@tanawub/server/config/settings';
 import { launch, openContext } from '@tanawub/server/launch';
 import logins from '../logins.json' with { type: 'json' };
 import { seedOnce } from '../seed';
+import { startFakeAppleServer } from './apple';
 import { openMailbox } from './mailbox';
 import { createDatabaseIfMissing, findPostgres } from './postgres';
-import { browserFront, localEnvironment } from './surroundings';
+import { localEnvironment, wrapApiForBrowser } from './surroundings';
 
 try {
   const databaseUrl = await findPostgres();
@@ -20,9 +21,12 @@ try {
     ...process.env,
     SMTP_URL: local.SMTP_URL,
   });
-  const context = await openContext(settings);
+  const apple = await startFakeAppleServer();
+  const context = await openContext(settings, { apple: apple.client });
   await seedOnce(context);
-  const { port } = await launch(context, settings, browserFront(mailbox));
+  const { port } = await launch(context, settings, (api) =>
+    wrapApiForBrowser(api, { mailbox, apple }),
+  );
 
   console.log(`\nAPI  http://localhost:${port}`);
   if (process.argv.includes('--with-app')) console.log('App  http://localhost:8081');

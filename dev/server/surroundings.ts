@@ -1,5 +1,6 @@
 import cors from 'cors';
 import express, { type Express } from 'express';
+import type { FakeAppleServer } from './apple';
 import type { Mailbox } from './mailbox';
 
 /** The settings of a server that runs on this machine alone. */
@@ -12,13 +13,20 @@ export const localEnvironment = (databaseUrl: string, mailbox: Mailbox) => ({
   LOG_LEVEL: 'warn',
 });
 
-/** Opens the API to the app's browser build, and shows the mailbox to its panel. */
-export const browserFront = (mailbox: Mailbox, exportedApp?: string) => (api: Express) => {
-  const front = express();
-  front.use(
+/** Wraps `api` with CORS, the routes of the fakes and, if given, the files of `staticDirectory`. */
+export function wrapApiForBrowser(
+  api: Express,
+  { mailbox, apple }: { mailbox: Mailbox; apple: FakeAppleServer },
+  staticDirectory?: string,
+): Express {
+  const app = express();
+  app.use(
     cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, exposedHeaders: '*', maxAge: 600 }),
   );
-  front.get('/dev/mailbox', (_req, res) => void res.json(mailbox.mails));
-  if (exportedApp) front.use(express.static(exportedApp));
-  return front.use(api);
-};
+  app.get('/dev/mailbox', (_req, res) => void res.json(mailbox.mails));
+  app.post('/dev/apple-credential', async (req, res) => {
+    res.json(await apple.issueCredential({ nonce: req.query.nonce }));
+  });
+  if (staticDirectory) app.use(express.static(staticDirectory));
+  return app.use(api);
+}

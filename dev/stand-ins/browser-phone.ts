@@ -1,7 +1,9 @@
 import { getAdapter } from 'axios';
+import { createAppleSignIn } from '@/lib/device/apple-sign-in';
 import { brightnessOver } from '@/lib/device/brightness';
 import { createFileAdapter } from '@/lib/device/files';
 import type { Ports } from '@/lib/ports';
+import { createFakeAppleModule } from './apple-authentication';
 import { createTabCalendar } from './calendar/tab-calendar';
 import { prepareCamera } from './camera';
 import { downloadsThrough, fileSystemOver } from './file-system';
@@ -51,6 +53,10 @@ export function createBrowserPhone() {
       },
       calendar.port.platform,
     ),
+    appleSignIn:
+      calendar.port.platform === 'ios'
+        ? createAppleSignIn(createFakeAppleModule(server))
+        : undefined,
     // A tab has no scheduler. The panel has a button that runs the task.
     backgroundTask: { define() {}, async setScheduled() {} },
     openSystemSettings: () => calendar.permit(true),

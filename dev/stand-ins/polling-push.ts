@@ -2,8 +2,8 @@ import { create } from 'axios';
 import type { Session } from '@tanawub/shared/accounts';
 import { hoursText } from '@tanawub/shared/shift-rules';
 import { leftToRight } from '@tanawub/shared/spelling';
-import { swapHeadline } from '@tanawub/shared/swap-headlines';
-import { audienceOf, swapList, type Swap, type SwapStatus } from '@tanawub/shared/swaps';
+import { formatSwapHeadline } from '@tanawub/shared/swap-headlines';
+import { getRecipientIds, swapList, type Swap, type SwapStatus } from '@tanawub/shared/swaps';
 import { SECOND } from '@tanawub/shared/time';
 import { formatDay } from '@/lib/i18n/dates';
 import { dotted } from '@/lib/names';
@@ -35,12 +35,12 @@ function noticesOf(swap: Swap, { user }: Session): Notice[] {
     location,
   );
   return [...new Set<SwapStatus>(['pending', swap.status])]
-    .filter((step) => audienceOf(swap, step).includes(user.id))
+    .filter((step) => getRecipientIds(swap, step).includes(user.id))
     .map((step) => ({
       id: `${swap.id} ${step}`,
       swapId: swap.id,
       step,
-      title: swapHeadline(swap, step, user),
+      title: formatSwapHeadline(swap, step, user),
       body,
     }));
 }

@@ -6,6 +6,7 @@ import { useLook } from '@/hooks/look';
 import { useUser } from '@/hooks/runtime';
 import type { Routes, ScreenProps } from '@/lib/routes';
 import { AccessScreen } from './account/access';
+import { DeleteAccountScreen } from './account/delete-account';
 import { ProfileScreen } from './account/profile';
 import { SettingsScreen } from './account/settings';
 import { memberScreens } from './member';
@@ -16,14 +17,15 @@ import { Tabs } from './tabs';
 const Stack = createNativeStackNavigator();
 const RISING: string[] = ['Access', 'RequestSwap', 'Photos'] satisfies (keyof Routes)[];
 
-/** A screen exists only for those who may open it, so it closes by itself when a right is lost. */
-const screensFor = (
+/** Returns the screens that `user` may open. The navigator closes a screen that is removed. */
+const getAllowedScreens = (
   user: User | null,
 ): { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> } => ({
   Tabs,
   Settings: SettingsScreen,
   Access: AccessScreen,
   ...publicScreens,
+  ...(user && { DeleteAccount: DeleteAccountScreen }),
   ...(user?.status === 'pending' && { Profile: ProfileScreen }),
   ...(isActiveMember(user) && memberScreens),
   ...(isOfficer(user) && officerScreens),
@@ -45,7 +47,7 @@ export function Navigation() {
           animation: RISING.includes(route.name) ? 'slide_from_bottom' : 'default',
         })}
       >
-        {Object.entries(screensFor(useUser())).map(([name, screen]) => (
+        {Object.entries(getAllowedScreens(useUser())).map(([name, screen]) => (
           <Stack.Screen key={name} name={name} component={screen as ComponentType} />
         ))}
       </Stack.Navigator>

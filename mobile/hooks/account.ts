@@ -1,8 +1,17 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Session, User } from '@tanawub/shared/accounts';
 import type { Locale } from '@tanawub/shared/fields';
-import { confirmEmail, correctEmail, resendCode, saveProfile } from '@/lib/api/accounts';
+import {
+  confirmEmail,
+  correctEmail,
+  deleteAccount,
+  requestResetCode,
+  resendCode,
+  saveProfile,
+} from '@/lib/api/accounts';
 import type { Api } from '@/lib/api/client';
+import { openLink } from '@/lib/links';
 import { useLook } from './look';
 import { useRuntime } from './runtime';
 import { useAction } from './server';
@@ -35,6 +44,33 @@ export const useSaveProfile = () =>
 
 export const useResendCode = () =>
   useAction(resendCode, { success: useTranslation().t('account.codeSent') });
+
+export const useRequestResetCode = () =>
+  useAction(requestResetCode, { success: useTranslation().t('account.checkInbox') });
+
+/** `beforeSignOut` runs after the server has deleted the account, while its local data exists. */
+export function useDeleteAccount(beforeSignOut: () => Promise<void>) {
+  const { t } = useTranslation();
+  const { account, credentials, session } = useRuntime();
+  // If the response is lost, a background request gets a 401 and clears both before the retry.
+  const [{ token }] = useState(credentials.getState);
+  const [{ user }] = useState(session.getState);
+
+  return useAction((api) => deleteAccount(api, token), {
+    success: t('deletion.done'),
+    async apply() {
+      await beforeSignOut();
+      if (user) await account.clearLocalData(user);
+    },
+  });
+}
+
+/** Returns a function that opens the server's privacy page in the system browser. */
+export function useOpenPrivacyPage() {
+  const { api } = useRuntime();
+  const { locale } = useLook();
+  return () => openLink(api.sourceOf(`/privacy?lang=${locale}`).uri);
+}
 
 export function useChooseLocale() {
   const { account, settings } = useRuntime();

@@ -5,11 +5,10 @@ import { byId } from '@tanawub/shared/collections';
 import type { Member } from '@tanawub/shared/members';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { MINUTE } from '@tanawub/shared/time';
-import { getApplicants, getGroups, getMembers, linkAccount } from '@/lib/api/members';
+import { getGroups } from '@/lib/api/members';
 import { createSearch, dotted, groupTitle } from '@/lib/names';
 import { keptQuery } from '@/lib/offline/kept-query';
 import { useRuntime, useUser } from './runtime';
-import { useAction, useLiveQuery } from './server';
 
 export function useGroups() {
   const runtime = useRuntime();
@@ -20,15 +19,6 @@ export function useGroups() {
 
 export const useGroup = (id: string | null | undefined) =>
   useGroups().data?.find((group) => group.id === id);
-
-export const useMembers = () => useLiveQuery(['members', 'register'], getMembers);
-
-export const useApplicants = () => useLiveQuery(['members', 'applicants'], getApplicants);
-
-export function useLinkAccount() {
-  const { t } = useTranslation();
-  return useAction(linkAccount, { outdates: ['members', 'roster'], success: t('members.linked') });
-}
 
 /** What tells namesakes apart: status, number and, unless it goes without saying, the group. */
 export function useMemberDetails(evidentGroupId?: string) {

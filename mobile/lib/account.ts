@@ -60,11 +60,8 @@ export function createAccount(core: Core, erasers: Eraser[]) {
   });
   if (!credentials.getState().token) interrupt();
 
-  /** Leaves nothing of the account on the phone. It needs no network. */
-  async function leave(): Promise<void> {
-    const { user } = session.getState();
-    if (!user) return;
-    signOut(api).catch(() => undefined);
+  /** Removes the session and all data of `user` from the phone. It needs no network. */
+  async function clearLocalData(user: User): Promise<void> {
     credentials.setState({ token: null });
     session.setState(signedOut);
     await dropCopy(user);
@@ -77,7 +74,14 @@ export function createAccount(core: Core, erasers: Eraser[]) {
   return {
     update,
     refresh,
-    leave,
+    clearLocalData,
+
+    async signOut(): Promise<void> {
+      const { user } = session.getState();
+      if (!user) return;
+      signOut(api).catch(() => undefined);
+      await clearLocalData(user);
+    },
 
     async enter({ token, user }: Session): Promise<void> {
       const { interrupted } = session.getState();

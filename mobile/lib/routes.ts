@@ -3,8 +3,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Activity } from '@tanawub/shared/activities';
 import type { HeldCard } from '@tanawub/shared/cards';
 import type { GroupDocument } from '@tanawub/shared/documents';
-import type { Applicant } from '@tanawub/shared/members';
+import type { Group, Member } from '@tanawub/shared/members';
 import type { NewsItem, NewsKind } from '@tanawub/shared/news';
+import type { AccountSummary, MemberWithAccount } from '@tanawub/shared/register';
 import type { Shift } from '@tanawub/shared/roster';
 
 export type SwapBox = 'incoming' | 'outgoing';
@@ -22,6 +23,7 @@ export type Routes = {
   Settings: undefined;
   Access: { creating: boolean } | undefined;
   Profile: undefined;
+  DeleteAccount: undefined;
   News: { item: NewsItem };
   Photos: { imageKeys: string[]; index: number };
   Activity: { activityId: string };
@@ -33,7 +35,16 @@ export type Routes = {
   Calendar: undefined;
   Officer: undefined;
   Applicants: undefined;
-  Applicant: { applicant: Applicant };
+  Applicant: { account: AccountSummary; suggestions: Member[] };
+  Members: undefined;
+  /** `initialMember` is shown until the record has been fetched. */
+  Member: { memberId: string; initialMember?: MemberWithAccount };
+  /** `groupId` preselects the group of a new record. */
+  MemberForm: { member?: Member; groupId?: string };
+  MoveMembers: undefined;
+  Groups: undefined;
+  GroupForm: { group?: Group };
+  Officers: undefined;
   GroupShifts: undefined;
   ShiftForm: { groupId: string; shift?: Shift };
   Import: undefined;

@@ -1,5 +1,5 @@
 CREATE TYPE "public"."account_status" AS ENUM('pending', 'active', 'suspended');--> statement-breakpoint
-CREATE TYPE "public"."code_purpose" AS ENUM('confirm');--> statement-breakpoint
+CREATE TYPE "public"."code_purpose" AS ENUM('confirm', 'reset');--> statement-breakpoint
 CREATE TYPE "public"."locale" AS ENUM('fr', 'ar', 'en');--> statement-breakpoint
 CREATE TYPE "public"."account_role" AS ENUM('guest', 'member', 'officer');--> statement-breakpoint
 CREATE TYPE "public"."card_status" AS ENUM('requested', 'active', 'rejected', 'expired', 'revoked');--> statement-breakpoint
@@ -8,6 +8,10 @@ CREATE TYPE "public"."member_status" AS ENUM('resident', 'assistant');--> statem
 CREATE TYPE "public"."news_kind" AS ENUM('announcement', 'event', 'gallery');--> statement-breakpoint
 CREATE TYPE "public"."expiry_reason" AS ENUM('shift_changed', 'shift_started', 'member_left');--> statement-breakpoint
 CREATE TYPE "public"."swap_status" AS ENUM('pending', 'accepted', 'declined', 'cancelled', 'expired');--> statement-breakpoint
+CREATE TABLE "account_deletions" (
+	"token_hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "email_codes" (
 	"user_id" uuid NOT NULL,
 	"purpose" "code_purpose" NOT NULL,
@@ -27,7 +31,9 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"email_confirmed" boolean DEFAULT false NOT NULL,
-	"password_hash" text NOT NULL,
+	"password_hash" text,
+	"apple_subject" text,
+	"apple_refresh_token" text,
 	"role" "account_role" DEFAULT 'guest' NOT NULL,
 	"status" "account_status" DEFAULT 'pending' NOT NULL,
 	"member_id" uuid,
@@ -41,6 +47,7 @@ CREATE TABLE "users" (
 	"calendar_sync" boolean DEFAULT false NOT NULL,
 	"calendar_id" text,
 	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_apple_subject_unique" UNIQUE("apple_subject"),
 	CONSTRAINT "users_member_unique" UNIQUE("member_id")
 );
 --> statement-breakpoint
@@ -240,7 +247,8 @@ ALTER TABLE "swaps" ADD CONSTRAINT "swaps_to_shift_id_shifts_id_fk" FOREIGN KEY 
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_email" ON "users" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_confirmed_email_unique" ON "users" USING btree ("email") WHERE email_confirmed;--> statement-breakpoint
-CREATE INDEX "users_pending" ON "users" USING btree ("created_at") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "users_status" ON "users" USING btree ("status","created_at");--> statement-breakpoint
+CREATE INDEX "users_officers" ON "users" USING btree ("created_at") WHERE role = 'officer';--> statement-breakpoint
 CREATE INDEX "activities_date" ON "activities" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "activities_image" ON "activities" USING btree ("image_key");--> statement-breakpoint
 CREATE INDEX "registrations_user" ON "registrations" USING btree ("user_id");--> statement-breakpoint
@@ -263,4 +271,6 @@ CREATE INDEX "shifts_assignee_date" ON "shifts" USING btree ("assignee_id","date
 CREATE INDEX "swap_holds_swap" ON "swap_holds" USING btree ("swap_id");--> statement-breakpoint
 CREATE INDEX "swaps_from_user" ON "swaps" USING btree ("from_user_id");--> statement-breakpoint
 CREATE INDEX "swaps_to_user" ON "swaps" USING btree ("to_user_id");--> statement-breakpoint
+CREATE INDEX "swaps_from_member" ON "swaps" USING btree ("from_member_id");--> statement-breakpoint
+CREATE INDEX "swaps_to_member" ON "swaps" USING btree ("to_member_id");--> statement-breakpoint
 CREATE INDEX "swaps_pending" ON "swaps" USING btree ("group_id") WHERE status = 'pending';

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { AppleClient } from './config/apple';
 import type { MediaStore } from './config/media-store';
 import type { Zone } from './config/zone';
 import type { Database } from './db/connection';
@@ -11,5 +12,7 @@ export interface Context {
   zone: Zone;
   mailer: Mailer;
   media: MediaStore;
+  /** Absent when Apple sign-in is not configured. */
+  apple?: AppleClient;
   log: Logger;
 }

@@ -3,6 +3,7 @@ import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import { buildApp } from './app';
+import { createAppleClient, readAppleCredentials } from './config/apple';
 import { createLog } from './config/log';
 import { openMediaStore } from './config/media-store';
 import type { Settings } from './config/settings';
@@ -14,9 +15,10 @@ import { startWorker } from './jobs/worker';
 import { createSmtpMailer } from './mail/mailer';
 import { realignShifts } from './services/roster/realign';
 
-/** Builds the context from the settings, except the parts handed in, and updates the database. */
-export async function openContext(settings: Settings, handed: Partial<Context> = {}) {
-  const log = handed.log ?? createLog(settings.LOG_LEVEL);
+/** Builds the context from `settings` and `overrides`, and migrates the database. */
+export async function openContext(settings: Settings, overrides: Partial<Context> = {}) {
+  const log = overrides.log ?? createLog(settings.LOG_LEVEL);
+  const appleCredentials = readAppleCredentials(settings);
   const context: Context = {
     log,
     db: connect(settings.DATABASE_URL, log),
@@ -24,7 +26,8 @@ export async function openContext(settings: Settings, handed: Partial<Context> =
     zone: createZone(settings.TIME_ZONE),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     media: await openMediaStore(settings.MEDIA_DIR),
-    ...handed,
+    apple: appleCredentials && createAppleClient(appleCredentials),
+    ...overrides,
   };
   await migrateDatabase(context.db);
   await realignShifts(context);

@@ -14,9 +14,9 @@ export const user = z.object({
   role: z.enum(roles),
   status: z.enum(accountStatuses),
   memberId: id.nullable(),
-  /** Empty until the profile form has been sent. */
   fullName: z.string(),
   memberStatus,
+  /** Empty until the profile form has been submitted. */
   hospital: z.string(),
   service: z.string(),
   groupId: id.nullable(),
@@ -62,6 +62,20 @@ export type SignUpInput = z.infer<typeof signUpInput>;
 
 export const emailInput = z.object({ email });
 export const codeInput = z.object({ code });
+
+export const passwordResetInput = signUpInput.omit({ locale: true }).extend({ code });
+export type PasswordResetInput = z.infer<typeof passwordResetInput>;
+
+export const appleSignInInput = z.object({
+  identityToken: line(8000),
+  authorizationCode: line(1000),
+  /** The raw value. The token's `nonce` claim is its SHA-256 in hex. */
+  nonce: line(200),
+  /** Apple provides the name only on the first authorization. */
+  fullName: text(120).optional(),
+  locale: locale.optional(),
+});
+export type AppleSignInInput = z.infer<typeof appleSignInInput>;
 
 export const profileInput = z.object({
   fullName: line(120),

@@ -31,3 +31,10 @@ export const instant = z.iso.datetime();
 export const locales = ['fr', 'ar', 'en'] as const;
 export const locale = z.enum(locales);
 export type Locale = z.infer<typeof locale>;
+
+/** The name of each language in that language. */
+export const languageNames: Record<Locale, string> = {
+  fr: 'Français',
+  ar: 'العربية',
+  en: 'English',
+};

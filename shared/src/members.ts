@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, instant, line, text } from './fields';
+import { id, line, text } from './fields';
 import { latinDigits } from './spelling';
 
 export const memberStatuses = ['resident', 'assistant'] as const;
@@ -20,8 +20,6 @@ export const member = z.object({
   userId: id.nullable(),
 });
 export type Member = z.infer<typeof member>;
-export const memberList = z.object({ members: z.array(member) });
-export const memberFilter = z.object({ groupId: id.optional() });
 
 export const memberInput = z.object({
   id: id.optional(),
@@ -33,21 +31,3 @@ export const memberInput = z.object({
     .transform((number) => latinDigits(number ?? '').trim() || null),
 });
 export type MemberInput = z.infer<typeof memberInput>;
-
-/** A pending account, with the records that are likely to be its owner's. */
-export const applicant = z.object({
-  id,
-  email: z.string(),
-  fullName: z.string(),
-  memberStatus,
-  hospital: z.string(),
-  service: z.string(),
-  groupId: id.nullable(),
-  createdAt: instant,
-  suggestions: z.array(member),
-});
-export type Applicant = z.infer<typeof applicant>;
-export const applicantList = z.object({ users: z.array(applicant) });
-
-export const linkInput = z.union([z.object({ memberId: id }), z.object({ member: memberInput })]);
-export type LinkInput = z.infer<typeof linkInput>;

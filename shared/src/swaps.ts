@@ -29,6 +29,7 @@ export const swap = z.object({
   toShift: slot.nullable(),
   message: z.string(),
   status: z.enum(swapStatuses),
+  /** Why the server closed the request. It is also set when an account deletion cancels it. */
   expiryReason: z.enum(expiryReasons).nullable(),
   createdAt: instant,
   respondedAt: instant.nullable(),
@@ -68,17 +69,17 @@ export function sideOf(request: Swap, userId: string): SwapSide {
   };
 }
 
-/** Who hears of a step: the party who did not take it, and both on expiry. */
-export function audienceOf(
-  { fromUserId, toUserId }: Pick<Swap, 'fromUserId' | 'toUserId'>,
+/** Returns the users to notify of `step`: the other party, or both if the server took the step. */
+export function getRecipientIds(
+  { fromUserId, toUserId, expiryReason }: Pick<Swap, 'fromUserId' | 'toUserId' | 'expiryReason'>,
   step: SwapStatus,
 ): string[] {
-  const audiences = {
+  const recipientsByStep = {
     pending: [toUserId],
-    cancelled: [toUserId],
+    cancelled: expiryReason ? [fromUserId, toUserId] : [toUserId],
     accepted: [fromUserId],
     declined: [fromUserId],
     expired: [fromUserId, toUserId],
   };
-  return audiences[step].filter((userId) => userId !== null);
+  return recipientsByStep[step].filter((userId) => userId !== null);
 }

@@ -73,3 +73,11 @@ test('language and theme apply at once, last, and reach the account', async ({
   );
   await expect.poll(async () => (await amina.get('/account')).body.locale).toBe('ar');
 });
+
+test('Apple sign-in leads to the profile form with the name filled in', async ({ openPhone }) => {
+  const { tab, tap, field } = await openPhone();
+  await tab('Roster').click();
+  await tap('Sign in');
+  await tap('Continue with Apple');
+  await expect(field('Full name')).toHaveValue('Nadia Mernissi');
+});

@@ -398,7 +398,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   }) => {
     const phone = await idle(amina);
     phone.afterWrite(1, () =>
-      phone.app.account.leave().then(() => phone.app.account.enter(bilal.session)),
+      phone.app.account.signOut().then(() => phone.app.account.enter(bilal.session)),
     );
     await phone.app.calendar.turnOn();
     expect([await phone.sync(), startsOf(phone)]).toEqual([[], three.slice(0, 1)]);

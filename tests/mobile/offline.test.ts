@@ -78,7 +78,7 @@ describe('notes', () => {
     await app.notes.flush();
     expect([app.notes.store.getState(), await notesOf(bilal)]).toEqual([{}, []]);
 
-    await app.account.leave();
+    await app.account.signOut();
     await enter(app, amina);
     await app.notes.flush();
     expect(await notesOf(amina)).toEqual(['Mine']);
@@ -126,7 +126,7 @@ test.for(['good', 'cut'])(
     const traces = [amina.id, amina.email, amina.session.token, aminas.id, 'Secret'];
     expect(traces.filter((trace) => phone.dump().includes(trace))).toEqual(traces);
 
-    await Promise.allSettled([fetchRoster(app), app.notes.flush(), app.account.leave()]);
+    await Promise.allSettled([fetchRoster(app), app.notes.flush(), app.account.signOut()]);
     expect(traces.filter((trace) => phone.dump().includes(trace))).toEqual([]);
     await expect
       .poll(async () => (await amina.get('/account')).status)

@@ -28,3 +28,22 @@ tour('settings', login('officer'), async ({ shot, press }) => {
   await press('account.signOut');
   await shot('sign-out');
 });
+
+tour('password reset', undefined, async ({ shot, press, open, field, words }) => {
+  await open('roster.title');
+  await press('account.signIn');
+  await field(words('account.email')).fill(login('member').email);
+  await press('account.forgotPassword');
+  await shot('password-forgotten');
+  await press('account.sendCode');
+  await field(words('account.code')).waitFor();
+  await shot('password-reset');
+});
+
+tour('privacy', login('member'), async ({ shot, press, page, world }) => {
+  await press('settings.title');
+  await press('deletion.title');
+  await shot('delete-account');
+  await page.goto(`${world.url}/privacy`);
+  await shot('privacy');
+});

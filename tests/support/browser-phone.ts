@@ -24,6 +24,7 @@ export async function phoneIn(
   });
   await before?.(page);
   await page.goto(url + path);
+  await page.getByRole('tablist').first().waitFor();
 
   const words = (key) => key.split('.').reduce((node, part) => node[part], catalog)[locale];
   const role = (kind) => (name) => page.getByRole(kind, { name }).last();
@@ -72,6 +73,17 @@ export async function phoneIn(
     async cutNetwork() {
       await page.route(apiCalls, (route) => route.abort());
       await page.evaluate(() => dispatchEvent(new Event('offline')));
+    },
+
+    /** Lets the server process the next request with `method`, then drops its response. */
+    async dropNextResponse(method) {
+      let isDropped = false;
+      await page.route(apiCalls, async (route) => {
+        if (isDropped || route.request().method() !== method) return route.continue();
+        isDropped = true;
+        await route.fetch();
+        await route.abort();
+      });
     },
 
     async restoreNetwork() {

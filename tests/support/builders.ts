@@ -48,6 +48,10 @@ export function buildersFor(context, clientFor) {
 
   const officer = () => account({ role: 'officer', status: 'active', fullName: 'Olfa Officer' });
 
+  /** Creates a pending account with a confirmed address and a submitted profile. */
+  const createApplicant = (fullName) =>
+    account({ fullName, hospital: 'CHU El Amel', service: 'Cardiologie' });
+
   async function shifts(inGroup, list) {
     const usual = {
       groupId: inGroup.id,
@@ -91,7 +95,7 @@ export function buildersFor(context, clientFor) {
     };
   }
 
-  return { group, record, account, member, officer, shift, shifts, ward };
+  return { group, record, account, member, officer, createApplicant, shift, shifts, ward };
 }
 
 export const askSwap = (from, shift, to, theirs?, more = {}) =>

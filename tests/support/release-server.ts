@@ -1,8 +1,13 @@
-import { execSync, spawn } from 'node:child_process';
+import { execFile, execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
 
-export const buildRelease = () => execSync('npm run build', { stdio: 'pipe' });
+export function runAdminCommand(world, args) {
+  return promisify(execFile)(process.execPath, ['server/dist/admin.js', ...args], {
+    env: { ...process.env, ...world.environment },
+  });
+}
 
 /** Runs a server that logs its port, as the release does, in a process of its own. */
 export async function spawnServer(environment, entry = ['server/dist/index.js']) {

@@ -7,6 +7,7 @@ import supertest from 'supertest';
 import { createLog } from '@tanawub/server/config/log';
 import { readSettings } from '@tanawub/server/config/settings';
 import { launch, openContext } from '@tanawub/server/launch';
+import { startFakeAppleServer } from '../../dev/server/apple';
 import { openMailbox } from '../../dev/server/mailbox';
 import {
   createDatabaseIfMissing,
@@ -14,7 +15,7 @@ import {
   findPostgres,
   withDatabase,
 } from '../../dev/server/postgres';
-import { browserFront, localEnvironment } from '../../dev/server/surroundings';
+import { localEnvironment, wrapApiForBrowser } from '../../dev/server/surroundings';
 import { buildersFor } from './builders';
 
 /** A Wednesday. Every world's clock starts here, and runs. */
@@ -42,6 +43,7 @@ export async function createWorld({ settings = {}, webBuild = undefined } = {}) 
   );
   await createDatabaseIfMissing(databaseUrl);
   const mailbox = await openMailbox();
+  const apple = await startFakeAppleServer();
   const MEDIA_DIR = await mkdtemp(path.join(tmpdir(), 'tanawub-media-'));
   const environment = {
     ...localEnvironment(databaseUrl, mailbox),
@@ -53,13 +55,14 @@ export async function createWorld({ settings = {}, webBuild = undefined } = {}) 
   let offset = Date.parse(START) - Date.now();
 
   const context = await openContext(readSettings(environment), {
+    apple: apple.client,
     clock: () => new Date(Date.now() + offset),
     log: createLog('warn', { write: (line) => logs.push(line) }),
   });
   const server = await launch(
     context,
     readSettings(environment),
-    webBuild && browserFront(mailbox, webBuild),
+    webBuild && ((api) => wrapApiForBrowser(api, { mailbox, apple }, webBuild)),
   );
   const url = `http://127.0.0.1:${server.port}`;
   const sql = async (text, values?) => (await context.db.$client.query(text, values)).rows;
@@ -69,6 +72,7 @@ export async function createWorld({ settings = {}, webBuild = undefined } = {}) 
     context,
     environment,
     mailbox,
+    apple,
     sql,
     guest: clientFor(url),
     as: (token) => clientFor(url, token),
@@ -91,6 +95,7 @@ export async function createWorld({ settings = {}, webBuild = undefined } = {}) 
       const unexpected = logs.join('');
       await server.stop();
       await mailbox.close();
+      await apple.close();
       await dropDatabase(databaseUrl);
       await rm(MEDIA_DIR, { recursive: true });
       if (unexpected) throw new Error(`Unexpected server log:\n${unexpected}`);

@@ -14,12 +14,13 @@ import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { Mark } from '@/components/ui/mark';
 import { Scroll, StackPage } from '@/components/ui/page';
-import { LinkRow, SwitchRow } from '@/components/ui/row';
+import { LinkRow, Row, SwitchRow } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { Segmented } from '@/components/ui/segmented';
 import { Text } from '@/components/ui/text';
-import { useApplicants } from '@/hooks/members';
+import { useOpenPrivacyPage } from '@/hooks/account';
 import { useRuntime, useUser } from '@/hooks/runtime';
+import { useReviewCounts } from '@/hooks/users';
 import { dotted } from '@/lib/names';
 import type { ScreenProps } from '@/lib/routes';
 import { themes } from '@/lib/stores/settings';
@@ -52,10 +53,11 @@ function ThemeChoice() {
   );
 }
 
-function WaitingWork() {
+function ReviewCountChip() {
   const { t } = useTranslation();
-  const waiting = useApplicants().data?.length ?? 0;
-  return waiting > 0 && <Chip tint="gold" label={t('officer.toDo', { total: String(waiting) })} />;
+  const totalCount = useReviewCounts()?.totalCount;
+  if (!totalCount) return null;
+  return <Chip tint="gold" label={t('officer.toDo', { total: String(totalCount) })} />;
 }
 
 function Colophon() {
@@ -79,6 +81,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const { account } = useRuntime();
   const user = useUser();
+  const openPrivacyPage = useOpenPrivacyPage();
 
   return (
     <StackPage title={t('settings.title')}>
@@ -113,7 +116,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
               <LinkRow
                 title={t('officer.title')}
                 leading={<Icon name="shield-checkmark-outline" tone="primaryText" />}
-                trailing={<WaitingWork />}
+                titleAccessory={<ReviewCountChip />}
                 onPress={() => navigation.navigate('Officer')}
               />
             )}
@@ -122,12 +125,25 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
               leading={<Icon name="information-circle-outline" tone="primaryText" />}
               onPress={() => navigation.navigate('About')}
             />
+            <Row
+              role="link"
+              title={t('settings.privacy')}
+              leading={<Icon name="lock-closed-outline" tone="primaryText" />}
+              trailing={<Icon name="open-outline" size={16} tone="control" />}
+              onPress={openPrivacyPage}
+            />
           </RowCard>
         </Section>
         {user && (
           <Section title={t('settings.account')}>
             <RowCard>
               <SignOutRow />
+              <LinkRow
+                title={t('deletion.title')}
+                tone="danger"
+                leading={<Icon name="trash-outline" tone="danger" />}
+                onPress={() => navigation.navigate('DeleteAccount')}
+              />
             </RowCard>
           </Section>
         )}

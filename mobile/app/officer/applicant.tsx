@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { memberInput, type Member } from '@tanawub/shared/members';
 import { leftToRight } from '@tanawub/shared/spelling';
+import { AccountActions } from '@/components/members/account-actions';
 import { RecordFields } from '@/components/members/fields';
+import { MemberPicker } from '@/components/members/member-picker';
 import { PersonCard } from '@/components/members/person-card';
-import { MemberPicker } from '@/components/members/pickers';
 import { Avatar, IconTile } from '@/components/ui/avatar';
 import { RowCard } from '@/components/ui/card';
 import { FormPage } from '@/components/ui/form-page';
@@ -12,24 +13,19 @@ import { Scroll } from '@/components/ui/page';
 import { ChoiceRow, LinkRow } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { useCheckedForm } from '@/hooks/form';
-import { useGroup, useLinkAccount, useMemberDetails } from '@/hooks/members';
+import { useGroup, useMemberDetails } from '@/hooks/members';
 import { useNewId } from '@/hooks/server';
+import { useLinkAccount } from '@/hooks/users';
 import { dotted } from '@/lib/names';
 import type { ScreenProps } from '@/lib/routes';
 
 /** Links an account to a suggested record, to any other, or to a new one. */
 export function ApplicantScreen({ route }: ScreenProps<'Applicant'>) {
   const { t } = useTranslation();
-  const {
-    id: userId,
-    email,
-    fullName,
-    memberStatus,
-    service,
-    hospital,
-    groupId,
-    suggestions,
-  } = route.params.applicant;
+  const { account, suggestions } = route.params;
+  const { id: userId, email, fullName, memberStatus, service, hospital, groupId } = account;
+  const isOfficer = account.role === 'officer';
+  const [hasAppliedAction, setHasAppliedAction] = useState(false);
   const detailsOf = useMemberDetails();
   const link = useLinkAccount();
   const [choice, setChoice] = useState<Member | 'new'>();
@@ -53,9 +49,9 @@ export function ApplicantScreen({ route }: ScreenProps<'Applicant'>) {
 
   return (
     <FormPage
-      title={t('members.verify')}
+      title={t(isOfficer ? 'officer.role' : 'members.verify')}
       dirty={formState.isDirty}
-      done={link.isSuccess}
+      done={link.isSuccess || hasAppliedAction}
       blocked={!choice && t('members.chooseRecord')}
       submit={{
         label: t('members.link'),
@@ -68,10 +64,10 @@ export function ApplicantScreen({ route }: ScreenProps<'Applicant'>) {
         <PersonCard
           name={fullName}
           lines={[
-            dotted(t(`members.${memberStatus}`), hospital),
+            hospital && dotted(t(`members.${memberStatus}`), hospital),
             dotted(service, useGroup(groupId)?.name),
             leftToRight(email),
-          ]}
+          ].filter(Boolean)}
         />
         <Section title={t('members.record')}>
           <RowCard>
@@ -103,6 +99,14 @@ export function ApplicantScreen({ route }: ScreenProps<'Applicant'>) {
             <RecordFields control={control} />
           </Section>
         )}
+        <Section title={t('settings.account')}>
+          <AccountActions
+            account={account}
+            fullName={fullName}
+            isLinked={false}
+            onSuccess={() => setHasAppliedAction(true)}
+          />
+        </Section>
       </Scroll>
       {searching && (
         <MemberPicker

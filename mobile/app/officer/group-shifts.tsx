@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Shift } from '@tanawub/shared/roster';
-import { GroupRow } from '@/components/members/pickers';
+import { GroupRow } from '@/components/members/group-picker';
 import { LayoutButton, MonthView } from '@/components/roster/month-view';
 import { ServiceList } from '@/components/roster/service-list';
 import { Button } from '@/components/ui/button';

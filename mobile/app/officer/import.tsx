@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FormatExample } from '@/components/imports/format-example';
 import { ImportPreview } from '@/components/imports/import-preview';
 import { PastImports } from '@/components/imports/past-imports';
-import { GroupRow } from '@/components/members/pickers';
+import { GroupRow } from '@/components/members/group-picker';
 import { RowCard } from '@/components/ui/card';
 import { FileRow } from '@/components/ui/file-row';
 import { Scroll, StackPage } from '@/components/ui/page';

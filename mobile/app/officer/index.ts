@@ -5,10 +5,17 @@ import { AssociationFormScreen } from './association-form';
 import { CardReviewScreen } from './card-review';
 import { CardsScreen } from './cards';
 import { DocumentFormScreen } from './document-form';
+import { GroupFormScreen } from './group-form';
 import { GroupShiftsScreen } from './group-shifts';
+import { GroupsScreen } from './groups';
 import { ImportScreen } from './import';
+import { MemberScreen } from './member';
+import { MemberFormScreen } from './member-form';
+import { MembersScreen } from './members';
+import { MoveMembersScreen } from './move-members';
 import { NewsFormScreen } from './news-form';
 import { OfficerScreen } from './officer';
+import { OfficersScreen } from './officers';
 import {
   PublishedActivitiesScreen,
   PublishedDocumentsScreen,
@@ -26,10 +33,17 @@ export const officerScreens = {
   CardReview: CardReviewScreen,
   Cards: CardsScreen,
   DocumentForm: DocumentFormScreen,
+  GroupForm: GroupFormScreen,
+  Groups: GroupsScreen,
   GroupShifts: GroupShiftsScreen,
   Import: ImportScreen,
+  Member: MemberScreen,
+  MemberForm: MemberFormScreen,
+  Members: MembersScreen,
+  MoveMembers: MoveMembersScreen,
   NewsForm: NewsFormScreen,
   Officer: OfficerScreen,
+  Officers: OfficersScreen,
   PublishedActivities: PublishedActivitiesScreen,
   PublishedDocuments: PublishedDocumentsScreen,
   PublishedNews: PublishedNewsScreen,

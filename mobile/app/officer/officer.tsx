@@ -1,59 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScanBanner } from '@/components/cards/scan-banner';
 import { PublishTiles } from '@/components/publishing/publish-tiles';
 import { IconTile } from '@/components/ui/avatar';
 import { RowCard } from '@/components/ui/card';
 import { Badge } from '@/components/ui/chip';
+import type { IconName } from '@/components/ui/icon';
+import { Notice } from '@/components/ui/notice';
 import { LargeTitle, Scroll, StackPage } from '@/components/ui/page';
 import { LinkRow } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
-import { useApplicants } from '@/hooks/members';
+import { usePastImports } from '@/hooks/imports';
+import { useGroups } from '@/hooks/members';
+import { useRefreshOnFocus } from '@/hooks/server';
+import { useTimeWords } from '@/hooks/time';
+import { useReviewCounts } from '@/hooks/users';
 import type { ScreenProps } from '@/lib/routes';
+
+interface MenuRowProps {
+  screen:
+    | 'Cards'
+    | 'Applicants'
+    | 'Import'
+    | 'GroupShifts'
+    | 'Members'
+    | 'Groups'
+    | 'MoveMembers'
+    | 'Officers';
+  icon: IconName;
+  title: string;
+  detail: string;
+  badgeCount?: number;
+}
+
+function MenuRow({ screen, icon, badgeCount, ...rowProps }: MenuRowProps) {
+  const navigation = useNavigation();
+  return (
+    <LinkRow
+      {...rowProps}
+      leading={<IconTile icon={icon} />}
+      trailing={<Badge count={badgeCount} />}
+      onPress={() => navigation.navigate(screen)}
+    />
+  );
+}
 
 export function OfficerScreen({ navigation }: ScreenProps<'Officer'>) {
   const { t } = useTranslation();
-  const waiting = useApplicants().data?.length ?? 0;
+  const timeWords = useTimeWords();
+  const counts = useReviewCounts();
+  const lastImport = usePastImports().data?.[0];
+  const hasNoGroup = useGroups().data?.length === 0;
+  useRefreshOnFocus('members');
+
+  const reviewSummary = counts?.totalCount
+    ? t('officer.waiting', { count: counts.totalCount })
+    : t('officer.nothingWaits');
+  const importDetail = lastImport
+    ? t('officer.lastImport', { date: timeWords.date(lastImport.createdAt) })
+    : t('imports.fromCsv');
 
   return (
     <StackPage>
       <Scroll>
         <LargeTitle
           title={t('officer.title')}
-          subtitle={
-            waiting > 0 ? t('officer.waiting', { count: waiting }) : t('officer.nothingWaits')
-          }
+          subtitle={counts ? reviewSummary : t('officer.role')}
         />
+        {hasNoGroup && (
+          <Notice
+            text={t('register.createFirstGroup')}
+            onPress={() => navigation.navigate('GroupForm', {})}
+            className="mb-3"
+          />
+        )}
         <ScanBanner />
         <Section title={t('officer.queue')}>
-          <RowCard stripe={waiting > 0 && 'waiting'}>
-            <LinkRow
+          <RowCard stripe={Boolean(counts?.totalCount) && 'waiting'}>
+            <MenuRow
+              screen="Cards"
+              icon="id-card-outline"
               title={t('cards.queue')}
               detail={t('cards.queueText')}
-              leading={<IconTile icon="id-card-outline" />}
-              onPress={() => navigation.navigate('Cards')}
+              badgeCount={counts?.cardRequestCount}
             />
-            <LinkRow
+            <MenuRow
+              screen="Applicants"
+              icon="person-add-outline"
               title={t('members.applicants')}
               detail={t('members.applicantsText')}
-              leading={<IconTile icon="person-add-outline" />}
-              trailing={<Badge count={waiting} />}
-              onPress={() => navigation.navigate('Applicants')}
+              badgeCount={counts?.applicantCount}
             />
           </RowCard>
         </Section>
         <Section title={t('roster.title')}>
           <RowCard>
-            <LinkRow
+            <MenuRow
+              screen="Import"
+              icon="cloud-upload-outline"
               title={t('imports.title')}
-              detail={t('imports.fromCsv')}
-              leading={<IconTile icon="cloud-upload-outline" />}
-              onPress={() => navigation.navigate('Import')}
+              detail={importDetail}
             />
-            <LinkRow
+            <MenuRow
+              screen="GroupShifts"
+              icon="calendar-outline"
               title={t('roster.manage')}
               detail={t('roster.manageText')}
-              leading={<IconTile icon="calendar-outline" />}
-              onPress={() => navigation.navigate('GroupShifts')}
+            />
+          </RowCard>
+        </Section>
+        <Section title={t('register.title')}>
+          <RowCard>
+            <MenuRow
+              screen="Members"
+              icon="people-outline"
+              title={t('register.members')}
+              detail={t('register.membersText')}
+            />
+            <MenuRow
+              screen="Groups"
+              icon="business-outline"
+              title={t('members.groups')}
+              detail={t('register.groupsText')}
+            />
+            <MenuRow
+              screen="MoveMembers"
+              icon="shuffle-outline"
+              title={t('register.moveMembers')}
+              detail={t('register.moveMembersText')}
+            />
+            <MenuRow
+              screen="Officers"
+              icon="shield-checkmark-outline"
+              title={t('users.officers')}
+              detail={t('users.officersText')}
             />
           </RowCard>
         </Section>

@@ -93,7 +93,7 @@ export function PublishedActivitiesScreen({ navigation }: ScreenProps<'Published
 export function PublishedDocumentsScreen({ navigation }: ScreenProps<'PublishedDocuments'>) {
   const { t } = useTranslation();
   const { data: groups } = useGroups();
-  const audienceOf = (ids: string[]) =>
+  const getRecipientIds = (ids: string[]) =>
     ids.length > 1
       ? t('members.groupCount', { count: ids.length })
       : groupTitle(groups?.find(({ id }) => id === ids[0]));
@@ -104,7 +104,7 @@ export function PublishedDocumentsScreen({ navigation }: ScreenProps<'PublishedD
         draw={(document) => (
           <LinkRow
             title={document.title}
-            detail={dotted(document.folder, audienceOf(document.groupIds))}
+            detail={dotted(document.folder, getRecipientIds(document.groupIds))}
             leading={<IconTile icon="document-text-outline" />}
             onPress={() => navigation.navigate('DocumentForm', { document })}
           />

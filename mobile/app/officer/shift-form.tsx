@@ -1,19 +1,17 @@
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shiftValues } from '@tanawub/shared/roster';
 import { endsNextDay, wallDurationOf } from '@tanawub/shared/shift-rules';
 import { readEndTime, readStartTime } from '@tanawub/shared/typed-time';
-import { MemberPicker } from '@/components/members/pickers';
+import { MemberField } from '@/components/members/member-field';
 import { ConfirmedButton } from '@/components/ui/confirmed-button';
 import { DayField } from '@/components/ui/day-field';
 import { FormField } from '@/components/ui/form-field';
 import { FormPage } from '@/components/ui/form-page';
 import { Hint } from '@/components/ui/notice';
 import { Scroll } from '@/components/ui/page';
-import { SelectField } from '@/components/ui/select-field';
 import { typedTime, useCheckedForm } from '@/hooks/form';
-import { useMembers } from '@/hooks/members';
 import { useCancelShift, useSaveShift } from '@/hooks/roster';
 import { useTimeWords } from '@/hooks/time';
 import type { ScreenProps } from '@/lib/routes';
@@ -44,7 +42,6 @@ function Length({ typed }: { typed: [string, string] }) {
 export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>) {
   const { t } = useTranslation();
   const { groupId, shift } = route.params;
-  const { data: members } = useMembers();
   const save = useSaveShift(groupId, shift);
   const cancel = useCancelShift();
   const { control, handleSubmit, formState } = useCheckedForm(typedShift, shift ?? blank);
@@ -63,25 +60,11 @@ export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>) {
     >
       <Scroll>
         <View className="gap-4">
-          <Controller
+          <MemberField
             control={control}
             name="assigneeId"
-            render={({ field, fieldState }) => (
-              <SelectField
-                label={t('roster.assignee')}
-                value={members?.find(({ id }) => id === field.value)?.fullName}
-                error={fieldState.error?.message}
-              >
-                {(close) => (
-                  <MemberPicker
-                    groupId={groupId}
-                    chosenId={field.value}
-                    onChoose={({ id }) => field.onChange(id)}
-                    onClose={close}
-                  />
-                )}
-              </SelectField>
-            )}
+            label={t('roster.assignee')}
+            groupId={groupId}
           />
           <DayField control={control} name="date" label={t('roster.date')} />
           <View className="gap-2">

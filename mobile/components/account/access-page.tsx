@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { languageNames } from '@tanawub/shared/fields';
 import { useAssociationName } from '@/hooks/association';
 import { useLook } from '@/hooks/look';
 import { IconButton } from '../ui/button';
@@ -14,7 +15,7 @@ import { LightStatusBar } from '../ui/page';
 import { Sheet } from '../ui/sheet';
 import { Passage, Text } from '../ui/text';
 import { Touch } from '../ui/touch';
-import { LanguageChoice, languageNames } from './language-choice';
+import { LanguageChoice } from './language-choice';
 
 function LanguageButton() {
   const { t } = useTranslation();

@@ -2,25 +2,31 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PASSWORD_MIN, signInInput, signUpInput } from '@tanawub/shared/accounts';
-import { useEnter } from '@/hooks/account';
+import { useEnter, useOpenPrivacyPage } from '@/hooks/account';
 import { useCheckedForm } from '@/hooks/form';
 import { useLook } from '@/hooks/look';
+import { useRuntime } from '@/hooks/runtime';
 import { signIn, signUp } from '@/lib/api/accounts';
 import { explain } from '@/lib/i18n';
-import { Button } from '../ui/button';
+import { Button, LinkButton } from '../ui/button';
 import { FormField } from '../ui/form-field';
 import { Notice } from '../ui/notice';
 import { Text } from '../ui/text';
 import { Touch } from '../ui/touch';
 import { AccessPage } from './access-page';
+import { AppleButton } from './apple-button';
 import { keyboards } from './keyboards';
+import { PasswordResetStep } from './password-reset-step';
 
 /** Signs in or signs up. Switching between the two keeps what was typed. */
 export function CredentialsStep({ startCreating }: { startCreating: boolean }) {
   const { t } = useTranslation();
   const { locale } = useLook();
   const [creating, setCreating] = useState(startCreating);
-  const { control, handleSubmit, setFocus, clearErrors } = useCheckedForm(
+  const [resetEmail, setResetEmail] = useState<string>();
+  const { appleSignIn } = useRuntime().ports;
+  const openPrivacyPage = useOpenPrivacyPage();
+  const { control, handleSubmit, setFocus, clearErrors, getValues } = useCheckedForm(
     creating ? signUpInput : signInInput,
     { email: '', password: '' },
   );
@@ -30,6 +36,9 @@ export function CredentialsStep({ startCreating }: { startCreating: boolean }) {
     ? (['signUp', 'signIn'] as const)
     : (['signIn', 'signUp'] as const);
 
+  if (resetEmail !== undefined) {
+    return <PasswordResetStep email={resetEmail} onBack={() => setResetEmail(undefined)} />;
+  }
   return (
     <AccessPage title={t(`account.${mode}Title`)} text={t(`account.${mode}Text`)}>
       <FormField
@@ -49,8 +58,23 @@ export function CredentialsStep({ startCreating }: { startCreating: boolean }) {
         enterKeyHint="done"
         onSubmitEditing={() => void submit()}
       />
+      {creating ? (
+        <LinkButton
+          icon="lock-closed-outline"
+          label={t('account.privacyLink')}
+          onPress={openPrivacyPage}
+          className="-my-3 self-start"
+        />
+      ) : (
+        <LinkButton
+          label={t('account.forgotPassword')}
+          onPress={() => setResetEmail(getValues('email'))}
+          className="-my-3 self-end"
+        />
+      )}
       {enter.error && <Notice tint="red" text={explain(enter.error)} />}
       <Button label={t(`account.${mode}`)} busy={enter.isPending} onPress={submit} />
+      {appleSignIn && <AppleButton appleSignIn={appleSignIn} />}
       <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">
         <Text tone="muted">{t(`account.${other}Question`)}</Text>
         <Touch

@@ -20,7 +20,7 @@ export function SignOutRow() {
 
   async function signOut() {
     await removeIfAsked();
-    await account.leave();
+    await account.signOut();
     navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
   }
 

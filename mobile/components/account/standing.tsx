@@ -2,19 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { User } from '@tanawub/shared/accounts';
 import { useUser } from '@/hooks/runtime';
-import { nextStepOf } from '@/lib/stores/session';
+import { getNextSignUpStep } from '@/lib/stores/session';
 import { Banner } from '../ui/banner';
 import { EmptyState } from '../ui/states';
 import { Touch } from '../ui/touch';
+
+/** A suspended account with the guest role was refused before it was ever verified. */
+function getSuspensionKey(user: User) {
+  return user.role === 'guest' ? 'account.refused' : 'account.suspended';
+}
 
 export function StandingBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
   if (user?.status === 'suspended')
-    return <Banner icon="pause-circle-outline" title={t('account.suspended')} />;
+    return <Banner icon="pause-circle-outline" title={t(getSuspensionKey(user))} />;
   if (user?.status !== 'pending') return null;
-  if (!nextStepOf(user)) return <Banner icon="hourglass-outline" title={t('account.waiting')} />;
+  if (!getNextSignUpStep(user))
+    return <Banner icon="hourglass-outline" title={t('account.waiting')} />;
   return (
     <Touch
       className="min-h-11 justify-center bg-accent-soft"
@@ -34,8 +40,8 @@ export function StandingNotice({ user }: { user: User }) {
     return (
       <EmptyState
         icon="pause-circle-outline"
-        title={t('account.suspended')}
-        text={t('account.suspendedText')}
+        title={t(getSuspensionKey(user))}
+        text={t(`${getSuspensionKey(user)}Text`)}
       />
     );
   }
@@ -50,7 +56,7 @@ export function StandingNotice({ user }: { user: User }) {
       />
     );
   }
-  if (nextStepOf(user)) {
+  if (getNextSignUpStep(user)) {
     const action = { label: t('common.continue'), onPress: () => navigation.navigate('Access') };
     return (
       <EmptyState

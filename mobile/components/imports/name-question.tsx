@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { NameChoice } from '@tanawub/shared/imports';
 import { useMemberDetails } from '@/hooks/members';
 import { forRows } from '@/lib/imports';
-import { MemberPicker } from '../members/pickers';
+import { MemberPicker } from '../members/member-picker';
 import { Avatar, IconTile } from '../ui/avatar';
 import { ChoiceRow, LinkRow, Row } from '../ui/row';
 import { QuestionCard, type QuestionProps } from './question-card';

@@ -14,7 +14,7 @@ import { FormField, type Bound } from '../ui/form-field';
 import { Segmented } from '../ui/segmented';
 import { SelectField } from '../ui/select-field';
 import { Field } from '../ui/text-field';
-import { GroupPicker } from './pickers';
+import { GroupPicker } from './group-picker';
 
 export function StatusField<Typed extends FieldValues, Checked>(bound: Bound<Typed, Checked>) {
   const { t } = useTranslation();
@@ -29,11 +29,13 @@ export function StatusField<Typed extends FieldValues, Checked>(bound: Bound<Typ
 }
 
 interface GroupFieldProps {
+  label?: string;
   hint?: string;
   onChosen?: (group: Group) => void;
 }
 
 export function GroupField<Typed extends FieldValues, Checked>({
+  label,
   hint,
   onChosen,
   ...bound
@@ -43,7 +45,7 @@ export function GroupField<Typed extends FieldValues, Checked>({
   const chosen = useGroup(field.value);
   return (
     <SelectField
-      label={t('members.group')}
+      label={label ?? t('members.group')}
       value={groupTitle(chosen)}
       hint={hint}
       error={fieldState.error?.message}

@@ -1,67 +1,47 @@
-import { useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { createSearch } from '@/lib/names';
-import { Card } from './card';
-import { CardList } from './list';
+import type { ReactNode } from 'react';
 import { ChoiceRow } from './row';
+import { SearchedList, type SearchedListProps } from './searched-list';
 import { Sheet } from './sheet';
-import { EmptyState, Loaded, type Loadable } from './states';
-import { SearchField } from './text-field';
 
-interface Option {
-  id: string;
-  title: string;
-  detail?: string;
-}
-
-interface Props<Choice> {
-  title: string;
-  options: Loadable<Choice[]>;
+export interface PickerProps<Item> {
   chosenId?: string | null;
-  onChoose: (choice: Choice) => void;
+  onChoose: (item: Item) => void;
   onClose: () => void;
 }
 
-/** Chooses one of many, with a search. */
-export function PickerSheet<Choice extends Option>({
+interface Props<Item> extends PickerProps<Item>, Omit<SearchedListProps<Item>, 'draw'> {
+  title: string;
+  /** Rendered above the search field. */
+  header?: ReactNode;
+  describeItem: (item: Item) => { title: string; detail: string };
+}
+
+/** A sheet that selects one item of a searchable list. */
+export function PickerSheet<Item extends { id: string }>({
   title,
-  options,
+  header,
+  describeItem,
   chosenId,
   onChoose,
   onClose,
-}: Props<Choice>) {
-  const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
-  const search = useMemo(
-    () => createSearch(options.data ?? [], (option) => `${option.title} ${option.detail ?? ''}`),
-    [options.data],
-  );
-  const found = search(useDeferredValue(typed));
-
+  ...listProps
+}: Props<Item>) {
   return (
     <Sheet tall title={title} onClose={onClose}>
-      <Card className="mx-4 mb-3">
-        <SearchField label={t('common.search')} value={typed} onChange={setTyped} />
-      </Card>
-      <Loaded query={options}>
-        {() => (
-          <CardList
-            items={found}
-            empty={<EmptyState icon="search-outline" title={t('common.noResult')} />}
-            draw={(option) => (
-              <ChoiceRow
-                title={option.title}
-                detail={option.detail}
-                chosen={option.id === chosenId}
-                onPress={() => {
-                  onClose();
-                  onChoose(option);
-                }}
-              />
-            )}
+      {header}
+      <SearchedList
+        {...listProps}
+        draw={(item) => (
+          <ChoiceRow
+            {...describeItem(item)}
+            chosen={item.id === chosenId}
+            onPress={() => {
+              onClose();
+              onChoose(item);
+            }}
           />
         )}
-      </Loaded>
+      />
     </Sheet>
   );
 }

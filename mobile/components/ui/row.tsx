@@ -8,21 +8,35 @@ import { Touch, type TouchProps } from './touch';
 
 export interface RowProps extends Omit<TouchProps, 'children' | 'style'> {
   title: string;
+  /** Rendered after `title`, or below it when both do not fit on one line. */
+  titleAccessory?: ReactNode;
   detail?: ReactNode;
   tone?: Tone;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
-export function Row({ title, detail, tone, leading, trailing, className, ...touch }: RowProps) {
+export function Row({
+  title,
+  titleAccessory,
+  detail,
+  tone,
+  leading,
+  trailing,
+  className,
+  ...touch
+}: RowProps) {
   const layout = clsx('min-h-12 flex-row items-center gap-3 px-4 py-2', className);
   const content = (
     <>
       {leading}
       <View className="flex-1">
-        <Text weight="medium" tone={tone}>
-          {title}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text weight="medium" tone={tone} className="shrink">
+            {title}
+          </Text>
+          {titleAccessory}
+        </View>
         {detail ? (
           <Text variant="small" tone="muted">
             {detail}

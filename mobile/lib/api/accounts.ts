@@ -1,6 +1,8 @@
 import {
   session,
   user,
+  type AppleSignInInput,
+  type PasswordResetInput,
   type PreferencesInput,
   type ProfileInput,
   type SignInInput,
@@ -11,6 +13,18 @@ import { nothing, type Api } from './client';
 export const signIn = (api: Api, input: SignInInput) => api.post(session, '/auth/signin', input);
 
 export const signUp = (api: Api, input: SignUpInput) => api.post(session, '/auth/signup', input);
+
+export const signInWithApple = (api: Api, input: AppleSignInInput) =>
+  api.post(session, '/auth/apple', input);
+
+export const requestResetCode = (api: Api, input: { email: string }) =>
+  api.post(nothing, '/auth/forgot', input);
+
+export const resetPassword = (api: Api, input: PasswordResetInput) =>
+  api.post(session, '/auth/reset', input);
+
+export const deleteAccount = (api: Api, token: string | null) =>
+  api.delete(nothing, '/account', undefined, { headers: { Authorization: `Bearer ${token}` } });
 
 export const signOut = (api: Api) => api.post(nothing, '/auth/signout');
 

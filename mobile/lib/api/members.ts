@@ -1,13 +1,33 @@
-import { user } from '@tanawub/shared/accounts';
-import { applicantList, groupList, memberList, type LinkInput } from '@tanawub/shared/members';
-import type { Api } from './client';
+import { group, groupList, type MemberInput } from '@tanawub/shared/members';
+import {
+  memberList,
+  memberWithAccount,
+  type GroupInput,
+  type MemberFilter,
+  type MoveInput,
+} from '@tanawub/shared/register';
+import { nothing, type Api } from './client';
 
 export const getGroups = async (api: Api) => (await api.get(groupList, '/groups')).groups;
 
-export const getMembers = async (api: Api) => (await api.get(memberList, '/members')).members;
+export const createGroup = (api: Api, input: GroupInput) => api.post(group, '/groups', input);
 
-export const getApplicants = async (api: Api) =>
-  (await api.get(applicantList, '/users/pending')).users;
+export const updateGroup = (api: Api, id: string, input: GroupInput) =>
+  api.put(group, `/groups/${id}`, input);
 
-export const linkAccount = (api: Api, { userId, to }: { userId: string; to: LinkInput }) =>
-  api.post(user, `/users/${userId}/link`, to);
+export const getGroupMembers = async (api: Api, groupId: string) =>
+  (await api.get(memberList, `/groups/${groupId}/members`)).members;
+
+export const searchMembers = async (api: Api, filter: MemberFilter) =>
+  (await api.get(memberList, '/members', filter)).members;
+
+export const getMember = (api: Api, id: string) => api.get(memberWithAccount, `/members/${id}`);
+
+export const createMember = (api: Api, input: MemberInput) =>
+  api.post(memberWithAccount, '/members', input);
+
+export const updateMember = (api: Api, id: string, input: MemberInput) =>
+  api.put(memberWithAccount, `/members/${id}`, input);
+
+export const moveMembers = (api: Api, input: MoveInput) =>
+  api.post(nothing, '/members/move', input);

@@ -1,9 +1,11 @@
+import * as ExpoAppleAuthentication from 'expo-apple-authentication';
 import * as ExpoBrightness from 'expo-brightness';
 import * as ExpoCalendar from 'expo-calendar';
 import { Directory, File, Paths } from 'expo-file-system';
 import { addNetworkStateListener } from 'expo-network';
 import { Linking, Platform } from 'react-native';
 import type { Ports } from '../ports';
+import { createAppleSignIn } from './apple-sign-in';
 import { backgroundTask } from './background-task';
 import { brightnessOver } from './brightness';
 import { calendarOver } from './calendar';
@@ -15,7 +17,7 @@ import { secureStore } from './secure-store';
 
 const platform = Platform.OS === 'ios' ? 'ios' : 'android';
 
-export const devicePorts = (baseURL: string): Ports => ({
+export const createDevicePorts = (baseURL: string): Ports => ({
   server: { baseURL },
   openDatabase,
   secureStore,
@@ -24,6 +26,7 @@ export const devicePorts = (baseURL: string): Ports => ({
   files: createFileAdapter<File>({ Directory, File, Paths }),
   DocumentViewer,
   backgroundTask,
+  appleSignIn: platform === 'ios' ? createAppleSignIn(ExpoAppleAuthentication) : undefined,
   openSystemSettings: () => void Linking.openSettings(),
   setDirection,
   watchNetwork(listener) {

@@ -4,6 +4,7 @@ import { association } from './phrases/association';
 import { calendar } from './phrases/calendar';
 import { cards } from './phrases/cards';
 import { common } from './phrases/common';
+import { deletion } from './phrases/deletion';
 import { documents } from './phrases/documents';
 import { imports } from './phrases/imports';
 import { members } from './phrases/members';
@@ -11,9 +12,11 @@ import { news } from './phrases/news';
 import { officer } from './phrases/officer';
 import { publish } from './phrases/publish';
 import { refusal } from './phrases/refusal';
+import { register } from './phrases/register';
 import { roster } from './phrases/roster';
 import { settings } from './phrases/settings';
 import { swaps } from './phrases/swaps';
+import { users } from './phrases/users';
 
 export const catalog = {
   account,
@@ -22,6 +25,7 @@ export const catalog = {
   calendar,
   cards,
   common,
+  deletion,
   documents,
   imports,
   members,
@@ -29,7 +33,9 @@ export const catalog = {
   officer,
   publish,
   refusal,
+  register,
   roster,
   settings,
   swaps,
+  users,
 };

@@ -1,4 +1,5 @@
 import type { CreateAxiosDefaults } from 'axios';
+import type { AppleSignIn } from './apple-sign-in';
 import type { BackgroundTask } from './background-task';
 import type { Brightness } from './brightness';
 import type { CalendarPort } from './calendar';
@@ -24,5 +25,7 @@ export interface Ports {
   setDirection(direction: 'ltr' | 'rtl', mayRestart: boolean): void;
   /** Calls back when the phone gains or loses its network. Returns the way to stop. */
   watchNetwork(listener: () => void): () => void;
+  /** Absent on Android. */
+  appleSignIn?: AppleSignIn;
   push?: PushChannel;
 }

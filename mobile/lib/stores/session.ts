@@ -15,10 +15,10 @@ export const signedOut: SessionState = { user: null, unsentPreferences: null, in
 export const standingOf = (user: User | null) =>
   user ? `${user.id} ${user.status} ${user.memberId}` : 'guest';
 
-/** What a new account still has to do before an officer can verify it. */
-export function nextStepOf(user: User): 'confirm' | 'profile' | undefined {
+/** Returns the sign-up step that `user` must complete before an officer can verify the account. */
+export function getNextSignUpStep(user: User): 'confirm' | 'profile' | undefined {
   if (!user.emailConfirmed) return 'confirm';
-  return user.status === 'pending' && !user.fullName ? 'profile' : undefined;
+  return user.status === 'pending' && !user.hospital ? 'profile' : undefined;
 }
 
 /** Calls back with the signed-in user's id, now and whenever it is someone else or nobody. */

@@ -11,6 +11,10 @@ const settings = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  APPLE_CLIENT_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY_FILE: z.string().optional(),
 });
 
 export type Settings = z.infer<typeof settings>;

@@ -14,11 +14,13 @@ const refusalsByConstraint: Record<string, RefusalCode> = {
   cards_one_open: 'card_open',
 };
 
-/** The refusal that a broken constraint stands for, if it stands for one. */
-export function refusalOfConstraint(error: unknown): Refusal | undefined {
+/** Returns the refusal for a violation of a known constraint, or undefined for any other error. */
+export function mapConstraintError(error: unknown): Refusal | undefined {
   if (!(error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError)) return;
   const constraint = error.cause.constraint ?? '';
   const code = refusalsByConstraint[constraint];
   if (code) return new Refusal(code);
+  // The caller's account was deleted while the request was running.
+  if (constraint.endsWith('_users_id_fk')) return new Refusal('signed_out');
   return constraint.endsWith('_pkey') ? new Refusal('id_taken') : undefined;
 }

@@ -11,14 +11,18 @@ export interface MailKind<Facts> {
   queue(executor: Executor, mails: (Facts & { userId: string })[]): Promise<void>;
 }
 
-export function mailKind<Facts>(name: string): MailKind<Facts> {
-  return {
-    name,
-    async queue(executor, mails) {
-      if (mails.length === 0) return;
-      await executor.execute(sql`
-        select count(graphile_worker.add_job(${name}::text, payload))
-        from json_array_elements(${JSON.stringify(mails)}::json) as payload`);
-    },
-  };
+/** Adds one job per payload. The jobs commit and roll back with the transaction of `executor`. */
+export async function addJobs(
+  executor: Executor,
+  taskName: string,
+  payloads: object[],
+): Promise<void> {
+  if (payloads.length === 0) return;
+  await executor.execute(sql`
+    select count(graphile_worker.add_job(${taskName}::text, payload))
+    from json_array_elements(${JSON.stringify(payloads)}::json) as payload`);
+}
+
+export function defineMailKind<Facts>(name: string): MailKind<Facts> {
+  return { name, queue: (executor, mails) => addJobs(executor, name, mails) };
 }

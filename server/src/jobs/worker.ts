@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { Logger, run, type Runner } from 'graphile-worker';
 import type { Context } from '../context';
 import { sweepMedia } from '../services/media/access';
-import { accountTasks } from './accounts';
+import { createAccountTasks } from './accounts';
 import { cardTasks } from './cards';
 import { rosterTasks } from './roster';
 import { swapTasks } from './swaps';
@@ -34,7 +34,7 @@ export function startWorker(context: Context): Promise<Runner> {
     }),
     crontab,
     taskList: {
-      ...accountTasks(context),
+      ...createAccountTasks(context),
       ...cardTasks(context),
       ...rosterTasks(context),
       ...swapTasks(context),

@@ -20,7 +20,12 @@ export function createSmtpMailer(url: string, from: string): Mailer {
   return {
     async send(address, { subject, paragraphs }) {
       const text = [...paragraphs, 'Tanawub'].join('\n\n');
-      await transport.sendMail({ from, to: { name: '', address }, subject, text });
+      try {
+        await transport.sendMail({ from, to: { name: '', address }, subject, text });
+      } catch (error) {
+        // SMTP replies often quote the recipient, and the message is stored in the job and logged.
+        throw new Error(`SMTP delivery failed: ${String(error).replace(/\S+@\S+/g, '<address>')}`);
+      }
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { User } from '@tanawub/shared/accounts';
 import type { Locale } from '@tanawub/shared/fields';
-import { swapHeadline } from '@tanawub/shared/swap-headlines';
+import { formatSwapHeadline } from '@tanawub/shared/swap-headlines';
 import { sideOf, type Swap, type SwapStatus } from '@tanawub/shared/swaps';
 import type { Letter } from './mailer';
 import { shiftLine } from './shift-line';
@@ -63,7 +63,7 @@ export function swapLetter(swap: Swap, step: SwapStatus, reader: User): Letter {
     !stands && words.nothing,
   ];
   return {
-    subject: swapHeadline(swap, step, reader),
+    subject: formatSwapHeadline(swap, step, reader),
     paragraphs: paragraphs.flatMap((paragraph) => paragraph || []),
   };
 }

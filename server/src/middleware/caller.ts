@@ -15,11 +15,15 @@ declare module 'express-serve-static-core' {
   }
 }
 
-/** Reads the bearer's account and rights from the database. Without a live token, a guest. */
+export function getBearerToken(req: Request): string | undefined {
+  return /^Bearer (\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
+}
+
+/** Sets `req.caller` from the database. It stays undefined without a valid bearer token. */
 export function identifyCaller(context: Context): RequestHandler {
   const findCaller = createCallerFinder(context);
   return async (req, _res, next) => {
-    const token = /^Bearer (\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
+    const token = getBearerToken(req);
     if (token) req.caller = await findCaller(token);
     next();
   };

@@ -2,7 +2,7 @@ import type { ErrorRequestHandler } from 'express';
 import * as z from 'zod';
 import { Refusal } from '@tanawub/shared/refusals';
 import type { Context } from '../context';
-import { refusalOfConstraint } from '../db/constraints';
+import { mapConstraintError } from '../db/constraints';
 
 /** What Express and its body parser throw for a request that they cannot read. */
 const unreadable = z.object({ status: z.int().min(400).max(499) });
@@ -15,7 +15,7 @@ function asRefusal(error: unknown): Refusal | undefined {
   }
   const status = unreadable.safeParse(error).data?.status;
   if (status) return new Refusal(status === 413 ? 'too_large' : 'invalid_input');
-  return refusalOfConstraint(error);
+  return mapConstraintError(error);
 }
 
 export const answerFailures =

@@ -1,28 +1,34 @@
 import { Router } from 'express';
-import { linkInput, memberFilter } from '@tanawub/shared/members';
+import { memberInput } from '@tanawub/shared/members';
+import { memberFilter, moveInput } from '@tanawub/shared/register';
 import type { Context } from '../context';
-import { accountOf, officerOf, only } from '../middleware/caller';
+import { officerOf, only } from '../middleware/caller';
 import { idOf } from '../middleware/input';
-import { listGroups, listMembers } from '../services/members/register';
-import { linkAccount, listApplicants } from '../services/members/verification';
+import { createMember, moveMembers, updateMember } from '../services/members/edit';
+import { getMember, searchMembers } from '../services/members/read';
 
-export function memberRoutes(context: Context): Router {
+export function createMemberRouter(context: Context): Router {
   const router = Router();
 
-  router.get('/groups', only(accountOf), async (_req, res) => {
-    res.json({ groups: await listGroups(context) });
-  });
-
   router.get('/members', only(officerOf), async (req, res) => {
-    res.json({ members: await listMembers(context, memberFilter.parse(req.query).groupId) });
+    res.json({ members: await searchMembers(context, memberFilter.parse(req.query)) });
   });
 
-  router.get('/users/pending', only(officerOf), async (_req, res) => {
-    res.json({ users: await listApplicants(context) });
+  router.get('/members/:id', only(officerOf), async (req, res) => {
+    res.json(await getMember(context.db, idOf(req)));
   });
 
-  router.post('/users/:id/link', only(officerOf), async (req, res) => {
-    res.json(await linkAccount(context, idOf(req), linkInput.parse(req.body)));
+  router.post('/members', only(officerOf), async (req, res) => {
+    res.status(201).json(await createMember(context, memberInput.parse(req.body)));
+  });
+
+  router.post('/members/move', only(officerOf), async (req, res) => {
+    await moveMembers(context, moveInput.parse(req.body));
+    res.status(204).end();
+  });
+
+  router.put('/members/:id', only(officerOf), async (req, res) => {
+    res.json(await updateMember(context, idOf(req), memberInput.parse(req.body)));
   });
 
   return router;

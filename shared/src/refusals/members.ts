@@ -5,4 +5,6 @@ export const memberRefusals = {
   email_unconfirmed: [409, 'This account has not confirmed its address'],
   account_already_linked: [409, 'This account is already linked to a member record'],
   member_already_linked: [409, 'This member record already has an account'],
+  group_exists: [409, 'This service already has a group with this name'],
+  last_officer: [409, 'The association needs an officer. Name another one first'],
 } as const;

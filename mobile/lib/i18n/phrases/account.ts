@@ -138,4 +138,48 @@ export const account = {
       other: '{{count}} ملاحظة لم تُرسل وستضيع.',
     },
   },
+  or: { en: 'or', fr: 'ou', ar: 'أو' },
+  privacyLink: {
+    en: 'How your data is used',
+    fr: 'L’usage de vos données',
+    ar: 'كيف تُستعمل بياناتك',
+  },
+  forgotPassword: {
+    en: 'Forgot your password?',
+    fr: 'Mot de passe oublié ?',
+    ar: 'نسيت كلمة المرور؟',
+  },
+  forgotPasswordText: {
+    en: 'We will e-mail you a code to choose a new one.',
+    fr: 'Nous vous envoyons un code par e-mail pour en choisir un nouveau.',
+    ar: 'سنرسل إلى بريدك رمزًا لاختيار كلمة جديدة.',
+  },
+  checkInbox: {
+    en: 'Check your inbox',
+    fr: 'Consultez votre messagerie',
+    ar: 'تفقّد بريدك الإلكتروني',
+  },
+  resetTitle: { en: 'Choose a password', fr: 'Choisissez un mot de passe', ar: 'اختر كلمة مرور' },
+  resetText: {
+    en: 'If {{email}} has an account, a code is on its way. It works for 15 minutes.',
+    fr: 'Si {{email}} a un compte, un code est en route. Il est valable 15 minutes.',
+    ar: 'إن كان للبريد {{email}} حساب فسيصله رمز صالح لمدة 15 دقيقة.',
+  },
+  newPassword: { en: 'New password', fr: 'Nouveau mot de passe', ar: 'كلمة المرور الجديدة' },
+  resetSignsOut: {
+    en: 'Your other phones will be signed out.',
+    fr: 'Vos autres téléphones seront déconnectés.',
+    ar: 'سيُسجَّل خروجك من هواتفك الأخرى.',
+  },
+  savePassword: {
+    en: 'Save and sign in',
+    fr: 'Enregistrer et se connecter',
+    ar: 'حفظ وتسجيل الدخول',
+  },
+  refused: { en: 'Account not verified', fr: 'Compte non vérifié', ar: 'لم يتم توثيق الحساب' },
+  refusedText: {
+    en: 'The association did not find you in its register. If this is a mistake, contact it.',
+    fr: 'L’association ne vous a pas trouvé dans son registre. En cas d’erreur, contactez-la.',
+    ar: 'لم تجد الجمعية اسمك في سجلها. إن كان في الأمر خطأ فتواصل معها.',
+  },
 } as const satisfies Phrases;

@@ -159,4 +159,9 @@ export const common = {
     fr: 'Aucune application de ce téléphone n’ouvre ce lien.',
     ar: 'لا يوجد على هذا الهاتف تطبيق يفتح هذا الرابط.',
   },
+  clearFilter: {
+    en: 'Clear the filter: {{value}}',
+    fr: 'Retirer le filtre : {{value}}',
+    ar: 'إزالة التصفية: {{value}}',
+  },
 } as const satisfies Phrases;

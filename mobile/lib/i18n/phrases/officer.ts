@@ -17,4 +17,9 @@ export const officer = {
     },
   },
   nothingWaits: { en: 'Nothing is waiting', fr: 'Rien en attente', ar: 'لا شيء قيد الانتظار' },
+  lastImport: {
+    en: 'Last import: {{date}}',
+    fr: 'Dernier import : {{date}}',
+    ar: 'آخر استيراد: {{date}}',
+  },
 } as const satisfies Phrases;

@@ -273,4 +273,29 @@ export const refusal = {
     fr: 'Il ne peut y avoir moins de places que les {{taken}} déjà prises',
     ar: 'لا يمكن أن يقل عدد المقاعد عن المحجوز منها: {{taken}}',
   },
+  apple_disabled: {
+    en: 'Apple sign-in is not available. Use your e-mail address.',
+    fr: 'La connexion avec Apple n’est pas disponible. Utilisez votre adresse e-mail.',
+    ar: 'تسجيل الدخول عبر Apple غير متاح. استعمل بريدك الإلكتروني.',
+  },
+  apple_token_invalid: {
+    en: 'Apple sign-in could not be verified. Try again.',
+    fr: 'La connexion avec Apple n’a pas pu être vérifiée. Réessayez.',
+    ar: 'تعذّر التحقّق من تسجيل الدخول عبر Apple. أعد المحاولة.',
+  },
+  apple_email_missing: {
+    en: 'This Apple account has no verified address. Sign up by e-mail.',
+    fr: 'Ce compte Apple n’a pas d’adresse vérifiée. Inscrivez-vous par e-mail.',
+    ar: 'ليس لحساب Apple هذا بريد موثّق. أنشئ حسابًا بالبريد الإلكتروني.',
+  },
+  group_exists: {
+    en: 'This service already has a group with this name',
+    fr: 'Ce service a déjà un groupe de ce nom',
+    ar: 'في هذا القسم مجموعة بالاسم نفسه',
+  },
+  last_officer: {
+    en: 'The association needs an officer. Name another one first.',
+    fr: 'Il faut au moins un membre du bureau. Nommez d’abord quelqu’un d’autre.',
+    ar: 'لا بد من عضو واحد في المكتب على الأقل. عيّن عضوًا آخر أولًا.',
+  },
 } satisfies Phrases<RefusalCode>;

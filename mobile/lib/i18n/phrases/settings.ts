@@ -16,4 +16,5 @@ export const settings = {
     fr: 'Aucune publicité. Aucune donnée vendue.',
     ar: 'بلا إعلانات ولا بيع للبيانات.',
   },
+  privacy: { en: 'Privacy', fr: 'Confidentialité', ar: 'الخصوصية' },
 } as const satisfies Phrases;

@@ -18,7 +18,7 @@ import { groups, members, memberStatus } from './members';
 export const role = pgEnum('account_role', roles);
 export const accountStatus = pgEnum('account_status', accountStatuses);
 export const locale = pgEnum('locale', locales);
-export const codePurpose = pgEnum('code_purpose', ['confirm']);
+export const codePurpose = pgEnum('code_purpose', ['confirm', 'reset']);
 
 export const users = pgTable(
   'users',
@@ -26,7 +26,11 @@ export const users = pgTable(
     id: primaryId(),
     email: text().notNull(),
     emailConfirmed: boolean().notNull().default(false),
-    passwordHash: text().notNull(),
+    /** Null for an account created by Apple sign-in or by the create-officer command. */
+    passwordHash: text(),
+    appleSubject: text().unique('users_apple_subject_unique'),
+    /** Stored only to revoke the Apple authorization when the account is deleted. */
+    appleRefreshToken: text(),
     role: role().notNull().default('guest'),
     status: accountStatus().notNull().default('pending'),
     memberId: uuid()
@@ -50,11 +54,14 @@ export const users = pgTable(
     uniqueIndex('users_confirmed_email_unique')
       .on(table.email)
       .where(sql`email_confirmed`),
-    index('users_pending')
+    index('users_status').on(table.status, table.createdAt),
+    index('users_officers')
       .on(table.createdAt)
-      .where(sql`status = 'pending'`),
+      .where(sql`role = 'officer'`),
   ],
 );
+
+export type UserRow = typeof users.$inferSelect;
 
 /** A column for rows that are erased with their account. */
 export const ownerId = () =>
@@ -70,6 +77,9 @@ export const sessions = pgTable(
   { tokenHash: text().primaryKey(), userId: ownerId(), createdAt: instant().notNull() },
   (table) => [index('sessions_user').on(table.userId)],
 );
+
+/** The token hash of each session that deleted its account, so that a retry reports success. */
+export const accountDeletions = pgTable('account_deletions', { tokenHash: text().primaryKey() });
 
 export const emailCodes = pgTable(
   'email_codes',

@@ -37,6 +37,8 @@ export const swaps = pgTable(
   (table) => [
     index('swaps_from_user').on(table.fromUserId),
     index('swaps_to_user').on(table.toUserId),
+    index('swaps_from_member').on(table.fromMemberId),
+    index('swaps_to_member').on(table.toMemberId),
     index('swaps_pending')
       .on(table.groupId)
       .where(sql`status = 'pending'`),

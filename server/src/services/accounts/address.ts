@@ -13,21 +13,45 @@ export async function refuseIfTaken(executor: Executor, email: string): Promise<
   if (owners > 0) throw new Refusal('email_taken');
 }
 
-/** Gives the address to the account that proved it. Its other claims end, with their sign-ins. */
-async function awardAddress(tx: Transaction, { id, email }: Pick<User, 'id' | 'email'>) {
-  const claims = eq(users.email, email);
-  await tx.delete(users).where(and(claims, ne(users.id, id), not(users.emailConfirmed)));
-  const confirmed = await tx
+/** Confirms `email` for the account `id`, and deletes the other unconfirmed accounts that have it. */
+export async function markEmailConfirmed(
+  tx: Transaction,
+  { id, email }: Pick<User, 'id' | 'email'>,
+): Promise<void> {
+  const hasEmail = eq(users.email, email);
+  await tx.delete(users).where(and(hasEmail, ne(users.id, id), not(users.emailConfirmed)));
+  const confirmedRows = await tx
     .update(users)
     .set({ emailConfirmed: true })
-    .where(and(claims, eq(users.id, id)))
+    .where(and(hasEmail, eq(users.id, id)))
     .returning();
-  one(confirmed, 'wrong_code');
+  one(confirmedRows, 'wrong_code');
+}
+
+/**
+ * Returns the id of the confirmed account with `values.email`, or inserts one from `values`. An
+ * unconfirmed account is never reused, because anyone may have created it and set its password.
+ */
+export async function findOrCreateConfirmedAccount(
+  tx: Transaction,
+  values: typeof users.$inferInsert,
+): Promise<string> {
+  const [existingAccount] = await tx
+    .select()
+    .from(users)
+    .where(and(eq(users.email, values.email), users.emailConfirmed));
+  if (existingAccount) return existingAccount.id;
+
+  const newAccount = one(await tx.insert(users).values(values).returning());
+  await markEmailConfirmed(tx, newAccount);
+  return newAccount.id;
 }
 
 export async function confirmAddress(context: Context, user: User, code: string): Promise<User> {
   if (user.emailConfirmed) return user;
-  await spendCode(context, { user, purpose: 'confirm', code }, (tx) => awardAddress(tx, user));
+  await spendCode(context, { user, purpose: 'confirm', code }, (tx) =>
+    markEmailConfirmed(tx, user),
+  );
   return getUser(context.db, user.id);
 }
 

@@ -4,7 +4,7 @@ import { CODE_LENGTH, CODE_MINUTES, type User } from '@tanawub/shared/accounts';
 import { MINUTE } from '@tanawub/shared/time';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/connection';
-import { mailKind } from '../../db/queue';
+import { defineMailKind } from '../../db/queue';
 import { one } from '../../db/rows';
 import { emailCodes } from '../../db/schema/accounts';
 import type { CodePurpose } from '../../mail/code-letter';
@@ -14,7 +14,7 @@ const TRIES = 5;
 
 type Addressee = Pick<User, 'id' | 'email'>;
 
-export const codeMail = mailKind<{ purpose: CodePurpose }>('mail_code');
+export const codeMail = defineMailKind<{ purpose: CodePurpose }>('mail_code');
 
 const hashOf = (user: Addressee, code: string) => digest(`${user.id} ${user.email} ${code}`);
 

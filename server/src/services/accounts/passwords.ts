@@ -9,30 +9,32 @@ import { refuseIfTaken } from './address';
 import { codeMail } from './codes';
 import { openSession } from './sessions';
 
-/** Bounds the hashing that one attempt costs while several accounts claim an address. */
-const CLAIMS_TRIED = 5;
+/** Bounds the hashing cost of one attempt when several unconfirmed accounts share an address. */
+const MAX_CANDIDATE_ACCOUNTS = 5;
 
-async function accountOpenedBy({ db }: Context, { email, password }: SignInInput) {
-  const claims = await db
+export async function findAccountIdByPassword({ db }: Context, { email, password }: SignInInput) {
+  const accounts = await db
     .select({ id: users.id, passwordHash: users.passwordHash })
     .from(users)
     .where(eq(users.email, email))
     .orderBy(desc(users.emailConfirmed), desc(users.createdAt))
-    .limit(CLAIMS_TRIED);
-  // An unknown address takes as long as a wrong password.
-  if (claims.length === 0) await hash(password);
-  for (const claim of claims) if (await verify(claim.passwordHash, password)) return claim.id;
+    .limit(MAX_CANDIDATE_ACCOUNTS);
+  // An address with no password takes as long as a wrong password.
+  if (!accounts.some((account) => account.passwordHash)) await hash(password);
+  for (const { id, passwordHash } of accounts) {
+    if (passwordHash && (await verify(passwordHash, password))) return id;
+  }
   return undefined;
 }
 
 export async function signIn(context: Context, input: SignInInput): Promise<Session> {
-  const userId = await accountOpenedBy(context, input);
+  const userId = await findAccountIdByPassword(context, input);
   if (!userId) throw new Refusal('wrong_credentials');
   return openSession(context, userId);
 }
 
 export async function signUp(context: Context, input: SignUpInput): Promise<Session> {
-  const repeated = await accountOpenedBy(context, input);
+  const repeated = await findAccountIdByPassword(context, input);
   if (repeated) return openSession(context, repeated);
 
   await refuseIfTaken(context.db, input.email);

@@ -1,6 +1,7 @@
 import { eq, sql, type Column } from 'drizzle-orm';
 import type { User } from '@tanawub/shared/accounts';
 import type { MemberStatus } from '@tanawub/shared/members';
+import { accountSummary, type AccountSummary } from '@tanawub/shared/register';
 import type { Executor } from '../../db/connection';
 import { one } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
@@ -11,7 +12,7 @@ const recorded = <Value>(inRegister: Column, typed: Column) =>
 
 const userColumns = {
   id: users.id,
-  authId: users.email,
+  authId: sql<string>`coalesce(${users.appleSubject}, ${users.email})`,
   email: users.email,
   emailConfirmed: users.emailConfirmed,
   role: users.role,
@@ -45,4 +46,8 @@ export async function findUser(executor: Executor, id: string): Promise<User | u
 
 export async function getUser(executor: Executor, id: string): Promise<User> {
   return one(await selectUsers(executor).where(eq(users.id, id))).user;
+}
+
+export async function getAccountSummary(executor: Executor, id: string): Promise<AccountSummary> {
+  return accountSummary.parse(await getUser(executor, id));
 }

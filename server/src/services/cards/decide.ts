@@ -5,13 +5,13 @@ import { academicYearEnd, type CardStatus, type MemberCard } from '@tanawub/shar
 import { Refusal } from '@tanawub/shared/refusals';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/connection';
-import { mailKind } from '../../db/queue';
+import { defineMailKind } from '../../db/queue';
 import { one } from '../../db/rows';
 import { cards, type CardRow } from '../../db/schema/cards';
 import type { Decision } from '../../mail/card-letter';
 import { present } from './read';
 
-export const cardMail = mailKind<Decision>('mail_card');
+export const cardMail = defineMailKind<Decision>('mail_card');
 
 /** Taking a decision again changes nothing, so an approved card keeps its secret. */
 function decide(

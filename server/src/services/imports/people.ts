@@ -7,7 +7,7 @@ import type { Executor } from '../../db/connection';
 import { among } from '../../db/rows';
 import { members } from '../../db/schema/members';
 import { createNameSearch, nameKey } from '../members/names';
-import { selectMembers } from '../members/register';
+import { selectMembers } from '../members/read';
 import { searchable } from '../members/search';
 
 const PLACEHOLDERS = new Set(

@@ -9,7 +9,7 @@ import { among, one } from '../../db/rows';
 import { groups, members } from '../../db/schema/members';
 import { shifts } from '../../db/schema/roster';
 import { digest } from '../digest';
-import { selectMembers } from '../members/register';
+import { selectMembers } from '../members/read';
 import type { ShiftChange } from '../roster/store';
 import { asExisting, compareRows } from './difference';
 import { findDoubleBookings } from './double-bookings';

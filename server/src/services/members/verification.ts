@@ -1,48 +1,65 @@
-import { and, eq, isNull, ne } from 'drizzle-orm';
-import type { User } from '@tanawub/shared/accounts';
-import { applicant, type Applicant, type LinkInput } from '@tanawub/shared/members';
+import { eq, sql } from 'drizzle-orm';
+import { byId } from '@tanawub/shared/collections';
 import { Refusal } from '@tanawub/shared/refusals';
+import type { AccountLink, AccountSummary, LinkInput } from '@tanawub/shared/register';
 import type { Context } from '../../context';
-import { one } from '../../db/rows';
+import { among } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
-import { members } from '../../db/schema/members';
-import { getUser } from '../accounts/users';
-import { writeRoster } from '../roster/write';
-import { createNameSearch } from './names';
-import { selectMembers } from './register';
-import { searchable } from './search';
+import { getAccountSummary } from '../accounts/users';
+import { accountMail } from './account-actions';
+import { insertMember } from './edit';
+import { writeRegister, type RegisterWrite } from './write';
 
-/** Accounts that have confirmed their address and filled in their profile, oldest first. */
-export async function listApplicants({ db }: Context): Promise<Applicant[]> {
-  const waiting = await db
-    .select()
-    .from(users)
-    .where(and(eq(users.status, 'pending'), users.emailConfirmed, ne(users.fullName, '')))
-    .orderBy(users.createdAt);
-  const search = createNameSearch(await selectMembers(db).where(isNull(users.id)));
-  return waiting.map((user) => applicant.parse({ ...user, suggestions: search(user.fullName) }));
+/** Refuses if any of `links` is invalid. Returns those that do not exist yet. */
+async function validateLinks({ tx }: RegisterWrite, links: AccountLink[]): Promise<AccountLink[]> {
+  const userIds = new Set(links.map((link) => link.userId));
+  if (userIds.size < links.length) throw new Refusal('account_already_linked');
+  const accounts = byId(await tx.select().from(users).where(among(users.id, userIds)));
+
+  const newLinks = links.filter((link) => accounts.get(link.userId)?.memberId !== link.memberId);
+  for (const link of newLinks) {
+    const account = accounts.get(link.userId);
+    if (!account) throw new Refusal('not_found');
+    if (account.memberId) throw new Refusal('account_already_linked');
+    if (!account.emailConfirmed) throw new Refusal('email_unconfirmed');
+  }
+  return newLinks;
 }
 
-export async function linkAccount(context: Context, userId: string, to: LinkInput): Promise<User> {
-  const record =
-    'member' in to
-      ? to.member
-      : one(await selectMembers(context.db).where(eq(members.id, to.memberId)), 'unknown_member');
+async function applyLinks(write: RegisterWrite, links: AccountLink[]): Promise<void> {
+  const newLinks = await validateLinks(write, links);
+  await write.tx
+    .update(users)
+    .set({
+      memberId: sql`link."memberId"`,
+      status: 'active',
+      role: sql`case ${users.role} when 'guest' then 'member' else ${users.role} end`,
+    })
+    .from(
+      sql`json_to_recordset(${JSON.stringify(newLinks)}) as link("userId" uuid, "memberId" uuid)`,
+    )
+    .where(eq(users.id, sql`link."userId"`));
+  await accountMail.queue(
+    write.tx,
+    newLinks.map(({ userId }) => ({ userId, event: 'verified' })),
+  );
+  for (const link of newLinks) write.touchedMemberIds.add(link.memberId);
+}
 
-  return writeRoster(context, [record.groupId], async ({ tx }) => {
-    const user = one(await tx.select().from(users).where(eq(users.id, userId)).for('update'));
-    if (user.memberId === record.id) return getUser(tx, userId);
-    if (user.memberId) throw new Refusal('account_already_linked');
-    if (!user.emailConfirmed) throw new Refusal('email_unconfirmed');
+/** Applies all of `links`, or none. */
+export function linkAccounts(context: Context, links: AccountLink[]): Promise<void> {
+  return writeRegister(context, (write) => applyLinks(write, links));
+}
 
-    const memberId =
-      'member' in to
-        ? one(await tx.insert(members).values(searchable(to.member)).returning()).id
-        : to.memberId;
-    await tx
-      .update(users)
-      .set({ memberId, status: 'active', role: user.role === 'officer' ? 'officer' : 'member' })
-      .where(eq(users.id, userId));
-    return getUser(tx, userId);
+/** Links an account to an existing member record, or to a new one. */
+export function linkAccount(
+  context: Context,
+  userId: string,
+  input: LinkInput,
+): Promise<AccountSummary> {
+  return writeRegister(context, async (write) => {
+    const memberId = 'member' in input ? await insertMember(write, input.member) : input.memberId;
+    await applyLinks(write, [{ userId, memberId }]);
+    return getAccountSummary(write.tx, userId);
   });
 }

@@ -1,6 +1,6 @@
 import { groupBy } from '@tanawub/shared/collections';
 import { valuesOf } from '@tanawub/shared/shift-rules';
-import { mailKind } from '../../db/queue';
+import { defineMailKind } from '../../db/queue';
 import { among } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import type { ShiftRow } from '../../db/schema/roster';
@@ -8,7 +8,7 @@ import type { OwnChange } from '../../mail/roster-letter';
 import { isVisible, type ShiftChange } from './store';
 import type { RosterWrite } from './write';
 
-export const rosterMail = mailKind<{ changes: OwnChange[] }>('mail_roster');
+export const rosterMail = defineMailKind<{ changes: OwnChange[] }>('mail_roster');
 
 /** Queues one notice for each member whose future shifts are among the changes. */
 export async function announceShifts({ tx, now }: RosterWrite, changes: ShiftChange<ShiftRow>[]) {

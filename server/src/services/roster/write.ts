@@ -4,6 +4,7 @@ import { Refusal } from '@tanawub/shared/refusals';
 import type { Zone } from '../../config/zone';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/connection';
+import { lockRegisterShared } from '../../db/locks';
 import { among } from '../../db/rows';
 import { groupRevisions, groups, members } from '../../db/schema/members';
 
@@ -17,32 +18,33 @@ export interface RosterWrite {
 }
 
 /**
- * The frame of every write that shows in a roster or a list of swaps. It locks the groups, so that
- * such writes run one at a time, and gives them a new revision, so that no cached answer survives.
+ * Runs `operation`, which changes shifts or swaps, in a transaction that locks `groupIds`. It then
+ * renews the groups' revisions, which invalidates their cached rosters and swap lists.
  */
 export function writeRoster<Result>(
   { db, clock, zone }: Context,
   groupIds: string[],
-  work: (write: RosterWrite) => Promise<Result>,
+  operation: (write: RosterWrite) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
-    const locked = await tx
+    await lockRegisterShared(tx);
+    const lockedGroups = await tx
       .select({ id: groups.id })
       .from(groups)
       .where(among(groups.id, groupIds))
       .orderBy(groups.id)
       .for('no key update');
-    if (locked.length < new Set(groupIds).size) throw new Refusal('unknown_group');
+    if (lockedGroups.length < new Set(groupIds).size) throw new Refusal('unknown_group');
 
     const write = { tx, zone, now: clock().toISOString(), touchedMemberIds: new Set<string>() };
-    const result = await work(write);
+    const result = await operation(write);
     await renewRevisions(write, groupIds);
     return result;
   });
 }
 
 /** One statement, in id order and last in its transaction, so that two writes cannot deadlock. */
-async function renewRevisions({ tx, touchedMemberIds }: RosterWrite, groupIds: string[]) {
+export async function renewRevisions({ tx, touchedMemberIds }: RosterWrite, groupIds: string[]) {
   const revision = randomUUID();
   const homes = tx
     .select({ id: members.groupId })

@@ -63,7 +63,7 @@ export async function expireSwapsHolding(write: RosterWrite, held: ShiftRow[]): 
   await expireLapsed(write, await loadPending(write.tx, inArray(swaps.id, holders)));
 }
 
-/** For members who move, are suspended or lose their link. The write must lock their groups. */
+/** Expires the pending requests of `memberIds`. `write` must be a register write. */
 export async function expireSwapsOf(write: RosterWrite, memberIds: string[]): Promise<void> {
   const theirs = or(among(swaps.fromMemberId, memberIds), among(swaps.toMemberId, memberIds));
   const requests = await write.tx

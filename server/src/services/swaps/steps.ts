@@ -1,10 +1,10 @@
-import { audienceOf, type ExpiryReason, type SwapStatus } from '@tanawub/shared/swaps';
-import { mailKind } from '../../db/queue';
+import { getRecipientIds, type ExpiryReason, type SwapStatus } from '@tanawub/shared/swaps';
+import { defineMailKind } from '../../db/queue';
 import { among } from '../../db/rows';
 import { swapHolds, swaps, type RecordedShift, type SwapRow } from '../../db/schema/swaps';
 import type { RosterWrite } from '../roster/write';
 
-export const swapMail = mailKind<{ swapId: string; step: SwapStatus }>('mail_swap');
+export const swapMail = defineMailKind<{ swapId: string; step: SwapStatus }>('mail_swap');
 
 export const recordedShifts = ({ fromShift, toShift }: SwapRow): RecordedShift[] =>
   toShift ? [fromShift, toShift] : [fromShift];
@@ -14,12 +14,12 @@ export function announceStep({ tx }: RosterWrite, requests: SwapRow[], step: Swa
   return swapMail.queue(
     tx,
     requests.flatMap((request) =>
-      audienceOf(request, step).map((userId) => ({ userId, swapId: request.id, step })),
+      getRecipientIds(request, step).map((userId) => ({ userId, swapId: request.id, step })),
     ),
   );
 }
 
-/** Ends pending requests, frees their shifts and tells those who should know. */
+/** Sets the final `status` of pending `requests`, releases their holds and queues the notices. */
 export async function closeSwaps(
   write: RosterWrite,
   requests: SwapRow[],
@@ -28,10 +28,11 @@ export async function closeSwaps(
 ): Promise<void> {
   if (requests.length === 0) return;
   const ids = requests.map((request) => request.id);
-  await write.tx
+  const closedRequests = await write.tx
     .update(swaps)
     .set({ status, expiryReason, respondedAt: write.now })
-    .where(among(swaps.id, ids));
+    .where(among(swaps.id, ids))
+    .returning();
   await write.tx.delete(swapHolds).where(among(swapHolds.swapId, ids));
-  await announceStep(write, requests, status);
+  await announceStep(write, closedRequests, status);
 }

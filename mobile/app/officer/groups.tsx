@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { StackPage } from '@/components/ui/page';
+import { LinkRow } from '@/components/ui/row';
+import { SearchedList } from '@/components/ui/searched-list';
+import { EmptyState } from '@/components/ui/states';
+import { useGroupSearch } from '@/hooks/members';
+import { groupTitle } from '@/lib/names';
+import type { ScreenProps } from '@/lib/routes';
+
+export function GroupsScreen({ navigation }: ScreenProps<'Groups'>) {
+  const { t } = useTranslation();
+  const listProps = useGroupSearch();
+  const footer = (
+    <Button
+      icon="add"
+      label={t('register.addGroup')}
+      onPress={() => navigation.navigate('GroupForm', {})}
+    />
+  );
+
+  return (
+    <StackPage title={t('members.groups')} footer={footer}>
+      <SearchedList
+        {...listProps}
+        empty={
+          <EmptyState
+            icon="business-outline"
+            title={t('register.noGroup')}
+            text={t('register.groupDefinition')}
+          />
+        }
+        draw={(group) => (
+          <LinkRow
+            title={groupTitle(group)}
+            detail={group.hospital}
+            leading={<IconTile icon="business-outline" />}
+            onPress={() => navigation.navigate('GroupForm', { group })}
+          />
+        )}
+      />
+    </StackPage>
+  );
+}

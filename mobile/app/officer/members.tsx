@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountChip } from '@/components/members/account-chip';
+import { MemberFilters, type MemberFilterValues } from '@/components/members/member-filters';
+import { Avatar } from '@/components/ui/avatar';
+import { IconButton } from '@/components/ui/button';
+import { StackPage } from '@/components/ui/page';
+import { LinkRow } from '@/components/ui/row';
+import { SearchedList } from '@/components/ui/searched-list';
+import { EmptyState } from '@/components/ui/states';
+import { useMemberDetails } from '@/hooks/members';
+import { useMemberSearch } from '@/hooks/register';
+import type { ScreenProps } from '@/lib/routes';
+
+export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<MemberFilterValues>({});
+  const listProps = useMemberSearch(filter);
+  const formatDetails = useMemberDetails(filter.groupId);
+  const isFiltered = Boolean(filter.groupId ?? filter.account);
+
+  const addAction = {
+    label: t('register.addMember'),
+    onPress: () => navigation.navigate('MemberForm', { groupId: filter.groupId }),
+  };
+  const emptyRegister = (
+    <EmptyState
+      icon="people-outline"
+      title={t('register.noMember')}
+      text={t('register.noMemberText')}
+      action={addAction}
+    />
+  );
+
+  return (
+    <StackPage
+      title={t('register.members')}
+      action={<IconButton icon="person-add-outline" tone="primaryText" {...addAction} />}
+    >
+      <MemberFilters filter={filter} onChange={setFilter} />
+      <SearchedList
+        {...listProps}
+        empty={isFiltered ? undefined : emptyRegister}
+        draw={(member) => (
+          <LinkRow
+            testID="member-row"
+            title={member.fullName}
+            detail={formatDetails(member)}
+            leading={<Avatar name={member.fullName} />}
+            titleAccessory={<AccountChip account={member.account} />}
+            onPress={() =>
+              navigation.navigate('Member', { memberId: member.id, initialMember: member })
+            }
+          />
+        )}
+      />
+    </StackPage>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Member } from '@tanawub/shared/members';
+import { useMemberDetails } from '@/hooks/members';
+import { useMemberSearch } from '@/hooks/register';
+import { PickerSheet, type PickerProps } from '../ui/picker-sheet';
+import { Segmented } from '../ui/segmented';
+
+interface Props extends PickerProps<Member> {
+  /** The group that is listed initially. With null, all groups are listed. */
+  groupId: string | null;
+  withoutAccount?: boolean;
+}
+
+export function MemberPicker({ groupId, withoutAccount, ...pickerProps }: Props) {
+  const { t } = useTranslation();
+  const [filterGroupId, setFilterGroupId] = useState(groupId ?? undefined);
+  const formatDetails = useMemberDetails(filterGroupId);
+  const listProps = useMemberSearch({
+    groupId: filterGroupId,
+    account: withoutAccount ? 'none' : undefined,
+  });
+
+  const scopeControl = groupId && (
+    <Segmented
+      options={[
+        { value: groupId, label: t('register.thisGroup') },
+        { value: undefined, label: t('register.allGroups') },
+      ]}
+      value={filterGroupId}
+      onChange={setFilterGroupId}
+      className="mx-4 mb-2"
+    />
+  );
+
+  return (
+    <PickerSheet
+      {...pickerProps}
+      {...listProps}
+      title={t('members.member')}
+      header={scopeControl}
+      describeItem={(member) => ({ title: member.fullName, detail: formatDetails(member) })}
+    />
+  );
+}

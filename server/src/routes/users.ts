@@ -1,0 +1,49 @@
+import { Router } from 'express';
+import {
+  accountActions,
+  applicantFilter,
+  batchLinkInput,
+  linkInput,
+} from '@tanawub/shared/register';
+import type { Context } from '../context';
+import { officerOf, only } from '../middleware/caller';
+import { idOf } from '../middleware/input';
+import { applyAccountAction } from '../services/members/account-actions';
+import { listApplicants } from '../services/members/applicants';
+import { listOfficers } from '../services/members/officers';
+import { getReviewCounts } from '../services/members/review-counts';
+import { linkAccount, linkAccounts } from '../services/members/verification';
+
+/** The routes by which officers administer other people's accounts. */
+export function createUserRouter(context: Context): Router {
+  const router = Router();
+
+  router.get('/review-counts', only(officerOf), async (_req, res) => {
+    res.json(await getReviewCounts(context));
+  });
+
+  router.get('/users/applicants', only(officerOf), async (req, res) => {
+    res.json({ users: await listApplicants(context, applicantFilter.parse(req.query)) });
+  });
+
+  router.get('/users/officers', only(officerOf), async (_req, res) => {
+    res.json({ users: await listOfficers(context) });
+  });
+
+  router.post('/users/link', only(officerOf), async (req, res) => {
+    await linkAccounts(context, batchLinkInput.parse(req.body).links);
+    res.status(204).end();
+  });
+
+  router.post('/users/:id/link', only(officerOf), async (req, res) => {
+    res.json(await linkAccount(context, idOf(req), linkInput.parse(req.body)));
+  });
+
+  for (const action of accountActions) {
+    router.post(`/users/:id/${action}`, only(officerOf), async (req, res) => {
+      res.json(await applyAccountAction(context, idOf(req), action));
+    });
+  }
+
+  return router;
+}

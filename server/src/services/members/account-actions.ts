@@ -1,0 +1,102 @@
+import { eq } from 'drizzle-orm';
+import { Refusal } from '@tanawub/shared/refusals';
+import type { AccountAction, AccountSummary } from '@tanawub/shared/register';
+import type { Context } from '../../context';
+import { defineMailKind } from '../../db/queue';
+import { one } from '../../db/rows';
+import { users, type UserRow } from '../../db/schema/accounts';
+import { registrations } from '../../db/schema/activities';
+import type { AccountEvent } from '../../mail/account-letter';
+import { getAccountSummary } from '../accounts/users';
+import { revokeCardsOf } from '../cards/decide';
+import { expireSwapsOf } from '../swaps/expiry';
+import { assertOfficerRemains } from './officers';
+import { writeRegister, type RegisterWrite } from './write';
+
+export const accountMail = defineMailKind<{ event: AccountEvent }>('mail_account');
+
+/** Every handler is idempotent: it changes nothing if `account` is already in the target state. */
+type ActionHandler = (write: RegisterWrite, account: UserRow) => Promise<void>;
+
+/** Stores `changes`, and derives the role and the status that follow from them. */
+async function updateAccess(
+  { tx }: RegisterWrite,
+  account: UserRow,
+  changes: { memberId?: null; isOfficer?: boolean; isSuspended?: boolean },
+): Promise<void> {
+  const {
+    memberId = account.memberId,
+    isOfficer = account.role === 'officer',
+    isSuspended = account.status === 'suspended',
+  } = changes;
+  const baseRole = memberId ? 'member' : 'guest';
+  const baseStatus = memberId || isOfficer ? 'active' : 'pending';
+  await tx
+    .update(users)
+    .set({
+      memberId,
+      role: isOfficer ? 'officer' : baseRole,
+      status: isSuspended ? 'suspended' : baseStatus,
+    })
+    .where(eq(users.id, account.id));
+}
+
+const refuseAccount: ActionHandler = async (write, account) => {
+  if (account.role !== 'guest') throw new Refusal('account_already_linked');
+  if (account.status === 'suspended') return;
+  await updateAccess(write, account, { isSuspended: true });
+  await accountMail.queue(write.tx, [{ userId: account.id, event: 'refused' }]);
+};
+
+const unlinkAccount: ActionHandler = async (write, account) => {
+  if (!account.memberId) return;
+  await updateAccess(write, account, { memberId: null });
+  await expireSwapsOf(write, [account.memberId]);
+  await revokeCardsOf(write.tx, account.id);
+  await write.tx.delete(registrations).where(eq(registrations.userId, account.id));
+};
+
+const suspendAccount: ActionHandler = async (write, account) => {
+  if (account.status === 'suspended') return;
+  if (account.role === 'officer') await assertOfficerRemains(write.tx, account.id);
+  await updateAccess(write, account, { isSuspended: true });
+  if (account.memberId) await expireSwapsOf(write, [account.memberId]);
+  await accountMail.queue(write.tx, [{ userId: account.id, event: 'suspended' }]);
+};
+
+const restoreAccount: ActionHandler = async (write, account) => {
+  if (account.status !== 'suspended') return;
+  await updateAccess(write, account, { isSuspended: false });
+  await accountMail.queue(write.tx, [{ userId: account.id, event: 'restored' }]);
+};
+
+const promoteAccount: ActionHandler = (write, account) =>
+  updateAccess(write, account, { isOfficer: true });
+
+const demoteAccount: ActionHandler = async (write, account) => {
+  await assertOfficerRemains(write.tx, account.id);
+  await updateAccess(write, account, { isOfficer: false });
+};
+
+const actionHandlers: Record<AccountAction, ActionHandler> = {
+  refuse: refuseAccount,
+  unlink: unlinkAccount,
+  suspend: suspendAccount,
+  restore: restoreAccount,
+  promote: promoteAccount,
+  demote: demoteAccount,
+};
+
+export function applyAccountAction(
+  context: Context,
+  userId: string,
+  action: AccountAction,
+): Promise<AccountSummary> {
+  return writeRegister(context, async (write) => {
+    const account = one(await write.tx.select().from(users).where(eq(users.id, userId)));
+    if (!account.emailConfirmed) throw new Refusal('email_unconfirmed');
+    if (account.memberId) write.touchedMemberIds.add(account.memberId);
+    await actionHandlers[action](write, account);
+    return getAccountSummary(write.tx, userId);
+  });
+}

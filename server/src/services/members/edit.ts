@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import type { MemberInput } from '@tanawub/shared/members';
+import { Refusal } from '@tanawub/shared/refusals';
+import type { MemberWithAccount, MoveInput } from '@tanawub/shared/register';
+import type { Context } from '../../context';
+import { among } from '../../db/rows';
+import { members } from '../../db/schema/members';
+import { expireSwapsOf } from '../swaps/expiry';
+import { getMember } from './read';
+import { searchable } from './search';
+import { writeRegister, type RegisterWrite } from './write';
+
+/** Returns the record's id. Inserts nothing if `input.id` already exists. */
+export async function insertMember(write: RegisterWrite, input: MemberInput): Promise<string> {
+  const id = input.id ?? randomUUID();
+  await write.tx
+    .insert(members)
+    .values(searchable({ ...input, id }))
+    .onConflictDoNothing({ target: members.id });
+  write.touchedMemberIds.add(id);
+  return id;
+}
+
+async function changeGroup(write: RegisterWrite, { memberIds, groupId }: MoveInput): Promise<void> {
+  const records = await write.tx.select().from(members).where(among(members.id, memberIds));
+  if (records.length < new Set(memberIds).size) throw new Refusal('unknown_member');
+
+  const movedRecords = records.filter((record) => record.groupId !== groupId);
+  const movedIds = movedRecords.map((record) => record.id);
+  await write.tx.update(members).set({ groupId }).where(among(members.id, movedIds));
+  await expireSwapsOf(write, movedIds);
+  for (const record of movedRecords) {
+    write.touchedMemberIds.add(record.id);
+    write.previousGroupIds.add(record.groupId);
+  }
+}
+
+export function createMember(context: Context, input: MemberInput): Promise<MemberWithAccount> {
+  return writeRegister(context, async (write) => {
+    const id = await insertMember(write, input);
+    return getMember(write.tx, id);
+  });
+}
+
+export function updateMember(
+  context: Context,
+  id: string,
+  input: MemberInput,
+): Promise<MemberWithAccount> {
+  return writeRegister(context, async (write) => {
+    await changeGroup(write, { memberIds: [id], groupId: input.groupId });
+    await write.tx
+      .update(members)
+      .set(searchable({ ...input, id }))
+      .where(eq(members.id, id));
+    write.touchedMemberIds.add(id);
+    return getMember(write.tx, id);
+  });
+}
+
+export function moveMembers(context: Context, input: MoveInput): Promise<void> {
+  return writeRegister(context, (write) => changeGroup(write, input));
+}

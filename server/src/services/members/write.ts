@@ -1,0 +1,58 @@
+import { eq } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
+import type { Context } from '../../context';
+import type { Transaction } from '../../db/connection';
+import { lockRegisterExclusive } from '../../db/locks';
+import { among } from '../../db/rows';
+import { users } from '../../db/schema/accounts';
+import { members } from '../../db/schema/members';
+import { shifts } from '../../db/schema/roster';
+import { swaps } from '../../db/schema/swaps';
+import { renewRevisions, type RosterWrite } from '../roster/write';
+
+export interface RegisterWrite extends RosterWrite {
+  /** The groups that members in `touchedMemberIds` were moved out of. */
+  previousGroupIds: Set<string>;
+}
+
+/** Returns the groups in which `memberIds` have a shift or the other party of a swap. */
+async function findDependentGroupIds(tx: Transaction, memberIds: Set<string>): Promise<string[]> {
+  const selectPartyGroups = (party: typeof swaps.fromUserId | typeof swaps.toUserId) =>
+    tx
+      .select({ groupId: members.groupId })
+      .from(swaps)
+      .innerJoin(users, eq(users.id, party))
+      .innerJoin(members, eq(members.id, users.memberId));
+
+  const rows = await union(
+    tx.select({ groupId: shifts.groupId }).from(shifts).where(among(shifts.assigneeId, memberIds)),
+    selectPartyGroups(swaps.toUserId).where(among(swaps.fromMemberId, memberIds)),
+    selectPartyGroups(swaps.fromUserId).where(among(swaps.toMemberId, memberIds)),
+  );
+  return rows.map((row) => row.groupId);
+}
+
+/**
+ * Runs `operation` in a transaction that excludes every other register write and roster write,
+ * then invalidates the cached rosters and swap lists that contain `touchedMemberIds`.
+ */
+export function writeRegister<Result>(
+  { db, clock, zone }: Context,
+  operation: (write: RegisterWrite) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (tx) => {
+    await lockRegisterExclusive(tx);
+    const write: RegisterWrite = {
+      tx,
+      zone,
+      now: clock().toISOString(),
+      touchedMemberIds: new Set(),
+      previousGroupIds: new Set(),
+    };
+    const result = await operation(write);
+
+    const dependentGroupIds = await findDependentGroupIds(tx, write.touchedMemberIds);
+    await renewRevisions(write, [...write.previousGroupIds, ...dependentGroupIds]);
+    return result;
+  });
+}

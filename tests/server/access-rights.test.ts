@@ -1,0 +1,38 @@
+import { describe, expect } from 'vitest';
+import { buildApp } from '@tanawub/server/app';
+import { routes } from '../support/routes';
+import {
+  actorNames,
+  actorsByAccess,
+  createRouteFixture,
+  prepareRequest,
+  sendRequest,
+} from '../support/routes/fixture';
+import { outcome, sharedWorldTest as test } from '../support/server-test';
+
+function listRouteNames(router) {
+  return router.stack.flatMap(({ route, handle }) => {
+    if (route)
+      return Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`);
+    return handle.stack ? listRouteNames(handle) : [];
+  });
+}
+
+/** A member of another group is refused a swap with 409, because the colleague is not in it. */
+const isDenied = (response) => /^(401|403|404|409 colleague_unavailable)/.test(outcome(response));
+
+test('every route of the API has an entry', ({ world }) => {
+  const servedNames = listRouteNames(buildApp(world.context, 0).router);
+  expect(routes.map((route) => route.name).sort()).toEqual(servedNames.sort());
+});
+
+describe.for(routes)('$name', (route) => {
+  test(`admits exactly: ${actorsByAccess[route.access].join(', ')}`, async ({ world }) => {
+    const admittedActors = [];
+    for (const actorName of actorNames) {
+      const request = await prepareRequest(route, await createRouteFixture(world), actorName);
+      if (!isDenied(await sendRequest(world.url, request))) admittedActors.push(actorName);
+    }
+    expect(admittedActors).toEqual(actorsByAccess[route.access]);
+  });
+});

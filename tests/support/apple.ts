@@ -1,0 +1,8 @@
+import { hash, randomUUID } from 'node:crypto';
+
+/** Returns the body of POST /auth/apple. `claims` override those of the identity token. */
+export async function createAppleRequest(world, claims = {}) {
+  const nonce = randomUUID();
+  const credential = await world.apple.issueCredential({ nonce: hash('sha256', nonce), ...claims });
+  return { ...credential, nonce, fullName: 'Nadia Mernissi' };
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+
+const createGroupBody = () => ({
+  id: randomUUID(),
+  hospital: 'CHU',
+  service: 'Surgery',
+  name: randomUUID(),
+});
+
+const createMemberBody = (group) => ({
+  id: randomUUID(),
+  fullName: 'Tarek Ziani',
+  memberStatus: 'assistant',
+  groupId: group.id,
+  memberNumber: randomUUID(),
+});
+
+async function createLink({ world, group }) {
+  return {
+    userId: (await world.account()).id,
+    memberId: (await world.record(group, 'Sonia Karoui')).id,
+  };
+}
+
+/** Returns a `prepare` function that targets a new linked account with `fields`. */
+const targetNewMember =
+  (fields?) =>
+  async ({ world, group }) => ({ id: (await world.member(group, 'Nada Brahimi', fields)).id });
+
+export const registerRoutes = [
+  ['GET /groups', 'account'],
+  ['GET /groups/:id/members', 'officer', ({ group }) => ({ id: group.id })],
+  ['POST /groups', 'officer', () => ({ body: createGroupBody() })],
+  ['PUT /groups/:id', 'officer', ({ group }) => ({ id: group.id, body: createGroupBody() })],
+  ['GET /members', 'officer', ({ member }) => ({ query: { q: member.fullName, offset: 0 } })],
+  ['GET /members/:id', 'officer', ({ member }) => ({ id: member.memberId })],
+  ['POST /members', 'officer', ({ group }) => ({ body: createMemberBody(group) })],
+  [
+    'PUT /members/:id',
+    'officer',
+    ({ colleague, group }) => ({ id: colleague.memberId, body: createMemberBody(group) }),
+  ],
+  [
+    'POST /members/move',
+    'officer',
+    async ({ world, group, otherMember }) => {
+      const record = await world.record(group, 'Fares Ayari');
+      return { body: { memberIds: [record.id], groupId: otherMember.groupId } };
+    },
+  ],
+  ['GET /review-counts', 'officer'],
+  ['GET /users/applicants', 'officer', () => ({ query: { status: 'pending', offset: 0 } })],
+  ['GET /users/officers', 'officer'],
+  [
+    'POST /users/link',
+    'officer',
+    async (fixture) => ({
+      body: { links: [await createLink(fixture), await createLink(fixture)] },
+    }),
+  ],
+  [
+    'POST /users/:id/link',
+    'officer',
+    async ({ world, group }) => ({
+      id: (await world.account()).id,
+      body: { member: createMemberBody(group) },
+    }),
+  ],
+  ['POST /users/:id/refuse', 'officer', async ({ world }) => ({ id: (await world.account()).id })],
+  ['POST /users/:id/unlink', 'officer', targetNewMember()],
+  ['POST /users/:id/suspend', 'officer', targetNewMember()],
+  ['POST /users/:id/restore', 'officer', targetNewMember({ status: 'suspended' })],
+  ['POST /users/:id/promote', 'officer', targetNewMember()],
+  ['POST /users/:id/demote', 'officer', targetNewMember({ role: 'officer' })],
+];

@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import { askSwap } from '../builders';
+import { csv, importerFor } from '../imports';
+
+// Later than the clock of a test world, and than the real clock of a release server.
+const FUTURE_DATE = '2045-03-14';
+const IMPORT_DATE = '2046-03-14';
+const rosterFile = Buffer.from(csv(`${IMPORT_DATE},08:00,20:00,Emergency,Placeholder Name`));
+
+const createShift = (world, assignee) => world.shift(assignee, FUTURE_DATE);
+
+async function createSwap(world, requester, recipient) {
+  const offeredShift = await createShift(world, requester);
+  const returnShift = await createShift(world, recipient);
+  const { body } = await askSwap(requester, offeredShift, recipient, returnShift).expect(201);
+  return { id: body.id };
+}
+
+async function prepareImport({ officer, group, member }) {
+  const choices = { rows: { 2: { memberId: member.memberId } } };
+  const { fileName, fileRows, basis } = await importerFor(officer, group).preview(
+    rosterFile,
+    choices,
+  );
+  return { body: { id: randomUUID(), groupId: group.id, fileName, fileRows, basis, choices } };
+}
+
+export const rosterRoutes = [
+  [
+    'GET /shifts',
+    'ownerOrOfficer',
+    ({ group }) => ({ query: { groupId: group.id, month: '2027-02' } }),
+  ],
+  ['GET /shifts/mine', 'member'],
+  [
+    'POST /shifts',
+    'officer',
+    ({ group, member }) => ({
+      body: {
+        id: randomUUID(),
+        groupId: group.id,
+        assigneeId: member.memberId,
+        date: FUTURE_DATE,
+        start: '08:00',
+        end: '20:00',
+        location: 'Emergency',
+      },
+    }),
+  ],
+  [
+    'PATCH /shifts/:id',
+    'officer',
+    async ({ world, member }) => ({
+      id: (await createShift(world, member)).id,
+      body: { location: 'Ward 2', version: 1 },
+    }),
+  ],
+  [
+    'DELETE /shifts/:id',
+    'officer',
+    async ({ world, member }) => ({ id: (await createShift(world, member)).id }),
+  ],
+  ['GET /notes', 'member'],
+  [
+    'PUT /shifts/:id/note',
+    'owner',
+    async ({ world, member }) => ({
+      id: (await createShift(world, member)).id,
+      body: { text: 'Bring the badge', baseVersion: 0 },
+    }),
+  ],
+  ['GET /swaps', 'member'],
+  [
+    'POST /swaps',
+    'owner',
+    async ({ world, member, colleague }) => ({
+      body: {
+        id: randomUUID(),
+        toUserId: colleague.id,
+        fromShiftId: (await createShift(world, member)).id,
+        message: 'Thank you',
+      },
+    }),
+  ],
+  [
+    'POST /swaps/:id/accept',
+    'owner',
+    ({ world, member, colleague }) => createSwap(world, colleague, member),
+  ],
+  [
+    'POST /swaps/:id/decline',
+    'owner',
+    ({ world, member, colleague }) => createSwap(world, colleague, member),
+  ],
+  [
+    'POST /swaps/:id/cancel',
+    'owner',
+    ({ world, member, colleague }) => createSwap(world, member, colleague),
+  ],
+  ['GET /imports', 'officer'],
+  [
+    'POST /imports/preview',
+    'officer',
+    ({ group }) => ({ body: { groupId: group.id }, file: rosterFile }),
+  ],
+  ['POST /imports', 'officer', prepareImport],
+];
