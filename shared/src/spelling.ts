@@ -1,7 +1,10 @@
 const SAME_LETTERS: Record<string, string> = { ٱ: 'ا', ة: 'ه', ى: 'ي', œ: 'oe', æ: 'ae' };
 
+export const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+export const POP_DIRECTIONAL_ISOLATE = '\u2069';
+
 /** Keeps hours, numbers and addresses in their own order inside Arabic text. */
-export const leftToRight = (text: string) => `\u2066${text}\u2069`;
+export const leftToRight = (text: string) => LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
 
 /** Rewrites Arabic-Indic and Persian digits as 0–9. */
 export function latinDigits(text: string): string {

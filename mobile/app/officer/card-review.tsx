@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { academicYearEnd, REASON_MAX, reasonInput } from '@tanawub/shared/cards';
+import { leftToRight } from '@tanawub/shared/spelling';
 import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
 import { FormField } from '@/components/ui/form-field';
@@ -46,7 +47,7 @@ export function CardReviewScreen({ navigation, route }: ScreenProps<'CardReview'
       title={title}
       trailing={
         <Text weight="bold" direction="ltr" className="shrink">
-          {value ?? '—'}
+          {leftToRight(value ?? '—')}
         </Text>
       }
     />

@@ -118,6 +118,7 @@ export function ActiveCard({ member, card, photo, secret }: Props) {
         <View className="flex-row gap-4 py-4">
           <Picture
             source={photo}
+            cachePolicy="memory"
             alt={t('cards.photo')}
             className="h-[125px] w-[100px] rounded-control bg-line"
           />

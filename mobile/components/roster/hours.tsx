@@ -1,4 +1,5 @@
 import { endsNextDay, type Hours as ShiftHours } from '@tanawub/shared/shift-rules';
+import { LEFT_TO_RIGHT_ISOLATE, POP_DIRECTIONAL_ISOLATE } from '@tanawub/shared/spelling';
 import { Icon, type IconName } from '../ui/icon';
 import { Text, type TextProps } from '../ui/text';
 
@@ -8,16 +9,17 @@ export const Sky = ({ of }: { of: ShiftHours }) => (
   <Icon name={skyOf(of)} size={15} tone={endsNextDay(of) ? 'muted' : 'accent'} />
 );
 
-/** `20:00–08:00 +1`, left to right in every language. */
+/** Renders `20:00–08:00 +1` in a bidi isolate, because Android ignores `writingDirection`. */
 export function Hours({ of, ...props }: TextProps & { of: ShiftHours }) {
   return (
     <Text weight="medium" {...props} direction="ltr">
-      {`${of.start}–${of.end}`}
+      {`${LEFT_TO_RIGHT_ISOLATE}${of.start}–${of.end}`}
       {endsNextDay(of) && (
         <Text variant="caption" weight="bold" tone="accentText" direction="ltr">
           {'\u00A0+1'}
         </Text>
       )}
+      {POP_DIRECTIONAL_ISOLATE}
     </Text>
   );
 }

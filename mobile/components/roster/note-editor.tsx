@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import { NOTE_MAX } from '@tanawub/shared/roster';
 import { useNote } from '@/hooks/roster';
 import { useRuntime } from '@/hooks/runtime';
+import { BareInput } from '../ui/bare-input';
 import { Button } from '../ui/button';
 import { Card, RowCard } from '../ui/card';
 import { Hint, Notice } from '../ui/notice';
 import { Section } from '../ui/section';
 import { Passage, Text } from '../ui/text';
-import { BareInput, Counter } from '../ui/text-field';
+import { Counter } from '../ui/text-field';
 
 interface ConflictProps {
   mine: string;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { Slot } from '@tanawub/shared/roster';
 import { durationOf, endsNextDay, hasEnded, hasStarted } from '@tanawub/shared/shift-rules';
+import { leftToRight } from '@tanawub/shared/spelling';
 import { plusDays } from '@tanawub/shared/time';
 import { useLook } from '@/hooks/look';
 import { useNow, useTimeWords } from '@/hooks/time';
@@ -64,7 +65,7 @@ function Timeline({ shift }: { shift: Slot }) {
           </Text>
           {endsNextDay(shift) && (
             <Text variant="small" weight="bold" tone="heroGold" direction="ltr" className="pt-1">
-              +1
+              {leftToRight('+1')}
             </Text>
           )}
         </View>

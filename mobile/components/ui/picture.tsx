@@ -53,7 +53,7 @@ export function AttachedPicture({
   ...props
 }: Omit<MediaProps, 'mediaKey'> & { image: Attachment }) {
   return image.local ? (
-    <Picture source={image.local.uri} className={props.className} />
+    <Picture source={image.local.uri} cachePolicy="memory" className={props.className} />
   ) : (
     <MediaPicture {...props} mediaKey={image.key} />
   );

@@ -1,42 +1,12 @@
 import { clsx } from 'clsx';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { typeStyle } from '@/constants/typography';
-import { useLook } from '@/hooks/look';
-import { isArabic } from '@/lib/names';
+import { View } from 'react-native';
+import { leftToRight } from '@tanawub/shared/spelling';
+import { BareInput, type InputProps } from './bare-input';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
-
-type InputProps = TextInputProps & { ref?: Ref<TextInput> };
-
-/** The text input itself, in the app's type, running in the direction of what is typed. */
-export function BareInput({ className, ...props }: InputProps) {
-  const { palette, direction, scheme } = useLook();
-  const rightToLeft = props.value ? isArabic(props.value) : direction === 'rtl';
-  const { lineHeight, ...type } = typeStyle('body', direction === 'rtl');
-  return (
-    <TextInput
-      placeholderTextColor={palette.muted}
-      keyboardAppearance={scheme}
-      textAlignVertical={props.multiline ? 'top' : 'center'}
-      maxFontSizeMultiplier={2}
-      {...props}
-      className={clsx('min-w-0 web:outline-none', className)}
-      style={[
-        type,
-        // On iOS a line height pushes a single line off centre.
-        props.multiline && { lineHeight },
-        {
-          color: palette.text,
-          writingDirection: rightToLeft ? 'rtl' : 'ltr',
-          textAlign: (props.multiline ? rightToLeft : direction === 'rtl') ? 'right' : 'left',
-        },
-      ]}
-    />
-  );
-}
 
 interface FieldProps {
   label: string;
@@ -74,7 +44,9 @@ export function Field({
 }
 
 export const Counter = ({ length, max }: { length: number; max: number }) => (
-  <Text variant="caption" tone="muted" direction="ltr">{`${length} / ${max}`}</Text>
+  <Text variant="caption" tone="muted" direction="ltr">
+    {leftToRight(`${length} / ${max}`)}
+  </Text>
 );
 
 export type TextFieldProps = FieldProps & InputProps & { /** For a long text. */ roomy?: boolean };

@@ -14,7 +14,9 @@ export const getImports = async (api: Api) => (await api.get(importList, '/impor
 
 export async function previewFile(api: Api, file: PickedFile, groupId: string) {
   if ((file.size ?? 0) > IMPORT_MAX_BYTES) throw new Refusal('file_too_large');
-  return api.post(importPreview, '/imports/preview', await formWith(file, { groupId }), patiently);
+  // React Native percent-encodes the name of the file part, so `fileName` is a separate field.
+  const form = await formWith(file, { groupId, fileName: file.name });
+  return api.post(importPreview, '/imports/preview', form, patiently);
 }
 
 export const previewDraft = (api: Api, draft: ImportDraft) =>

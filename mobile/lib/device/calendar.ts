@@ -3,6 +3,9 @@ import { byId } from '@tanawub/shared/collections';
 import { latinDigits } from '@tanawub/shared/spelling';
 import type { CalendarEvent, CalendarPort, EventChanges, PhoneCalendar } from '../ports/calendar';
 
+/** Android's calendar provider schedules a notification only for reminders with this method. */
+const ALERT_METHOD = 'alert' as Expo.AlarmMethod;
+
 export type NativeEvent = Pick<
   Expo.ExpoCalendarEvent,
   | 'id'
@@ -89,7 +92,7 @@ const detailsOf = ({ face, notes, reminder }: EventChanges) => ({
   }),
   ...(notes !== undefined && { notes }),
   ...(reminder !== undefined && {
-    alarms: reminder === null ? [] : [{ relativeOffset: -reminder }],
+    alarms: reminder === null ? [] : [{ relativeOffset: -reminder, method: ALERT_METHOD }],
   }),
 });
 

@@ -17,8 +17,8 @@ function draftOf(req: Request): ImportDraft {
   if (req.is('json')) return importDraft.parse(req.body);
   const { originalname, buffer } = fileOf(req);
   return importDraft.parse({
-    ...req.body,
     fileName: originalname,
+    ...req.body,
     fileRows: readRosterFile(buffer),
   });
 }
