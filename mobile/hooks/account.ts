@@ -42,11 +42,17 @@ export const useCorrectEmail = () =>
 export const useSaveProfile = () =>
   useAccountChange(saveProfile, useTranslation().t('account.profileSent'));
 
+// Each request sends a new code, which invalidates the previous one.
+const withoutRetry = { mutationOptions: { retry: false } } as const;
+
 export const useResendCode = () =>
-  useAction(resendCode, { success: useTranslation().t('account.codeSent') });
+  useAction(resendCode, { ...withoutRetry, success: useTranslation().t('account.codeSent') });
 
 export const useRequestResetCode = () =>
-  useAction(requestResetCode, { success: useTranslation().t('account.checkInbox') });
+  useAction(requestResetCode, {
+    ...withoutRetry,
+    success: useTranslation().t('account.checkInbox'),
+  });
 
 /** `beforeSignOut` runs after the server has deleted the account, while its local data exists. */
 export function useDeleteAccount(beforeSignOut: () => Promise<void>) {

@@ -79,6 +79,11 @@ export function useImport(file: PickedFile, groupId: string) {
     missing,
     importing,
     answered: answers.length,
+    hasChoices: answers.length > 0 || Object.keys(missing).length > 0,
+    clearChoices() {
+      setAnswers([]);
+      setMissing({});
+    },
     unresolved: preview.data ? countUnresolved(preview.data, { missing }) : 0,
     answer: (choice: ImportChoices) => setAnswers((earlier) => [...earlier, choice]),
     undo: () => setAnswers((earlier) => earlier.slice(0, -1)),

@@ -6,7 +6,7 @@ import type { Member } from '@tanawub/shared/members';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { MINUTE } from '@tanawub/shared/time';
 import { getGroups } from '@/lib/api/members';
-import { createSearch, dotted, groupTitle } from '@/lib/names';
+import { createSearch, dotted, formatGroupWithHospital } from '@/lib/names';
 import { keptQuery } from '@/lib/offline/kept-query';
 import { useRuntime, useUser } from './runtime';
 
@@ -20,8 +20,8 @@ export function useGroups() {
 export const useGroup = (id: string | null | undefined) =>
   useGroups().data?.find((group) => group.id === id);
 
-/** What tells namesakes apart: status, number and, unless it goes without saying, the group. */
-export function useMemberDetails(evidentGroupId?: string) {
+/** Returns a formatter of a member's status, number and group. It omits `currentGroupId`. */
+export function useMemberDetails(currentGroupId?: string) {
   const { t } = useTranslation();
   const { data: groups } = useGroups();
   return useMemo(() => {
@@ -31,23 +31,22 @@ export function useMemberDetails(evidentGroupId?: string) {
       assistant: t('members.assistantShort'),
     };
     const numberSign = t('members.numberSign');
-    return ({ memberStatus, memberNumber, groupId }: Member) =>
-      dotted(
+    return ({ memberStatus, memberNumber, groupId }: Member) => {
+      const firstLine = dotted(
         statuses[memberStatus],
         memberNumber && `${numberSign}\u00A0${leftToRight(memberNumber)}`,
-        groupId !== evidentGroupId && groupTitle(groupsById.get(groupId)),
       );
-  }, [t, groups, evidentGroupId]);
+      if (groupId === currentGroupId) return firstLine;
+      return `${firstLine}\n${formatGroupWithHospital(groupsById.get(groupId))}`;
+    };
+  }, [t, groups, currentGroupId]);
 }
 
 /** The groups and a search over them, as a searched list takes them. */
 export function useGroupSearch() {
   const { data: groups, error, refetch } = useGroups();
   const [typed, setTyped] = useState('');
-  const search = useMemo(
-    () => groups && createSearch(groups, (group) => `${groupTitle(group)} ${group.hospital}`),
-    [groups],
-  );
+  const search = useMemo(() => groups && createSearch(groups, formatGroupWithHospital), [groups]);
   return {
     search: { value: typed, onChange: setTyped },
     query: { data: search?.(typed), error, refetch },

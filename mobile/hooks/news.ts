@@ -1,8 +1,8 @@
-import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { NewsItem, NewsKind } from '@tanawub/shared/news';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
-import { getNews, newsWrites } from '@/lib/api/news';
+import { getNews, getNewsItem, newsWrites } from '@/lib/api/news';
 import { keptQuery } from '@/lib/offline/kept-query';
 import { joinPages } from './paging';
 import { usePublication } from './publishing';
@@ -31,6 +31,16 @@ export function useNewsFeed(kind: NewsKind) {
     more: () => void (hasMore && setPageCount(pageCount + 1)),
     refetch: () => runtime.queries.invalidateQueries({ queryKey: ['news', kind] }),
   };
+}
+
+/** Bypasses the offline cache, so that an edit does not overwrite another officer's changes. */
+export function useCurrentNewsItem(id: string | undefined) {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: ['news', 'current', id],
+    queryFn: id ? () => getNewsItem(api, id) : skipToken,
+    gcTime: 0,
+  });
 }
 
 export const useNewsPublication = (id?: string) => usePublication('news', newsWrites, id);

@@ -30,7 +30,8 @@ export function usePagedQuery<Item extends { id: string }>(
     data: useMemo(() => data && joinPages(data.pages), [data]),
     error,
     refetch,
-    more: () => void (hasNextPage && fetchNextPage()),
+    // By default, fetchNextPage cancels a running refetch, which would leave earlier pages stale.
+    more: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
   };
 }
 

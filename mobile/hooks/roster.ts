@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { RosterFilter, Shift, ShiftValues } from '@tanawub/shared/roster';
@@ -18,11 +19,10 @@ export const useNote = (shiftId: string) =>
 export const useHasNote = (shiftId: string) =>
   useStore(useRuntime().notes.store, (notes) => Boolean(notes[shiftId]?.text));
 
-export const useUnsentNoteCount = () =>
-  useStore(
-    useRuntime().notes.store,
-    (notes) => Object.values(notes).filter((note) => note.unsent).length,
-  );
+export function useUnsentNoteCount() {
+  const { notes } = useRuntime();
+  return useSyncExternalStore(notes.store.subscribe, notes.countUnsent);
+}
 
 /** A shift whose note waits for the user to choose between two texts. */
 export const useConflictedShiftId = () =>

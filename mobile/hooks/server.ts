@@ -24,17 +24,20 @@ interface Effects<Input, Result> {
   apply?: (result: Result, input: Input) => unknown;
   /** The screen shows the failure itself, in place of a toast. */
   quiet?: boolean;
+  /** `{ retry: false }` disables the automatic retry after a lost response. */
+  mutationOptions?: { retry: false };
 }
 
 /** A write to the server, with its toast, its haptic and the reads that follow it. */
 export function useAction<Result, Input = void>(
   send: (api: Api, input: Input) => Promise<Result>,
-  { outdates = [], success, apply, quiet }: Effects<Input, Result> = {},
+  { outdates = [], success, apply, quiet, mutationOptions }: Effects<Input, Result> = {},
 ) {
   const { api, queries } = useRuntime();
   return useMutation({
     mutationFn: (input: Input) => send(api, input),
     gcTime: 0,
+    ...mutationOptions,
     async onSuccess(result, input) {
       await apply?.(result, input);
       if (success)

@@ -3,7 +3,7 @@ import { getAccount, savePreferences, signOut } from './api/accounts';
 import type { Core } from './core';
 import { eraseShelvesOf, shelfOf } from './offline/shelf';
 import { oneAtATime } from './one-at-a-time';
-import { signedOut, standingOf } from './stores/session';
+import { selectDataOwner, signedOut, standingOf } from './stores/session';
 
 /** Erases what one feature keeps of a user outside the shelves. */
 export type Eraser = (userId: string) => void | Promise<void>;
@@ -76,8 +76,9 @@ export function createAccount(core: Core, erasers: Eraser[]) {
     refresh,
     clearLocalData,
 
+    /** Also clears the data of a user whose session the server has ended. */
     async signOut(): Promise<void> {
-      const { user } = session.getState();
+      const user = selectDataOwner(session.getState());
       if (!user) return;
       signOut(api).catch(() => undefined);
       await clearLocalData(user);

@@ -22,6 +22,9 @@ export const dotted = (...parts: (string | false | null | undefined)[]) =>
 
 export const groupTitle = (group?: Group) => dotted(group?.service, group?.name);
 
+export const formatGroupWithHospital = (group?: Group) =>
+  dotted(groupTitle(group), group?.hospital);
+
 /** Returns a search that ignores case, accents and word order. */
 export function createSearch<Item>(items: Item[], textOf: (item: Item) => string) {
   let texts: string[] | undefined;

@@ -54,7 +54,7 @@ export type Routes = {
   PublishedNews: { kind: NewsKind };
   PublishedActivities: undefined;
   PublishedDocuments: undefined;
-  NewsForm: { kind: NewsKind; item?: NewsItem };
+  NewsForm: { kind: NewsKind; itemId?: string };
   ActivityForm: { activity?: Activity };
   Registrations: { activityId: string };
   DocumentForm: { document?: GroupDocument };

@@ -98,6 +98,8 @@ const openName = z.object({
   kind: z.enum(['namesakes', 'person', 'placeholder', 'several']),
   /** The namesakes, or the members with a close name. */
   candidateIds: z.array(id),
+  /** Set if no member of the group has this name and exactly one member of another group does. */
+  otherGroupMemberId: id.optional(),
 });
 export type OpenName = z.infer<typeof openName>;
 

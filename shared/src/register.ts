@@ -50,7 +50,7 @@ export type MoveInput = z.infer<typeof moveInput>;
 /** An account with no member record, and the unlinked records with a similar name. */
 export const applicant = accountSummary.extend({
   suggestions: z.array(member),
-  /** Set only when exactly one record and one applicant have this name. */
+  /** Set only if one record and one applicant have this name, and their groups are equal. */
   exactMatch: member.nullable(),
 });
 export type Applicant = z.infer<typeof applicant>;

@@ -114,3 +114,19 @@ test('a file in another encoding is explained, and can be replaced', async ({
   await radio('3 April 2027').click();
   await expect(button('Import 2 shifts')).toBeEnabled();
 });
+
+test('members who have moved to another group keep their shifts in a second import', async ({
+  world,
+  openPhone,
+}) => {
+  const { officer, importFile, amina, helene } = await sampleGroup(world);
+  await importFile(sample('clean.csv'));
+  const { id: groupId } = await world.group('Group C');
+  await officer.post('/members/move', { memberIds: [amina.memberId, helene.memberId], groupId });
+
+  const { tap, text } = await preview(await openPhone(officer), samplePath('clean.csv'));
+  await tap('Members of other groups');
+  await tap('Use 2 records');
+  await tap('Import 3 shifts');
+  await expect(text('Roster imported: no change')).toBeVisible();
+});

@@ -56,3 +56,18 @@ test('Settings links to the privacy page in the app’s language', async ({ open
   await page.getByRole('link', { name: 'Confidentialité' }).click();
   await expect((await popup).getByRole('heading', { name: 'Confidentialité' })).toBeVisible();
 });
+
+test('the data of an account deleted on another phone can be removed', async ({
+  ward: { amina },
+  openPhone,
+}) => {
+  const { page, tap, setVisible } = await openPhone(amina);
+  await amina.delete('/account').expect(204);
+  await setVisible(true);
+  await tap('Close');
+  await tap('Settings');
+  await tap('Sign out');
+  await tap('Sign out');
+  await page.getByRole('heading', { name: 'Home' }).waitFor();
+  expect(await dumpPhoneStorage(page)).not.toContain(amina.email);
+});

@@ -90,7 +90,7 @@ test('"Select all" links only the applicants with an exact match', async ({
 }) => {
   for (const name of ['Tarek Ziani', 'Sonia Karoui']) {
     await world.record(group, name);
-    await world.createApplicant(name);
+    await world.createApplicant(name, group);
   }
   await world.createApplicant('Othmane Sefrioui');
   const { tap, text } = await openOfficerScreen(await openPhone(officer), 'Accounts to verify');

@@ -4,7 +4,10 @@ tour(
   'applicants',
   login('officer'),
   async ({ shot, press, tap, radio, words, world, page, openOfficerArea }) => {
-    await world.createApplicant('Tarek Ziani');
+    const [group] = await world.sql(
+      "select group_id as id from members where full_name = 'Tarek Ziani'",
+    );
+    await world.createApplicant('Tarek Ziani', group);
     await openOfficerArea();
     await press('members.applicantsText');
     await page.getByRole('checkbox').first().click();

@@ -11,8 +11,17 @@ describe('exactMatch', () => {
     ward: { group, officer },
   }) => {
     const record = await world.record(group, 'Inès Rahmani');
-    await world.createApplicant('RAHMANI Ines');
+    await world.createApplicant('RAHMANI Ines', group);
     expect(await listApplicants(officer)).toMatchObject([{ exactMatch: { id: record.id } }]);
+  });
+
+  test('is null when the applicant names another group', async ({
+    world,
+    ward: { group, officer },
+  }) => {
+    await world.record(group, 'Inès Rahmani');
+    await world.createApplicant('Inès Rahmani', await world.group('Group B'));
+    expect(await listApplicants(officer)).toMatchObject([{ exactMatch: null }]);
   });
 
   test.for([
@@ -24,7 +33,7 @@ describe('exactMatch', () => {
     'is null when %s',
     async ([, recordNames, applicantNames], { world, ward: { group, officer } }) => {
       for (const name of recordNames) await world.record(group, name);
-      for (const name of applicantNames) await world.createApplicant(name);
+      for (const name of applicantNames) await world.createApplicant(name, group);
       const [applicant] = await listApplicants(officer);
       expect(applicant.exactMatch).toBeNull();
     },

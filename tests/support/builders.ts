@@ -49,8 +49,13 @@ export function buildersFor(context, clientFor) {
   const officer = () => account({ role: 'officer', status: 'active', fullName: 'Olfa Officer' });
 
   /** Creates a pending account with a confirmed address and a submitted profile. */
-  const createApplicant = (fullName) =>
-    account({ fullName, hospital: 'CHU El Amel', service: 'Cardiologie' });
+  const createApplicant = (fullName, claimedGroup?) =>
+    account({
+      fullName,
+      groupId: claimedGroup?.id,
+      hospital: 'CHU El Amel',
+      service: 'Cardiologie',
+    });
 
   async function shifts(inGroup, list) {
     const usual = {

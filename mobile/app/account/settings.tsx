@@ -23,6 +23,7 @@ import { useRuntime, useUser } from '@/hooks/runtime';
 import { useReviewCounts } from '@/hooks/users';
 import { dotted } from '@/lib/names';
 import type { ScreenProps } from '@/lib/routes';
+import { selectDataOwner } from '@/lib/stores/session';
 import { themes } from '@/lib/stores/settings';
 
 function Identity({ user }: { user: User }) {
@@ -79,7 +80,8 @@ function Colophon() {
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
-  const { account } = useRuntime();
+  const { account, session } = useRuntime();
+  const dataOwner = useStore(session, selectDataOwner);
   const user = useUser();
   const openPrivacyPage = useOpenPrivacyPage();
 
@@ -134,16 +136,21 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             />
           </RowCard>
         </Section>
-        {user && (
-          <Section title={t('settings.account')}>
+        {dataOwner && (
+          <Section
+            title={t('settings.account')}
+            aside={user ? undefined : leftToRight(dataOwner.email)}
+          >
             <RowCard>
               <SignOutRow />
-              <LinkRow
-                title={t('deletion.title')}
-                tone="danger"
-                leading={<Icon name="trash-outline" tone="danger" />}
-                onPress={() => navigation.navigate('DeleteAccount')}
-              />
+              {user && (
+                <LinkRow
+                  title={t('deletion.title')}
+                  tone="danger"
+                  leading={<Icon name="trash-outline" tone="danger" />}
+                  onPress={() => navigation.navigate('DeleteAccount')}
+                />
+              )}
             </RowCard>
           </Section>
         )}

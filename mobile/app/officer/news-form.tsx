@@ -2,14 +2,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { TITLE_MAX, unwritten } from '@tanawub/shared/localized';
-import { BODY_MAX, MOST_IMAGES, newsInput } from '@tanawub/shared/news';
+import {
+  BODY_MAX,
+  MOST_IMAGES,
+  newsInput,
+  type NewsItem,
+  type NewsKind,
+} from '@tanawub/shared/news';
 import { Article } from '@/components/news/article';
 import { ImagesField } from '@/components/publishing/images-field';
 import { LanguageFields } from '@/components/publishing/language-fields';
 import { PublishPage } from '@/components/publishing/publish-page';
+import { StackPage } from '@/components/ui/page';
+import { Loaded } from '@/components/ui/states';
 import { attachment, useCheckedForm } from '@/hooks/form';
 import { useLook } from '@/hooks/look';
-import { useNewsPublication } from '@/hooks/news';
+import { useCurrentNewsItem, useNewsPublication } from '@/hooks/news';
 import { useNow } from '@/hooks/time';
 import type { ScreenProps } from '@/lib/routes';
 
@@ -22,9 +30,8 @@ const prepare = ({ images, ...texts }: z.infer<typeof typedNews>) => ({
   files: images,
 });
 
-export function NewsFormScreen({ route }: ScreenProps<'NewsForm'>) {
+function NewsForm({ kind, item }: { kind: NewsKind; item?: NewsItem }) {
   const { t } = useTranslation();
-  const { kind, item } = route.params;
   const [locale, setLocale] = useState(useLook().locale);
   const now = new Date(useNow()).toISOString();
   const images = item?.imageKeys.map((key) => ({ key })) ?? [];
@@ -59,5 +66,17 @@ export function NewsFormScreen({ route }: ScreenProps<'NewsForm'>) {
       />
       <ImagesField control={form.control} name="images" most={MOST_IMAGES} />
     </PublishPage>
+  );
+}
+
+export function NewsFormScreen({ route }: ScreenProps<'NewsForm'>) {
+  const { t } = useTranslation();
+  const { kind, itemId } = route.params;
+  const query = useCurrentNewsItem(itemId);
+  if (!itemId || query.data) return <NewsForm kind={kind} item={query.data} />;
+  return (
+    <StackPage title={t(`news.${kind}`)}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </StackPage>
   );
 }

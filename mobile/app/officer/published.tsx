@@ -58,7 +58,10 @@ export function PublishedNewsScreen({ navigation, route }: ScreenProps<'Publishe
   const { kind } = route.params;
   return (
     <Published title={t(`news.${kind}Tab`)} onAdd={() => navigation.navigate('NewsForm', { kind })}>
-      <NewsFeed kind={kind} onOpen={(item) => navigation.navigate('NewsForm', { kind, item })} />
+      <NewsFeed
+        kind={kind}
+        onOpen={(item) => navigation.navigate('NewsForm', { kind, itemId: item.id })}
+      />
     </Published>
   );
 }
@@ -93,7 +96,7 @@ export function PublishedActivitiesScreen({ navigation }: ScreenProps<'Published
 export function PublishedDocumentsScreen({ navigation }: ScreenProps<'PublishedDocuments'>) {
   const { t } = useTranslation();
   const { data: groups } = useGroups();
-  const getRecipientIds = (ids: string[]) =>
+  const formatGroups = (ids: string[]) =>
     ids.length > 1
       ? t('members.groupCount', { count: ids.length })
       : groupTitle(groups?.find(({ id }) => id === ids[0]));
@@ -104,7 +107,7 @@ export function PublishedDocumentsScreen({ navigation }: ScreenProps<'PublishedD
         draw={(document) => (
           <LinkRow
             title={document.title}
-            detail={dotted(document.folder, getRecipientIds(document.groupIds))}
+            detail={dotted(document.folder, formatGroups(document.groupIds))}
             leading={<IconTile icon="document-text-outline" />}
             onPress={() => navigation.navigate('DocumentForm', { document })}
           />

@@ -81,7 +81,13 @@ export function PasswordResetStep({ email, onBack }: Props) {
         onSubmitEditing={() => void submitForm()}
       />
       <Button label={t('account.sendCode')} busy={codeMutation.isPending} onPress={submitForm} />
-      <LinkButton label={t('common.back')} onPress={onBack} />
+      <View className="flex-row flex-wrap justify-between gap-x-4">
+        <LinkButton label={t('common.back')} onPress={onBack} />
+        <LinkButton
+          label={t('account.haveCode')}
+          onPress={handleSubmit((values) => setRecipientEmail(values.email))}
+        />
+      </View>
     </AccessPage>
   );
 }

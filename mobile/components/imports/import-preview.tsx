@@ -10,6 +10,7 @@ import { Notice } from '../ui/notice';
 import { Scroll } from '../ui/page';
 import { Skeleton } from '../ui/states';
 import { FormatExample } from './format-example';
+import { LockedSource } from './locked-source';
 import { PreviewList } from './preview-list';
 
 interface Props {
@@ -28,6 +29,12 @@ export function ImportPreview({ file, groupId, source }: Props) {
   const blocked = error
     ? t('imports.noPreview')
     : run.unresolved > 0 && t(waitsOn, { count: run.unresolved });
+  // Changing the file or the group discards the choices, so it needs a confirmation first.
+  const header = run.hasChoices ? (
+    <LockedSource fileName={file.name} groupId={groupId} onUnlock={run.clearChoices} />
+  ) : (
+    source
+  );
 
   return (
     <FormPage
@@ -37,7 +44,7 @@ export function ImportPreview({ file, groupId, source }: Props) {
           <IconButton icon="arrow-undo-outline" label={t('imports.undo')} onPress={run.undo} />
         )
       }
-      dirty={run.answered > 0}
+      dirty={run.hasChoices}
       done={run.importing.isSuccess}
       blocked={blocked}
       submit={{
@@ -47,10 +54,10 @@ export function ImportPreview({ file, groupId, source }: Props) {
       }}
     >
       {preview && !error ? (
-        <PreviewList {...{ preview, groupId, run }} header={source} />
+        <PreviewList {...{ preview, groupId, run }} header={header} />
       ) : (
         <Scroll>
-          {source}
+          {header}
           {error ? (
             <Notice tint="red" text={explain(error)} className="mt-4" />
           ) : (

@@ -1,77 +1,39 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportChoices, OpenName } from '@tanawub/shared/imports';
-import { Button } from '../ui/button';
-import { CardList } from '../ui/list';
-import { ChoiceRow } from '../ui/row';
-import { Sheet } from '../ui/sheet';
+import { NameChecklist, type ChecklistItem } from './name-checklist';
 
 interface Props {
   names: OpenName[];
-  onAnswer: (choice: ImportChoices) => void;
+  onAnswer: (choices: ImportChoices) => void;
 }
 
-function Checklist({ names, onAnswer, onClose }: Props & { onClose: () => void }) {
+/** Creates member records for several unknown names. */
+export function Newcomers({ names, onAnswer }: Props) {
   const { t } = useTranslation();
-  const [ticks, setTicks] = useState<ReadonlyMap<string, boolean>>(new Map());
-  const items = names.map((name) => ({
-    ...name,
-    id: name.key,
-    ticked: ticks.get(name.key) ?? name.kind === 'person',
-  }));
-  const chosen = items.filter((item) => item.ticked);
 
-  function add() {
-    onClose();
-    onAnswer({
-      names: Object.fromEntries(
-        chosen.map(({ key }) => [key, { action: 'create', memberStatus: 'resident' }]),
-      ),
-    });
+  function getWarning({ kind, candidateIds }: OpenName): string | undefined {
+    if (kind === 'placeholder' || kind === 'several') return t(`imports.${kind}`);
+    return candidateIds.length > 0 ? t('imports.closeName') : undefined;
   }
 
-  return (
-    <Sheet tall title={t('imports.newcomers')} onClose={onClose}>
-      <CardList
-        items={items}
-        draw={({ key, name, kind, candidateIds, ticked }) => (
-          <ChoiceRow
-            several
-            title={name}
-            detail={
-              kind === 'placeholder' || kind === 'several'
-                ? t(`imports.${kind}`)
-                : candidateIds.length > 0 && t('imports.closeName')
-            }
-            chosen={ticked}
-            onPress={() => setTicks(new Map(ticks).set(key, !ticked))}
-          />
-        )}
-      />
-      <Button
-        label={t('imports.addRecords', { count: chosen.length })}
-        disabled={chosen.length === 0}
-        onPress={add}
-        className="mx-4 my-3"
-      />
-    </Sheet>
-  );
-}
+  const items = names.map((openName): ChecklistItem => {
+    const warning = getWarning(openName);
+    return {
+      id: openName.key,
+      name: openName.name,
+      detail: warning,
+      choice: { action: 'create', memberStatus: 'resident' },
+      isCheckedByDefault: warning === undefined,
+    };
+  });
 
-/** Adds many unknown names to the register at once. */
-export function Newcomers(props: Props) {
-  const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
   return (
-    <>
-      <Button
-        kind="soft"
-        icon="person-add-outline"
-        label={t('imports.newcomers')}
-        onPress={() => setOpen(true)}
-        className="mb-2"
-      />
-      {open && <Checklist {...props} onClose={() => setOpen(false)} />}
-    </>
+    <NameChecklist
+      title={t('imports.newcomers')}
+      icon="person-add-outline"
+      items={items}
+      formatSubmitLabel={(count) => t('imports.addRecords', { count })}
+      onAnswer={onAnswer}
+    />
   );
 }

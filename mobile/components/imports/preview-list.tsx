@@ -9,6 +9,7 @@ import { Hint } from '../ui/notice';
 import { Section } from '../ui/section';
 import { NameQuestion } from './name-question';
 import { Newcomers } from './newcomers';
+import { OtherGroupMatches } from './other-group-matches';
 import { QuestionCard, type QuestionProps } from './question-card';
 import { FateChoice, MissingRow, SettledRow } from './result-rows';
 import { TieQuestion, UndoQuestion } from './shift-questions';
@@ -77,6 +78,7 @@ export function PreviewList({ preview, groupId, run, header }: Props) {
           title={t('imports.toResolve')}
           aside={t('imports.rows', { count: run.unresolved })}
         >
+          <OtherGroupMatches names={newcomers} members={members} onAnswer={run.answer} />
           {newcomers.length > 1 && newcomers.some(({ kind }) => kind === 'person') && (
             <Newcomers names={newcomers} onAnswer={run.answer} />
           )}

@@ -9,7 +9,7 @@ import {
   type MemberInput,
 } from '@tanawub/shared/members';
 import { useGroup } from '@/hooks/members';
-import { groupTitle } from '@/lib/names';
+import { formatGroupWithHospital } from '@/lib/names';
 import { FormField, type Bound } from '../ui/form-field';
 import { Segmented } from '../ui/segmented';
 import { SelectField } from '../ui/select-field';
@@ -46,7 +46,7 @@ export function GroupField<Typed extends FieldValues, Checked>({
   return (
     <SelectField
       label={label ?? t('members.group')}
-      value={groupTitle(chosen)}
+      value={formatGroupWithHospital(chosen)}
       hint={hint}
       error={fieldState.error?.message}
     >

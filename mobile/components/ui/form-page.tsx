@@ -58,8 +58,8 @@ export function FormPage({
       {children}
       {exit && (
         <ConfirmSheet
-          title={t('common.discardTitle')}
-          text={t('common.discardText')}
+          title={t(submit.busy ? 'common.sendingTitle' : 'common.discardTitle')}
+          text={t(submit.busy ? 'common.sendingText' : 'common.discardText')}
           actions={[
             {
               label: t('common.discard'),

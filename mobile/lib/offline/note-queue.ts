@@ -4,7 +4,7 @@ import { note as serverNote, type Note } from '@tanawub/shared/roster';
 import { getNotes, saveNote } from '../api/roster';
 import type { Core } from '../core';
 import { oneAtATime } from '../one-at-a-time';
-import { followUser } from '../stores/session';
+import { followUser, selectDataOwner } from '../stores/session';
 import { shelfOf } from './shelf';
 
 const PAUSE_BEFORE_SENDING = 700;
@@ -78,6 +78,13 @@ export function createNoteQueue({ api, db, session }: Core) {
     store,
     flush,
     edit,
+
+    /** Reads SQLite, because `store` is empty while the session is interrupted. */
+    countUnsent(): number {
+      const owner = selectDataOwner(session.getState());
+      const notes = owner ? shelfOf(db, `notes:${owner.id}`).readAll<LocalNote>() : {};
+      return Object.values(notes).filter((note) => note.unsent).length;
+    },
 
     /** Ends a conflict with the text that the user chose. */
     settle(shiftId: string, text: string): void {

@@ -11,6 +11,9 @@ export interface SessionState {
 
 export const signedOut: SessionState = { user: null, unsentPreferences: null, interrupted: null };
 
+/** Returns the user whose data is on the phone, whether or not their session is still valid. */
+export const selectDataOwner = (state: SessionState) => state.user ?? state.interrupted;
+
 /** Changes whenever what was read earlier may no longer be shown. */
 export const standingOf = (user: User | null) =>
   user ? `${user.id} ${user.status} ${user.memberId}` : 'guest';

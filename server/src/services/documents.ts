@@ -68,8 +68,12 @@ export async function publishDocument(
   { id = randomUUID(), ...input }: DocumentInput,
 ) {
   const values = { ...(await checked(context, input)), id, version: 1 };
-  await context.db.insert(documents).values(values).onConflictDoNothing();
-  return withId(context, id);
+  const [insertedRow] = await context.db
+    .insert(documents)
+    .values(values)
+    .onConflictDoNothing()
+    .returning();
+  return insertedRow ? withId(context, id) : editDocument(context, id, input);
 }
 
 /** Only another file raises the version, so that a new title costs nobody a download. */

@@ -32,7 +32,7 @@ export async function publishNews(context: Context, { id = randomUUID(), ...inpu
   await context.db
     .insert(news)
     .values({ ...input, id, publishedAt: context.clock().toISOString() })
-    .onConflictDoNothing();
+    .onConflictDoUpdate({ target: news.id, set: input });
   return getNews(context, id);
 }
 

@@ -5,6 +5,7 @@ export const commonRefusals = {
   officers_only: [403, 'Only officers can do this'],
   not_found: [404, 'Not found'],
   id_taken: [409, 'This id belongs to another record'],
+  already_sent: [409, 'Your earlier request had arrived, so these changes were not sent'],
   too_large: [413, 'The request is too large'],
   too_many_requests: [429, 'Too many attempts. Try again in a few minutes'],
 } as const;

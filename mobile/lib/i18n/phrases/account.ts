@@ -182,4 +182,5 @@ export const account = {
     fr: 'L’association ne vous a pas trouvé dans son registre. En cas d’erreur, contactez-la.',
     ar: 'لم تجد الجمعية اسمك في سجلها. إن كان في الأمر خطأ فتواصل معها.',
   },
+  haveCode: { en: 'I already have a code', fr: 'J’ai déjà un code', ar: 'لديّ رمز' },
 } as const satisfies Phrases;

@@ -164,4 +164,14 @@ export const common = {
     fr: 'Retirer le filtre : {{value}}',
     ar: 'إزالة التصفية: {{value}}',
   },
+  sendingTitle: {
+    en: 'Leave while sending?',
+    fr: 'Quitter pendant l’envoi ?',
+    ar: 'المغادرة أثناء الإرسال؟',
+  },
+  sendingText: {
+    en: 'Leaving does not stop it. If it fails, what you entered will be lost.',
+    fr: 'Quitter ne l’interrompt pas. S’il échoue, votre saisie sera perdue.',
+    ar: 'المغادرة لا توقف الإرسال، وإن فشل فستفقد ما أدخلته.',
+  },
 } as const satisfies Phrases;

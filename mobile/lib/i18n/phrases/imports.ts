@@ -270,4 +270,26 @@ export const imports = {
     ar: { one: 'إلغاء واحد', two: 'إلغاءان', few: '{{count}} إلغاءات', other: '{{count}} إلغاء' },
   },
   noChange: { en: 'no change', fr: 'aucun changement', ar: 'لا تغيير' },
+  otherGroupMatches: {
+    en: 'Members of other groups',
+    fr: 'Membres d’autres groupes',
+    ar: 'أعضاء من مجموعات أخرى',
+  },
+  useRecords: {
+    en: { one: 'Use {{count}} record', other: 'Use {{count}} records' },
+    fr: { one: 'Utiliser {{count}} fiche', other: 'Utiliser {{count}} fiches' },
+    ar: {
+      one: 'اعتماد سجل واحد',
+      two: 'اعتماد سجلين',
+      few: 'اعتماد {{count}} سجلات',
+      many: 'اعتماد {{count}} سجلًا',
+      other: 'اعتماد {{count}} سجل',
+    },
+  },
+  startOver: { en: 'Start over', fr: 'Recommencer', ar: 'البدء من جديد' },
+  startOverText: {
+    en: 'Your choices for this file are cleared. You can then change the file or the group.',
+    fr: 'Vos choix pour ce fichier sont effacés. Vous pourrez alors changer de fichier ou de groupe.',
+    ar: 'تُمحى اختياراتك لهذا الملف، ثم يمكنك تغيير الملف أو المجموعة.',
+  },
 } as const satisfies Phrases;

@@ -298,4 +298,9 @@ export const refusal = {
     fr: 'Il faut au moins un membre du bureau. Nommez d’abord quelqu’un d’autre.',
     ar: 'لا بد من عضو واحد في المكتب على الأقل. عيّن عضوًا آخر أولًا.',
   },
+  already_sent: {
+    en: 'Your earlier request had arrived, so these changes were not sent.',
+    fr: 'Votre première demande était bien arrivée : ces modifications n’ont pas été envoyées.',
+    ar: 'وصل طلبك السابق، لذلك لم تُرسل هذه التعديلات.',
+  },
 } satisfies Phrases<RefusalCode>;

@@ -15,11 +15,14 @@ export async function publishActivity(
   { id = randomUUID(), ...input }: ActivityInput,
 ) {
   if (input.imageKey) await requireMedia(context.db, [input.imageKey], 'image');
-  await context.db
+  const [insertedRow] = await context.db
     .insert(activities)
     .values({ ...input, id })
-    .onConflictDoNothing();
-  return getActivity(context, officer, id);
+    .onConflictDoNothing()
+    .returning();
+  return insertedRow
+    ? getActivity(context, officer, id)
+    : editActivity(context, officer, id, input);
 }
 
 export async function editActivity(

@@ -30,7 +30,10 @@ export async function requestCard(
           .from(cards)
           .where(and(theirs, eq(cards.id, input.id)))
       : [];
-    if (repeated) return repeated;
+    if (repeated?.photoKey === input.photoKey && repeated.memberNumber === input.memberNumber) {
+      return repeated;
+    }
+    if (repeated) throw new Refusal('already_sent');
 
     const [photo] = await requireMedia(tx, [input.photoKey], 'card');
     if (photo?.uploaderId !== user.id) throw new Refusal('unknown_media');

@@ -58,10 +58,17 @@ export async function identifyPeople(
     }
 
     elsewhere ??= byNameKey(await selectMembers(executor).where(ne(members.groupId, groupId)));
-    const candidates = namesakes ?? [...suggest(name), ...(elsewhere.get(key) ?? []).slice(0, 3)];
+    const otherGroupMatches = namesakes ? [] : (elsewhere.get(key) ?? []);
+    const candidates = namesakes ?? [...otherGroupMatches.slice(0, 3), ...suggest(name)];
     for (const candidate of candidates) known.set(candidate.id, candidate);
     const kind = namesakes ? 'namesakes' : kindOf(name, key);
-    open.set(key, { key, name, kind, candidateIds: candidates.map(({ id }) => id) });
+    open.set(key, {
+      key,
+      name,
+      kind,
+      candidateIds: candidates.map(({ id }) => id),
+      otherGroupMemberId: otherGroupMatches.length === 1 ? otherGroupMatches[0]?.id : undefined,
+    });
 
     const choice = nameChoices.get(key);
     if (choice?.action === 'assign' && known.has(choice.memberId))

@@ -4,7 +4,7 @@ import type { Member } from '@tanawub/shared/members';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import { accountSummary, type Applicant, type ApplicantFilter } from '@tanawub/shared/register';
 import type { Context } from '../../context';
-import { users } from '../../db/schema/accounts';
+import { users, type UserRow } from '../../db/schema/accounts';
 import { createNameSearch, nameKey } from './names';
 import { selectMembers } from './read';
 
@@ -18,11 +18,11 @@ export function buildApplicantCondition(status: ApplicantFilter['status']): SQL 
   );
 }
 
-function findExactMatch(fullName: string, suggestions: Member[]): Member | null {
+function findExactMatch({ fullName, groupId }: UserRow, suggestions: Member[]): Member | null {
   const [match, secondMatch] = suggestions.filter(
     (member) => nameKey(member.fullName) === nameKey(fullName),
   );
-  return match && !secondMatch ? match : null;
+  return match?.groupId === groupId && !secondMatch ? match : null;
 }
 
 /** Returns one page of applicants, oldest first. */
@@ -47,7 +47,7 @@ export async function listApplicants(
     return {
       ...accountSummary.parse(account),
       suggestions,
-      exactMatch: hasUniqueName ? findExactMatch(account.fullName, suggestions) : null,
+      exactMatch: hasUniqueName ? findExactMatch(account, suggestions) : null,
     };
   });
 }

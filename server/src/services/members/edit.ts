@@ -11,17 +11,6 @@ import { getMember } from './read';
 import { searchable } from './search';
 import { writeRegister, type RegisterWrite } from './write';
 
-/** Returns the record's id. Inserts nothing if `input.id` already exists. */
-export async function insertMember(write: RegisterWrite, input: MemberInput): Promise<string> {
-  const id = input.id ?? randomUUID();
-  await write.tx
-    .insert(members)
-    .values(searchable({ ...input, id }))
-    .onConflictDoNothing({ target: members.id });
-  write.touchedMemberIds.add(id);
-  return id;
-}
-
 async function changeGroup(write: RegisterWrite, { memberIds, groupId }: MoveInput): Promise<void> {
   const records = await write.tx.select().from(members).where(among(members.id, memberIds));
   if (records.length < new Set(memberIds).size) throw new Refusal('unknown_member');
@@ -34,6 +23,28 @@ async function changeGroup(write: RegisterWrite, { memberIds, groupId }: MoveInp
     write.touchedMemberIds.add(record.id);
     write.previousGroupIds.add(record.groupId);
   }
+}
+
+async function applyUpdate(write: RegisterWrite, id: string, input: MemberInput): Promise<void> {
+  await changeGroup(write, { memberIds: [id], groupId: input.groupId });
+  await write.tx
+    .update(members)
+    .set(searchable({ ...input, id }))
+    .where(eq(members.id, id));
+  write.touchedMemberIds.add(id);
+}
+
+/** Inserts a record, or updates it if `input.id` already exists. Returns its id. */
+export async function insertMember(write: RegisterWrite, input: MemberInput): Promise<string> {
+  const id = input.id ?? randomUUID();
+  const insertedRows = await write.tx
+    .insert(members)
+    .values(searchable({ ...input, id }))
+    .onConflictDoNothing({ target: members.id })
+    .returning();
+  if (insertedRows.length === 0) await applyUpdate(write, id, input);
+  write.touchedMemberIds.add(id);
+  return id;
 }
 
 export function createMember(context: Context, input: MemberInput): Promise<MemberWithAccount> {
@@ -49,12 +60,7 @@ export function updateMember(
   input: MemberInput,
 ): Promise<MemberWithAccount> {
   return writeRegister(context, async (write) => {
-    await changeGroup(write, { memberIds: [id], groupId: input.groupId });
-    await write.tx
-      .update(members)
-      .set(searchable({ ...input, id }))
-      .where(eq(members.id, id));
-    write.touchedMemberIds.add(id);
+    await applyUpdate(write, id, input);
     return getMember(write.tx, id);
   });
 }

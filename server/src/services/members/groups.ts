@@ -27,8 +27,11 @@ async function assertDistinctName({ db }: Context, group: Group): Promise<void> 
 export async function createGroup(context: Context, input: GroupInput): Promise<Group> {
   const group = { ...input, id: input.id ?? randomUUID() };
   await assertDistinctName(context, group);
-  await context.db.insert(groups).values(group).onConflictDoNothing();
-  return one(await context.db.select().from(groups).where(eq(groups.id, group.id)));
+  await context.db
+    .insert(groups)
+    .values(group)
+    .onConflictDoUpdate({ target: groups.id, set: group });
+  return group;
 }
 
 export async function updateGroup(context: Context, id: string, input: GroupInput): Promise<Group> {

@@ -30,10 +30,12 @@ const withId = (executor: Executor, id: string) =>
 export function addShift(context: Context, input: NewShiftInput): Promise<Shift> {
   const id = input.id ?? randomUUID();
   return writeRoster(context, [input.groupId], async (write) => {
-    const [repeated] = await withId(write.tx, id);
-    if (repeated && repeated.groupId !== input.groupId) throw new Refusal('id_taken');
+    const [before] = await withId(write.tx, id);
+    if (before && before.groupId !== input.groupId) throw new Refusal('id_taken');
+    // A repeated request can carry corrected values, but must not undo a later edit or swap.
+    if (before && before.version > 1) return shift.parse(before);
     const after = { ...input, id, cancelled: false, importBatchId: null, imported: null };
-    return shift.parse(repeated ?? one(await publishShifts(write, [{ after }])));
+    return shift.parse(one(await publishShifts(write, [{ before, after }])));
   });
 }
 

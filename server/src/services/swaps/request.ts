@@ -5,7 +5,7 @@ import type { Swap, SwapInput } from '@tanawub/shared/swaps';
 import type { Context } from '../../context';
 import { one } from '../../db/rows';
 import { shifts, type ShiftRow } from '../../db/schema/roster';
-import { swapHolds, swaps, type RecordedShift } from '../../db/schema/swaps';
+import { swapHolds, swaps, type RecordedShift, type SwapRow } from '../../db/schema/swaps';
 import { findUser } from '../accounts/users';
 import { writeRoster, type RosterWrite } from '../roster/write';
 import { expireSwapsHolding } from './expiry';
@@ -76,6 +76,15 @@ async function createRequest(write: RosterWrite, { id, groupId }: ActiveMember, 
   return request;
 }
 
+function matchesInput(request: SwapRow, input: SwapInput): boolean {
+  return (
+    request.toUserId === input.toUserId &&
+    request.fromShiftId === input.fromShiftId &&
+    request.toShiftId === (input.toShiftId ?? null) &&
+    request.message === input.message
+  );
+}
+
 export async function requestSwap(
   context: Context,
   user: ActiveMember,
@@ -86,6 +95,7 @@ export async function requestSwap(
       ? await write.tx.select().from(swaps).where(eq(swaps.id, input.id))
       : [];
     if (repeated && repeated.fromUserId !== user.id) throw new Refusal('id_taken');
+    if (repeated && !matchesInput(repeated, input)) throw new Refusal('already_sent');
     return repeated ?? createRequest(write, user, input);
   });
   return getSwap(context, request.id);

@@ -1,0 +1,30 @@
+// After a lost response, the user can edit the form and submit it again with the same id.
+import { expect } from 'vitest';
+import { routes } from '../support/routes';
+import { createRouteFixture, prepareRequest, sendRequest } from '../support/routes/fixture';
+import { outcome, sharedWorldTest as test } from '../support/server-test';
+
+async function sendTwice(world, routeName, changedFields) {
+  const route = routes.find(({ name }) => name === routeName);
+  const request = await prepareRequest(route, await createRouteFixture(world));
+  await sendRequest(world.url, request).expect(201);
+  return sendRequest(world.url, { ...request, body: { ...request.body, ...changedFields } });
+}
+
+test.for([
+  ['POST /groups', { service: 'Neurology' }],
+  ['POST /members', { fullName: 'Corrected Name' }],
+  ['POST /shifts', { date: '2045-03-15' }],
+  ['POST /news', { title: { fr: 'Titre corrigé' } }],
+  ['POST /documents', { title: 'Corrected title' }],
+  ['POST /activities', { capacity: 9 }],
+])('%s stores the changed values', async ([routeName, changedFields], { world }) => {
+  expect((await sendTwice(world, routeName, changedFields)).body).toMatchObject(changedFields);
+});
+
+test.for([
+  ['POST /swaps', { message: 'Another message' }],
+  ['POST /cards', { memberNumber: '26-99999' }],
+])('%s refuses changed values', async ([routeName, changedFields], { world }) => {
+  expect(outcome(await sendTwice(world, routeName, changedFields))).toBe('409 already_sent');
+});
