@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { readSettings } from '@tanawub/server/config/settings';
-import { launch, openContext } from '@tanawub/server/launch';
+import { launchServer, openContext } from '@tanawub/server/launch';
 import logins from '../logins.json' with { type: 'json' };
 import { seedOnce } from '../seed';
 import { startFakeAppleServer } from './apple';
@@ -24,7 +24,7 @@ try {
   const apple = await startFakeAppleServer();
   const context = await openContext(settings, { apple: apple.client });
   await seedOnce(context);
-  const { port } = await launch(context, settings, (api) =>
+  const { port } = await launchServer(context, settings, (api) =>
     wrapApiForBrowser(api, { mailbox, apple }),
   );
 

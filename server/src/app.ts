@@ -6,6 +6,7 @@ import type { Context } from './context';
 import { stampAnswers } from './middleware/answers';
 import { identifyCaller } from './middleware/caller';
 import { answerFailures } from './middleware/failures';
+import { parseJsonBody } from './middleware/input';
 import { createAccountRouter } from './routes/accounts';
 import { activityRoutes } from './routes/activities';
 import { associationRoutes } from './routes/association';
@@ -23,6 +24,8 @@ import { rosterRoutes } from './routes/roster';
 import { swapRoutes } from './routes/swaps';
 import { createUserRouter } from './routes/users';
 
+const MAX_JSON_BYTES = 256 * 1024;
+
 export function buildApp(context: Context, trustedProxies: number): Express {
   const app = express();
   app.set('trust proxy', trustedProxies);
@@ -33,7 +36,7 @@ export function buildApp(context: Context, trustedProxies: number): Express {
   app.use(identifyCaller(context));
   // Imports read their own, larger bodies, once they know that the sender is an officer.
   app.use(importRoutes(context));
-  app.use(express.json({ limit: '256kb' }));
+  app.use(parseJsonBody(MAX_JSON_BYTES));
   app.use(rosterRoutes(context));
   app.use(swapRoutes(context));
   app.use(createAuthRouter(context));

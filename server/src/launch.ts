@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import { buildApp } from './app';
@@ -9,11 +9,13 @@ import { openMediaStore } from './config/media-store';
 import type { Settings } from './config/settings';
 import { createZone } from './config/zone';
 import type { Context } from './context';
-import { connect } from './db/connection';
+import { connectDatabase } from './db/connection';
 import { migrateDatabase } from './db/migrate';
 import { startWorker } from './jobs/worker';
 import { createSmtpMailer } from './mail/mailer';
 import { realignShifts } from './services/roster/realign';
+
+const IDLE_CHECK_INTERVAL = 50;
 
 /** Builds the context from `settings` and `overrides`, and migrates the database. */
 export async function openContext(settings: Settings, overrides: Partial<Context> = {}) {
@@ -21,7 +23,7 @@ export async function openContext(settings: Settings, overrides: Partial<Context
   const appleCredentials = readAppleCredentials(settings);
   const context: Context = {
     log,
-    db: connect(settings.DATABASE_URL, log),
+    db: connectDatabase(settings.DATABASE_URL, log),
     clock: () => new Date(),
     zone: createZone(settings.TIME_ZONE),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
@@ -34,21 +36,29 @@ export async function openContext(settings: Settings, overrides: Partial<Context
   return context;
 }
 
-/** Runs the API and the worker. `front` may put another handler before the API. */
-export async function launch(
+/** Stops accepting connections, and resolves when the running requests have finished. */
+async function closeHttpServer(httpServer: Server): Promise<void> {
+  // close() leaves a keep-alive connection open if it is busy at that moment.
+  const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL);
+  await once(httpServer.close(), 'close');
+  clearInterval(timer);
+}
+
+/** Starts the HTTP server and the worker. `wrapApi` can add handlers in front of the API. */
+export async function launchServer(
   context: Context,
   settings: Settings,
-  front: (api: Express) => RequestListener = (api) => api,
+  wrapApi: (api: Express) => RequestListener = (api) => api,
 ) {
-  const http = createServer(front(buildApp(context, settings.TRUST_PROXY)));
-  await once(http.listen(settings.PORT, settings.HOST), 'listening');
-  const worker = await startWorker(context);
+  const httpServer = createServer(wrapApi(buildApp(context, settings.TRUST_PROXY)));
+  await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
+  const stopWorker = startWorker(context);
 
   return {
-    port: (http.address() as AddressInfo).port,
-    /** Lets running requests and jobs finish first. */
+    port: (httpServer.address() as AddressInfo).port,
+    stopWorker,
     async stop() {
-      await Promise.all([once(http.close(), 'close'), worker.stop()]);
+      await Promise.all([closeHttpServer(httpServer), stopWorker()]);
       await context.db.$client.end();
     },
   };

@@ -2,21 +2,22 @@ import * as z from 'zod';
 
 export const id = z.uuid().toLowerCase();
 
-/** Text kept exactly as typed. PostgreSQL cannot store NUL. */
-export const text = (max: number) =>
-  z
-    .string()
-    .max(max)
-    .regex(/^[^\0]*$/);
+/** PostgreSQL stores neither NUL nor a lone surrogate, which a length limit can cut from an emoji. */
+const storableString = z
+  .string()
+  .regex(/^[^\0]*$/)
+  .overwrite((value) => value.replace(/\p{Surrogate}/gu, '\uFFFD'));
+
+/** Text that is not trimmed. */
+export const text = (max: number) => storableString.max(max);
 
 /** A required, trimmed, single line of text. */
 export const line = (max: number) =>
-  z
-    .string()
+  storableString
     .trim()
     .min(1)
     .max(max)
-    .regex(/^[^\0\r\n]*$/);
+    .regex(/^[^\r\n]*$/);
 
 /** A calendar day in the association's time zone: `2027-03-14`. */
 export const day = z.iso.date().regex(/^20/);

@@ -6,7 +6,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import supertest from 'supertest';
 import { createLog } from '@tanawub/server/config/log';
 import { readSettings } from '@tanawub/server/config/settings';
-import { launch, openContext } from '@tanawub/server/launch';
+import { launchServer, openContext } from '@tanawub/server/launch';
 import { startFakeAppleServer } from '../../dev/server/apple';
 import { openMailbox } from '../../dev/server/mailbox';
 import {
@@ -59,7 +59,7 @@ export async function createWorld({ settings = {}, webBuild = undefined } = {}) 
     clock: () => new Date(Date.now() + offset),
     log: createLog('warn', { write: (line) => logs.push(line) }),
   });
-  const server = await launch(
+  const server = await launchServer(
     context,
     readSettings(environment),
     webBuild && ((api) => wrapApiForBrowser(api, { mailbox, apple }, webBuild)),
@@ -74,6 +74,7 @@ export async function createWorld({ settings = {}, webBuild = undefined } = {}) 
     mailbox,
     apple,
     sql,
+    stopWorker: server.stopWorker,
     guest: clientFor(url),
     as: (token) => clientFor(url, token),
     ...buildersFor(context, (token) => clientFor(url, token)),

@@ -1,11 +1,16 @@
+import { addAbortListener } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { Logger, run, type Runner } from 'graphile-worker';
+import { SECOND } from '@tanawub/shared/time';
 import type { Context } from '../context';
 import { sweepMedia } from '../services/media/access';
 import { createAccountTasks } from './accounts';
 import { cardTasks } from './cards';
 import { rosterTasks } from './roster';
 import { swapTasks } from './swaps';
+
+const RESTART_DELAY = 2 * SECOND;
 
 // Shifts start on a whole minute, so a request expires as its shift begins.
 const crontab = [
@@ -21,12 +26,12 @@ export async function freeAbandonedJobs({ db }: Context): Promise<void> {
     from graphile_worker.jobs where locked_at < now() - interval '3 minutes'`);
 }
 
-export function startWorker(context: Context): Promise<Runner> {
+function startRunner(context: Context): Promise<Runner> {
   return run({
     pgPool: context.db.$client,
     concurrency: 3,
     noHandleSignals: true,
-    // Only batched results are retried through a database outage and awaited at shutdown.
+    // Without batching, a failure to store a job's result is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => {
       // A failed query's parameters follow on the message's next line.
@@ -42,4 +47,34 @@ export function startWorker(context: Context): Promise<Runner> {
       free_abandoned_jobs: () => freeAbandonedJobs(context),
     },
   });
+}
+
+async function runUntilStopped(context: Context, signal: AbortSignal): Promise<void> {
+  const runner = await startRunner(context);
+  // stop() rejects if the runner is already stopping by itself.
+  const listener = addAbortListener(signal, () => runner.stop().catch(() => undefined));
+  await runner.promise;
+  listener[Symbol.dispose]();
+}
+
+/** A runner stops permanently when it cannot store a job's result, so it is restarted. */
+async function superviseRunner(context: Context, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      await runUntilStopped(context, signal);
+    } catch (error) {
+      context.log.warn({ error }, 'job runner failed to start');
+    }
+    if (!signal.aborted) await sleep(RESTART_DELAY);
+  }
+}
+
+/** Runs jobs in the background. Returns a function that stops after the running jobs finish. */
+export function startWorker(context: Context): () => Promise<void> {
+  const controller = new AbortController();
+  const supervision = superviseRunner(context, controller.signal);
+  return async () => {
+    controller.abort();
+    await supervision;
+  };
 }

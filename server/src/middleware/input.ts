@@ -1,9 +1,25 @@
-import type { Request, RequestHandler } from 'express';
+import { json, type Request, type RequestHandler } from 'express';
 import multer from 'multer';
 import { id } from '@tanawub/shared/fields';
 import { Refusal, type RefusalCode } from '@tanawub/shared/refusals';
 
+const MAX_JSON_DEPTH = 16;
+
 export const idOf = (req: Request) => id.parse(req.params.id);
+
+function exceedsDepth(value: unknown, maxDepth: number): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return maxDepth === 0 || Object.values(value).some((child) => exceedsDepth(child, maxDepth - 1));
+}
+
+/** Parses a JSON body of at most `maxBytes` and MAX_JSON_DEPTH levels. */
+export function parseJsonBody(maxBytes: number): RequestHandler {
+  const parseJson = json({ limit: maxBytes });
+  return (req, res, next) =>
+    parseJson(req, res, (error: unknown) => {
+      next(exceedsDepth(req.body, MAX_JSON_DEPTH) ? new Refusal('invalid_input') : error);
+    });
+}
 
 /** Reads a multipart form with one `file` into memory. */
 export function acceptFile(maxBytes: number, tooLarge: RefusalCode): RequestHandler {

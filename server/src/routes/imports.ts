@@ -1,4 +1,4 @@
-import { json, Router, type Request } from 'express';
+import { Router, type Request } from 'express';
 import {
   IMPORT_MAX_BYTES,
   importDraft,
@@ -7,7 +7,7 @@ import {
 } from '@tanawub/shared/imports';
 import type { Context } from '../context';
 import { officerOf, only } from '../middleware/caller';
-import { acceptFile, fileOf } from '../middleware/input';
+import { acceptFile, fileOf, parseJsonBody } from '../middleware/input';
 import { applyImport, listImports } from '../services/imports/apply';
 import { previewImport } from '../services/imports/plan';
 import { readRosterFile } from '../services/imports/read-file';
@@ -26,7 +26,7 @@ function draftOf(req: Request): ImportDraft {
 export function importRoutes(context: Context): Router {
   const router = Router();
   const file = acceptFile(IMPORT_MAX_BYTES, 'file_too_large');
-  const rows = json({ limit: 4 * IMPORT_MAX_BYTES });
+  const rows = parseJsonBody(4 * IMPORT_MAX_BYTES);
 
   router.get('/imports', only(officerOf), async (_req, res) => {
     res.json({ imports: await listImports(context) });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { monthOf } from '@tanawub/shared/time';
 import { askSwap } from '../builders';
 import { csv, importerFor } from '../imports';
 
@@ -29,7 +30,9 @@ export const rosterRoutes = [
   [
     'GET /shifts',
     'ownerOrOfficer',
-    ({ group }) => ({ query: { groupId: group.id, month: '2027-02' } }),
+    ({ world, group }) => ({
+      query: { groupId: group.id, month: monthOf(world.context.clock().toISOString()) },
+    }),
   ],
   ['GET /shifts/mine', 'member'],
   [

@@ -1,0 +1,80 @@
+import fc from 'fast-check';
+import { expect } from 'vitest';
+import { buildApp } from '@tanawub/server/app';
+import { askSwap } from '../support/builders';
+import { test } from '../support/server-test';
+import { clientFor } from '../support/world';
+
+const CACHED_PATHS = ['/shifts', '/swaps'];
+
+/** Each write can be refused, which is also a valid step. */
+const writes = {
+  addShift: ({ officer, user, group }) =>
+    officer.post('/shifts', {
+      groupId: group.id,
+      assigneeId: user.memberId,
+      date: '2027-03-01',
+      start: '08:00',
+      end: '20:00',
+      location: 'Emergency',
+    }),
+  reassignShift: ({ officer, user, shift }) =>
+    officer.patch(`/shifts/${shift.id}`, { assigneeId: user.memberId }),
+  requestSwap: ({ assignee, shift, user }) => askSwap(assignee, shift, user),
+  async acceptSwaps({ user }) {
+    const { swaps = [] } = (await user.get('/swaps')).body;
+    for (const { id } of swaps) await user.post(`/swaps/${id}/accept`);
+  },
+  async renameMember({ officer, user }) {
+    const { body: record } = await officer.get(`/members/${user.memberId}`);
+    await officer.put(`/members/${record.id}`, { ...record, fullName: `${record.fullName}x` });
+  },
+  moveMember: ({ officer, user, group }) =>
+    officer.post('/members/move', { memberIds: [user.memberId], groupId: group.id }),
+  async toggleSuspension({ officer, user }) {
+    const { status } = (await user.get('/account')).body;
+    await officer.post(`/users/${user.id}/${status === 'active' ? 'suspend' : 'restore'}`);
+  },
+};
+
+const stepArbitrary = fc.record({
+  writeName: fc.constantFrom(...Object.keys(writes), 'requestSwap', 'requestSwap'),
+  userIndex: fc.nat(5),
+  groupIndex: fc.nat(2),
+  shiftIndex: fc.nat(5),
+});
+
+test('cached rosters and swap lists equal uncached ones after every write', async ({ world }) => {
+  const officer = await world.officer();
+  const groups = [await world.group('A'), await world.group('B'), await world.group('C')];
+  const users = await Promise.all(
+    [0, 1, 2, 3, 4, 5].map((index) => world.member(groups[0], `Member ${index}`)),
+  );
+  const shifts = await Promise.all(users.map((user) => world.shift(user, '2027-03-10')));
+  for (const index of [0, 2, 4])
+    await askSwap(users[index], shifts[index], users[index + 1]).expect(201);
+
+  for (const step of fc.sample(stepArbitrary, { seed: 8, numRuns: 90, unbiased: true })) {
+    const [shift] = await world.sql('select * from shifts where id = $1', [
+      shifts[step.shiftIndex].id,
+    ]);
+    const assignee = users.find((user) => user.memberId === shift.assignee_id);
+    await writes[step.writeName]({
+      officer,
+      shift,
+      assignee,
+      user: users[step.userIndex],
+      group: groups[step.groupIndex],
+    });
+
+    const uncachedApp = buildApp(world.context, 0);
+    for (const user of users) {
+      for (const path of CACHED_PATHS) {
+        const expectedResponse = await clientFor(uncachedApp, user.session.token).get(path);
+        expect((await user.get(path)).body, `${path} after ${step.writeName}`).toEqual(
+          expectedResponse.body,
+        );
+      }
+    }
+  }
+});

@@ -1,0 +1,33 @@
+import { expect } from 'vitest';
+import { drainJobQueue, dumpTables } from '../support/database';
+import { routes } from '../support/routes';
+import { createRouteFixture, prepareRequest, sendRequest } from '../support/routes/fixture';
+import { outcome, sharedWorldTest as test } from '../support/server-test';
+
+// Each of these sends a new code by design, so the app does not retry them.
+const CODE_ROUTES = ['POST /auth/forgot', 'POST /auth/resend'];
+const TIMESTAMP_PATTERN = /\d{4}-\d\d-\d\d \d\d:[\d:.]+/g;
+
+const writeRoutes = routes.filter(
+  ({ name }) => !name.startsWith('GET') && !CODE_ROUTES.includes(name),
+);
+
+/** Returns the mail count and the stored rows, except sessions and cache revisions. */
+async function captureState(world) {
+  await drainJobQueue(world);
+  const tables = { ...(await dumpTables(world)), sessions: [], group_revisions: [] };
+  const rows = Object.values(tables)
+    .flat()
+    .map((row) => row.replace(TIMESTAMP_PATTERN, ''));
+  return { rows, mailCount: world.mailbox.mails.length };
+}
+
+test.for(writeRoutes)('a retry of $name succeeds and changes nothing', async (route, { world }) => {
+  const request = await prepareRequest(route, await createRouteFixture(world));
+  const firstOutcome = outcome(await sendRequest(world.url, request));
+  expect(firstOutcome).toMatch(/^20[014]$/);
+  const stateAfterFirst = await captureState(world);
+
+  expect(outcome(await sendRequest(world.url, request))).toBe(firstOutcome);
+  expect(await captureState(world)).toEqual(stateAfterFirst);
+});

@@ -1,0 +1,128 @@
+// Random operations of members and officers, with a log of what the servers acknowledged.
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { plusDays } from '@tanawub/shared/time';
+import { clientFor } from './world';
+
+/** `randomValues` are consumed in order. `servers` can change while the workload runs. */
+export function createWorkload({ servers, group, members, activities, randomValues }) {
+  const acknowledged = { assignments: [], seats: new Set() };
+  let randomIndex = 0;
+  let importCount = 0;
+  let retryCount = 0;
+
+  const pickRandom = (items) =>
+    items[randomValues[randomIndex++ % randomValues.length] % items.length];
+
+  /** Repeats the request on random servers until one responds, as the app does. */
+  async function sendUntilAnswered(user, method, path, body?) {
+    for (;;) {
+      const client = clientFor(pickRandom(servers).url, user.session.token);
+      const response = await client[method](path, body).catch(() => undefined);
+      if (response && response.status < 500) return response;
+      retryCount++;
+      await sleep(20);
+    }
+  }
+
+  const readShifts = async (user) =>
+    (await sendUntilAnswered(user, 'get', `/shifts?groupId=${group.id}`)).body.shifts;
+
+  function recordAssignment({ id, version, assigneeId }) {
+    acknowledged.assignments.push({ id, version, assigneeId });
+  }
+
+  async function requestSwap(member) {
+    const shifts = await readShifts(member);
+    const colleague = pickRandom(members.filter((other) => other !== member));
+    const listShifts = (user) => shifts.filter((shift) => shift.assigneeId === user.memberId);
+    await sendUntilAnswered(member, 'post', '/swaps', {
+      id: randomUUID(),
+      toUserId: colleague.id,
+      fromShiftId: pickRandom(listShifts(member))?.id,
+      toShiftId: pickRandom([undefined, ...listShifts(colleague)])?.id,
+    });
+  }
+
+  async function answerSwap(member, answer) {
+    const { swaps } = (await sendUntilAnswered(member, 'get', '/swaps')).body;
+    const partyField = answer === 'cancel' ? 'fromUserId' : 'toUserId';
+    const swap = pickRandom(
+      swaps.filter((item) => item.status === 'pending' && item[partyField] === member.id),
+    );
+    if (!swap) return requestSwap(member);
+
+    const response = await sendUntilAnswered(member, 'post', `/swaps/${swap.id}/${answer}`);
+    if (!response.ok || answer !== 'accept') return;
+    const { fromShift, toShift, fromMemberId, toMemberId } = swap;
+    recordAssignment({ id: fromShift.id, version: fromShift.version + 1, assigneeId: toMemberId });
+    if (toShift)
+      recordAssignment({ id: toShift.id, version: toShift.version + 1, assigneeId: fromMemberId });
+  }
+
+  async function toggleRegistration(member) {
+    const activity = pickRandom(activities);
+    const seat = `${activity.id} ${member.id}`;
+    const isRegistered = acknowledged.seats.has(seat);
+    const response = await sendUntilAnswered(
+      member,
+      isRegistered ? 'delete' : 'post',
+      `/activities/${activity.id}/register`,
+    );
+    if (!response.ok) return;
+    if (isRegistered) acknowledged.seats.delete(seat);
+    else acknowledged.seats.add(seat);
+  }
+
+  async function reassignShift(officer) {
+    const { id, version } = pickRandom(await readShifts(officer));
+    const response = await sendUntilAnswered(officer, 'patch', `/shifts/${id}`, {
+      version,
+      assigneeId: pickRandom(members).memberId,
+    });
+    if (response.ok) recordAssignment(response.body);
+  }
+
+  async function importShift(officer) {
+    const date = plusDays('2046-01-01', importCount++);
+    const { fullName, memberId } = pickRandom(members);
+    const fileRows = [
+      {
+        line: 2,
+        date,
+        start: '08:00',
+        end: '20:00',
+        location: `Ward ${date}`,
+        memberName: fullName,
+      },
+    ];
+    const draft = { groupId: group.id, fileName: 'roster.csv', fileRows };
+    const { basis } = (await sendUntilAnswered(officer, 'post', '/imports/preview', draft)).body;
+    const response = await sendUntilAnswered(officer, 'post', '/imports', {
+      ...draft,
+      basis,
+      id: randomUUID(),
+    });
+    if (!response.ok) return;
+    const { id } = (await readShifts(officer)).find((shift) => shift.date === date);
+    recordAssignment({ id, version: 1, assigneeId: memberId });
+  }
+
+  const memberOperations = [
+    requestSwap,
+    requestSwap,
+    toggleRegistration,
+    ...['accept', 'accept', 'decline', 'cancel'].map(
+      (answer) => (member) => answerSwap(member, answer),
+    ),
+  ];
+  const officerOperations = [reassignShift, reassignShift, reassignShift, importShift];
+
+  return {
+    acknowledged,
+    recordAssignment,
+    getRetryCount: () => retryCount,
+    runRandomOperation: (user) =>
+      pickRandom(user.role === 'officer' ? officerOperations : memberOperations)(user),
+  };
+}
