@@ -15,13 +15,13 @@ import { cardRoutes } from './routes/cards';
 import { documentRoutes } from './routes/documents';
 import { createGroupRouter } from './routes/groups';
 import { healthRoutes } from './routes/health';
-import { importRoutes } from './routes/imports';
+import { createImportRouter } from './routes/imports';
 import { mediaRoutes } from './routes/media';
 import { createMemberRouter } from './routes/members';
 import { newsRoutes } from './routes/news';
 import { createPrivacyRouter } from './routes/privacy';
-import { rosterRoutes } from './routes/roster';
-import { swapRoutes } from './routes/swaps';
+import { createRosterRouter } from './routes/roster';
+import { createSwapRouter } from './routes/swaps';
 import { createUserRouter } from './routes/users';
 
 const MAX_JSON_BYTES = 256 * 1024;
@@ -35,10 +35,10 @@ export function buildApp(context: Context, trustedProxies: number): Express {
   app.use(healthRoutes(context));
   app.use(identifyCaller(context));
   // Imports read their own, larger bodies, once they know that the sender is an officer.
-  app.use(importRoutes(context));
+  app.use(createImportRouter(context));
   app.use(parseJsonBody(MAX_JSON_BYTES));
-  app.use(rosterRoutes(context));
-  app.use(swapRoutes(context));
+  app.use(createRosterRouter(context));
+  app.use(createSwapRouter(context));
   app.use(createAuthRouter(context));
   app.use(createAccountRouter(context));
   app.use(createGroupRouter(context));

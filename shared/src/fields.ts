@@ -6,7 +6,7 @@ export const id = z.uuid().toLowerCase();
 const storableString = z
   .string()
   .regex(/^[^\0]*$/)
-  .overwrite((value) => value.replace(/\p{Surrogate}/gu, '\uFFFD'));
+  .overwrite((value) => value.replace(/[\uD800-\uDFFF]/gu, '\uFFFD'));
 
 /** Text that is not trimmed. */
 export const text = (max: number) => storableString.max(max);

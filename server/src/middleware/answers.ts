@@ -1,7 +1,6 @@
-import type { Request, RequestHandler, Response } from 'express';
+import type { RequestHandler } from 'express';
 import { SERVER_TIME_HEADER, UTC_OFFSET_HEADER } from '@tanawub/shared/time';
 import type { Context } from '../context';
-import type { TaggedAnswer } from '../services/revision-cache';
 
 /**
  * Gives every answer the server's clock, by which the app also tells it from a captive portal's.
@@ -16,11 +15,3 @@ export const stampAnswers =
     res.setHeader('Cache-Control', 'no-store');
     next();
   };
-
-/** Not `req.fresh`, which ignores a matching tag when the client also bypasses its own cache. */
-export function sendTagged(req: Request, res: Response, answer: TaggedAnswer): void {
-  const etag = `W/"${answer.tag}"`;
-  res.setHeader('ETag', etag);
-  if (req.headers['if-none-match'] === etag) res.status(304).end();
-  else res.type('json').send(answer.body());
-}

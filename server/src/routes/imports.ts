@@ -13,7 +13,7 @@ import { previewImport } from '../services/imports/plan';
 import { readRosterFile } from '../services/imports/read-file';
 
 /** The first preview sends the file. Later ones send its rows back, with the officer's choices. */
-function draftOf(req: Request): ImportDraft {
+function parseImportDraft(req: Request): ImportDraft {
   if (req.is('json')) return importDraft.parse(req.body);
   const { originalname, buffer } = fileOf(req);
   return importDraft.parse({
@@ -23,7 +23,7 @@ function draftOf(req: Request): ImportDraft {
   });
 }
 
-export function importRoutes(context: Context): Router {
+export function createImportRouter(context: Context): Router {
   const router = Router();
   const file = acceptFile(IMPORT_MAX_BYTES, 'file_too_large');
   const rows = parseJsonBody(4 * IMPORT_MAX_BYTES);
@@ -33,7 +33,7 @@ export function importRoutes(context: Context): Router {
   });
 
   router.post('/imports/preview', only(officerOf), file, rows, async (req, res) => {
-    res.json(await previewImport(context, draftOf(req)));
+    res.json(await previewImport(context, parseImportDraft(req)));
   });
 
   router.post('/imports', only(officerOf), rows, async (req, res) => {

@@ -1,20 +1,25 @@
 import { Router } from 'express';
 import { newShiftInput, noteInput, rosterFilter, shiftEditInput } from '@tanawub/shared/roster';
 import type { Context } from '../context';
-import { sendTagged } from '../middleware/answers';
 import { callerOf, memberOf, officerOf, only } from '../middleware/caller';
+import { getClientTag, sendTagged } from '../middleware/etag';
 import { idOf } from '../middleware/input';
 import { addShift, cancelShift, editShift } from '../services/roster/edit';
 import { listNotes, saveNote } from '../services/roster/notes';
 import { readOwnShifts } from '../services/roster/own-shifts';
 import { createRosterReader } from '../services/roster/read';
 
-export function rosterRoutes(context: Context): Router {
+export function createRosterRouter(context: Context): Router {
   const router = Router();
   const readRoster = createRosterReader(context);
 
   router.get('/shifts', async (req, res) => {
-    sendTagged(req, res, await readRoster(callerOf(req), rosterFilter.parse(req.query)));
+    const roster = await readRoster(
+      callerOf(req),
+      rosterFilter.parse(req.query),
+      getClientTag(req),
+    );
+    sendTagged(req, res, roster);
   });
 
   router.get('/shifts/mine', async (req, res) => {

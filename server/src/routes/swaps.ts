@@ -1,19 +1,19 @@
 import { Router } from 'express';
 import { swapAnswers, swapInput } from '@tanawub/shared/swaps';
 import type { Context } from '../context';
-import { sendTagged } from '../middleware/answers';
-import { callerOf, memberOf } from '../middleware/caller';
+import { callerOf, memberOf, only } from '../middleware/caller';
+import { getClientTag, sendTagged } from '../middleware/etag';
 import { idOf } from '../middleware/input';
 import { answerSwap } from '../services/swaps/answer';
 import { createSwapsReader } from '../services/swaps/read';
 import { requestSwap } from '../services/swaps/request';
 
-export function swapRoutes(context: Context): Router {
+export function createSwapRouter(context: Context): Router {
   const router = Router();
   const readSwaps = createSwapsReader(context);
 
-  router.get('/swaps', async (req, res) => {
-    sendTagged(req, res, await readSwaps(memberOf(req).id, callerOf(req).revision));
+  router.get('/swaps', only(memberOf), async (req, res) => {
+    sendTagged(req, res, await readSwaps(callerOf(req), getClientTag(req)));
   });
 
   router.post('/swaps', async (req, res) => {

@@ -1,31 +1,48 @@
 import { LRUCache } from 'lru-cache';
 
-/** An answer that is already JSON, with a tag that changes when its content does. */
-export interface TaggedAnswer {
+const MAX_TAG_COUNT = 30_000;
+
+export interface TaggedResponse {
+  /** Changes exactly when the content does. */
   tag: string;
-  body(): Buffer;
+  /** The JSON body. It can be absent when `tag` equals the tag that the client sent. */
+  chunks?: Buffer[];
 }
 
 /**
- * Remembers what was built for a key for as long as its revision holds. Revisions are read from
- * the database with each request, so several servers never serve each other's stale answers.
+ * Caches a value per key until its revision changes. Callers read the revision from the database
+ * on each request, so the cache is consistent across servers. A tag outlives its evicted value.
  */
-export function createRevisionCache<Value extends { size: number }>(megabytes: number) {
+export function createRevisionCache<Value extends { tag: string; size: number }>(
+  maxMegabytes: number,
+) {
+  const tags = new LRUCache<string, { revision: string; tag: string }>({ max: MAX_TAG_COUNT });
   const entries = new LRUCache<string, { revision: string; value: Promise<Value> }>({
-    maxSize: megabytes * 2 ** 20,
+    maxSize: maxMegabytes * 2 ** 20,
   });
 
-  return (key: string, revision: string, build: () => Promise<Value>): Promise<Value> => {
-    const known = entries.get(key);
-    if (known?.revision === revision) return known.value;
+  return {
+    findTag(key: string, revision: string): string | undefined {
+      const cached = tags.get(key);
+      return cached?.revision === revision ? cached.tag : undefined;
+    },
 
-    // The promise goes in at once, so a whole group asking together causes one build.
-    const entry = { revision, value: build() };
-    entries.set(key, entry, { size: 1 });
-    entry.value.then(
-      ({ size }) => entries.peek(key) === entry && entries.set(key, { ...entry }, { size }),
-      () => entries.delete(key),
-    );
-    return entry.value;
+    loadValue(key: string, revision: string, buildValue: () => Promise<Value>): Promise<Value> {
+      const cached = entries.get(key);
+      if (cached?.revision === revision) return cached.value;
+
+      // The promise is stored at once, so that concurrent requests share one build.
+      const entry = { revision, value: buildValue() };
+      entries.set(key, entry, { size: 1 });
+      entry.value.then(
+        ({ tag, size }) => {
+          tags.set(key, { revision, tag });
+          // LRUCache updates an entry's size only when its value is a different object.
+          if (entries.peek(key) === entry) entries.set(key, { ...entry }, { size });
+        },
+        () => entries.delete(key),
+      );
+      return entry.value;
+    },
   };
 }

@@ -11,9 +11,10 @@ import { groupRevisions, groups, members } from '../../db/schema/members';
 import { shifts } from '../../db/schema/roster';
 import type { Caller } from '../accounts/sessions';
 import { digest } from '../digest';
-import { createRevisionCache, type TaggedAnswer } from '../revision-cache';
+import { createRevisionCache, type TaggedResponse } from '../revision-cache';
 
-const CACHE_MEGABYTES = 48;
+const CACHE_MEGABYTES = 24;
+const JSON_END = ']}';
 
 const { cancelled, imported, ...shiftColumns } = getTableColumns(shifts);
 
@@ -60,28 +61,27 @@ async function loadRoster({ db }: Context, { groupId, from, until }: Period) {
 }
 
 /**
- * A group's roster as bytes that all its members share. The list of shifts comes last and is left
- * open, so that each reader's answer only adds their own shifts in other groups and closes it.
+ * Serializes a roster once for all members of its group. `prefix` ends inside the `shifts` array,
+ * and each member's suffix appends their shifts in other groups and closes the JSON.
  */
 async function encodeRoster(context: Context, period: Period) {
   const { roster, elsewhere } = await loadRoster(context, period);
   const json = JSON.stringify(roster);
-  const closing = ']}';
-  const shared = Buffer.from(json.slice(0, -closing.length));
-  const away = groupBy(elsewhere, (shift) => shift.assigneeId);
-  const awayJson = JSON.stringify(elsewhere);
-  const tag = digest(json + awayJson);
+  const elsewhereJson = JSON.stringify(elsewhere);
+  const separator = roster.shifts.length > 0 ? ',' : '';
 
+  const suffixesByMemberId = new Map<string, string>();
+  for (const [memberId, memberShifts] of groupBy(elsewhere, (shift) => shift.assigneeId)) {
+    suffixesByMemberId.set(
+      memberId,
+      separator + JSON.stringify(memberShifts).slice(1, -1) + JSON_END,
+    );
+  }
   return {
-    size: shared.length + 2 * awayJson.length,
-    answerFor: (memberId: string): TaggedAnswer => ({
-      tag: tag + memberId,
-      body() {
-        const own = JSON.stringify(away.get(memberId) ?? []).slice(1, -1);
-        const comma = own && roster.shifts.length > 0 ? ',' : '';
-        return Buffer.concat([shared, Buffer.from(comma + own + closing)]);
-      },
-    }),
+    tag: digest(json + elsewhereJson),
+    size: json.length + 2 * elsewhereJson.length,
+    prefix: Buffer.from(json.slice(0, -JSON_END.length)),
+    suffixesByMemberId,
   };
 }
 
@@ -101,19 +101,30 @@ async function scopeOf({ db }: Context, { user, revision }: Caller, groupId?: st
 }
 
 export function createRosterReader(context: Context) {
-  const remember = createRevisionCache<Awaited<ReturnType<typeof encodeRoster>>>(CACHE_MEGABYTES);
+  const cache = createRevisionCache<Awaited<ReturnType<typeof encodeRoster>>>(CACHE_MEGABYTES);
 
-  /** One month, or by default everything from the first day of last month. */
-  return async (caller: Caller, filter: RosterFilter): Promise<TaggedAnswer> => {
+  /** Reads `filter.month`, or by default everything from the first day of last month. */
+  return async (
+    caller: Caller,
+    filter: RosterFilter,
+    clientTag?: string,
+  ): Promise<TaggedResponse> => {
     const { groupId, memberId, revision } = await scopeOf(context, caller, filter.groupId);
-    const first = filter.month ?? plusMonths(monthOf(context.zone.dayOf(context.clock())), -1);
-    const encoded = await remember(`${groupId} ${filter.month}`, `${revision} ${first}`, () =>
+    const firstMonth = filter.month ?? plusMonths(monthOf(context.zone.dayOf(context.clock())), -1);
+    const cacheKey = `${groupId} ${filter.month}`;
+    const cacheRevision = `${revision} ${firstMonth}`;
+
+    const cachedTag = cache.findTag(cacheKey, cacheRevision);
+    if (cachedTag && cachedTag + memberId === clientTag) return { tag: clientTag };
+
+    const { tag, prefix, suffixesByMemberId } = await cache.loadValue(cacheKey, cacheRevision, () =>
       encodeRoster(context, {
         groupId,
-        from: `${first}-01`,
-        until: filter.month && `${plusMonths(first, 1)}-01`,
+        from: `${firstMonth}-01`,
+        until: filter.month && `${plusMonths(firstMonth, 1)}-01`,
       }),
     );
-    return encoded.answerFor(memberId);
+    const suffix = Buffer.from(suffixesByMemberId.get(memberId) ?? JSON_END);
+    return { tag: tag + memberId, chunks: [prefix, suffix] };
   };
 }

@@ -5,10 +5,11 @@ import type { Context } from '../../context';
 import { one } from '../../db/rows';
 import { members } from '../../db/schema/members';
 import { swaps, type RecordedShift } from '../../db/schema/swaps';
+import type { Caller } from '../accounts/sessions';
 import { digest } from '../digest';
-import { createRevisionCache, type TaggedAnswer } from '../revision-cache';
+import { createRevisionCache, type TaggedResponse } from '../revision-cache';
 
-const CACHE_MEGABYTES = 16;
+const CACHE_MEGABYTES = 1;
 const MOST_LISTED = 200;
 
 const requester = alias(members, 'requester');
@@ -38,7 +39,7 @@ export async function getSwap(context: Context, id: string): Promise<Swap> {
 }
 
 export function createSwapsReader(context: Context) {
-  const remember = createRevisionCache<TaggedAnswer & { size: number }>(CACHE_MEGABYTES);
+  const cache = createRevisionCache<TaggedResponse & { size: number }>(CACHE_MEGABYTES);
   const reader = sql.placeholder('userId');
   const statement = selectSwaps(context)
     .where(or(eq(swaps.fromUserId, reader), eq(swaps.toUserId, reader)))
@@ -47,10 +48,15 @@ export function createSwapsReader(context: Context) {
     .limit(MOST_LISTED)
     .prepare('list_swaps');
 
-  return (userId: string, revision: string | null): Promise<TaggedAnswer> =>
-    remember(userId, String(revision), async () => {
-      const rows = await statement.execute({ userId });
-      const json = JSON.stringify({ swaps: rows.map((row) => present(context, row)) });
-      return { tag: digest(json), size: 2 * json.length, body: () => Buffer.from(json) };
-    });
+  async function encodeSwaps(userId: string) {
+    const rows = await statement.execute({ userId });
+    const json = JSON.stringify({ swaps: rows.map((row) => present(context, row)) });
+    return { tag: digest(json), size: json.length, chunks: [Buffer.from(json)] };
+  }
+
+  return async ({ user, revision }: Caller, clientTag?: string): Promise<TaggedResponse> => {
+    const cachedTag = cache.findTag(user.id, String(revision));
+    if (cachedTag && cachedTag === clientTag) return { tag: cachedTag };
+    return cache.loadValue(user.id, String(revision), () => encodeSwaps(user.id));
+  };
 }

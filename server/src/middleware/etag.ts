@@ -1,0 +1,19 @@
+import type { Request, Response } from 'express';
+import type { TaggedResponse } from '../services/revision-cache';
+
+/** `req.fresh` is not used, because it ignores If-None-Match beside `Cache-Control: no-cache`. */
+export function getClientTag(req: Request): string | undefined {
+  return /"(.+)"/.exec(req.headers['if-none-match'] ?? '')?.[1];
+}
+
+export function sendTagged(req: Request, res: Response, { tag, chunks }: TaggedResponse): void {
+  res.setHeader('ETag', `W/"${tag}"`);
+  if (!chunks || tag === getClientTag(req)) {
+    res.status(304).end();
+    return;
+  }
+  const byteCount = chunks.reduce((total, chunk) => total + chunk.length, 0);
+  res.type('json').setHeader('Content-Length', byteCount);
+  for (const chunk of chunks) res.write(chunk);
+  res.end();
+}
