@@ -4,7 +4,7 @@ import { one } from '@tanawub/server/db/rows';
 import { users } from '@tanawub/server/db/schema/accounts';
 import { groups, members } from '@tanawub/server/db/schema/members';
 import { selectUsers } from '@tanawub/server/services/accounts/users';
-import { searchable } from '@tanawub/server/services/members/search';
+import { addDerivedColumns } from '@tanawub/server/services/members/search';
 import { isActiveMember, isOfficer, type ActiveMember } from '@tanawub/shared/accounts';
 import { plainWords } from '@tanawub/shared/spelling';
 import { DAY } from '@tanawub/shared/time';
@@ -51,7 +51,7 @@ export async function seedPeople({ db, clock }: Context) {
       .insert(members)
       .values(
         names.map((fullName, index) =>
-          searchable({
+          addDerivedColumns({
             fullName,
             groupId,
             memberStatus: index % 5 === 4 ? ('assistant' as const) : ('resident' as const),

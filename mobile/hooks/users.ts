@@ -6,6 +6,7 @@ import {
   getApplicants,
   getOfficers,
   getReviewCounts,
+  getSuggestedMembers,
   linkAccount,
   linkAccounts,
 } from '@/lib/api/users';
@@ -23,6 +24,9 @@ export const useApplicants = (status: ApplicantFilter['status']) =>
   usePagedQuery(['members', 'applicants', status], (api, offset) =>
     getApplicants(api, { status, offset }),
   );
+
+export const useSuggestedMembers = (userId: string) =>
+  useLiveQuery(['members', 'suggestions', userId], (api) => getSuggestedMembers(api, userId));
 
 export const useOfficers = () => useLiveQuery(['members', 'officers'], getOfficers);
 

@@ -35,7 +35,7 @@ export type Routes = {
   Calendar: undefined;
   Officer: undefined;
   Applicants: undefined;
-  Applicant: { account: AccountSummary; suggestions: Member[] };
+  Applicant: { account: AccountSummary };
   Members: undefined;
   /** `initialMember` is shown until the record has been fetched. */
   Member: { memberId: string; initialMember?: MemberWithAccount };

@@ -47,10 +47,11 @@ export const moveInput = z.object({
 });
 export type MoveInput = z.infer<typeof moveInput>;
 
-/** An account with no member record, and the unlinked records with a similar name. */
+export const suggestionList = z.object({ members: z.array(member) });
+
+/** An account with a submitted profile and no member record. */
 export const applicant = accountSummary.extend({
-  suggestions: z.array(member),
-  /** Set only if one record and one applicant have this name, and their groups are equal. */
+  /** Set only if the applicant's group has one unlinked record and one applicant with this name. */
   exactMatch: member.nullable(),
 });
 export type Applicant = z.infer<typeof applicant>;

@@ -40,6 +40,18 @@ describe('exactMatch', () => {
   );
 });
 
+test('an unlinked record with a similar name is suggested', async ({
+  world,
+  ward: { group, officer },
+}) => {
+  const record = await world.record(group, 'Nadia Mernissi');
+  await world.member(group, 'Nadia Mernissi');
+  const { id } = await world.createApplicant('MERNISI Nadia');
+  expect((await officer.get(`/users/${id}/suggestions`)).body.members).toMatchObject([
+    { id: record.id },
+  ]);
+});
+
 describe('linking several accounts', () => {
   const createLink = async (world, group, name) => ({
     userId: (await world.createApplicant(name)).id,

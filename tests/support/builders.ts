@@ -3,7 +3,7 @@ import { hash } from '@node-rs/argon2';
 import { users } from '@tanawub/server/db/schema/accounts';
 import { groups, members } from '@tanawub/server/db/schema/members';
 import { openSession } from '@tanawub/server/services/accounts/sessions';
-import { searchable } from '@tanawub/server/services/members/search';
+import { addDerivedColumns } from '@tanawub/server/services/members/search';
 import { storeShifts } from '@tanawub/server/services/roster/store';
 import { writeRoster } from '@tanawub/server/services/roster/write';
 
@@ -24,7 +24,7 @@ export function buildersFor(context, clientFor) {
   const record = (inGroup, fullName, more = {}) =>
     insert(
       members,
-      searchable({ groupId: inGroup.id, fullName, memberStatus: 'resident', ...more }),
+      addDerivedColumns({ groupId: inGroup.id, fullName, memberStatus: 'resident', ...more }),
     );
 
   /** A signed-in user: their fields, their token, and methods that call the API as them. */

@@ -81,7 +81,6 @@ export function ApplicantsScreen({ navigation }: ScreenProps<'Applicants'>) {
                 onOpen={() =>
                   navigation.navigate('Applicant', {
                     account: applicant,
-                    suggestions: applicant.suggestions,
                   })
                 }
               />

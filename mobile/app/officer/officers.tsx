@@ -17,7 +17,7 @@ export function OfficersScreen({ navigation }: ScreenProps<'Officers'>) {
 
   function openOfficer(account: AccountSummary) {
     if (account.memberId) navigation.navigate('Member', { memberId: account.memberId });
-    else navigation.navigate('Applicant', { account, suggestions: [] });
+    else navigation.navigate('Applicant', { account });
   }
 
   return (

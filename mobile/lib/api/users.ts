@@ -3,6 +3,7 @@ import {
   accountSummary,
   applicantList,
   reviewCounts,
+  suggestionList,
   type AccountAction,
   type AccountLink,
   type ApplicantFilter,
@@ -14,6 +15,9 @@ export const getReviewCounts = (api: Api) => api.get(reviewCounts, '/review-coun
 
 export const getApplicants = async (api: Api, filter: ApplicantFilter) =>
   (await api.get(applicantList, '/users/applicants', filter)).users;
+
+export const getSuggestedMembers = async (api: Api, userId: string) =>
+  (await api.get(suggestionList, `/users/${userId}/suggestions`)).members;
 
 export const getOfficers = async (api: Api) =>
   (await api.get(accountList, '/users/officers')).users;

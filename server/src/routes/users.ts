@@ -9,7 +9,7 @@ import type { Context } from '../context';
 import { officerOf, only } from '../middleware/caller';
 import { idOf } from '../middleware/input';
 import { applyAccountAction } from '../services/members/account-actions';
-import { listApplicants } from '../services/members/applicants';
+import { listApplicants, suggestMembers } from '../services/members/applicants';
 import { listOfficers } from '../services/members/officers';
 import { getReviewCounts } from '../services/members/review-counts';
 import { linkAccount, linkAccounts } from '../services/members/verification';
@@ -28,6 +28,10 @@ export function createUserRouter(context: Context): Router {
 
   router.get('/users/officers', only(officerOf), async (_req, res) => {
     res.json({ users: await listOfficers(context) });
+  });
+
+  router.get('/users/:id/suggestions', only(officerOf), async (req, res) => {
+    res.json({ members: await suggestMembers(context, idOf(req)) });
   });
 
   router.post('/users/link', only(officerOf), async (req, res) => {

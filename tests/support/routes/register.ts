@@ -51,6 +51,7 @@ export const registerRoutes = [
   ['GET /review-counts', 'officer'],
   ['GET /users/applicants', 'officer', () => ({ query: { status: 'pending', offset: 0 } })],
   ['GET /users/officers', 'officer'],
+  ['GET /users/:id/suggestions', 'officer', ({ member }) => ({ id: member.id })],
   [
     'POST /users/link',
     'officer',

@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { monthOf } from '@tanawub/shared/time';
+import { monthOf, plusDays } from '@tanawub/shared/time';
 import { askSwap } from '../builders';
 import { csv, importerFor } from '../imports';
 
 // Later than the clock of a test world, and than the real clock of a release server.
 const FUTURE_DATE = '2045-03-14';
-const IMPORT_DATE = '2046-03-14';
-const rosterFile = Buffer.from(csv(`${IMPORT_DATE},08:00,20:00,Emergency,Placeholder Name`));
+let rosterFileCount = 0;
+
+/** Each file has its own date, so that one import does not outdate the preview of another. */
+function createRosterFile() {
+  const date = plusDays('2046-01-01', rosterFileCount++);
+  return Buffer.from(csv(`${date},08:00,20:00,Emergency,Unknown Name`));
+}
 
 const createShift = (world, assignee) => world.shift(assignee, FUTURE_DATE);
 
@@ -20,7 +25,7 @@ async function createSwap(world, requester, recipient) {
 async function prepareImport({ officer, group, member }) {
   const choices = { rows: { 2: { memberId: member.memberId } } };
   const { fileName, fileRows, basis } = await importerFor(officer, group).preview(
-    rosterFile,
+    createRosterFile(),
     choices,
   );
   return { body: { id: randomUUID(), groupId: group.id, fileName, fileRows, basis, choices } };
@@ -104,7 +109,7 @@ export const rosterRoutes = [
   [
     'POST /imports/preview',
     'officer',
-    ({ group }) => ({ body: { groupId: group.id }, file: rosterFile }),
+    ({ group }) => ({ body: { groupId: group.id }, file: createRosterFile() }),
   ],
   ['POST /imports', 'officer', prepareImport],
 ];

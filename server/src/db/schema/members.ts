@@ -34,9 +34,12 @@ export const members = pgTable(
     memberNumber: text().unique('members_number_unique'),
     /** Name and number without case or accents, to search and sort by. */
     searchText: text().notNull(),
+    /** `nameKey(fullName)`. A change to that function needs a migration that recomputes this. */
+    nameKey: text().notNull(),
   },
   (table) => [
     index('members_group').on(table.groupId),
+    index('members_name').on(table.nameKey),
     index('members_order').on(table.searchText, table.id),
   ],
 );

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eq, ne, or } from 'drizzle-orm';
+import { eq, or } from 'drizzle-orm';
 import { byId, groupBy } from '@tanawub/shared/collections';
 import type { ImportDraft, OpenName } from '@tanawub/shared/imports';
 import { memberInput, type Member } from '@tanawub/shared/members';
@@ -8,7 +8,7 @@ import { among } from '../../db/rows';
 import { members } from '../../db/schema/members';
 import { createNameSearch, nameKey } from '../members/names';
 import { selectMembers } from '../members/read';
-import { searchable } from '../members/search';
+import { addDerivedColumns } from '../members/search';
 
 const PLACEHOLDERS = new Set(
   ',x,xx,xxx,vacant,vacante,poste vacant,libre,à pourvoir,à définir,à confirmer,non attribué,personne,aucun,néant,férié,repos,total,tbd,tba,tbc,n/a,none,open,unassigned,locum,شاغر,شاغرة,غير محدد,لا أحد'
@@ -41,10 +41,13 @@ export async function identifyPeople(
   const inGroup = loaded.filter((member) => member.groupId === groupId);
   const matches = byNameKey(inGroup);
   const suggest = createNameSearch(inGroup);
-  let elsewhere: ReturnType<typeof byNameKey> | undefined;
 
   const keys = new Map(
     [...new Set(fileRows.map((row) => row.memberName))].map((name) => [name, nameKey(name)]),
+  );
+  const unmatchedKeys = [...keys.values()].filter((key) => !matches.has(key));
+  const otherGroupMembers = byNameKey(
+    await selectMembers(executor).where(among(members.nameKey, unmatchedKeys)),
   );
   const assignees = new Map<string, string>();
   const open = new Map<string, OpenName>();
@@ -57,8 +60,7 @@ export async function identifyPeople(
       continue;
     }
 
-    elsewhere ??= byNameKey(await selectMembers(executor).where(ne(members.groupId, groupId)));
-    const otherGroupMatches = namesakes ? [] : (elsewhere.get(key) ?? []);
+    const otherGroupMatches = otherGroupMembers.get(key) ?? [];
     const candidates = namesakes ?? [...otherGroupMatches.slice(0, 3), ...suggest(name)];
     for (const candidate of candidates) known.set(candidate.id, candidate);
     const kind = namesakes ? 'namesakes' : kindOf(name, key);
@@ -78,7 +80,7 @@ export async function identifyPeople(
       memberInput.safeParse({ ...choice, groupId, fullName: name }).data;
     if (record && key) {
       const id = randomUUID();
-      created.set(id, searchable({ ...record, id }));
+      created.set(id, addDerivedColumns({ ...record, id }));
       assignees.set(key, id);
     }
   }

@@ -1,11 +1,14 @@
-import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from '@tanawub/shared/collections';
 import type { Member } from '@tanawub/shared/members';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import { accountSummary, type Applicant, type ApplicantFilter } from '@tanawub/shared/register';
 import type { Context } from '../../context';
+import { among } from '../../db/rows';
 import { users, type UserRow } from '../../db/schema/accounts';
-import { createNameSearch, nameKey } from './names';
+import { members } from '../../db/schema/members';
+import { getUser } from '../accounts/users';
+import { createNameSearch, getNameAffixes, nameKey } from './names';
 import { selectMembers } from './read';
 
 /** Matches the unlinked accounts that have a confirmed address and a submitted profile. */
@@ -18,11 +21,8 @@ export function buildApplicantCondition(status: ApplicantFilter['status']): SQL 
   );
 }
 
-function findExactMatch({ fullName, groupId }: UserRow, suggestions: Member[]): Member | null {
-  const [match, secondMatch] = suggestions.filter(
-    (member) => nameKey(member.fullName) === nameKey(fullName),
-  );
-  return match?.groupId === groupId && !secondMatch ? match : null;
+function getMatchKey({ groupId, fullName }: Pick<UserRow, 'groupId' | 'fullName'>): string {
+  return `${groupId} ${nameKey(fullName)}`;
 }
 
 /** Returns one page of applicants, oldest first. */
@@ -30,24 +30,41 @@ export async function listApplicants(
   { db }: Context,
   { status, offset }: ApplicantFilter,
 ): Promise<Applicant[]> {
-  // All pages are loaded, because two applicants with the same name can be on different pages.
+  const isApplicant = buildApplicantCondition(status);
   const accounts = await db
     .select()
     .from(users)
-    .where(buildApplicantCondition(status))
-    .orderBy(users.createdAt, users.id);
-  if (accounts.length <= offset) return [];
+    .where(isApplicant)
+    .orderBy(users.createdAt, users.id)
+    .offset(offset)
+    .limit(PAGE_SIZE);
+  const groupIds = accounts.flatMap((account) => account.groupId ?? []);
+  const nameKeys = accounts.map((account) => nameKey(account.fullName));
 
-  const accountsByName = groupBy(accounts, (account) => nameKey(account.fullName));
-  const findSuggestions = createNameSearch(await selectMembers(db).where(isNull(users.id)));
+  const [records, groupApplicants] = await Promise.all([
+    selectMembers(db).where(and(among(members.nameKey, nameKeys), isNull(users.id))),
+    // Two applicants with the same name can be on different pages.
+    db
+      .select({ groupId: users.groupId, fullName: users.fullName })
+      .from(users)
+      .where(and(isApplicant, among(users.groupId, groupIds))),
+  ]);
+  const recordsByKey = groupBy(records, getMatchKey);
+  const applicantsByKey = groupBy(groupApplicants, getMatchKey);
 
-  return accounts.slice(offset, offset + PAGE_SIZE).map((account) => {
-    const suggestions = findSuggestions(account.fullName);
-    const hasUniqueName = accountsByName.get(nameKey(account.fullName))?.length === 1;
-    return {
-      ...accountSummary.parse(account),
-      suggestions,
-      exactMatch: hasUniqueName ? findExactMatch(account, suggestions) : null,
-    };
+  return accounts.map((account) => {
+    const matchKey = getMatchKey(account);
+    const matches = recordsByKey.get(matchKey);
+    const isUnambiguous = matches?.length === 1 && applicantsByKey.get(matchKey)?.length === 1;
+    return { ...accountSummary.parse(account), exactMatch: isUnambiguous ? matches[0] : null };
   });
+}
+
+/** Returns the unlinked records whose name is most similar to the account's, best first. */
+export async function suggestMembers({ db }: Context, userId: string): Promise<Member[]> {
+  const { fullName } = await getUser(db, userId);
+  const patterns = getNameAffixes(fullName).map((affix) => `%${affix}%`);
+  const sharesAffix = sql`${members.nameKey} like any(${sql.param(patterns)})`;
+  const candidates = await selectMembers(db).where(and(sharesAffix, isNull(users.id)));
+  return createNameSearch(candidates)(fullName);
 }

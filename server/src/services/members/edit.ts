@@ -8,7 +8,7 @@ import { among } from '../../db/rows';
 import { members } from '../../db/schema/members';
 import { expireSwapsOf } from '../swaps/expiry';
 import { getMember } from './read';
-import { searchable } from './search';
+import { addDerivedColumns } from './search';
 import { writeRegister, type RegisterWrite } from './write';
 
 async function changeGroup(write: RegisterWrite, { memberIds, groupId }: MoveInput): Promise<void> {
@@ -29,7 +29,7 @@ async function applyUpdate(write: RegisterWrite, id: string, input: MemberInput)
   await changeGroup(write, { memberIds: [id], groupId: input.groupId });
   await write.tx
     .update(members)
-    .set(searchable({ ...input, id }))
+    .set(addDerivedColumns({ ...input, id }))
     .where(eq(members.id, id));
   write.touchedMemberIds.add(id);
 }
@@ -39,7 +39,7 @@ export async function insertMember(write: RegisterWrite, input: MemberInput): Pr
   const id = input.id ?? randomUUID();
   const insertedRows = await write.tx
     .insert(members)
-    .values(searchable({ ...input, id }))
+    .values(addDerivedColumns({ ...input, id }))
     .onConflictDoNothing({ target: members.id })
     .returning();
   if (insertedRows.length === 0) await applyUpdate(write, id, input);

@@ -10,6 +10,7 @@ const TITLES = new Set(
 );
 
 const SUGGESTIONS = 3;
+const MAX_COMPARED_WORDS = 8;
 
 const nameWords = (name: string) => plainWords(name).filter((word) => !TITLES.has(word));
 
@@ -33,25 +34,32 @@ function likeness(typed: string[], recorded: string[]): number {
   return (2 * total) / (typed.length + recorded.length);
 }
 
-/** Returns a search for the people whose name is closest to a typed one, best first. */
+/** Returns the first and last four letters of each word. Similar names share at least one. */
+export function getNameAffixes(name: string): string[] {
+  return nameWords(name)
+    .slice(0, MAX_COMPARED_WORDS)
+    .filter((word) => word.length > 2)
+    .flatMap((word) => [word.slice(0, 4), word.slice(-4)]);
+}
+
+/** Returns a function that finds the entries of `people` most similar to a name, best first. */
 export function createNameSearch<Person extends { fullName: string }>(people: Person[]) {
-  // Only people who share the start or the end of a word are compared in full.
-  const edgesOf = (words: string[]) =>
-    words.filter((word) => word.length > 2).flatMap((word) => [word.slice(0, 4), word.slice(-4)]);
   const entries = people.map((person) => ({ person, words: nameWords(person.fullName) }));
-  const byEdge = groupBy(
-    entries.flatMap((entry) => edgesOf(entry.words).map((edge) => ({ edge, entry }))),
-    ({ edge }) => edge,
+  const entriesByAffix = groupBy(
+    entries.flatMap((entry) =>
+      getNameAffixes(entry.person.fullName).map((affix) => ({ affix, entry })),
+    ),
+    ({ affix }) => affix,
   );
 
   return (name: string): Person[] => {
-    const words = nameWords(name).slice(0, 8);
-    const near = new Set(
-      edgesOf(words)
-        .flatMap((edge) => byEdge.get(edge) ?? [])
+    const words = nameWords(name).slice(0, MAX_COMPARED_WORDS);
+    const candidates = new Set(
+      getNameAffixes(name)
+        .flatMap((affix) => entriesByAffix.get(affix) ?? [])
         .map(({ entry }) => entry),
     );
-    return [...near]
+    return [...candidates]
       .map((entry) => ({ person: entry.person, score: likeness(words, entry.words) }))
       .filter(({ score }) => score > 0.5)
       .sort((a, b) => b.score - a.score)

@@ -9,7 +9,7 @@ import { users } from '../../db/schema/accounts';
 import { members } from '../../db/schema/members';
 import { matching } from './search';
 
-const { searchText, ...recordColumns } = getTableColumns(members);
+const { searchText, nameKey, ...recordColumns } = getTableColumns(members);
 const memberColumns = { ...recordColumns, userId: users.id } satisfies Record<keyof Member, object>;
 const accountColumns = { id: users.id, email: users.email, role: users.role, status: users.status };
 

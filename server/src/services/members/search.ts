@@ -1,12 +1,17 @@
 import { and, like, type SQL } from 'drizzle-orm';
 import { plainText, plainWords } from '@tanawub/shared/spelling';
 import { members } from '../../db/schema/members';
+import { nameKey } from './names';
 
-/** A member record as it is stored: with its name and number in the form that searches use. */
-export function searchable<Values extends { fullName: string; memberNumber: string | null }>(
+/** Returns `record` with the derived columns `searchText` and `nameKey`. */
+export function addDerivedColumns<Values extends { fullName: string; memberNumber: string | null }>(
   record: Values,
 ) {
-  return { ...record, searchText: plainText(`${record.fullName} ${record.memberNumber ?? ''}`) };
+  return {
+    ...record,
+    nameKey: nameKey(record.fullName),
+    searchText: plainText(`${record.fullName} ${record.memberNumber ?? ''}`),
+  };
 }
 
 /** The words are letters and digits only, so none of them is a wildcard. */
