@@ -34,6 +34,7 @@ export default {
       '/(nativewind|react-native-css-interop)/(dist/)?babel',
     ],
     moduleNameMapper: {
+      '\\.html$': '<rootDir>/tests/native/asset-stub.ts',
       '^@/(.*)$': '<rootDir>/mobile/$1',
       'global\\.css$': '<rootDir>/tests/native/compiled-styles.ts',
     },

@@ -1,4 +1,7 @@
 import { jest } from '@jest/globals';
+import { timeoutManager } from '@tanstack/react-query';
+import { isActWarning } from './act-warning';
+import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
@@ -25,3 +28,42 @@ jest.mock('expo-sqlite', () => ({
 jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'en' }] }));
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+
+jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
+
+jest.mock('expo-crypto', () => {
+  const { webcrypto } = jest.requireActual('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID: () => webcrypto.randomUUID(),
+    digest: (algorithm, data) => webcrypto.subtle.digest(algorithm, data),
+  };
+});
+
+// FlashList renders no row without measurements. Its own jestSetup needs an export that 2.0.2 lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 800 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 800 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+jest.mock('expo-background-task', () => ({
+  ...jest.requireActual('expo-background-task'),
+  async registerTaskAsync() {},
+  async unregisterTaskAsync() {},
+}));
+
+// TanStack Query's garbage collection timers would keep the process alive for five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
+// The app runs on real timers against a real server, so updates also happen outside act().
+const logError = console.error;
+console.error = (message, ...args) => {
+  if (!isActWarning(message)) logError(message, ...args);
+};

@@ -1,0 +1,2 @@
+export const isActWarning = (message) =>
+  /not wrapped in act|not configured to support act/.test(String(message));
