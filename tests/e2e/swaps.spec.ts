@@ -121,3 +121,14 @@ test('tapping a notification in the panel opens Swaps', async ({
     'asks you to take a shift',
   );
 });
+
+test('a request whose response is lost is sent once and reported as sent', async ({
+  ward: { amina, bilal },
+  openPhone,
+}) => {
+  const phone = await openPhone(amina);
+  await phone.dropNextResponse('POST');
+  await requestSwap(phone);
+  await expect(phone.all('swap')).toContainText('Pending');
+  expect((await bilal.get('/swaps')).body.swaps).toHaveLength(1);
+});
