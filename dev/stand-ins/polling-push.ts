@@ -6,7 +6,7 @@ import { formatSwapHeadline } from '@tanawub/shared/swap-headlines';
 import { getRecipientIds, swapList, type Swap, type SwapStatus } from '@tanawub/shared/swaps';
 import { SECOND } from '@tanawub/shared/time';
 import { formatDay } from '@/lib/i18n/dates';
-import { dotted } from '@/lib/names';
+import { joinWithDots } from '@/lib/names';
 import { oneAtATime } from '@/lib/one-at-a-time';
 import type { Ports } from '@/lib/ports';
 import type { PushChannel, PushMessage } from '@/lib/ports/push-channel';
@@ -29,7 +29,7 @@ interface Device {
 /** Every step of a request so far that this user should hear of. */
 function noticesOf(swap: Swap, { user }: Session): Notice[] {
   const { date, location } = swap.fromShift;
-  const body = dotted(
+  const body = joinWithDots(
     formatDay(date, 'heading', user.locale),
     leftToRight(hoursText(swap.fromShift)),
     location,

@@ -14,7 +14,7 @@ import { leftToRight } from '@tanawub/shared/spelling';
 import { applyImport, getImports, previewDraft, previewFile } from '@/lib/api/imports';
 import type { PickedFile } from '@/lib/api/upload';
 import { mergeChoices } from '@/lib/imports';
-import { dotted } from '@/lib/names';
+import { joinWithDots } from '@/lib/names';
 import { useRuntime } from './runtime';
 import { useAction, useLiveQuery, useNewId } from './server';
 import { useTimeWords } from './time';
@@ -36,7 +36,7 @@ export function useRowSummary() {
   const words = useTimeWords();
   return ({ date, start, end, location }: Omit<Cells, 'memberName'>) => {
     const readable = [start, end].every((time) => clockTime.safeParse(time).success);
-    return dotted(
+    return joinWithDots(
       day.safeParse(date).success ? words.day(date, 'short') : date && leftToRight(date),
       leftToRight(readable ? hoursText({ start, end }) : `${start}–${end}`),
       location,

@@ -6,7 +6,7 @@ import type { Member } from '@tanawub/shared/members';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { MINUTE } from '@tanawub/shared/time';
 import { getGroups } from '@/lib/api/members';
-import { createSearch, dotted, formatGroupWithHospital } from '@/lib/names';
+import { createSearch, joinWithDots, formatGroupWithHospital } from '@/lib/names';
 import { keptQuery } from '@/lib/offline/kept-query';
 import { useRuntime, useUser } from './runtime';
 
@@ -32,7 +32,7 @@ export function useMemberDetails(currentGroupId?: string) {
     };
     const numberSign = t('members.numberSign');
     return ({ memberStatus, memberNumber, groupId }: Member) => {
-      const firstLine = dotted(
+      const firstLine = joinWithDots(
         statuses[memberStatus],
         memberNumber && `${numberSign}\u00A0${leftToRight(memberNumber)}`,
       );

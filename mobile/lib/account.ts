@@ -6,7 +6,7 @@ import { oneAtATime } from './one-at-a-time';
 import { selectDataOwner, signedOut, standingOf } from './stores/session';
 
 /** Erases what one feature keeps of a user outside the shelves. */
-export type Eraser = (userId: string) => void | Promise<void>;
+type Eraser = (userId: string) => void | Promise<void>;
 
 /** Every step runs, whichever of the others fail. */
 const runAll = (steps: Eraser[], userId: string) =>

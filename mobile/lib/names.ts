@@ -17,13 +17,20 @@ export function shortName(fullName: string): string {
   return rest.length === 0 || isArabic(fullName) ? fullName : `${[...first][0]}. ${rest.join(' ')}`;
 }
 
-export const dotted = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
+const RIGHT_TO_LEFT_MARK = '\u200F';
 
-export const groupTitle = (group?: Group) => dotted(group?.service, group?.name);
+/** Without the mark, a number that starts an Arabic `part` joins the Latin text before it. */
+function markLeadingNumber(part: string): string {
+  return /^\d/.test(part) && isArabic(part) ? RIGHT_TO_LEFT_MARK + part : part;
+}
+
+export const joinWithDots = (...parts: (string | false | null | undefined)[]) =>
+  parts.flatMap((part) => (part ? markLeadingNumber(part) : [])).join(' · ');
+
+export const groupTitle = (group?: Group) => joinWithDots(group?.service, group?.name);
 
 export const formatGroupWithHospital = (group?: Group) =>
-  dotted(groupTitle(group), group?.hospital);
+  joinWithDots(groupTitle(group), group?.hospital);
 
 /** Returns a search that ignores case, accents and word order. */
 export function createSearch<Item>(items: Item[], textOf: (item: Item) => string) {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { clockTime, day, id, instant, line, locale, month, text } from './fields';
 
-export const LOCATION_MAX = 120;
+const LOCATION_MAX = 120;
 export const NOTE_MAX = 2000;
 
 /** When and where a shift is. Date and hours are wall-clock; the server derives the instants. */

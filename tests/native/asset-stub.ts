@@ -1,2 +1,2 @@
-// Stands for an asset that Metro generates. Metro exports an asset as a numeric id.
+// Replaces an asset that Metro generates. Metro exports an asset as a numeric id.
 export default 1;

@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import axios from 'axios';
 import { Platform } from 'react-native';
 import { createDevicePorts } from '@/lib/device';
-import { calendarOver } from '@/lib/device/calendar';
+import { createCalendarAdapter } from '@/lib/device/calendar';
 import { createCalendarDevice } from '../../dev/stand-ins/calendar/device';
 import { calendarModuleOver } from '../../dev/stand-ins/calendar/module';
 
@@ -26,7 +26,7 @@ export function createNativeTestPorts(baseURL) {
   return {
     ...createDevicePorts(baseURL),
     server: { baseURL, adapter: sendWithNodeHttp },
-    calendar: calendarOver(calendarModule, Platform.OS),
+    calendar: createCalendarAdapter(calendarModule, Platform.OS),
     setDirection() {},
   };
 }

@@ -4,7 +4,7 @@ import { login, tour } from './tour';
 tour(
   'import',
   login('officer'),
-  async ({ shot, press, pick, radio, tap, all, words, openOfficerArea }) => {
+  async ({ shot, press, pick, radio, tap, all, words, page, openOfficerArea }) => {
     await openOfficerArea();
     await press('imports.title');
     await shot('import');
@@ -26,5 +26,11 @@ tour(
     await radio('Réanimation').click();
     await press('imports.newcomers');
     await shot('import-newcomers');
+    await press('common.close');
+    await press('imports.otherGroupMatches');
+    await shot('import-other-groups');
+    await page.getByRole('dialog').getByRole('button').last().click();
+    await press('imports.startOver');
+    await shot('import-start-over');
   },
 );

@@ -61,6 +61,7 @@ tour(
     await shot('registrations');
     for (let screens = 0; screens < 3; screens++) await back();
 
+    await shot('officer-publish');
     await press('association.about');
     await shot('association-form');
     await back();

@@ -49,7 +49,6 @@ tour(
     await press('users.officersText');
     await shot('officers');
     await back();
-    await shot('officer-scrolled');
     await press('register.groupsText');
     await shot('groups');
     await tap('Pédiatrie');

@@ -1,6 +1,7 @@
 // Two release servers run a random workload while one is killed and connections are dropped.
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { freeAbandonedJobs } from '@tanawub/server/jobs/worker';
 import { getSwap } from '@tanawub/server/services/swaps/read';
 import { groupBy } from '@tanawub/shared/collections';
 import { formatSwapHeadline } from '@tanawub/shared/swap-headlines';
@@ -125,10 +126,8 @@ test('no activity exceeds its capacity', async () => {
 });
 
 test('every committed step of a swap has its notice', { timeout: RUN_TIMEOUT }, async () => {
-  // A server unlocks the jobs of a killed worker after three minutes. The test does it at once.
-  await world.sql(
-    'select graphile_worker.force_unlock_workers(array_agg(locked_by)) from graphile_worker.jobs',
-  );
+  // The jobs of the killed server are still locked. The test skips the three-minute timeout.
+  await freeAbandonedJobs(world.context, 0);
   await drainJobQueue(world);
   const receivedMails = groupBy(world.mailbox.mails, ({ to, subject }) => `${to} ${subject}`);
   const emailsById = new Map(

@@ -12,7 +12,7 @@ const malformedBodies = {
   nested: `{"id":${'['.repeat(NESTING_DEPTH)}${']'.repeat(NESTING_DEPTH)}}`,
 };
 
-const hostileValues = ['a\u0000b', 'a\ud800', '', '2027-02-30', null, -1, 1e30, [[]], { a: {} }];
+const invalidValues = ['a\u0000b', 'a\ud800', '', '2027-02-30', null, -1, 1e30, [[]], { a: {} }];
 
 const routesWithBody = routes.filter(({ name }) => /^(POST|PUT|PATCH)/.test(name));
 const routesWithId = routes.filter(({ name }) => name.includes(':id'));
@@ -31,7 +31,7 @@ function* replaceEachField(value, replacement) {
 }
 
 function* listFieldMutations(request) {
-  for (const value of hostileValues) {
+  for (const value of invalidValues) {
     const textValue = typeof value === 'string' ? value : JSON.stringify(value);
     for (const body of replaceEachField(request.body, request.file ? textValue : value))
       yield { body };

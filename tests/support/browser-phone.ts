@@ -2,7 +2,7 @@ import { catalog } from '@/lib/i18n/catalog';
 import { PASSWORD } from './builders';
 
 /** A browser tab at phone size, with the gestures that tests share. */
-export async function phoneIn(
+export async function openBrowserPhone(
   browser,
   url,
   { path = '/', locale = 'en', before = undefined, beside = undefined, ...options } = {},

@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { phoneIn } from './browser-phone';
+import { openBrowserPhone } from './browser-phone';
 import { webBuild } from './web-build';
 import { createWorld } from './world';
 
@@ -16,7 +16,7 @@ export const test = base.extend({
   async openPhone({ browser, world }, provide) {
     const phones = [];
     await provide(async (user?, options?) => {
-      const phone = await phoneIn(browser, world.url, options);
+      const phone = await openBrowserPhone(browser, world.url, options);
       phones.push(phone);
       if (user) await phone.signIn(user);
       return phone;

@@ -13,7 +13,7 @@ const passwordHash = hash(PASSWORD);
 export const codeIn = (mail) => mail.text.match(/^\d{6}$/m)[0];
 
 /** Puts groups, people and shifts straight into a world's database. */
-export function buildersFor(context, clientFor) {
+export function createBuilders(context, clientFor) {
   const insert = async (table, values) =>
     (await context.db.insert(table).values(values).returning())[0];
   let accounts = 0;

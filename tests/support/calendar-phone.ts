@@ -1,4 +1,4 @@
-import { calendarOver } from '@/lib/device/calendar';
+import { createCalendarAdapter } from '@/lib/device/calendar';
 import { createCalendarDevice } from '../../dev/stand-ins/calendar/device';
 import { calendarModuleOver } from '../../dev/stand-ins/calendar/module';
 import { nodePhone } from './node-phone';
@@ -20,7 +20,7 @@ export async function calendarPhone(url, platform, user, transport?) {
   const phone = Object.assign(
     nodePhone(
       url,
-      (isAlive) => ({ calendar: calendarOver(calendarFor(isAlive), platform) }),
+      (isAlive) => ({ calendar: createCalendarAdapter(calendarFor(isAlive), platform) }),
       transport,
     ),
     {

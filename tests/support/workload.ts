@@ -15,7 +15,7 @@ export function createWorkload({ servers, group, members, activities, randomValu
     items[randomValues[randomIndex++ % randomValues.length] % items.length];
 
   /** Repeats the request on random servers until one responds, as the app does. */
-  async function sendUntilAnswered(user, method, path, body?) {
+  async function sendWithRetry(user, method, path, body?) {
     for (;;) {
       const client = clientFor(pickRandom(servers).url, user.session.token);
       const response = await client[method](path, body).catch(() => undefined);
@@ -26,7 +26,7 @@ export function createWorkload({ servers, group, members, activities, randomValu
   }
 
   const readShifts = async (user) =>
-    (await sendUntilAnswered(user, 'get', `/shifts?groupId=${group.id}`)).body.shifts;
+    (await sendWithRetry(user, 'get', `/shifts?groupId=${group.id}`)).body.shifts;
 
   function recordAssignment({ id, version, assigneeId }) {
     acknowledged.assignments.push({ id, version, assigneeId });
@@ -36,7 +36,7 @@ export function createWorkload({ servers, group, members, activities, randomValu
     const shifts = await readShifts(member);
     const colleague = pickRandom(members.filter((other) => other !== member));
     const listShifts = (user) => shifts.filter((shift) => shift.assigneeId === user.memberId);
-    await sendUntilAnswered(member, 'post', '/swaps', {
+    await sendWithRetry(member, 'post', '/swaps', {
       id: randomUUID(),
       toUserId: colleague.id,
       fromShiftId: pickRandom(listShifts(member))?.id,
@@ -45,14 +45,14 @@ export function createWorkload({ servers, group, members, activities, randomValu
   }
 
   async function answerSwap(member, answer) {
-    const { swaps } = (await sendUntilAnswered(member, 'get', '/swaps')).body;
+    const { swaps } = (await sendWithRetry(member, 'get', '/swaps')).body;
     const partyField = answer === 'cancel' ? 'fromUserId' : 'toUserId';
     const swap = pickRandom(
       swaps.filter((item) => item.status === 'pending' && item[partyField] === member.id),
     );
     if (!swap) return requestSwap(member);
 
-    const response = await sendUntilAnswered(member, 'post', `/swaps/${swap.id}/${answer}`);
+    const response = await sendWithRetry(member, 'post', `/swaps/${swap.id}/${answer}`);
     if (!response.ok || answer !== 'accept') return;
     const { fromShift, toShift, fromMemberId, toMemberId } = swap;
     recordAssignment({ id: fromShift.id, version: fromShift.version + 1, assigneeId: toMemberId });
@@ -64,7 +64,7 @@ export function createWorkload({ servers, group, members, activities, randomValu
     const activity = pickRandom(activities);
     const seat = `${activity.id} ${member.id}`;
     const isRegistered = acknowledged.seats.has(seat);
-    const response = await sendUntilAnswered(
+    const response = await sendWithRetry(
       member,
       isRegistered ? 'delete' : 'post',
       `/activities/${activity.id}/register`,
@@ -76,7 +76,7 @@ export function createWorkload({ servers, group, members, activities, randomValu
 
   async function reassignShift(officer) {
     const { id, version } = pickRandom(await readShifts(officer));
-    const response = await sendUntilAnswered(officer, 'patch', `/shifts/${id}`, {
+    const response = await sendWithRetry(officer, 'patch', `/shifts/${id}`, {
       version,
       assigneeId: pickRandom(members).memberId,
     });
@@ -97,8 +97,8 @@ export function createWorkload({ servers, group, members, activities, randomValu
       },
     ];
     const draft = { groupId: group.id, fileName: 'roster.csv', fileRows };
-    const { basis } = (await sendUntilAnswered(officer, 'post', '/imports/preview', draft)).body;
-    const response = await sendUntilAnswered(officer, 'post', '/imports', {
+    const { basis } = (await sendWithRetry(officer, 'post', '/imports/preview', draft)).body;
+    const response = await sendWithRetry(officer, 'post', '/imports', {
       ...draft,
       basis,
       id: randomUUID(),

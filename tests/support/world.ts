@@ -16,7 +16,7 @@ import {
   withDatabase,
 } from '../../dev/server/postgres';
 import { localEnvironment, wrapApiForBrowser } from '../../dev/server/surroundings';
-import { buildersFor } from './builders';
+import { createBuilders } from './builders';
 
 /** A Wednesday. Every world's clock starts here, and runs. */
 const START = '2027-02-10T09:00:00Z';
@@ -77,7 +77,7 @@ export async function createWorld({ settings = {}, webBuild = undefined } = {}) 
     stopWorker: server.stopWorker,
     guest: clientFor(url),
     as: (token) => clientFor(url, token),
-    ...buildersFor(context, (token) => clientFor(url, token)),
+    ...createBuilders(context, (token) => clientFor(url, token)),
     setTime: (instant) => (offset = new Date(instant).getTime() - Date.now()),
     advance: (milliseconds) => (offset += milliseconds),
 

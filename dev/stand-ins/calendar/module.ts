@@ -12,10 +12,10 @@ import {
   type StoredEvent,
 } from './device';
 
-export type Call = 'calendars' | 'list' | 'create' | 'update' | 'delete' | 'form';
+type Call = 'calendars' | 'list' | 'create' | 'update' | 'delete' | 'form';
 
 /** Stands around each call, to count it, delay it or make it fail before or after its effect. */
-export type Around = <Result>(call: Call, effect: () => Result) => Result | Promise<Result>;
+type Around = <Result>(call: Call, effect: () => Result) => Result | Promise<Result>;
 
 type Details = Parameters<NativeCalendar['createEvent']>[0];
 

@@ -1,4 +1,4 @@
-import { calendarOver } from '@/lib/device/calendar';
+import { createCalendarAdapter } from '@/lib/device/calendar';
 import { tabStore } from '../tab-storage';
 import { createCalendarDevice, type CalendarDevice } from './device';
 import { calendarModuleOver } from './module';
@@ -14,7 +14,7 @@ export function createTabCalendar(platform: CalendarDevice['platform']) {
     return result;
   }
 
-  const port = calendarOver(
+  const port = createCalendarAdapter(
     calendarModuleOver(device, (_call, effect) => change(effect)),
     device.platform,
   );

@@ -21,7 +21,7 @@ import { Text } from '@/components/ui/text';
 import { useOpenPrivacyPage } from '@/hooks/account';
 import { useRuntime, useUser } from '@/hooks/runtime';
 import { useReviewCounts } from '@/hooks/users';
-import { dotted } from '@/lib/names';
+import { joinWithDots } from '@/lib/names';
 import type { ScreenProps } from '@/lib/routes';
 import { selectDataOwner } from '@/lib/stores/session';
 import { themes } from '@/lib/stores/settings';
@@ -36,7 +36,7 @@ function Identity({ user }: { user: User }) {
   return (
     <PersonCard
       name={user.fullName}
-      lines={[dotted(role, user.service), leftToRight(user.email)]}
+      lines={[joinWithDots(role, user.service), leftToRight(user.email)]}
     />
   );
 }

@@ -17,7 +17,7 @@ import { useGroup } from '@/hooks/members';
 import { useRoster } from '@/hooks/roster';
 import { useMember } from '@/hooks/runtime';
 import { useNow, useTimeWords } from '@/hooks/time';
-import { dotted } from '@/lib/names';
+import { joinWithDots } from '@/lib/names';
 import type { RosterIndex } from '@/lib/roster';
 import type { ScreenProps } from '@/lib/routes';
 
@@ -29,7 +29,7 @@ function Summary({ shift, roster, own }: { shift: Shift; roster: RosterIndex; ow
     <>
       <LargeTitle
         title={words.day(shift.date, 'heading')}
-        subtitle={dotted(roster.nameOf(shift.assigneeId), group?.service)}
+        subtitle={joinWithDots(roster.nameOf(shift.assigneeId), group?.service)}
       />
       <ShiftHero
         shift={shift}

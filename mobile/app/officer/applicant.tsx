@@ -14,7 +14,7 @@ import { useCheckedForm } from '@/hooks/form';
 import { useGroup } from '@/hooks/members';
 import { useNewId } from '@/hooks/server';
 import { useLinkAccount, useSuggestedMembers } from '@/hooks/users';
-import { dotted } from '@/lib/names';
+import { joinWithDots } from '@/lib/names';
 import type { ScreenProps } from '@/lib/routes';
 
 /** Shows an account that has no member record, and links it to one. */
@@ -44,7 +44,7 @@ export function ApplicantScreen({ route }: ScreenProps<'Applicant'>) {
 
   // An officer created by the server command has no profile.
   const profileLines = hospital
-    ? [dotted(t(`members.${memberStatus}`), hospital), dotted(service, group?.name)]
+    ? [joinWithDots(t(`members.${memberStatus}`), hospital), joinWithDots(service, group?.name)]
     : [];
 
   return (

@@ -17,7 +17,7 @@ import { useCheckedForm } from '@/hooks/form';
 import { useOffline } from '@/hooks/runtime';
 import { useTimeWords, useToday } from '@/hooks/time';
 import type { CardDecision } from '@/lib/api/cards';
-import { dotted, groupTitle } from '@/lib/names';
+import { joinWithDots, groupTitle } from '@/lib/names';
 import type { ScreenProps } from '@/lib/routes';
 
 export function CardReviewScreen({ navigation, route }: ScreenProps<'CardReview'>) {
@@ -90,7 +90,7 @@ export function CardReviewScreen({ navigation, route }: ScreenProps<'CardReview'
           {holder.fullName}
         </Text>
         <Text tone="muted" align="center">
-          {dotted(t(`members.${holder.memberStatus}`), groupTitle(card.group))}
+          {joinWithDots(t(`members.${holder.memberStatus}`), groupTitle(card.group))}
         </Text>
         <RowCard className="mb-2 mt-5">
           {number(t('cards.claimedNumber'), card.memberNumber)}

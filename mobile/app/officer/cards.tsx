@@ -12,7 +12,7 @@ import { Segmented } from '@/components/ui/segmented';
 import { EmptyState } from '@/components/ui/states';
 import { useCards } from '@/hooks/cards';
 import { useSearchText } from '@/hooks/paging';
-import { dotted } from '@/lib/names';
+import { joinWithDots } from '@/lib/names';
 
 const statuses: CardFilter['status'][] = ['requested', 'active'];
 
@@ -28,7 +28,7 @@ function Cards({ status }: Pick<CardFilter, 'status'>) {
       draw={(card) => (
         <LinkRow
           title={card.holder.fullName}
-          detail={dotted(leftToRight(card.memberNumber), card.group.service)}
+          detail={joinWithDots(leftToRight(card.memberNumber), card.group.service)}
           leading={
             <MediaPicture
               restricted
@@ -37,7 +37,7 @@ function Cards({ status }: Pick<CardFilter, 'status'>) {
               className="h-[55px] w-11 rounded-tile bg-fill"
             />
           }
-          trailing={
+          titleAccessory={
             status === 'requested' &&
             card.memberNumber !== card.holder.memberNumber && (
               <Chip tint="gold" label={t('cards.checkNumber')} />

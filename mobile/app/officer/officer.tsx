@@ -47,7 +47,7 @@ function MenuRow({ screen, icon, badgeCount, ...rowProps }: MenuRowProps) {
 
 export function OfficerScreen({ navigation }: ScreenProps<'Officer'>) {
   const { t } = useTranslation();
-  const timeWords = useTimeWords();
+  const timeFormat = useTimeWords();
   const counts = useReviewCounts();
   const lastImport = usePastImports().data?.[0];
   const hasNoGroup = useGroups().data?.length === 0;
@@ -57,7 +57,7 @@ export function OfficerScreen({ navigation }: ScreenProps<'Officer'>) {
     ? t('officer.waiting', { count: counts.totalCount })
     : t('officer.nothingWaits');
   const importDetail = lastImport
-    ? t('officer.lastImport', { date: timeWords.date(lastImport.createdAt) })
+    ? t('officer.lastImport', { date: timeFormat.date(lastImport.createdAt) })
     : t('imports.fromCsv');
 
   return (

@@ -15,7 +15,7 @@ import { useAllDocuments } from '@/hooks/documents';
 import { useLook } from '@/hooks/look';
 import { useGroups } from '@/hooks/members';
 import { useTimeWords } from '@/hooks/time';
-import { dotted, groupTitle } from '@/lib/names';
+import { joinWithDots, groupTitle } from '@/lib/names';
 import type { ScreenProps } from '@/lib/routes';
 
 /** What was published of one kind: a tap edits an item, and the button adds one. */
@@ -77,7 +77,7 @@ export function PublishedActivitiesScreen({ navigation }: ScreenProps<'Published
         draw={(activity) => (
           <LinkRow
             title={readIn(activity.title, locale)}
-            detail={dotted(words.day(activity.date, 'date'), activity.place)}
+            detail={joinWithDots(words.day(activity.date, 'date'), activity.place)}
             leading={<IconTile icon={activity.public ? 'globe-outline' : 'lock-closed-outline'} />}
             trailing={
               <Chip
@@ -107,7 +107,7 @@ export function PublishedDocumentsScreen({ navigation }: ScreenProps<'PublishedD
         draw={(document) => (
           <LinkRow
             title={document.title}
-            detail={dotted(document.folder, formatGroups(document.groupIds))}
+            detail={joinWithDots(document.folder, formatGroups(document.groupIds))}
             leading={<IconTile icon="document-text-outline" />}
             onPress={() => navigation.navigate('DocumentForm', { document })}
           />

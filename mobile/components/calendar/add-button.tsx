@@ -7,7 +7,7 @@ import { useLook } from '@/hooks/look';
 import { useMember, useRuntime } from '@/hooks/runtime';
 import { faceOf } from '@/lib/calendar/planner';
 import { report } from '@/lib/feedback';
-import { dotted } from '@/lib/names';
+import { joinWithDots } from '@/lib/names';
 import { Button } from '../ui/button';
 
 export function AddToCalendarButton({
@@ -29,7 +29,7 @@ export function AddToCalendarButton({
     mutationFn: () =>
       own
         ? calendar.add(shift.id)
-        : calendar.showForm({ ...face, title: dotted(face.title, assigneeName) }),
+        : calendar.showForm({ ...face, title: joinWithDots(face.title, assigneeName) }),
     onError: () => report('error', t('calendar.failed')),
     onSuccess(pause) {
       if (own && !pause)

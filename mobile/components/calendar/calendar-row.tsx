@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCalendarState } from '@/hooks/calendar';
-import { dotted } from '@/lib/names';
+import { joinWithDots } from '@/lib/names';
 import { Icon } from '../ui/icon';
 import { LinkRow } from '../ui/row';
 import { Text } from '../ui/text';
@@ -14,7 +14,7 @@ export function CalendarRow() {
   const where =
     enabled &&
     target &&
-    dotted(t(`calendar.${target.provider}`), !target.title.includes('@') && target.title);
+    joinWithDots(t(`calendar.${target.provider}`), !target.title.includes('@') && target.title);
   return (
     <LinkRow
       title={t('calendar.title')}

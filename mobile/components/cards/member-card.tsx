@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -19,6 +20,8 @@ import { Mark } from '../ui/mark';
 import { Picture } from '../ui/picture';
 import { Ring } from '../ui/progress';
 import { Text } from '../ui/text';
+
+const COMPACT_HEIGHT = 750;
 
 /** The only part of the card that renders each second. */
 function Countdown() {
@@ -44,18 +47,13 @@ function Countdown() {
   );
 }
 
-function Code({ cardId, secret }: { cardId: string; secret?: string }) {
+function Code({ cardId, secret, size }: { cardId: string; secret?: string; size: number }) {
   const { t } = useTranslation();
   const { ink, paper } = useLook().palette;
   const offline = useOffline();
   const payload = useCardPayload(cardId, secret);
-  // On a short phone the whole code still shows without scrolling.
-  const size = useWindowDimensions().height < 700 ? 168 : 232;
   return (
-    <View
-      className="items-center justify-center border-t border-line"
-      style={{ height: size * 1.26 }}
-    >
+    <View className="items-center justify-center" style={{ height: size * 1.26 }}>
       {payload && (
         <View testID="card-code" role="img" aria-label={t('cards.code')}>
           <QRCode value={payload} size={size} color={ink} backgroundColor={paper} />
@@ -95,7 +93,12 @@ export function ActiveCard({ member, card, photo, secret }: Props) {
   const { t } = useTranslation();
   const words = useTimeWords();
   const inView = useIsFocused();
+  const { height, fontScale } = useWindowDimensions();
   useRaisedBrightness();
+
+  // With a short screen or large text, the code comes first so that it needs no scrolling.
+  const isCompact = height / fontScale < COMPACT_HEIGHT;
+  const code = <Code cardId={card.id} secret={secret} size={isCompact ? 184 : 232} />;
 
   return (
     <View
@@ -115,7 +118,10 @@ export function ActiveCard({ member, card, photo, secret }: Props) {
       </View>
       <GoldRule />
       <View className="px-4">
-        <View className="flex-row gap-4 py-4">
+        {isCompact && code}
+        <View
+          className={clsx('flex-row gap-4 border-line py-4', isCompact ? 'border-t' : 'border-b')}
+        >
           <Picture
             source={photo}
             cachePolicy="memory"
@@ -140,7 +146,7 @@ export function ActiveCard({ member, card, photo, secret }: Props) {
             </View>
           </View>
         </View>
-        <Code cardId={card.id} secret={secret} />
+        {!isCompact && code}
         {inView && <Countdown />}
       </View>
     </View>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { HeldCard, Verdict } from '@tanawub/shared/cards';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { useTimeWords } from '@/hooks/time';
-import { dotted, groupTitle } from '@/lib/names';
+import { joinWithDots, groupTitle } from '@/lib/names';
 import { Button, IconButton } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { LightStatusBar } from '../ui/page';
@@ -40,7 +40,7 @@ function Holder({ card }: { card: HeldCard }) {
         {card.holder.fullName}
       </Text>
       <Text tone="inkMuted" align="center" className="pb-5">
-        {dotted(t(`members.${card.holder.memberStatus}`), card.group.hospital)}
+        {joinWithDots(t(`members.${card.holder.memberStatus}`), card.group.hospital)}
       </Text>
       {facts.map(([label, value]) => (
         <View

@@ -3,7 +3,7 @@ import type { ImportBatch } from '@tanawub/shared/imports';
 import { usePastImports, useTally } from '@/hooks/imports';
 import { useGroup } from '@/hooks/members';
 import { useTimeWords, useToday } from '@/hooks/time';
-import { dotted, groupTitle } from '@/lib/names';
+import { joinWithDots, groupTitle } from '@/lib/names';
 import { RowCard } from '../ui/card';
 import { Row } from '../ui/row';
 import { Section } from '../ui/section';
@@ -14,7 +14,7 @@ function BatchRow({ batch }: { batch: ImportBatch }) {
   const when = useTimeWords().moment(batch.createdAt, useToday());
   const group = groupTitle(useGroup(batch.groupId));
   const tally = useTally();
-  return <Row title={batch.fileName} detail={`${dotted(group, when)}\n${tally(batch)}`} />;
+  return <Row title={batch.fileName} detail={`${joinWithDots(group, when)}\n${tally(batch)}`} />;
 }
 
 export function PastImports() {

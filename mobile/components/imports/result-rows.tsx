@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { ExistingShift, PreviewRow } from '@tanawub/shared/imports';
 import type { Member } from '@tanawub/shared/members';
 import { useRowSummary, type ImportRun } from '@/hooks/imports';
-import { dotted } from '@/lib/names';
+import { joinWithDots } from '@/lib/names';
 import { Chip } from '../ui/chip';
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/row';
@@ -16,7 +16,7 @@ export function SettledRow({ row, members }: { row: PreviewRow; members: Map<str
   const [existing] = row.shifts ?? [];
   const shift =
     existing &&
-    dotted(
+    joinWithDots(
       members.get(existing.assigneeId)?.fullName,
       summaryOf(existing),
       existing.cancelled && t('imports.wasCancelled'),

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { RowChoice } from '@tanawub/shared/imports';
 import { useRowSummary } from '@/hooks/imports';
 import { forRows } from '@/lib/imports';
-import { dotted } from '@/lib/names';
+import { joinWithDots } from '@/lib/names';
 import { ChoiceRow } from '../ui/row';
 import { QuestionCard, type QuestionProps } from './question-card';
 
@@ -36,7 +36,8 @@ export function UndoQuestion(props: QuestionProps) {
   const summaryOf = useRowSummary();
   const [row] = props.question.rows;
   const [shift] = row.shifts ?? [];
-  const current = shift && dotted(props.members.get(shift.assigneeId)?.fullName, summaryOf(shift));
+  const current =
+    shift && joinWithDots(props.members.get(shift.assigneeId)?.fullName, summaryOf(shift));
   return (
     <QuestionCard {...props}>
       <ChoiceRow
@@ -46,7 +47,7 @@ export function UndoQuestion(props: QuestionProps) {
       />
       <ChoiceRow
         title={t('imports.followFile')}
-        detail={dotted(row.memberName, summaryOf(row))}
+        detail={joinWithDots(row.memberName, summaryOf(row))}
         onPress={answering(props, { overwrite: true })}
       />
     </QuestionCard>

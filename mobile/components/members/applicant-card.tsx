@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Applicant } from '@tanawub/shared/register';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { useMemberDetails } from '@/hooks/members';
-import { dotted } from '@/lib/names';
+import { joinWithDots } from '@/lib/names';
 import { Avatar, IconTile } from '../ui/avatar';
 import { RowCard } from '../ui/card';
 import { ChoiceRow, LinkRow } from '../ui/row';
@@ -23,7 +23,7 @@ export function ApplicantCard({ applicant, isSelected, onToggle, onOpen }: Props
     <RowCard className="mb-2">
       <LinkRow
         title={fullName}
-        detail={`${dotted(service, hospital)}\n${leftToRight(email)}`}
+        detail={`${joinWithDots(service, hospital)}\n${leftToRight(email)}`}
         leading={<Avatar name={fullName} />}
         onPress={onOpen}
       />

@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Shift } from '@tanawub/shared/roster';
 import { useLook } from '@/hooks/look';
 import { useHasNote } from '@/hooks/roster';
 import { useMember } from '@/hooks/runtime';
 import { useTimeWords, useToday } from '@/hooks/time';
-import { dotted, shortName } from '@/lib/names';
+import { joinWithDots, shortName } from '@/lib/names';
 import type { RosterIndex } from '@/lib/roster';
 import { Avatar } from '../ui/avatar';
 import { Card, Stripe } from '../ui/card';
@@ -15,6 +15,9 @@ import { Chevron, Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touch } from '../ui/touch';
 import { Hours, Sky } from './hours';
+
+/** Below this width, the hours wrap under the name. */
+const MIN_NAME_WIDTH = 118;
 
 interface RowProps {
   shift: Shift;
@@ -53,7 +56,7 @@ export function OwnShiftRow({ shift, roster, held, onOpen }: RowProps & { held: 
             {held && <Chip tint="gold" label={t('swaps.pending')} />}
           </View>
           <Text variant="small" tone="muted">
-            {dotted(shift.location, shortName(roster.nameOf(shift.assigneeId)))}
+            {joinWithDots(shift.location, shortName(roster.nameOf(shift.assigneeId)))}
           </Text>
         </View>
         {hasNote && (
@@ -72,6 +75,7 @@ export function ServiceRow({ shift, roster, onOpen }: RowProps) {
   const { t } = useTranslation();
   const own = useMember()?.memberId === shift.assigneeId;
   const name = roster.nameOf(shift.assigneeId);
+  const { fontScale } = useWindowDimensions();
 
   return (
     <Touch
@@ -84,7 +88,7 @@ export function ServiceRow({ shift, roster, onOpen }: RowProps) {
     >
       <Avatar name={name} kind={own ? 'marked' : 'plain'} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-        <View className="grow basis-28">
+        <View className="grow" style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
           <Text weight="medium">{name}</Text>
           <Text variant="small" tone="muted">
             {own && (

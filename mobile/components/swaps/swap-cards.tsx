@@ -4,7 +4,7 @@ import type { Swap, SwapAnswer, SwapSide, SwapStatus } from '@tanawub/shared/swa
 import { useOffline } from '@/hooks/runtime';
 import { useAnswerSwap } from '@/hooks/swaps';
 import { useTimeWords, useToday } from '@/hooks/time';
-import { dotted } from '@/lib/names';
+import { joinWithDots } from '@/lib/names';
 import { Avatar } from '../ui/avatar';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -69,7 +69,11 @@ export function PendingSwapCard({ swap, side }: Props) {
   const sent = useTimeWords().moment(swap.createdAt, useToday());
   return (
     <Card testID="swap" stripe="waiting" className="mb-2 pt-1.5">
-      <Person swap={swap} side={side} detail={dotted(sent, !swap.toShift && t('swaps.handOver'))} />
+      <Person
+        swap={swap}
+        side={side}
+        detail={joinWithDots(sent, !swap.toShift && t('swaps.handOver'))}
+      />
       <View className="gap-2 px-4 pb-3.5 pt-1">
         <Exchange side={side} />
         {swap.message ? (
@@ -94,7 +98,7 @@ export function ClosedSwapRow({ swap, side }: Props) {
       <Person
         swap={swap}
         side={side}
-        detail={dotted(shifts, swap.expiryReason && t(`swaps.${swap.expiryReason}`))}
+        detail={joinWithDots(shifts, swap.expiryReason && t(`swaps.${swap.expiryReason}`))}
       />
     </View>
   );

@@ -4,7 +4,7 @@ import { View, type ViewProps } from 'react-native';
 
 const stripes = { yours: 'bg-primary', waiting: 'bg-accent' };
 
-export type StripeKind = keyof typeof stripes;
+type StripeKind = keyof typeof stripes;
 
 export const Stripe = ({ kind }: { kind: StripeKind }) => (
   <View className={clsx('absolute bottom-0 start-0 top-0 w-1', stripes[kind])} />

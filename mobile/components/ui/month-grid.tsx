@@ -6,7 +6,7 @@ import { chunks } from '@tanawub/shared/collections';
 import { monthOf, plusDays, plusMonths } from '@tanawub/shared/time';
 import type { Tone } from '@/constants/palette';
 import { useTimeWords, useToday } from '@/hooks/time';
-import { dotted } from '@/lib/names';
+import { joinWithDots } from '@/lib/names';
 import { IconButton } from './button';
 import { Card, Divider } from './card';
 import { Icon, type IconName } from './icon';
@@ -21,7 +21,7 @@ function weeksOf(month: string): string[][] {
   return [...chunks(days, 7)].filter((week) => week.some((day) => monthOf(day) === month));
 }
 
-export interface DayMark {
+interface DayMark {
   icon: IconName;
   label: string;
 }
@@ -44,7 +44,7 @@ function DayCell({ day, today, selected, mark, onPress }: CellProps) {
     <Touch
       role="radio"
       aria-checked={selected}
-      aria-label={dotted(words.day(day, 'heading'), mark?.label)}
+      aria-label={joinWithDots(words.day(day, 'heading'), mark?.label)}
       onPress={onPress}
       className="p-0.5"
     >

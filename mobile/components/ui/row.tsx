@@ -6,7 +6,7 @@ import { Chevron, Icon } from './icon';
 import { Text } from './text';
 import { Touch, type TouchProps } from './touch';
 
-export interface RowProps extends Omit<TouchProps, 'children' | 'style'> {
+interface RowProps extends Omit<TouchProps, 'children' | 'style'> {
   title: string;
   /** Rendered after `title`, or below it when both do not fit on one line. */
   titleAccessory?: ReactNode;
@@ -68,7 +68,7 @@ export function LinkRow({ trailing, ...props }: RowProps) {
   return <Row {...props} trailing={end} />;
 }
 
-export function ChoiceMark({ chosen, square }: { chosen: boolean; square?: boolean }) {
+function ChoiceMark({ chosen, square }: { chosen: boolean; square?: boolean }) {
   return (
     <View
       className={clsx(

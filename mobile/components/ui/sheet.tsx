@@ -7,7 +7,7 @@ import { Button, IconButton, type ButtonProps } from './button';
 import { Text } from './text';
 import { ThemeScope } from './theme-scope';
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   onClose: () => void;
   /** Takes most of the screen, for a list that scrolls by itself. */

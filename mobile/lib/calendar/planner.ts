@@ -46,7 +46,7 @@ export function ownEventsAmong(
   });
 }
 
-export interface Situation {
+interface Situation {
   roster: OwnShifts;
   events: CalendarEvent[];
   links: CalendarLink[];
@@ -68,7 +68,7 @@ export type Placement = Marker & { face: EventFace } & (
     { create: Required<EventChanges> } | { eventId: string; update?: EventChanges }
   );
 
-export interface Plan {
+interface Plan {
   placements: Placement[];
   /** Event ids, to delete after every placement. */
   removals: string[];

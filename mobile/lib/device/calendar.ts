@@ -96,7 +96,7 @@ const detailsOf = ({ face, notes, reminder }: EventChanges) => ({
   }),
 });
 
-export function calendarOver(
+export function createCalendarAdapter(
   expo: CalendarModule,
   platform: CalendarPort['platform'],
 ): CalendarPort {

@@ -8,7 +8,7 @@ import type { Ports } from '../ports';
 import { createAppleSignIn } from './apple-sign-in';
 import { backgroundTask } from './background-task';
 import { brightnessOver } from './brightness';
-import { calendarOver } from './calendar';
+import { createCalendarAdapter } from './calendar';
 import { openDatabase } from './database';
 import { setDirection } from './direction';
 import { DocumentViewer } from './document-viewer';
@@ -21,7 +21,7 @@ export const createDevicePorts = (baseURL: string): Ports => ({
   server: { baseURL },
   openDatabase,
   secureStore,
-  calendar: calendarOver(ExpoCalendar, platform),
+  calendar: createCalendarAdapter(ExpoCalendar, platform),
   brightness: brightnessOver(ExpoBrightness, platform),
   files: createFileAdapter<File>({ Directory, File, Paths }),
   DocumentViewer,

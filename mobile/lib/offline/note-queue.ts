@@ -9,7 +9,7 @@ import { shelfOf } from './shelf';
 
 const PAUSE_BEFORE_SENDING = 700;
 
-export interface LocalNote {
+interface LocalNote {
   text: string;
   /** The server's version that this text grew from. */
   baseVersion: number;

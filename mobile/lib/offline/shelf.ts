@@ -1,7 +1,7 @@
 import type { Database } from '../ports/database';
 
 /** `phone` and `public` belong to nobody. The others end with the id of the user they belong to. */
-export type ShelfName = 'phone' | 'public' | `${'answers' | 'notes' | 'state'}:${string}`;
+type ShelfName = 'phone' | 'public' | `${'answers' | 'notes' | 'state'}:${string}`;
 
 /** A named set of JSON values in SQLite. */
 export function shelfOf(db: Database, shelf: ShelfName) {

@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@tanawub/shared/time';
 
 /** What the server last said of the time. It is kept, so it also serves an offline start. */
-export interface Clock {
+interface Clock {
   /** Added to the phone's clock, gives the server's or a little less. */
   offset: number | null;
   /** Minutes by which the association's clocks are ahead of UTC. */

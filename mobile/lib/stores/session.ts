@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { PreferencesInput, User } from '@tanawub/shared/accounts';
 
-export interface SessionState {
+interface SessionState {
   user: User | null;
   /** Changed on this phone, and not yet on the server. */
   unsentPreferences: PreferencesInput | null;

@@ -2,7 +2,7 @@ import type { Locale } from '@tanawub/shared/fields';
 
 export const themes = ['system', 'light', 'dark'] as const;
 
-export interface Settings {
+interface Settings {
   /** Null follows the device. */
   locale: Locale | null;
   theme: (typeof themes)[number];

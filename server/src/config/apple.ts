@@ -14,7 +14,7 @@ const SETTING_NAMES = [
   'APPLE_PRIVATE_KEY_FILE',
 ] as const;
 
-export interface AppleCredentials {
+interface AppleCredentials {
   clientId: string;
   teamId: string;
   keyId: string;

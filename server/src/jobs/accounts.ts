@@ -1,6 +1,6 @@
 import type { TaskList } from 'graphile-worker';
 import type { Context } from '../context';
-import { buildAccountLetter } from '../mail/account-letter';
+import { buildAccountEmail } from '../mail/account-email';
 import { codeLetter } from '../mail/code-letter';
 import { codeMail, issueCode } from '../services/accounts/codes';
 import { REVOKE_APPLE_TOKEN_TASK, type AppleRevocation } from '../services/accounts/deletion';
@@ -17,7 +17,7 @@ export function createAccountTasks(context: Context): TaskList {
     ),
 
     ...mailTask(context, accountMail, (recipient, { event }) =>
-      recipient.pushEnabled ? buildAccountLetter(event, recipient.locale) : undefined,
+      recipient.pushEnabled ? buildAccountEmail(event, recipient.locale) : undefined,
     ),
 
     async [REVOKE_APPLE_TOKEN_TASK](payload) {

@@ -19,11 +19,11 @@ const crontab = [
   '17 * * * * sweep_media ?max=1',
 ].join('\n');
 
-/** graphile-worker alone would leave the jobs of a killed server locked for four hours. */
-export async function freeAbandonedJobs({ db }: Context): Promise<void> {
+/** Unlocks jobs locked for over `timeoutSeconds`. graphile-worker's own timeout is four hours. */
+export async function freeAbandonedJobs({ db }: Context, timeoutSeconds = 180): Promise<void> {
   await db.execute(sql`
     select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
-    from graphile_worker.jobs where locked_at < now() - interval '3 minutes'`);
+    from graphile_worker.jobs where locked_at < now() - make_interval(secs => ${timeoutSeconds})`);
 }
 
 function startRunner(context: Context): Promise<Runner> {

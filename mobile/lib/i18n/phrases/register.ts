@@ -28,7 +28,7 @@ export const register = {
   },
   activeFilter: { en: 'Active account', fr: 'Compte actif', ar: 'حساب نشط' },
   noneFilter: { en: 'No account', fr: 'Sans compte', ar: 'بلا حساب' },
-  suspendedFilter: { en: 'Suspended', fr: 'Suspendu', ar: 'معلّق' },
+  suspendedFilter: { en: 'Suspended', fr: 'Suspendu', ar: 'موقوف' },
   thisGroup: { en: 'This group', fr: 'Ce groupe', ar: 'هذه المجموعة' },
   allGroups: { en: 'All groups', fr: 'Tous les groupes', ar: 'كل المجموعات' },
   addGroup: { en: 'Add a group', fr: 'Ajouter un groupe', ar: 'إضافة مجموعة' },

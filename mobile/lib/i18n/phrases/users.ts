@@ -62,13 +62,13 @@ export const users = {
     ar: 'يفقد الحساب هذا السجل، فتُسحب بطاقته وتنتهي تبادلاته المعلّقة وتُحرَّر مقاعده. يبقى السجل ومناوباته.',
   },
   unlinkDone: { en: 'Account unlinked', fr: 'Compte détaché', ar: 'تم فك ربط الحساب' },
-  suspend: { en: 'Suspend the account', fr: 'Suspendre le compte', ar: 'تعليق الحساب' },
+  suspend: { en: 'Suspend the account', fr: 'Suspendre le compte', ar: 'إيقاف الحساب' },
   suspendText: {
     en: 'This person loses the roster, swaps and documents at once, and their card scans as revoked. Pending swaps expire.',
     fr: 'Cette personne perd aussitôt le planning, les échanges et les documents, et sa carte est refusée au contrôle. Ses échanges en attente expirent.',
     ar: 'يفقد صاحب الحساب فورًا الجدول والتبادلات والوثائق، وتُرفض بطاقته عند المسح، وتنتهي تبادلاته المعلّقة.',
   },
-  suspendDone: { en: 'Account suspended', fr: 'Compte suspendu', ar: 'تم تعليق الحساب' },
+  suspendDone: { en: 'Account suspended', fr: 'Compte suspendu', ar: 'تم إيقاف الحساب' },
   restore: { en: 'Restore the account', fr: 'Rétablir le compte', ar: 'إعادة تفعيل الحساب' },
   restoreText: {
     en: 'The account gets back the access that it had. Its owner is told by e-mail.',

@@ -4,7 +4,7 @@ import { latinDigits, plainText } from '@tanawub/shared/spelling';
 import { plusDays } from '@tanawub/shared/time';
 
 /** What a cell means under each order. The two are equal for a date that is not in doubt. */
-export type DateReadings = Partial<Record<DateOrder, string>>;
+type DateReadings = Partial<Record<DateOrder, string>>;
 
 // English, French, then the Arabic names of the Mashriq, the Maghreb and the Levant.
 const MONTHS = [

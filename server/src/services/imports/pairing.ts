@@ -2,7 +2,7 @@ import { byId, groupBy } from '@tanawub/shared/collections';
 import type { ShiftValues } from '@tanawub/shared/roster';
 import type { ShiftRow } from '../../db/schema/roster';
 
-export interface Claim {
+interface Claim {
   values: ShiftValues;
   /** The officer's answer to a tie: a shift's id, or null for a new shift. */
   chosenId?: string | null;

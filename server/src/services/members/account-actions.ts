@@ -6,7 +6,7 @@ import { defineMailKind } from '../../db/queue';
 import { one } from '../../db/rows';
 import { users, type UserRow } from '../../db/schema/accounts';
 import { registrations } from '../../db/schema/activities';
-import type { AccountEvent } from '../../mail/account-letter';
+import type { AccountEvent } from '../../mail/account-email';
 import { getAccountSummary } from '../accounts/users';
 import { revokeCardsOf } from '../cards/decide';
 import { expireSwapsOf } from '../swaps/expiry';

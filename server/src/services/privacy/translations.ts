@@ -52,12 +52,12 @@ export const privacyTranslations: Record<Locale, PrivacyTranslation> = {
       {
         heading: 'Ce qui est conservé, et qui le voit',
         items: [
-          'Votre compte : adresse e-mail, mot de passe haché ou identifiant Apple, profil et réglages. Le bureau voit votre adresse et votre profil.',
-          'Votre fiche de membre : nom, statut, groupe et numéro de membre. Le bureau la gère. Votre groupe voit votre nom et vos gardes.',
+          'Votre compte : adresse e-mail, mot de passe haché ou identifiant Apple, profil et réglages. Le bureau voit votre adresse et votre profil.',
+          'Votre fiche de membre : nom, statut, groupe et numéro de membre. Le bureau la gère. Votre groupe voit votre nom et vos gardes.',
           'Vos demandes d’échange et leurs messages, que l’application montre à vous et au collègue concerné.',
-          'Vos notes de garde, que l’application ne montre qu’à vous. La personne qui administre le serveur peut lire sa base de données : n’y inscrivez aucune donnée de patient.',
+          'Vos notes de garde, que l’application ne montre qu’à vous. La personne qui administre le serveur peut lire sa base de données : n’y inscrivez aucune donnée de patient.',
           'Votre carte, sa photo et vos inscriptions aux activités, que le bureau voit.',
-          'Sur votre téléphone : une copie de vos gardes, notes, carte et téléchargements, pour l’usage hors ligne. La déconnexion l’efface.',
+          'Sur votre téléphone : une copie de vos gardes, notes, carte et téléchargements, pour l’usage hors ligne. La déconnexion l’efface.',
         ],
       },
       {

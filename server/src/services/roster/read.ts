@@ -30,7 +30,7 @@ async function loadRoster({ db }: Context, { groupId, from, until }: Period) {
     gte(shifts.date, from),
     until ? lt(shifts.date, until) : undefined,
   );
-  const [inGroup, elsewhere] = await Promise.all([
+  const [inGroup, otherGroupShifts] = await Promise.all([
     db
       .select(shiftColumns)
       .from(shifts)
@@ -51,13 +51,13 @@ async function loadRoster({ db }: Context, { groupId, from, until }: Period) {
     .where(or(belongs, among(members.id, new Set(inGroup.map((shift) => shift.assigneeId)))))
     .orderBy(members.fullName, members.id);
 
-  const busy = elsewhere.map(({ assigneeId, startsAt, endsAt }) => ({
+  const busy = otherGroupShifts.map(({ assigneeId, startsAt, endsAt }) => ({
     assigneeId,
     startsAt,
     endsAt,
   }));
   const roster: Roster = { groupId, from, members: people, busy, shifts: inGroup };
-  return { roster, elsewhere };
+  return { roster, otherGroupShifts };
 }
 
 /**
@@ -65,21 +65,21 @@ async function loadRoster({ db }: Context, { groupId, from, until }: Period) {
  * and each member's suffix appends their shifts in other groups and closes the JSON.
  */
 async function encodeRoster(context: Context, period: Period) {
-  const { roster, elsewhere } = await loadRoster(context, period);
+  const { roster, otherGroupShifts } = await loadRoster(context, period);
   const json = JSON.stringify(roster);
-  const elsewhereJson = JSON.stringify(elsewhere);
+  const otherGroupJson = JSON.stringify(otherGroupShifts);
   const separator = roster.shifts.length > 0 ? ',' : '';
 
   const suffixesByMemberId = new Map<string, string>();
-  for (const [memberId, memberShifts] of groupBy(elsewhere, (shift) => shift.assigneeId)) {
+  for (const [memberId, memberShifts] of groupBy(otherGroupShifts, (shift) => shift.assigneeId)) {
     suffixesByMemberId.set(
       memberId,
       separator + JSON.stringify(memberShifts).slice(1, -1) + JSON_END,
     );
   }
   return {
-    tag: digest(json + elsewhereJson),
-    size: json.length + 2 * elsewhereJson.length,
+    tag: digest(json + otherGroupJson),
+    size: json.length + 2 * otherGroupJson.length,
     prefix: Buffer.from(json.slice(0, -JSON_END.length)),
     suffixesByMemberId,
   };

@@ -34,12 +34,12 @@ const translations: Record<Locale, Record<AccountEvent, [subject: string, body: 
       'تعذّر التحقّق من حسابك',
       'لم تجد الجمعية اسمك في سجلها. إن كان في الأمر خطأ فتواصل معها.',
     ],
-    suspended: ['تم تعليق حسابك', 'تواصل مع الجمعية لإعادة تفعيله.'],
+    suspended: ['تم إيقاف حسابك', 'تواصل مع الجمعية لإعادة تفعيله.'],
     restored: ['أُعيد تفعيل حسابك', 'يمكنك استعمال تناوب من جديد.'],
   },
 };
 
-export function buildAccountLetter(event: AccountEvent, locale: Locale): Letter {
+export function buildAccountEmail(event: AccountEvent, locale: Locale): Letter {
   const [subject, body] = translations[locale][event];
   return { subject, paragraphs: [body] };
 }
