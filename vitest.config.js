@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
   test: {
-    include: ['tests/{shared,server,mobile}/**/*.test.ts'],
+    include: ['tests/{shared,server,mobile,release}/**/*.test.ts'],
     globalSetup: 'tests/support/build-server.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -1,7 +1,7 @@
 import { chromium, expect } from '@playwright/test';
 import sharp from 'sharp';
 import { portrait } from '../../dev/seed/drawings';
-import { phoneIn } from '../support/browser-phone';
+import { openBrowserPhone } from '../support/browser-phone';
 import { test as base } from '../support/browser-test';
 import { askForCard, cameraFilming, issueCard, readQrCode } from '../support/cards';
 import { launchOptions } from '../support/chromium';
@@ -15,7 +15,7 @@ const test = base.extend({
         ...launchOptions,
         args: [...launchOptions.args, ...(await cameraFilming(screenshot))],
       });
-      const phone = await phoneIn(browser, world.url, {
+      const phone = await openBrowserPhone(browser, world.url, {
         colorScheme: 'dark',
         permissions: ['camera'],
       });

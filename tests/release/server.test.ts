@@ -1,0 +1,92 @@
+// Installs the built server with its production dependencies only, as docs/operations.md describes.
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
+import { createDatabaseIfMissing, dropDatabase, withDatabase } from '../../dev/server/postgres';
+import { swapShifts } from '../support/builders';
+import { issueCard } from '../support/cards';
+import { csv, importerFor } from '../support/imports';
+import { spawnServer } from '../support/release-server';
+import { test } from '../support/server-test';
+import { clientFor } from '../support/world';
+
+const INSTALL_TIMEOUT = 300_000;
+const RELEASE_FILES = [
+  'package.json',
+  'package-lock.json',
+  '.npmrc',
+  'server/dist',
+  'server/drizzle',
+  ...['server', 'shared', 'mobile', 'dev'].map((workspace) => `${workspace}/package.json`),
+];
+
+const installDirectory = mkdtempSync(path.join(tmpdir(), 'tanawub-release-'));
+
+const startInstalledServer = (environment) =>
+  spawnServer(environment, [path.join(installDirectory, 'server/dist/index.js')]);
+
+const connectUser = (server, user) => ({ ...user, ...clientFor(server.url, user.session.token) });
+
+beforeAll(() => {
+  for (const file of RELEASE_FILES)
+    cpSync(file, path.join(installDirectory, file), { recursive: true });
+  execFileSync(
+    'npm',
+    ['ci', '--omit=dev', '--workspace=server', '--no-audit', '--prefer-offline'],
+    { cwd: installDirectory, stdio: 'pipe' },
+  );
+}, INSTALL_TIMEOUT);
+
+afterAll(() => rmSync(installDirectory, { recursive: true }));
+
+test('a missing setting is named', async ({ world }) => {
+  await expect(startInstalledServer({ ...world.environment, TIME_ZONE: '' })).rejects.toThrow(
+    'TIME_ZONE',
+  );
+});
+
+test('an imported shift is swapped and the requester is notified', async ({ world, ward }) => {
+  await world.stopWorker();
+  const server = await startInstalledServer(world.environment);
+  onTestFinished(() => server.stop('SIGKILL'));
+  const [officer, amina, bilal] = [ward.officer, ward.amina, ward.bilal].map((user) =>
+    connectUser(server, user),
+  );
+
+  await importerFor(officer, ward.group).importFile(
+    csv('2045-03-14,08:00,20:00,Ward 2,Amina Benali'),
+  );
+  const importedShift = (await amina.get('/shifts/mine')).body.shifts.at(-1);
+  await swapShifts(amina, importedShift, bilal);
+  expect(await world.takeMail()).toContainEqual(
+    expect.objectContaining({ to: amina.email, subject: 'Bilal Toumi accepted your request' }),
+  );
+});
+
+test('a backup restores into a server with the same data and media', async ({
+  world,
+  ward: { amina, officer },
+}) => {
+  const { photoKey } = await issueCard(amina, officer);
+  const { DATABASE_URL, MEDIA_DIR } = world.environment;
+  const dumpFile = path.join(installDirectory, 'tanawub.dump');
+  const restored = {
+    DATABASE_URL: withDatabase(DATABASE_URL, `${new URL(DATABASE_URL).pathname}_restored`),
+    MEDIA_DIR: path.join(installDirectory, 'media'),
+  };
+
+  execFileSync('pg_dump', ['--format=custom', `--file=${dumpFile}`, DATABASE_URL]);
+  cpSync(MEDIA_DIR, restored.MEDIA_DIR, { recursive: true });
+  await createDatabaseIfMissing(restored.DATABASE_URL);
+  onTestFinished(() => dropDatabase(restored.DATABASE_URL));
+  execFileSync('pg_restore', ['--no-owner', `--dbname=${restored.DATABASE_URL}`, dumpFile]);
+  const server = await startInstalledServer({ ...world.environment, ...restored });
+  onTestFinished(() => server.stop('SIGKILL'));
+
+  for (const apiPath of ['/account', '/shifts?month=2027-02', `/media/${photoKey}`]) {
+    const response = await connectUser(server, amina).get(apiPath).expect(200);
+    expect(response.body).toEqual((await amina.get(apiPath)).body);
+  }
+});
