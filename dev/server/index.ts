@@ -1,4 +1,5 @@
-import { fileURLToPath } from 'node:url';
+import { homedir } from 'node:os';
+import path from 'node:path';
 import { readSettings } from '@tanawub/server/config/settings';
 import { launchServer, openContext } from '@tanawub/server/launch';
 import logins from '../logins.json' with { type: 'json' };
@@ -17,7 +18,8 @@ try {
   const local = localEnvironment(databaseUrl, mailbox);
   const settings = readSettings({
     ...local,
-    MEDIA_DIR: fileURLToPath(new URL('../.data/media', import.meta.url)),
+    // Outside the checkout, because the database that references these files outlives it.
+    MEDIA_DIR: path.join(homedir(), '.tanawub-dev', 'media'),
     ...process.env,
     SMTP_URL: local.SMTP_URL,
   });

@@ -1,4 +1,4 @@
-// Requires `npm run export -- --source-maps`.
+// Requires `npm run export`.
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import logins from '../../dev/logins.json' with { type: 'json' };

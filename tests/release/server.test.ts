@@ -34,7 +34,14 @@ beforeAll(() => {
     cpSync(file, path.join(installDirectory, file), { recursive: true });
   execFileSync(
     'npm',
-    ['ci', '--omit=dev', '--workspace=server', '--no-audit', '--prefer-offline'],
+    [
+      'ci',
+      '--omit=dev',
+      '--workspace=server',
+      '--legacy-peer-deps',
+      '--no-audit',
+      '--prefer-offline',
+    ],
     { cwd: installDirectory, stdio: 'pipe' },
   );
 }, INSTALL_TIMEOUT);
