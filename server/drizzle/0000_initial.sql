@@ -145,6 +145,7 @@ CREATE TABLE "members" (
 	"member_number" text,
 	"search_text" text NOT NULL,
 	"name_key" text NOT NULL,
+	"name_affixes" text[] NOT NULL,
 	CONSTRAINT "members_number_unique" UNIQUE("member_number")
 );
 --> statement-breakpoint
@@ -265,6 +266,7 @@ CREATE INDEX "import_batches_created" ON "import_batches" USING btree ("created_
 CREATE INDEX "media_uploader" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "members_group" ON "members" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "members_name" ON "members" USING btree ("name_key");--> statement-breakpoint
+CREATE INDEX "members_name_affixes" ON "members" USING gin ("name_affixes");--> statement-breakpoint
 CREATE INDEX "members_order" ON "members" USING btree ("search_text","id");--> statement-breakpoint
 CREATE INDEX "news_feed" ON "news" USING btree ("kind","published_at","id");--> statement-breakpoint
 CREATE INDEX "news_images" ON "news" USING gin ("image_keys");--> statement-breakpoint

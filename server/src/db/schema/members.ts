@@ -34,12 +34,14 @@ export const members = pgTable(
     memberNumber: text().unique('members_number_unique'),
     /** Name and number without case or accents, to search and sort by. */
     searchText: text().notNull(),
-    /** `nameKey(fullName)`. A change to that function needs a migration that recomputes this. */
+    // Derived from `fullName`. A change to their derivation needs a migration that recomputes them.
     nameKey: text().notNull(),
+    nameAffixes: text().array().notNull(),
   },
   (table) => [
     index('members_group').on(table.groupId),
     index('members_name').on(table.nameKey),
+    index('members_name_affixes').using('gin', table.nameAffixes),
     index('members_order').on(table.searchText, table.id),
   ],
 );

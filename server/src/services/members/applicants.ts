@@ -63,8 +63,7 @@ export async function listApplicants(
 /** Returns the unlinked records whose name is most similar to the account's, best first. */
 export async function suggestMembers({ db }: Context, userId: string): Promise<Member[]> {
   const { fullName } = await getUser(db, userId);
-  const patterns = getNameAffixes(fullName).map((affix) => `%${affix}%`);
-  const sharesAffix = sql`${members.nameKey} like any(${sql.param(patterns)})`;
+  const sharesAffix = sql`${members.nameAffixes} && ${sql.param(getNameAffixes(fullName))}`;
   const candidates = await selectMembers(db).where(and(sharesAffix, isNull(users.id)));
   return createNameSearch(candidates)(fullName);
 }

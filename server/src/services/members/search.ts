@@ -1,15 +1,16 @@
 import { and, like, type SQL } from 'drizzle-orm';
 import { plainText, plainWords } from '@tanawub/shared/spelling';
 import { members } from '../../db/schema/members';
-import { nameKey } from './names';
+import { getNameAffixes, nameKey } from './names';
 
-/** Returns `record` with the derived columns `searchText` and `nameKey`. */
+/** Returns `record` with the derived columns `searchText`, `nameKey` and `nameAffixes`. */
 export function addDerivedColumns<Values extends { fullName: string; memberNumber: string | null }>(
   record: Values,
 ) {
   return {
     ...record,
     nameKey: nameKey(record.fullName),
+    nameAffixes: getNameAffixes(record.fullName),
     searchText: plainText(`${record.fullName} ${record.memberNumber ?? ''}`),
   };
 }
