@@ -14,8 +14,8 @@ export function PublishTiles() {
   const navigation = useNavigation();
 
   const tile = (icon: IconName, label: string, onPress: () => void) => (
-    <Touch key={label} onPress={onPress} className="min-w-40 grow">
-      <Card className="min-h-[68px] flex-row items-center gap-2.5 px-3">
+    <Touch key={label} onPress={onPress} className="min-w-[48.6%] grow">
+      <Card className="min-h-[68px] min-w-40 flex-row items-center gap-2.5 px-3">
         <IconTile icon={icon} />
         <Text weight="medium">{label}</Text>
       </Card>

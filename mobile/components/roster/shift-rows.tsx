@@ -17,7 +17,7 @@ import { Touch } from '../ui/touch';
 import { Hours, Sky } from './hours';
 
 /** Below this width, the hours wrap under the name. */
-const MIN_NAME_WIDTH = 118;
+const MIN_NAME_WIDTH = 126;
 
 interface RowProps {
   shift: Shift;
