@@ -6,12 +6,6 @@ import { publishingRoutes } from './publishing';
 import { registerRoutes } from './register';
 import { rosterRoutes } from './roster';
 
-export const routes = [
-  accountRoutes,
-  registerRoutes,
-  rosterRoutes,
-  cardRoutes,
-  publishingRoutes,
-]
+export const routes = [accountRoutes, registerRoutes, rosterRoutes, cardRoutes, publishingRoutes]
   .flat()
   .map(([name, access, prepare]) => ({ name, access, prepare }));
