@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Member } from '@tanawub/shared/members';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import type { MemberFilter, MemberWithAccount } from '@tanawub/shared/register';
@@ -9,8 +9,14 @@ import { users } from '../../db/schema/accounts';
 import { members } from '../../db/schema/members';
 import { matching } from './search';
 
-const { searchText, nameKey, ...recordColumns } = getTableColumns(members);
-const memberColumns = { ...recordColumns, userId: users.id } satisfies Record<keyof Member, object>;
+const memberColumns = {
+  id: members.id,
+  fullName: members.fullName,
+  memberStatus: members.memberStatus,
+  groupId: members.groupId,
+  memberNumber: members.memberNumber,
+  userId: users.id,
+} satisfies Record<keyof Member, object>;
 const accountColumns = { id: users.id, email: users.email, role: users.role, status: users.status };
 
 export const selectMembers = (executor: Executor) =>
@@ -32,7 +38,7 @@ function buildFilterCondition({ q, groupId, account }: MemberFilter): SQL | unde
 export function searchMembers({ db }: Context, filter: MemberFilter): Promise<MemberWithAccount[]> {
   return selectMembersWithAccount(db)
     .where(buildFilterCondition(filter))
-    .orderBy(searchText, members.id)
+    .orderBy(members.searchText, members.id)
     .offset(filter.offset)
     .limit(PAGE_SIZE);
 }
@@ -40,7 +46,7 @@ export function searchMembers({ db }: Context, filter: MemberFilter): Promise<Me
 export function listGroupMembers({ db }: Context, groupId: string): Promise<MemberWithAccount[]> {
   return selectMembersWithAccount(db)
     .where(eq(members.groupId, groupId))
-    .orderBy(searchText, members.id);
+    .orderBy(members.searchText, members.id);
 }
 
 export async function getMember(executor: Executor, id: string): Promise<MemberWithAccount> {
