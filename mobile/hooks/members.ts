@@ -6,7 +6,7 @@ import type { Member } from '@tanawub/shared/members';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { MINUTE } from '@tanawub/shared/time';
 import { getGroups } from '@/lib/api/members';
-import { createSearch, joinWithDots, formatGroupWithHospital } from '@/lib/names';
+import { createSearch, joinWithDots, formatGroupWithHospital, groupTitle } from '@/lib/names';
 import { keptQuery } from '@/lib/offline/kept-query';
 import { useRuntime, useUser } from './runtime';
 
@@ -19,6 +19,16 @@ export function useGroups() {
 
 export const useGroup = (id: string | null | undefined) =>
   useGroups().data?.find((group) => group.id === id);
+
+/** Returns a formatter that gives the title of a single group, or the count of several. */
+export function useGroupsSummary() {
+  const { t } = useTranslation();
+  const { data: groups } = useGroups();
+  return (groupIds: string[]) =>
+    groupIds.length > 1
+      ? t('members.groupCount', { count: groupIds.length })
+      : groupTitle(groups?.find((group) => group.id === groupIds[0]));
+}
 
 /** Returns a formatter of a member's status, number and group. It omits `currentGroupId`. */
 export function useMemberDetails(currentGroupId?: string) {

@@ -4,7 +4,7 @@ import { useRemovalOffer } from '@/components/calendar/removal-offer';
 import { IconTile } from '@/components/ui/avatar';
 import { RowCard } from '@/components/ui/card';
 import { ConfirmedButton } from '@/components/ui/confirmed-button';
-import { Hint } from '@/components/ui/notice';
+import { DisabledReason } from '@/components/ui/notice';
 import { Scroll, StackPage } from '@/components/ui/page';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
@@ -27,14 +27,7 @@ export function DeleteAccountScreen() {
 
   const footer = (
     <>
-      {isOffline && (
-        <Hint
-          text={t('common.needsNetwork')}
-          icon="alert-circle"
-          tone="accentText"
-          className="justify-center"
-        />
-      )}
+      {isOffline && <DisabledReason text={t('common.needsNetwork')} />}
       <ConfirmedButton
         icon="trash-outline"
         label={t('deletion.submit')}

@@ -13,9 +13,9 @@ import { EmptyState, Loaded, type Loadable } from '@/components/ui/states';
 import { useAllActivities } from '@/hooks/activities';
 import { useAllDocuments } from '@/hooks/documents';
 import { useLook } from '@/hooks/look';
-import { useGroups } from '@/hooks/members';
+import { useGroupsSummary } from '@/hooks/members';
 import { useTimeWords } from '@/hooks/time';
-import { joinWithDots, groupTitle } from '@/lib/names';
+import { joinWithDots } from '@/lib/names';
 import type { ScreenProps } from '@/lib/routes';
 
 /** What was published of one kind: a tap edits an item, and the button adds one. */
@@ -95,11 +95,7 @@ export function PublishedActivitiesScreen({ navigation }: ScreenProps<'Published
 
 export function PublishedDocumentsScreen({ navigation }: ScreenProps<'PublishedDocuments'>) {
   const { t } = useTranslation();
-  const { data: groups } = useGroups();
-  const formatGroups = (ids: string[]) =>
-    ids.length > 1
-      ? t('members.groupCount', { count: ids.length })
-      : groupTitle(groups?.find(({ id }) => id === ids[0]));
+  const formatGroups = useGroupsSummary();
   return (
     <Published title={t('documents.title')} onAdd={() => navigation.navigate('DocumentForm', {})}>
       <Rows

@@ -2,7 +2,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { toggled } from '@tanawub/shared/collections';
-import { useGroup, useGroupSearch } from '@/hooks/members';
+import { useGroupSearch, useGroupsSummary } from '@/hooks/members';
 import { groupTitle } from '@/lib/names';
 import { Button } from '../ui/button';
 import type { Bound } from '../ui/form-field';
@@ -17,17 +17,13 @@ export function GroupsField<Typed extends FieldValues, Checked>(bound: Bound<Typ
   const { field, fieldState } = useController(bound);
   const ids: string[] = field.value;
   const groups = useGroupSearch();
-  const first = groupTitle(useGroup(ids[0]));
+  const formatGroups = useGroupsSummary();
   const label = t('members.groups');
   const addShown = () =>
     field.onChange([...new Set([...ids, ...(groups.query.data ?? []).map(({ id }) => id)])]);
 
   return (
-    <SelectField
-      label={label}
-      value={ids.length > 1 ? t('members.groupCount', { count: ids.length }) : first}
-      error={fieldState.error?.message}
-    >
+    <SelectField label={label} value={formatGroups(ids)} error={fieldState.error?.message}>
       {(close) => (
         <Sheet tall title={label} onClose={close}>
           <SearchedList

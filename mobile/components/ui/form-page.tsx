@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOffline } from '@/hooks/runtime';
 import { Button, type ButtonProps } from './button';
-import { Hint } from './notice';
+import { DisabledReason } from './notice';
 import { StackPage, type StackPageProps } from './page';
 import { ConfirmSheet } from './sheet';
 
@@ -46,9 +46,7 @@ export function FormPage({
   const footer = (
     <>
       {warnings}
-      {reason ? (
-        <Hint text={reason} icon="alert-circle" tone="accentText" className="justify-center" />
-      ) : null}
+      {reason ? <DisabledReason text={reason} /> : null}
       <Button {...submit} disabled={Boolean(reason)} />
     </>
   );

@@ -67,3 +67,8 @@ export function Hint({
     </View>
   );
 }
+
+/** Explains why the footer button below it is disabled. */
+export function DisabledReason({ text }: { text: string }) {
+  return <Hint text={text} icon="alert-circle" tone="accentText" className="justify-center" />;
+}
