@@ -28,3 +28,13 @@ test.for([
 ])('%s refuses changed values', async ([routeName, changedFields], { world }) => {
   expect(outcome(await sendTwice(world, routeName, changedFields))).toBe('409 already_sent');
 });
+
+test('POST /shifts refuses changed values once the shift has been changed', async ({ world }) => {
+  const route = routes.find(({ name }) => name === 'POST /shifts');
+  const request = await prepareRequest(route, await createRouteFixture(world));
+  const sendWithDate = (date) =>
+    sendRequest(world.url, { ...request, body: { ...request.body, date } });
+  await sendWithDate('2045-03-14').expect(201);
+  await sendWithDate('2045-03-15').expect(201);
+  expect(outcome(await sendWithDate('2045-03-16'))).toBe('409 already_sent');
+});

@@ -33,7 +33,10 @@ export function addShift(context: Context, input: NewShiftInput): Promise<Shift>
     const [before] = await withId(write.tx, id);
     if (before && before.groupId !== input.groupId) throw new Refusal('id_taken');
     // A repeated request can carry corrected values, but must not undo a later edit or swap.
-    if (before && before.version > 1) return shift.parse(before);
+    if (before && before.version > 1) {
+      if (!sameValues(before, input)) throw new Refusal('already_sent');
+      return shift.parse(before);
+    }
     const after = { ...input, id, cancelled: false, importBatchId: null, imported: null };
     return shift.parse(one(await publishShifts(write, [{ before, after }])));
   });
