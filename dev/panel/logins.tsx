@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { signIn } from '@/lib/api/accounts';
-import { explain } from '@/lib/i18n';
+import { formatError } from '@/lib/i18n';
 import { runtimeFor } from '@/lib/runtime';
 import logins from '../logins.json';
 import type { BrowserPhone } from '../stand-ins/browser-phone';
@@ -29,7 +29,7 @@ export function Logins({ phone }: { phone: BrowserPhone }) {
             key={login.email}
             onClick={() =>
               void become(login)
-                .then(() => '', explain)
+                .then(() => '', formatError)
                 .then(setFailure)
             }
           >

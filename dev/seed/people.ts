@@ -1,6 +1,6 @@
 import { hash } from '@node-rs/argon2';
 import type { Context } from '@tanawub/server/context';
-import { one } from '@tanawub/server/db/rows';
+import { getFirstOrThrow } from '@tanawub/server/db/rows';
 import { users } from '@tanawub/server/db/schema/accounts';
 import { groups, members } from '@tanawub/server/db/schema/members';
 import { selectUsers } from '@tanawub/server/services/accounts/users';
@@ -38,14 +38,14 @@ const emailOf = (fullName: string) => `${plainWords(fullName).join('.')}@tanawub
 export async function seedPeople({ db, clock }: Context) {
   const account = {
     emailConfirmed: true,
-    passwordHash: await hash(one(logins).password),
+    passwordHash: await hash(getFirstOrThrow(logins).password),
     createdAt: new Date(clock().getTime() - 2 * DAY).toISOString(),
   };
   const teams = [];
   let serial = 4817;
 
   for (const { group, withAccount, without } of REGISTER) {
-    const { id: groupId } = one(await db.insert(groups).values(group).returning());
+    const { id: groupId } = getFirstOrThrow(await db.insert(groups).values(group).returning());
     const names = `${withAccount}, ${without}`.split(', ');
     const records = await db
       .insert(members)
@@ -80,7 +80,7 @@ export async function seedPeople({ db, clock }: Context) {
   await db
     .insert(groups)
     .values({ service: 'Réanimation', name: 'Groupe A', hospital: 'Hôpital des Oliviers' });
-  const { groupId, hospital, service } = one(teams);
+  const { groupId, hospital, service } = getFirstOrThrow(teams);
   await db.insert(users).values(
     APPLICANTS.map((fullName) => ({
       ...account,
@@ -95,8 +95,8 @@ export async function seedPeople({ db, clock }: Context) {
   const everyone = (await selectUsers(db)).map(({ user }) => user);
   const accounts = everyone.filter(isActiveMember);
   const named = (firstName: string): ActiveMember =>
-    one(accounts.filter(({ fullName }) => fullName.startsWith(`${firstName} `)));
-  return { teams, named, officer: one(everyone.filter(isOfficer)) };
+    getFirstOrThrow(accounts.filter(({ fullName }) => fullName.startsWith(`${firstName} `)));
+  return { teams, named, officer: getFirstOrThrow(everyone.filter(isOfficer)) };
 }
 
 export type People = Awaited<ReturnType<typeof seedPeople>>;

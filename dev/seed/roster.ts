@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '@tanawub/server/context';
-import { one } from '@tanawub/server/db/rows';
+import { getFirstOrThrow } from '@tanawub/server/db/rows';
 import { storeShifts } from '@tanawub/server/services/roster/store';
 import { writeRoster } from '@tanawub/server/services/roster/write';
 import { plusDays } from '@tanawub/shared/time';
@@ -31,7 +31,7 @@ export async function seedRoster(context: Context, { teams }: People): Promise<v
         const values = {
           ...duty,
           date: plusDays(today, offset),
-          assigneeId: one(memberIds.slice(turn)),
+          assigneeId: getFirstOrThrow(memberIds.slice(turn)),
         };
         return {
           after: {

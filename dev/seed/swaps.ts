@@ -1,5 +1,5 @@
 import type { Context } from '@tanawub/server/context';
-import { one } from '@tanawub/server/db/rows';
+import { getFirstOrThrow } from '@tanawub/server/db/rows';
 import { saveNote } from '@tanawub/server/services/roster/notes';
 import { readOwnShifts } from '@tanawub/server/services/roster/own-shifts';
 import { answerSwap } from '@tanawub/server/services/swaps/answer';
@@ -50,7 +50,7 @@ const REQUESTS = [
 
 export async function seedSwaps(context: Context, { named }: People): Promise<void> {
   const shiftOf = async (name: string, index: number) =>
-    one((await readOwnShifts(context, named(name))).shifts.slice(index)).id;
+    getFirstOrThrow((await readOwnShifts(context, named(name))).shifts.slice(index)).id;
 
   for (const { from, to, gives, takes, hoursAgo, answer, message } of REQUESTS) {
     const { id } = await requestSwap(earlier(context, hoursAgo), named(from), {

@@ -7,21 +7,21 @@ import { useStore } from 'zustand';
 import { ThemeScope } from '@/components/ui/theme-scope';
 import { LookContext, lookOf } from '@/hooks/look';
 import { useRuntime } from '@/hooks/runtime';
-import { localeAmong, speak } from '@/lib/i18n';
+import { selectLocale, setLocale } from '@/lib/i18n';
 
 /** Applies the language, direction and theme that the settings, or else the device, ask for. */
 export function Appearance({ children }: { children: ReactNode }) {
   const { settings, ports } = useRuntime();
   const { i18n } = useTranslation();
   const { locale: chosenLocale, theme } = useStore(settings);
-  const deviceLocale = localeAmong(useLocales().map((device) => device.languageCode));
+  const deviceLocale = selectLocale(useLocales().map((device) => device.languageCode));
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const locale = chosenLocale ?? deviceLocale;
   const scheme = theme === 'system' ? deviceScheme : theme;
   const look = useMemo(() => lookOf(scheme, locale), [scheme, locale]);
   const { direction } = look;
 
-  useLayoutEffect(() => speak(locale), [locale]);
+  useLayoutEffect(() => setLocale(locale), [locale]);
 
   useLayoutEffect(() => {
     const askedBefore = settings.getState().direction === direction;

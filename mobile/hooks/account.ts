@@ -14,13 +14,13 @@ import type { Api } from '@/lib/api/client';
 import { openLink } from '@/lib/links';
 import { useLook } from './look';
 import { useRuntime } from './runtime';
-import { useAction } from './server';
+import { useApiMutation } from './server';
 
 /** Any way of getting a session. The account then takes the phone's language, for its mail. */
 export function useEnter<Input>(open: (api: Api, input: Input) => Promise<Session>) {
   const { account } = useRuntime();
   const { locale } = useLook();
-  return useAction(open, {
+  return useApiMutation(open, {
     quiet: true,
     async apply(session) {
       await account.enter(session);
@@ -30,7 +30,7 @@ export function useEnter<Input>(open: (api: Api, input: Input) => Promise<Sessio
 }
 
 function useAccountChange<Input>(send: (api: Api, input: Input) => Promise<User>, success: string) {
-  return useAction(send, { apply: useRuntime().account.update, success });
+  return useApiMutation(send, { apply: useRuntime().account.update, success });
 }
 
 export const useConfirmEmail = () =>
@@ -46,10 +46,10 @@ export const useSaveProfile = () =>
 const withoutRetry = { mutationOptions: { retry: false } } as const;
 
 export const useResendCode = () =>
-  useAction(resendCode, { ...withoutRetry, success: useTranslation().t('account.codeSent') });
+  useApiMutation(resendCode, { ...withoutRetry, success: useTranslation().t('account.codeSent') });
 
 export const useRequestResetCode = () =>
-  useAction(requestResetCode, {
+  useApiMutation(requestResetCode, {
     ...withoutRetry,
     success: useTranslation().t('account.checkInbox'),
   });
@@ -62,7 +62,7 @@ export function useDeleteAccount(beforeSignOut: () => Promise<void>) {
   const [{ token }] = useState(credentials.getState);
   const [{ user }] = useState(session.getState);
 
-  return useAction((api) => deleteAccount(api, token), {
+  return useApiMutation((api) => deleteAccount(api, token), {
     success: t('deletion.done'),
     async apply() {
       await beforeSignOut();

@@ -7,17 +7,20 @@ import {
   getRegistrations,
   setRegistered,
 } from '@/lib/api/activities';
-import { keptQuery } from '@/lib/offline/kept-query';
+import { createPersistedQuery } from '@/lib/offline/persisted-query';
 import { usePagedQuery } from './paging';
 import { usePublication } from './publishing';
 import { useRuntime, useUser } from './runtime';
-import { useAction, useLiveQuery } from './server';
+import { useApiMutation, useLiveQuery } from './server';
 
 function useActivitiesQuery() {
   const runtime = useRuntime();
   // The answer depends on who asks.
   useUser();
-  return keptQuery(runtime, { key: ['activities'], fetch: () => getActivities(runtime.api) });
+  return createPersistedQuery(runtime, {
+    key: ['activities'],
+    fetch: () => getActivities(runtime.api),
+  });
 }
 
 export const useActivities = () => useQuery(useActivitiesQuery());
@@ -26,8 +29,8 @@ export function useRegistration() {
   const { t } = useTranslation();
   const { queries } = useRuntime();
   const { queryKey } = useActivitiesQuery();
-  return useAction(setRegistered, {
-    outdates: ['activities'],
+  return useApiMutation(setRegistered, {
+    invalidates: ['activities'],
     apply: (fresh) =>
       queries.setQueryData(queryKey, (list) =>
         list?.map((each) => (each.id === fresh.id ? fresh : each)),

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { readIn } from '@tanawub/shared/localized';
 import { MINUTE } from '@tanawub/shared/time';
 import { getAssociation, saveAssociation } from '@/lib/api/association';
-import { keptQuery } from '@/lib/offline/kept-query';
+import { createPersistedQuery } from '@/lib/offline/persisted-query';
 import { useLook } from './look';
 import { useRuntime } from './runtime';
-import { useAction } from './server';
+import { useApiMutation } from './server';
 
 export function useAssociation() {
   const runtime = useRuntime();
-  const query = keptQuery(runtime, {
+  const query = createPersistedQuery(runtime, {
     key: ['association'],
     public: true,
     fetch: () => getAssociation(runtime.api),
@@ -26,8 +26,8 @@ export function useAssociationName(): string {
 }
 
 export const useSaveAssociation = () =>
-  useAction(saveAssociation, {
-    outdates: ['association'],
+  useApiMutation(saveAssociation, {
+    invalidates: ['association'],
     success: useTranslation().t('common.saved'),
   });
 

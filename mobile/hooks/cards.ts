@@ -11,13 +11,13 @@ import { getInlineImage } from '@/lib/api/media';
 import type { Attachment } from '@/lib/api/upload';
 import { signCode, type Sha256 } from '@/lib/cards/code';
 import { secretFor } from '@/lib/cards/secret';
-import { feelOutcome } from '@/lib/feedback';
-import { keptQuery } from '@/lib/offline/kept-query';
-import { standingOf } from '@/lib/stores/session';
+import { triggerOutcomeHaptic } from '@/lib/feedback';
+import { createPersistedQuery } from '@/lib/offline/persisted-query';
+import { getCacheScope } from '@/lib/stores/session';
 import { useUploads } from './media';
 import { usePagedQuery } from './paging';
 import { useMember, useRuntime } from './runtime';
-import { useAction, useNewId } from './server';
+import { useApiMutation, useNewId } from './server';
 import { useNow } from './time';
 
 /** The member's latest card, with all that showing it offline takes. */
@@ -26,7 +26,7 @@ export function useOwnCard() {
   const { api } = runtime;
   const member = useMember();
   const query = useQuery({
-    ...keptQuery(runtime, { key: ['cards', 'mine'], fetch: () => getOwnCard(api) }),
+    ...createPersistedQuery(runtime, { key: ['cards', 'mine'], fetch: () => getOwnCard(api) }),
     enabled: member !== undefined,
     refetchInterval: ({ state }) => state.data?.card?.status === 'requested' && CODE_LIFE,
   });
@@ -34,14 +34,14 @@ export function useOwnCard() {
   const photoKey = card?.photoKey ?? '';
 
   const { data: photo } = useQuery({
-    ...keptQuery<string>(runtime, {
+    ...createPersistedQuery<string>(runtime, {
       key: ['cards', 'photo', photoKey],
       fetch: async (kept) => kept ?? getInlineImage(api, photoKey),
     }),
     enabled: photoKey !== '',
   });
   const { data: secret } = useQuery({
-    queryKey: ['cards', 'secret', card?.id, standingOf(member ?? null)],
+    queryKey: ['cards', 'secret', card?.id, getCacheScope(member ?? null)],
     queryFn: () => secretFor(runtime, card?.id ?? ''),
     enabled: card?.status === 'active',
   });
@@ -88,12 +88,12 @@ export function useRequestCard() {
   const { t } = useTranslation();
   const id = useNewId();
   const { upload, progress } = useUploads('card');
-  const request = useAction(
+  const request = useApiMutation(
     async (api, { photo, memberNumber }: { photo: Attachment; memberNumber: string }) => {
       await upload([photo]);
       return requestCard(api, { id, memberNumber, photoKey: photo.key });
     },
-    { outdates: ['cards'], success: t('cards.requestSent'), quiet: true },
+    { invalidates: ['cards'], success: t('cards.requestSent'), quiet: true },
   );
   return { request, progress };
 }
@@ -103,8 +103,8 @@ export const useCards = (filter: Omit<CardFilter, 'offset'>) =>
 
 export function useDecideCard() {
   const { t } = useTranslation();
-  return useAction(decideCard, {
-    outdates: ['cards', 'members'],
+  return useApiMutation(decideCard, {
+    invalidates: ['cards', 'members'],
     success: (_card, { step }) => t(`cards.${step}Done`),
   });
 }
@@ -114,7 +114,7 @@ export function useVerifyCard() {
   const { api } = useRuntime();
   return useMutation({
     mutationFn: (payload: string) => verifyCard(api, payload),
-    onSuccess: ({ valid }) => feelOutcome(valid ? 'success' : 'error'),
+    onSuccess: ({ valid }) => triggerOutcomeHaptic(valid ? 'success' : 'error'),
     retry: false,
     gcTime: 0,
   });

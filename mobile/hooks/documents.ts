@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { GroupDocument } from '@tanawub/shared/documents';
 import { documentWrites, getAllDocuments, getDocuments } from '@/lib/api/documents';
 import type { LocalDownload } from '@/lib/offline/downloads';
-import { keptQuery } from '@/lib/offline/kept-query';
+import { createPersistedQuery } from '@/lib/offline/persisted-query';
 import type { ViewerHandle } from '@/lib/ports/document-viewer';
 import type { ViewerCommand, ViewerState } from '@/viewer/messages';
 import { useLook } from './look';
@@ -15,7 +15,7 @@ import { useRuntime } from './runtime';
 export function useDocuments() {
   const runtime = useRuntime();
   const query = useQuery(
-    keptQuery(runtime, { key: ['documents'], fetch: () => getDocuments(runtime.api) }),
+    createPersistedQuery(runtime, { key: ['documents'], fetch: () => getDocuments(runtime.api) }),
   );
   useEffect(() => query.data && runtime.downloads.keepOnly(query.data), [runtime, query.data]);
   return query;

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { SECOND } from '@tanawub/shared/time';
 import { nothing } from '@/lib/api/client';
-import type { Topic } from '@/lib/offline/kept-query';
+import type { Topic } from '@/lib/offline/persisted-query';
 import type { Runtime } from '@/lib/runtime';
 import { useMember, useOffline, useRuntime } from './runtime';
 

@@ -16,8 +16,8 @@ import type { PickedFile } from '@/lib/api/upload';
 import { mergeChoices } from '@/lib/imports';
 import { joinWithDots } from '@/lib/names';
 import { useRuntime } from './runtime';
-import { useAction, useLiveQuery, useNewId } from './server';
-import { useTimeWords } from './time';
+import { useApiMutation, useLiveQuery, useNewId } from './server';
+import { useDateFormatter } from './time';
 
 export const usePastImports = () => useLiveQuery(['imports', 'past'], getImports);
 
@@ -33,7 +33,7 @@ export function useTally() {
 
 /** A row's day, hours and place, with any cell that could not be read as it was typed. */
 export function useRowSummary() {
-  const words = useTimeWords();
+  const words = useDateFormatter();
   return ({ date, start, end, location }: Omit<Cells, 'memberName'>) => {
     const readable = [start, end].every((time) => clockTime.safeParse(time).success);
     return joinWithDots(
@@ -69,8 +69,8 @@ export function useImport(file: PickedFile, groupId: string) {
     gcTime: 0,
   });
 
-  const importing = useAction(applyImport, {
-    outdates: ['roster', 'swaps', 'members', 'imports'],
+  const importing = useApiMutation(applyImport, {
+    invalidates: ['roster', 'swaps', 'members', 'imports'],
     success: (batch) => t('imports.done', { tally: tally(batch) }),
   });
 

@@ -5,7 +5,7 @@ import type { MediaPurpose } from '@tanawub/shared/media';
 import { uploadMedia } from '@/lib/api/media';
 import type { Attachment } from '@/lib/api/upload';
 import { pickImages } from '@/lib/attachments';
-import { report } from '@/lib/feedback';
+import { showToast } from '@/lib/feedback';
 import { useRuntime } from './runtime';
 
 /** Uploads a form's new attachments. Sending the form again skips those that already arrived. */
@@ -39,6 +39,6 @@ export function useImagePicker(longestSide: number, onPicked: (images: Attachmen
   return useMutation({
     mutationFn: (most: number) => pickImages(most, longestSide),
     onSuccess: (images) => images.length > 0 && onPicked(images),
-    onError: () => report('error', t('common.unreadableFile')),
+    onError: () => showToast('error', t('common.unreadableFile')),
   });
 }

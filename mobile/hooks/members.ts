@@ -7,13 +7,16 @@ import { leftToRight } from '@tanawub/shared/spelling';
 import { MINUTE } from '@tanawub/shared/time';
 import { getGroups } from '@/lib/api/members';
 import { createSearch, joinWithDots, formatGroupWithHospital, groupTitle } from '@/lib/names';
-import { keptQuery } from '@/lib/offline/kept-query';
+import { createPersistedQuery } from '@/lib/offline/persisted-query';
 import { useRuntime, useUser } from './runtime';
 
 export function useGroups() {
   const runtime = useRuntime();
   const enabled = useUser() !== null;
-  const query = keptQuery(runtime, { key: ['groups'], fetch: () => getGroups(runtime.api) });
+  const query = createPersistedQuery(runtime, {
+    key: ['groups'],
+    fetch: () => getGroups(runtime.api),
+  });
   return useQuery({ ...query, enabled, staleTime: MINUTE });
 }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { NewsItem, NewsKind } from '@tanawub/shared/news';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import { getNews, getNewsItem, newsWrites } from '@/lib/api/news';
-import { keptQuery } from '@/lib/offline/kept-query';
+import { createPersistedQuery } from '@/lib/offline/persisted-query';
 import { joinPages } from './paging';
 import { usePublication } from './publishing';
 import { useRuntime } from './runtime';
@@ -19,7 +19,7 @@ export function useNewsFeed(kind: NewsKind) {
   const runtime = useRuntime();
   const [pageCount, setPageCount] = useState(1);
   const queries = Array.from({ length: pageCount }, (_, page) =>
-    keptQuery(runtime, {
+    createPersistedQuery(runtime, {
       key: ['news', kind, String(page)],
       public: true,
       fetch: () => getNews(runtime.api, { kind, offset: page * PAGE_SIZE }),

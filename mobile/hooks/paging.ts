@@ -3,8 +3,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { byId } from '@tanawub/shared/collections';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import type { Api } from '@/lib/api/client';
-import type { Topic } from '@/lib/offline/kept-query';
-import { standingOf } from '@/lib/stores/session';
+import type { Topic } from '@/lib/offline/persisted-query';
+import { getCacheScope } from '@/lib/stores/session';
 import { useRuntime, useUser } from './runtime';
 
 /** An item that a newer one pushed onto the next page shows once. */
@@ -19,7 +19,7 @@ export function usePagedQuery<Item extends { id: string }>(
 ) {
   const { api } = useRuntime();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: [...key, standingOf(useUser())],
+    queryKey: [...key, getCacheScope(useUser())],
     queryFn: ({ pageParam }) => fetch(api, pageParam),
     initialPageParam: 0,
     getNextPageParam: (page, pages) =>

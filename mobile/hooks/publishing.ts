@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Publishing } from '@/lib/api/publishing';
 import type { Attachment } from '@/lib/api/upload';
 import { useUploads } from './media';
-import { useAction, useNewId } from './server';
+import { useApiMutation, useNewId } from './server';
 
 /** Saves or removes what a form publishes: a new item, or the one with `existingId`. */
 export function usePublication<Input>(
@@ -15,19 +15,19 @@ export function usePublication<Input>(
   const id = existingId ?? newId;
   const { upload, progress } = useUploads(topic === 'documents' ? 'document' : 'image');
 
-  const save = useAction(
+  const save = useApiMutation(
     async (api, { input, files }: { input: Input; files: Attachment[] }) => {
       await upload(files);
       return (existingId ? writes.edit : writes.create)(api, id, input);
     },
     {
-      outdates: [topic],
+      invalidates: [topic],
       success: t(existingId ? 'common.saved' : 'publish.published'),
       quiet: true,
     },
   );
-  const remove = useAction((api) => writes.remove(api, id), {
-    outdates: [topic],
+  const remove = useApiMutation((api) => writes.remove(api, id), {
+    invalidates: [topic],
     success: t('publish.removed'),
   });
   return { save, remove, progress, existing: existingId !== undefined };

@@ -13,10 +13,10 @@ import {
   updateGroup,
   updateMember,
 } from '@/lib/api/members';
-import { standingOf } from '@/lib/stores/session';
+import { getCacheScope } from '@/lib/stores/session';
 import { usePagedQuery, useSearchText } from './paging';
 import { useRuntime, useUser } from './runtime';
-import { useAction, useLiveQuery, useNewId } from './server';
+import { useApiMutation, useLiveQuery, useNewId } from './server';
 
 /** Returns the `search` and `query` props of a SearchedList of members. */
 export function useMemberSearch(filter: Pick<MemberFilter, 'groupId' | 'account'>) {
@@ -31,7 +31,7 @@ export function useMemberSearch(filter: Pick<MemberFilter, 'groupId' | 'account'
 export function useMemberRecord(memberId: string) {
   const { api } = useRuntime();
   return useQuery({
-    queryKey: ['members', 'record', memberId, standingOf(useUser())],
+    queryKey: ['members', 'record', memberId, getCacheScope(useUser())],
     queryFn: memberId ? () => getMember(api, memberId) : skipToken,
   });
 }
@@ -45,10 +45,10 @@ export function useGroupMembers(groupId: string | undefined) {
 export function useSaveGroup(existingId?: string) {
   const { t } = useTranslation();
   const newId = useNewId();
-  return useAction(
+  return useApiMutation(
     (api, input: GroupInput) =>
       existingId ? updateGroup(api, existingId, input) : createGroup(api, { ...input, id: newId }),
-    { outdates: ['groups'], success: t('common.saved') },
+    { invalidates: ['groups'], success: t('common.saved') },
   );
 }
 
@@ -56,14 +56,14 @@ export function useSaveMember(existingId?: string) {
   const { t } = useTranslation();
   const { account } = useRuntime();
   const newId = useNewId();
-  return useAction(
+  return useApiMutation(
     (api, input: MemberInput) =>
       existingId
         ? updateMember(api, existingId, input)
         : createMember(api, { ...input, id: newId }),
     // The record can be the officer's own.
     {
-      outdates: ['members', 'roster', 'swaps'],
+      invalidates: ['members', 'roster', 'swaps'],
       apply: account.refresh,
       success: t('common.saved'),
     },
@@ -73,8 +73,8 @@ export function useSaveMember(existingId?: string) {
 export function useMoveMembers() {
   const { t } = useTranslation();
   const { account } = useRuntime();
-  return useAction(moveMembers, {
-    outdates: ['members', 'roster', 'swaps', 'documents'],
+  return useApiMutation(moveMembers, {
+    invalidates: ['members', 'roster', 'swaps', 'documents'],
     apply: account.refresh,
     success: (_result, { memberIds }) => t('register.moved', { count: memberIds.length }),
   });

@@ -6,7 +6,7 @@ import type { RosterFilter, Shift, ShiftValues } from '@tanawub/shared/roster';
 import { addShift, cancelShift, editShift } from '@/lib/api/roster';
 import { indexRoster, rosterQuery } from '@/lib/roster';
 import { useMember, useRuntime } from './runtime';
-import { useAction, useNewId } from './server';
+import { useApiMutation, useNewId } from './server';
 
 export function useRoster(filter?: RosterFilter) {
   const enabled = useMember() !== undefined || filter?.groupId !== undefined;
@@ -33,19 +33,19 @@ export const useConflictedShiftId = () =>
 export function useSaveShift(groupId: string, shift?: Shift) {
   const { t } = useTranslation();
   const id = useNewId();
-  return useAction(
+  return useApiMutation(
     (api, values: ShiftValues) =>
       shift
         ? editShift(api, shift.id, { ...values, version: shift.version })
         : addShift(api, { ...values, id, groupId }),
-    { outdates: ['roster'], success: t('roster.shiftSaved') },
+    { invalidates: ['roster'], success: t('roster.shiftSaved') },
   );
 }
 
 export function useCancelShift() {
   const { t } = useTranslation();
-  return useAction(cancelShift, {
-    outdates: ['roster', 'swaps'],
+  return useApiMutation(cancelShift, {
+    invalidates: ['roster', 'swaps'],
     success: t('roster.shiftCancelled'),
   });
 }

@@ -3,21 +3,21 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useState } from 'react';
 import type { Api } from '@/lib/api/client';
-import { report } from '@/lib/feedback';
-import { explain } from '@/lib/i18n';
-import type { Topic } from '@/lib/offline/kept-query';
-import { standingOf } from '@/lib/stores/session';
+import { showToast } from '@/lib/feedback';
+import { formatError } from '@/lib/i18n';
+import type { Topic } from '@/lib/offline/persisted-query';
+import { getCacheScope } from '@/lib/stores/session';
 import { useRuntime, useUser } from './runtime';
 
 /** A server read that lives in memory only, such as what officers see of other people. */
 export function useLiveQuery<Data>(key: [Topic, ...unknown[]], fetch: (api: Api) => Promise<Data>) {
   const { api } = useRuntime();
-  return useQuery({ queryKey: [...key, standingOf(useUser())], queryFn: () => fetch(api) });
+  return useQuery({ queryKey: [...key, getCacheScope(useUser())], queryFn: () => fetch(api) });
 }
 
 interface Effects<Input, Result> {
-  /** Read again afterwards, also after a refusal, which often means that they had changed. */
-  outdates?: Topic[];
+  /** Read again afterwards, also after an API error, which often means that they had changed. */
+  invalidates?: Topic[];
   /** The toast that reports success. */
   success?: string | ((result: Result, input: Input) => string);
   /** Runs before success is reported. */
@@ -29,9 +29,9 @@ interface Effects<Input, Result> {
 }
 
 /** A write to the server, with its toast, its haptic and the reads that follow it. */
-export function useAction<Result, Input = void>(
+export function useApiMutation<Result, Input = void>(
   send: (api: Api, input: Input) => Promise<Result>,
-  { outdates = [], success, apply, quiet, mutationOptions }: Effects<Input, Result> = {},
+  { invalidates = [], success, apply, quiet, mutationOptions }: Effects<Input, Result> = {},
 ) {
   const { api, queries } = useRuntime();
   return useMutation({
@@ -41,11 +41,11 @@ export function useAction<Result, Input = void>(
     async onSuccess(result, input) {
       await apply?.(result, input);
       if (success)
-        report('success', typeof success === 'string' ? success : success(result, input));
+        showToast('success', typeof success === 'string' ? success : success(result, input));
     },
-    onError: (error) => quiet || report('error', explain(error)),
+    onError: (error) => quiet || showToast('error', formatError(error)),
     onSettled() {
-      for (const topic of outdates) void queries.invalidateQueries({ queryKey: [topic] });
+      for (const topic of invalidates) void queries.invalidateQueries({ queryKey: [topic] });
     },
   });
 }

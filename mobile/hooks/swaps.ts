@@ -8,7 +8,7 @@ import { answerSwap, requestSwap } from '@/lib/api/swaps';
 import { asOf, swapsQuery } from '@/lib/swaps';
 import { useRoster } from './roster';
 import { useMember, useRuntime } from './runtime';
-import { useAction } from './server';
+import { useApiMutation } from './server';
 import { useNow } from './time';
 
 export function useSwaps() {
@@ -48,8 +48,8 @@ function useSwapStep<Input>(send: (api: Api, input: Input) => Promise<Swap>) {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { queryKey } = swapsQuery(runtime);
-  return useAction(send, {
-    outdates: ['swaps', 'roster'],
+  return useApiMutation(send, {
+    invalidates: ['swaps', 'roster'],
     success: (swap) => t(`swaps.${swap.status}Toast`),
     apply: (swap) =>
       runtime.queries.setQueryData(

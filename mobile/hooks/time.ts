@@ -48,7 +48,7 @@ export function useToday(): string {
 }
 
 /** Puts days, lengths of time and instants into the reader's language. */
-export function useTimeWords() {
+export function useDateFormatter() {
   const { t } = useTranslation();
   const { locale } = useLook();
   const utcOffset = useStore(useRuntime().clock, (clock) => clock.utcOffset);

@@ -12,7 +12,7 @@ import {
 } from '@/lib/api/users';
 import { usePagedQuery } from './paging';
 import { useRuntime } from './runtime';
-import { useAction, useLiveQuery } from './server';
+import { useApiMutation, useLiveQuery } from './server';
 
 /** Returns undefined until the counts are loaded. */
 export function useReviewCounts() {
@@ -33,8 +33,8 @@ export const useOfficers = () => useLiveQuery(['members', 'officers'], getOffice
 export function useLinkAccount() {
   const { t } = useTranslation();
   const { account } = useRuntime();
-  return useAction(linkAccount, {
-    outdates: ['members', 'roster'],
+  return useApiMutation(linkAccount, {
+    invalidates: ['members', 'roster'],
     // The account can be the officer's own.
     apply: account.refresh,
     success: t('members.linked'),
@@ -43,8 +43,8 @@ export function useLinkAccount() {
 
 export function useLinkAccounts() {
   const { t } = useTranslation();
-  return useAction(linkAccounts, {
-    outdates: ['members', 'roster'],
+  return useApiMutation(linkAccounts, {
+    invalidates: ['members', 'roster'],
     success: (_result, links) => t('users.verifiedCount', { count: links.length }),
   });
 }
@@ -52,8 +52,8 @@ export function useLinkAccounts() {
 export function useAccountAction() {
   const { t } = useTranslation();
   const { account } = useRuntime();
-  return useAction(applyAccountAction, {
-    outdates: ['members', 'roster', 'swaps', 'cards'],
+  return useApiMutation(applyAccountAction, {
+    invalidates: ['members', 'roster', 'swaps', 'cards'],
     apply: account.refresh,
     success: (_account, { action }) => t(`users.${action}Done`),
   });

@@ -1,9 +1,9 @@
 import type { PreferencesInput, Session, User } from '@tanawub/shared/accounts';
 import { getAccount, savePreferences, signOut } from './api/accounts';
 import type { Core } from './core';
-import { eraseShelvesOf, shelfOf } from './offline/shelf';
+import { deleteUserStores, createKeyValueStore } from './offline/key-value-store';
 import { oneAtATime } from './one-at-a-time';
-import { selectDataOwner, signedOut, standingOf } from './stores/session';
+import { selectDataOwner, signedOut, getCacheScope } from './stores/session';
 
 /** Erases what one feature keeps of a user outside the shelves. */
 type Eraser = (userId: string) => void | Promise<void>;
@@ -18,10 +18,10 @@ export function createAccount(core: Core, erasers: Eraser[]) {
 
   /** Drops the copy of what the server showed this user. Their notes stay. */
   function dropCopy(user: User) {
-    const standing = standingOf(user);
+    const standing = getCacheScope(user);
     return runAll(
       [
-        (userId) => shelfOf(db, `answers:${userId}`).clear(),
+        (userId) => createKeyValueStore(db, `answers:${userId}`).clear(),
         () => queries.removeQueries({ predicate: ({ queryKey }) => queryKey.at(-1) === standing }),
         ...erasers,
       ],
@@ -35,7 +35,7 @@ export function createAccount(core: Core, erasers: Eraser[]) {
     if (known?.id !== user.id) return;
     const next = { ...user, ...unsentPreferences };
     if (JSON.stringify(next) !== JSON.stringify(known)) session.setState({ user: next });
-    if (standingOf(known) !== standingOf(user)) void dropCopy(known);
+    if (getCacheScope(known) !== getCacheScope(user)) void dropCopy(known);
   }
 
   const refresh = oneAtATime(async () => {
@@ -54,7 +54,7 @@ export function createAccount(core: Core, erasers: Eraser[]) {
     if (user) session.setState({ ...signedOut, interrupted: user });
   }
 
-  core.refusals.subscribe(({ last }) => {
+  core.apiErrors.subscribe(({ last }) => {
     if (last?.code === 'signed_out') interrupt();
     if (last?.code === 'members_only' || last?.code === 'officers_only') void refresh();
   });
@@ -66,7 +66,7 @@ export function createAccount(core: Core, erasers: Eraser[]) {
     session.setState(signedOut);
     await dropCopy(user);
     await runAll(
-      [(userId) => eraseShelvesOf(db, userId), () => ports.secureStore.erase('session-token')],
+      [(userId) => deleteUserStores(db, userId), () => ports.secureStore.erase('session-token')],
       user.id,
     );
   }
@@ -86,7 +86,8 @@ export function createAccount(core: Core, erasers: Eraser[]) {
 
     async enter({ token, user }: Session): Promise<void> {
       const { interrupted } = session.getState();
-      if (interrupted && standingOf(interrupted) !== standingOf(user)) await dropCopy(interrupted);
+      if (interrupted && getCacheScope(interrupted) !== getCacheScope(user))
+        await dropCopy(interrupted);
       await ports.secureStore.write('session-token', token);
       credentials.setState({ token });
       session.setState({ ...signedOut, user });

@@ -1,13 +1,13 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
-import type { Refusal } from '@tanawub/shared/refusals';
+import type { ApiError } from '@tanawub/shared/api-errors';
 import { SECOND } from '@tanawub/shared/time';
-import { createClient, Unreachable } from './api/client';
+import { createClient, NetworkError } from './api/client';
+import { createKeyValueStore } from './offline/key-value-store';
 import { migrate } from './offline/migrations';
-import { shelfOf } from './offline/shelf';
 import type { Ports } from './ports';
 import { offsetAfter, unsetClock } from './stores/connection';
-import { keptStore } from './stores/kept-store';
+import { createPersistedStore } from './stores/persisted-store';
 import { signedOut } from './stores/session';
 import { defaultSettings } from './stores/settings';
 
@@ -19,7 +19,7 @@ const createQueries = () =>
       // Every write is safe to repeat, so a lost answer is simply asked for again.
       mutations: {
         networkMode: 'always',
-        retry: (failures, error) => error instanceof Unreachable && failures < 2,
+        retry: (failures, error) => error instanceof NetworkError && failures < 2,
         retryDelay: SECOND / 2,
       },
     },
@@ -29,19 +29,19 @@ const createQueries = () =>
 export async function openCore(ports: Ports) {
   const db = await ports.openDatabase();
   migrate(db);
-  const phone = shelfOf(db, 'phone');
-  const session = keptStore(phone, 'session', signedOut);
-  const clock = keptStore(phone, 'clock', unsetClock());
+  const phone = createKeyValueStore(db, 'phone');
+  const session = createPersistedStore(phone, 'session', signedOut);
+  const clock = createPersistedStore(phone, 'clock', unsetClock());
   const token = session.getState().user && (await ports.secureStore.read('session-token'));
   const credentials = createStore(() => ({ token }));
   const connection = createStore(() => ({ offline: false }));
-  /** The server's last refusal of the current token's requests. */
-  const refusals = createStore<{ last?: Refusal }>(() => ({}));
+  /** The server's last API error of the current token's requests. */
+  const apiErrors = createStore<{ last?: ApiError }>(() => ({}));
   let heardAt = 0;
 
   const api = createClient(ports.server, {
     token: () => credentials.getState().token,
-    onAnswer({ serverTime, utcOffset, sentAt }) {
+    onResponse({ serverTime, utcOffset, sentAt }) {
       heardAt = Date.now();
       const offset = offsetAfter(clock.getState().offset, {
         serverTime,
@@ -51,16 +51,16 @@ export async function openCore(ports: Ports) {
       clock.setState({ offset, utcOffset, lastAnswerAt: serverTime });
       connection.setState({ offline: false });
     },
-    onSilence(sentAt) {
+    onNetworkError(sentAt) {
       const answeredSince = heardAt > sentAt && heardAt <= Date.now();
       if (!answeredSince) connection.setState({ offline: true });
     },
-    onRefusal(last, carried) {
-      if (carried === credentials.getState().token) refusals.setState({ last });
+    onApiError(last, carried) {
+      if (carried === credentials.getState().token) apiErrors.setState({ last });
     },
   });
 
-  const settings = keptStore(phone, 'settings', defaultSettings);
+  const settings = createPersistedStore(phone, 'settings', defaultSettings);
   return {
     ports,
     db,
@@ -68,7 +68,7 @@ export async function openCore(ports: Ports) {
     queries: createQueries(),
     session,
     credentials,
-    refusals,
+    apiErrors,
     connection,
     clock,
     settings,

@@ -4,10 +4,10 @@ import { overlaps } from '@tanawub/shared/shift-rules';
 import type { Tagged } from './api/client';
 import { getRoster } from './api/roster';
 import type { Core } from './core';
-import { keptQuery } from './offline/kept-query';
+import { createPersistedQuery } from './offline/persisted-query';
 
 export const rosterQuery = (core: Core, filter: RosterFilter = {}) =>
-  keptQuery<Tagged<Roster>>(core, {
+  createPersistedQuery<Tagged<Roster>>(core, {
     key: ['roster', filter.groupId, filter.month],
     fetch: (previous) => getRoster(core.api, filter, previous),
   });

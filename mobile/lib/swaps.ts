@@ -1,14 +1,18 @@
 import type { RosterMember, Slot } from '@tanawub/shared/roster';
-import { hasStarted, strainOf, type Strain } from '@tanawub/shared/shift-rules';
+import {
+  hasStarted,
+  getScheduleConflict,
+  type ScheduleConflict,
+} from '@tanawub/shared/shift-rules';
 import type { Swap, SwapSide } from '@tanawub/shared/swaps';
 import type { Tagged } from './api/client';
 import { getSwaps } from './api/swaps';
 import type { Core } from './core';
-import { keptQuery } from './offline/kept-query';
+import { createPersistedQuery } from './offline/persisted-query';
 import type { RosterIndex } from './roster';
 
 export const swapsQuery = (core: Core) =>
-  keptQuery<Tagged<{ swaps: Swap[] }>>(core, {
+  createPersistedQuery<Tagged<{ swaps: Swap[] }>>(core, {
     key: ['swaps'],
     fetch: (previous) => getSwaps(core.api, previous),
   });
@@ -24,7 +28,10 @@ export function asOf(swap: Swap, now: number): Swap {
 function strainOn(roster: RosterIndex, memberId: string, takes: Slot | null, gives: Slot | null) {
   if (!takes) return undefined;
   const kept = roster.shiftsOf(memberId).filter(({ id }) => id !== gives?.id && id !== takes.id);
-  return strainOf(takes, [...kept, ...roster.busy.filter((duty) => duty.assigneeId === memberId)]);
+  return getScheduleConflict(takes, [
+    ...kept,
+    ...roster.busy.filter((duty) => duty.assigneeId === memberId),
+  ]);
 }
 
 /** What an exchange would do to the rest of the reader and of the other person. */
@@ -37,7 +44,7 @@ export function strainsOf(roster: RosterIndex, memberId: string, side: SwapSide)
 
 export interface Colleague extends RosterMember {
   userId: string;
-  strain?: Strain;
+  strain?: ScheduleConflict;
 }
 
 /** Those who can be asked to take a shift, the most rested first. */

@@ -1,7 +1,7 @@
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { Context } from './context';
 import { stampAnswers } from './middleware/answers';
 import { identifyCaller } from './middleware/caller';
@@ -51,7 +51,7 @@ export function buildApp(context: Context, trustedProxies: number): Express {
   app.use(activityRoutes(context));
   app.use(associationRoutes(context));
   app.use(createPrivacyRouter(context));
-  app.use((_req, _res, next) => next(new Refusal('not_found')));
+  app.use((_req, _res, next) => next(new ApiError('not_found')));
   app.use(answerFailures(context));
   return app;
 }

@@ -5,7 +5,7 @@ import type { Zone } from './config/zone';
 import type { Database } from './db/connection';
 import type { Mailer } from './mail/mailer';
 
-/** All that the routes, services and jobs know of the world outside them. */
+/** All that the routes, services and jobs know of the test server outside them. */
 export interface Context {
   db: Database;
   clock: () => Date;

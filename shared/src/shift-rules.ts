@@ -12,10 +12,10 @@ export const endsNextDay = ({ start, end }: Hours) => end <= start;
 export const hoursText = (hours: Hours) =>
   `${hours.start}–${hours.end}${endsNextDay(hours) ? ' +1' : ''}`;
 
-export const durationOf = (span: Span) => Date.parse(span.endsAt) - Date.parse(span.startsAt);
+export const getDuration = (span: Span) => Date.parse(span.endsAt) - Date.parse(span.startsAt);
 
 /** By the clock on the wall, for hours that have no date yet. */
-export function wallDurationOf(hours: Hours): number {
+export function getWallDuration(hours: Hours): number {
   const sinceMidnight = (time: string) => Date.parse(`1970-01-01T${time}:00Z`);
   return sinceMidnight(hours.end) - sinceMidnight(hours.start) + (endsNextDay(hours) ? DAY : 0);
 }
@@ -34,20 +34,29 @@ function gapBetween(a: Span, b: Span): number {
 
 export const overlaps = (a: Span, b: Span) => gapBetween(a, b) < 0;
 
-export type Strain = { kind: 'overlap' } | { kind: 'rest'; rest: number };
+export type ScheduleConflict = { kind: 'overlap' } | { kind: 'rest'; rest: number };
 
 /** The worst that taking a shift does to someone who keeps the `others`. */
-export function strainOf(taken: Span, others: readonly Span[]): Strain | undefined {
+export function getScheduleConflict(
+  taken: Span,
+  others: readonly Span[],
+): ScheduleConflict | undefined {
   const gap = others.reduce((least, other) => Math.min(least, gapBetween(taken, other)), Infinity);
   if (gap < 0) return { kind: 'overlap' };
   return gap < MINIMUM_REST ? { kind: 'rest', rest: gap } : undefined;
 }
 
-export function valuesOf({ assigneeId, date, start, end, location }: ShiftValues): ShiftValues {
+export function getShiftValues({
+  assigneeId,
+  date,
+  start,
+  end,
+  location,
+}: ShiftValues): ShiftValues {
   return { assigneeId, date, start, end, location };
 }
 
 /** Equal for two shifts exactly when person, date, hours and place are. */
-export const valuesKey = (shift: ShiftValues) => Object.values(valuesOf(shift)).join('|');
+export const valuesKey = (shift: ShiftValues) => Object.values(getShiftValues(shift)).join('|');
 
 export const sameValues = (a: ShiftValues, b: ShiftValues) => valuesKey(a) === valuesKey(b);

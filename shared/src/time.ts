@@ -12,10 +12,10 @@ export function plusDays(day: string, count: number): string {
   return new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);
 }
 
-export const monthOf = (day: string) => day.slice(0, 7);
+export const getMonth = (day: string) => day.slice(0, 7);
 
 export function plusMonths(month: string, count: number): string {
   const date = new Date(`${month}-01`);
   date.setUTCMonth(date.getUTCMonth() + count);
-  return monthOf(date.toISOString());
+  return getMonth(date.toISOString());
 }

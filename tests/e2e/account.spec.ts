@@ -3,11 +3,11 @@ import { test } from '../support/browser-test';
 import { codeIn, PASSWORD } from '../support/builders';
 
 test('a resident signs up, waits, is linked, and sees their shift', async ({
-  world,
-  ward: { group, officer },
+  testServer,
+  groupFixture: { group, officer },
   openPhone,
 }) => {
-  await world.shift(await world.record(group, 'Nadia Mernissi'), '2027-02-20');
+  await testServer.shift(await testServer.record(group, 'Nadia Mernissi'), '2027-02-20');
   const { tab, tap, field, radio, text, all, setVisible } = await openPhone();
   await tab('Roster').click();
   await tap('Create an account');
@@ -20,7 +20,7 @@ test('a resident signs up, waits, is linked, and sees their shift', async ({
   await tap('Send the code');
   await field('6-digit code').waitFor();
   await field('6-digit code').fill(
-    codeIn((await world.takeMail()).findLast(({ to }) => to === 'nadia@example.org')),
+    codeIn((await testServer.takeMail()).findLast(({ to }) => to === 'nadia@example.org')),
   );
   await tap('Confirm');
 
@@ -43,10 +43,10 @@ test('a resident signs up, waits, is linked, and sees their shift', async ({
   await expect(all('shift-row')).toContainText('N. Mernissi');
 });
 
-test('a 401 leads to sign-in', async ({ world, ward: { amina }, openPhone }) => {
+test('a 401 leads to sign-in', async ({ testServer, groupFixture: { amina }, openPhone }) => {
   const { all, field, tap, text, setVisible } = await openPhone(amina);
   await all('shift-row').click();
-  await world.sql('delete from sessions');
+  await testServer.sql('delete from sessions');
   await setVisible(true);
   await field('E-mail address').fill(amina.email);
   await field('Password').fill('not the password');
@@ -58,7 +58,7 @@ test('a 401 leads to sign-in', async ({ world, ward: { amina }, openPhone }) => 
 });
 
 test('language and theme apply at once, last, and reach the account', async ({
-  ward: { amina },
+  groupFixture: { amina },
   openPhone,
 }) => {
   const { tap, radio, page } = await openPhone(amina);

@@ -14,7 +14,7 @@ async function flipSync(phone) {
 }
 
 test('events follow a swap for both people, and an officer’s edit', async ({
-  ward: { amina, aminas, bilal, bilals, officer },
+  groupFixture: { amina, aminaShift, bilal, bilalShift, officer },
   openPhone,
 }) => {
   const [hers, his] = await Promise.all([
@@ -27,13 +27,13 @@ test('events follow a swap for both people, and an officer’s edit', async ({
   }
   await expect(eventsOn(hers)).toHaveText([/15 Feb Shift 08:00–20:00/]);
 
-  await askSwap(amina, aminas, bilal, bilals);
+  await askSwap(amina, aminaShift, bilal, bilalShift);
   await his.tap(/^Tap$/);
   await his.tap('Accept');
   await expect(eventsOn(his)).toHaveText([/15 Feb Shift 08:00–20:00/]);
   await expect(eventsOn(hers)).toHaveText([/18 Feb Shift 20:00–08:00/]);
 
-  await officer.patch(`/shifts/${bilals.id}`, { date: '2027-02-19' });
+  await officer.patch(`/shifts/${bilalShift.id}`, { date: '2027-02-19' });
   await hers.setVisible(true);
   await expect(eventsOn(hers)).toHaveText([/19 Feb/]);
 
@@ -50,7 +50,7 @@ test('events follow a swap for both people, and an officer’s edit', async ({
 });
 
 test('denied permission turns the switch off, and says why there and on the Roster tab', async ({
-  ward: { amina },
+  groupFixture: { amina },
   openPhone,
 }) => {
   const phone = await openPhone(amina, wide);
@@ -70,7 +70,7 @@ test('denied permission turns the switch off, and says why there and on the Rost
 });
 
 test('a single shift is added by hand, and a colleague’s through the system’s form', async ({
-  ward: { amina },
+  groupFixture: { amina },
   openPhone,
 }) => {
   const phone = await openPhone(amina, wide);

@@ -8,18 +8,18 @@ import { launchOptions } from '../support/chromium';
 
 const test = base.extend({
   /** An officer's dark phone whose camera films a screenshot. */
-  async scan({ world, ward }, provide) {
+  async scan({ testServer, groupFixture }, provide) {
     let browser;
     await provide(async (screenshot, beforeScanning?) => {
       browser = await chromium.launch({
         ...launchOptions,
         args: [...launchOptions.args, ...(await cameraFilming(screenshot))],
       });
-      const phone = await openBrowserPhone(browser, world.url, {
+      const phone = await openBrowserPhone(browser, testServer.url, {
         colorScheme: 'dark',
         permissions: ['camera'],
       });
-      await phone.signIn(ward.officer);
+      await phone.signIn(groupFixture.officer);
       await phone.openOfficerArea();
       await beforeScanning?.(phone);
       await phone.tap('Scan a card');
@@ -36,8 +36,8 @@ async function showCard({ tab, all, page }) {
 }
 
 test('the code changes after 31 s, and a screenshot 70 s old is stale @check-07', async ({
-  world,
-  ward: { amina, officer },
+  testServer,
+  groupFixture: { amina, officer },
   openPhone,
   scan,
 }) => {
@@ -47,20 +47,20 @@ test('the code changes after 31 s, and a screenshot 70 s old is stale @check-07'
   const first = await readQrCode(screenshot);
   expect(first).toMatch(/^v1\.[\da-f-]{36}\.\d+\.[\da-f]{16}$/);
 
-  world.advance(31_000);
+  testServer.advance(31_000);
   await phone.page.clock.fastForward(31_000);
   await expect
     .poll(async () => (await readQrCode(await phone.page.screenshot())) ?? first)
     .not.toBe(first);
 
-  world.advance(39_000);
+  testServer.advance(39_000);
   const { text, all } = await scan(screenshot);
   await expect(text('Invalid: stale code')).toBeVisible();
   await expect(all('scan-band')).toHaveCSS('background-color', 'rgb(143, 20, 20)');
 });
 
 test('a request survives a failed upload, and approval gives an active card @check-08', async ({
-  ward: { amina, officer },
+  groupFixture: { amina, officer },
   openPhone,
 }) => {
   const { tab, pick, field, tap, text, page, all, setVisible } = await openPhone(amina);
@@ -95,16 +95,16 @@ test('a request survives a failed upload, and approval gives an active card @che
 });
 
 test('on dark phones the card and the verdict keep their light palette @check-09', async ({
-  world,
-  ward: { amina, officer },
+  testServer,
+  groupFixture: { amina, officer },
   openPhone,
   scan,
 }) => {
   await issueCard(amina, officer);
   const phone = await openPhone(amina, { colorScheme: 'dark' });
   const screenshot = await showCard(phone);
-  const takenAt = world.context.clock();
-  const door = await scan(screenshot, () => world.setTime(takenAt));
+  const takenAt = testServer.context.clock();
+  const door = await scan(screenshot, () => testServer.setTime(takenAt));
   await expect(door.all('scan-band')).toHaveCSS('background-color', 'rgb(14, 100, 47)');
   for (const surface of [phone.all('member-card'), door.all('scan-result')]) {
     await expect(surface).toHaveCSS('background-color', 'rgb(255, 255, 255)');
@@ -113,7 +113,7 @@ test('on dark phones the card and the verdict keep their light palette @check-09
 });
 
 test('a card never opened before works offline, at full brightness; the scanner needs the network', async ({
-  ward: { amina, officer },
+  groupFixture: { amina, officer },
   openPhone,
   scan,
 }) => {
@@ -141,7 +141,7 @@ test('a card never opened before works offline, at full brightness; the scanner 
 });
 
 test('a rejection and a revocation show their reason, and offer a new request', async ({
-  ward: { amina, bilal, officer },
+  groupFixture: { amina, bilal, officer },
   openPhone,
 }) => {
   await askForCard(amina);
@@ -167,7 +167,7 @@ test('a rejection and a revocation show their reason, and offer a new request', 
 });
 
 test('with no camera, the scanner reads a card shown in another tab', async ({
-  ward: { amina, officer },
+  groupFixture: { amina, officer },
   openPhone,
 }) => {
   await issueCard(amina, officer);

@@ -7,7 +7,7 @@ import { fileKey, publishActivity, publishDocument } from '../support/publishing
 const viewerOf = (page) => page.frameLocator('iframe');
 
 test('the medicines list opens offline after a restart, with search and zoom @check-06', async ({
-  ward: { group, amina, officer },
+  groupFixture: { group, amina, officer },
   openPhone,
 }) => {
   await publishDocument(officer, [group]);
@@ -38,7 +38,7 @@ test('the medicines list opens offline after a restart, with search and zoom @ch
 });
 
 test('a failed update keeps the good copy, and a download can be removed', async ({
-  ward: { group, amina, officer },
+  groupFixture: { group, amina, officer },
   openPhone,
 }) => {
   const document = await publishDocument(officer, [group]);
@@ -72,7 +72,7 @@ test('a failed update keeps the good copy, and a download can be removed', async
 });
 
 test('the second member to ask for the only seat is told Full @check-12', async ({
-  ward: { amina, bilal, officer },
+  groupFixture: { amina, bilal, officer },
   openPhone,
 }) => {
   await publishActivity(officer);
@@ -97,11 +97,11 @@ test('the second member to ask for the only seat is told Full @check-12', async 
 });
 
 test('an officer publishes a document to two groups, and an activity whose registrations they see', async ({
-  world,
-  ward: { amina, officer },
+  testServer,
+  groupFixture: { amina, officer },
   openPhone,
 }) => {
-  await world.group('Group B');
+  await testServer.group('Group B');
   const { openOfficerArea, tap, back, field, radio, pick, text } = await openPhone(officer);
   await openOfficerArea();
   await tap('Documents');

@@ -4,26 +4,26 @@ import { codeIn, PASSWORD } from '../support/builders';
 import { samplePath } from '../support/imports';
 import { runAdminCommand } from '../support/release-server';
 
-async function enterMailedCode(world, phone) {
+async function enterMailedCode(testServer, phone) {
   await phone.field('6-digit code').waitFor();
-  await phone.field('6-digit code').fill(codeIn((await world.takeMail()).at(-1)));
+  await phone.field('6-digit code').fill(codeIn((await testServer.takeMail()).at(-1)));
 }
 
 test('an association goes from an empty database to a resident who sees their shift', async ({
-  world,
+  testServer,
   openPhone,
 }) => {
   const officer = await openPhone();
   const resident = await openPhone();
 
   await test.step('the first officer sets a password', async () => {
-    await runAdminCommand(world, ['create-officer', 'samira@example.org', 'Samira Alami']);
+    await runAdminCommand(testServer, ['create-officer', 'samira@example.org', 'Samira Alami']);
     await officer.tab('Roster').click();
     await officer.tap('Sign in');
     await officer.field('E-mail address').fill('samira@example.org');
     await officer.tap('Forgot your password?');
     await officer.tap('Send the code');
-    await enterMailedCode(world, officer);
+    await enterMailedCode(testServer, officer);
     await officer.field('New password').fill(PASSWORD);
     await officer.tap('Save and sign in');
     await officer.tap('Officer area');
@@ -54,7 +54,7 @@ test('an association goes from an empty database to a resident who sees their sh
     await resident.field('E-mail address').fill('helene@example.org');
     await resident.field('Password').fill(PASSWORD);
     await resident.tap('Create an account');
-    await enterMailedCode(world, resident);
+    await enterMailedCode(testServer, resident);
     await resident.tap('Confirm');
     await resident.field('Full name').fill('Helene Traore');
     await resident.tap('Group');

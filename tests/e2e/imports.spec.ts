@@ -14,10 +14,10 @@ async function preview(phone, file, group = 'Group B') {
 }
 
 test('namesakes and other doubts block Import until they are resolved @check-10', async ({
-  world,
+  testServer,
   openPhone,
 }) => {
-  const { officer, roster, namesakes } = await sampleGroup(world);
+  const { officer, roster, namesakes } = await sampleGroup(testServer);
   const { button, tap, radio, field, all, text } = await preview(
     await openPhone(officer),
     samplePath('needs-choices.csv'),
@@ -51,12 +51,12 @@ test('namesakes and other doubts block Import until they are resolved @check-10'
 });
 
 test('one checklist fills an empty group, leaving placeholders out', async ({
-  world,
+  testServer,
   openPhone,
 }) => {
-  await world.group('Group C');
+  await testServer.group('Group C');
   const { tap, page, button } = await preview(
-    await openPhone(await world.officer()),
+    await openPhone(await testServer.officer()),
     samplePath('needs-choices.csv'),
     'Group C',
   );
@@ -70,10 +70,10 @@ test('one checklist fills an empty group, leaving placeholders out', async ({
 });
 
 test('a correction keeps a swap, and waits for a word on missing shifts', async ({
-  world,
+  testServer,
   openPhone,
 }) => {
-  const { officer, importFile, roster, amina, helene } = await sampleGroup(world);
+  const { officer, importFile, roster, amina, helene } = await sampleGroup(testServer);
   await importFile(sample('clean.csv'));
   await swapShifts(amina, (await roster())[0], helene);
   const buffer = Buffer.from(
@@ -101,10 +101,10 @@ test('a correction keeps a swap, and waits for a word on missing shifts', async 
 });
 
 test('a file in another encoding is explained, and can be replaced', async ({
-  world,
+  testServer,
   openPhone,
 }) => {
-  const { officer } = await sampleGroup(world);
+  const { officer } = await sampleGroup(testServer);
   const { text, pick, radio, button } = await preview(
     await openPhone(officer),
     samplePath('windows-1252.csv'),
@@ -116,12 +116,12 @@ test('a file in another encoding is explained, and can be replaced', async ({
 });
 
 test('members who have moved to another group keep their shifts in a second import', async ({
-  world,
+  testServer,
   openPhone,
 }) => {
-  const { officer, importFile, amina, helene } = await sampleGroup(world);
+  const { officer, importFile, amina, helene } = await sampleGroup(testServer);
   await importFile(sample('clean.csv'));
-  const { id: groupId } = await world.group('Group C');
+  const { id: groupId } = await testServer.group('Group C');
   await officer.post('/members/move', { memberIds: [amina.memberId, helene.memberId], groupId });
 
   const { tap, text } = await preview(await openPhone(officer), samplePath('clean.csv'));

@@ -4,7 +4,7 @@ import { test } from '../support/browser-test';
 import { imageKey, publishNews } from '../support/publishing';
 
 test('a guest is asked to sign in for the roster, and reads news, offline too @check-01', async ({
-  ward: { officer },
+  groupFixture: { officer },
   openPhone,
 }) => {
   await publishNews(officer, { body: { fr: 'Onze heures de **repos**.' } });
@@ -21,7 +21,7 @@ test('a guest is asked to sign in for the roster, and reads news, offline too @c
 });
 
 test('in Arabic, Home runs right to left with Arabic titles @check-11', async ({
-  ward: { officer },
+  groupFixture: { officer },
   openPhone,
 }) => {
   await publishNews(officer, { title: { fr: 'En français seulement' } });
@@ -40,13 +40,13 @@ test('in Arabic, Home runs right to left with Arabic titles @check-11', async ({
 });
 
 test('Markdown loads no image, runs no markup and links only to the web, mail and phone', async ({
-  world,
-  ward: { officer },
+  testServer,
+  groupFixture: { officer },
   openPhone,
 }) => {
   await publishNews(officer, {
     body: {
-      en: `![x](${world.url}/pixel.png) <b>raw</b> [bad](sms:123) [good](${world.url}/health)`,
+      en: `![x](${testServer.url}/pixel.png) <b>raw</b> [bad](sms:123) [good](${testServer.url}/health)`,
     },
   });
   const { tap, text, page } = await openPhone();
@@ -59,10 +59,10 @@ test('Markdown loads no image, runs no markup and links only to the web, mail an
   ).toEqual([]);
   const popup = page.context().waitForEvent('page');
   await text('good').click();
-  await expect(await popup).toHaveURL(`${world.url}/health`);
+  await expect(await popup).toHaveURL(`${testServer.url}/health`);
 });
 
-test('the feed pages through thumbnails', async ({ ward: { officer }, openPhone }) => {
+test('the feed pages through thumbnails', async ({ groupFixture: { officer }, openPhone }) => {
   const imageKeys = [await imageKey(officer)];
   for (let number = 1; number <= 70; number++)
     await publishNews(officer, { title: { en: `Story ${number}` }, imageKeys });
@@ -81,7 +81,7 @@ test('the feed pages through thumbnails', async ({ ward: { officer }, openPhone 
 });
 
 test('an officer previews, publishes, edits and removes an album; readers swipe and zoom', async ({
-  ward: { officer },
+  groupFixture: { officer },
   openPhone,
 }) => {
   const { openOfficerArea, tap, field, radio, pick, text, page } = await openPhone(officer);
@@ -140,7 +140,7 @@ test('an officer previews, publishes, edits and removes an album; readers swipe 
 });
 
 test('an officer names the association, and a guest reads about it', async ({
-  ward: { officer },
+  groupFixture: { officer },
   openPhone,
 }) => {
   const { openOfficerArea, tap, back, field, text } = await openPhone(officer);

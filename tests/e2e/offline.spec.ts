@@ -3,11 +3,11 @@ import { test } from '../support/browser-test';
 import { askSwap } from '../support/builders';
 
 test('a cold start with no network shows roster, swaps and notes, and notes queue', async ({
-  ward: { amina, aminas, bilal, bilals },
+  groupFixture: { amina, aminaShift, bilal, bilalShift },
   openPhone,
 }) => {
-  await askSwap(bilal, bilals, amina);
-  await amina.put(`/shifts/${aminas.id}/note`, { text: 'From before' });
+  await askSwap(bilal, bilalShift, amina);
+  await amina.put(`/shifts/${aminaShift.id}/note`, { text: 'From before' });
   const { page, all, tab, tap, back, button, field, text, cutNetwork, restoreNetwork } =
     await openPhone(amina);
   await expect(page.getByRole('img', { name: 'Private note' })).toBeVisible();
@@ -38,7 +38,7 @@ test('a cold start with no network shows roster, swaps and notes, and notes queu
 });
 
 test('a stalled server delays nothing, and shows the banner', async ({
-  ward: { amina },
+  groupFixture: { amina },
   openPhone,
 }) => {
   const { page, all, tab, text, apiCalls } = await openPhone(amina);

@@ -21,7 +21,7 @@ async function dumpPhoneStorage(page) {
 }
 
 test('deleting the account removes its data from the phone', async ({
-  ward: { amina },
+  groupFixture: { amina },
   openPhone,
 }) => {
   const phone = await openPhone(amina);
@@ -31,7 +31,7 @@ test('deleting the account removes its data from the phone', async ({
 });
 
 test('a deletion whose response is lost is reported as success', async ({
-  ward: { amina },
+  groupFixture: { amina },
   openPhone,
 }) => {
   const phone = await openPhone(amina);
@@ -41,7 +41,7 @@ test('a deletion whose response is lost is reported as success', async ({
 });
 
 test('the last officer is told why the account cannot be deleted', async ({
-  ward: { officer },
+  groupFixture: { officer },
   openPhone,
 }) => {
   const phone = await openPhone(officer);
@@ -58,7 +58,7 @@ test('Settings links to the privacy page in the app’s language', async ({ open
 });
 
 test('the data of an account deleted on another phone can be removed', async ({
-  ward: { amina },
+  groupFixture: { amina },
   openPhone,
 }) => {
   const { page, tap, setVisible } = await openPhone(amina);

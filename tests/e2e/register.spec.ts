@@ -16,7 +16,7 @@ async function moveAllMembers({ tap, radio }, sourceName, targetName) {
   await tap(/^Move \d/);
 }
 
-test('an officer adds a member record', async ({ ward: { officer }, openPhone }) => {
+test('an officer adds a member record', async ({ groupFixture: { officer }, openPhone }) => {
   const { tap, field, radio, all } = await openOfficerScreen(await openPhone(officer), 'Members');
   await tap('Add a member');
   await field('Full name').fill('Tarek Ziani');
@@ -26,7 +26,10 @@ test('an officer adds a member record', async ({ ward: { officer }, openPhone })
   await expect(all('member-row').filter({ hasText: 'Tarek Ziani' })).toContainText('No account');
 });
 
-test('an officer finds and renames a member', async ({ ward: { officer, chaima }, openPhone }) => {
+test('an officer finds and renames a member', async ({
+  groupFixture: { officer, chaima },
+  openPhone,
+}) => {
   const { tap, field, all, text } = await openOfficerScreen(await openPhone(officer), 'Members');
   await field('Search').fill('chaima');
   await expect(all('member-row')).toHaveCount(1);
@@ -39,11 +42,11 @@ test('an officer finds and renames a member', async ({ ward: { officer, chaima }
 });
 
 test('the account filter narrows the member list', async ({
-  world,
-  ward: { group, officer },
+  testServer,
+  groupFixture: { group, officer },
   openPhone,
 }) => {
-  await world.record(group, 'Tarek Ziani');
+  await testServer.record(group, 'Tarek Ziani');
   const { tap, radio, all } = await openOfficerScreen(await openPhone(officer), 'Members');
   await tap(/^Account$/);
   await radio('No account').click();
@@ -51,7 +54,7 @@ test('the account filter narrows the member list', async ({
 });
 
 test('a suspension closes the roster on the member’s phone', async ({
-  ward: { amina, officer },
+  groupFixture: { amina, officer },
   openPhone,
 }) => {
   const memberPhone = await openPhone(amina);
@@ -67,12 +70,12 @@ test('a suspension closes the roster on the member’s phone', async ({
 });
 
 test('a chain of moves does not move the same members twice', async ({
-  world,
-  ward: { amina, officer },
+  testServer,
+  groupFixture: { amina, officer },
   openPhone,
 }) => {
-  const [groupB, groupC] = [await world.group('Group B'), await world.group('Group C')];
-  const omar = await world.member(groupB, 'Omar Tazi');
+  const [groupB, groupC] = [await testServer.group('Group B'), await testServer.group('Group C')];
+  const omar = await testServer.member(groupB, 'Omar Tazi');
   const phone = await openOfficerScreen(await openPhone(officer), 'Move members');
   await moveAllMembers(phone, 'Group A', 'Group B');
   await expect(phone.text('3 members moved')).toBeVisible();
@@ -84,15 +87,15 @@ test('a chain of moves does not move the same members twice', async ({
 });
 
 test('"Select all" links only the applicants with an exact match', async ({
-  world,
-  ward: { group, officer },
+  testServer,
+  groupFixture: { group, officer },
   openPhone,
 }) => {
   for (const name of ['Tarek Ziani', 'Sonia Karoui']) {
-    await world.record(group, name);
-    await world.createApplicant(name, group);
+    await testServer.record(group, name);
+    await testServer.createApplicant(name, group);
   }
-  await world.createApplicant('Othmane Sefrioui');
+  await testServer.createApplicant('Othmane Sefrioui');
   const { tap, text } = await openOfficerScreen(await openPhone(officer), 'Accounts to verify');
   await tap('Select all');
   await tap('Link 2 accounts');
@@ -101,11 +104,11 @@ test('"Select all" links only the applicants with an exact match', async ({
 });
 
 test('a refused account is listed under Refused', async ({
-  world,
-  ward: { officer },
+  testServer,
+  groupFixture: { officer },
   openPhone,
 }) => {
-  await world.createApplicant('Othmane Sefrioui');
+  await testServer.createApplicant('Othmane Sefrioui');
   const { tap, tab, text } = await openOfficerScreen(
     await openPhone(officer),
     'Accounts to verify',

@@ -2,15 +2,15 @@ import { expect } from '@playwright/test';
 import { test } from '../support/browser-test';
 
 test('My shifts shows three rows, Full service all of the group @check-02', async ({
-  world,
+  testServer,
   openPhone,
 }) => {
-  const group = await world.group();
-  const amina = await world.member(group, 'Amina Benali');
-  for (const day of [12, 16, 20]) await world.shift(amina, `2027-02-${day}`);
+  const group = await testServer.group();
+  const amina = await testServer.member(group, 'Amina Benali');
+  for (const day of [12, 16, 20]) await testServer.shift(amina, `2027-02-${day}`);
   for (let index = 0; index < 39; index++)
-    await world.shift(
-      await world.record(group, `Colleague ${index}`),
+    await testServer.shift(
+      await testServer.record(group, `Colleague ${index}`),
       `2027-02-${11 + (index % 13)}`,
     );
 
@@ -25,7 +25,7 @@ test('My shifts shows three rows, Full service all of the group @check-02', asyn
 });
 
 test('a note is kept, and nobody else sees it @check-03', async ({
-  ward: { amina, bilal },
+  groupFixture: { amina, bilal },
   openPhone,
 }) => {
   const hers = await openPhone(amina);
@@ -44,11 +44,11 @@ test('a note is kept, and nobody else sees it @check-03', async ({
 });
 
 test('the month grid opens on today and reaches earlier months', async ({
-  world,
-  ward: { amina },
+  testServer,
+  groupFixture: { amina },
   openPhone,
 }) => {
-  await world.shift(amina, '2026-12-24', { location: 'Old ward' });
+  await testServer.shift(amina, '2026-12-24', { location: 'Old ward' });
   const { tap, radio, text } = await openPhone(amina, { timezoneId: 'Pacific/Honolulu' });
   await tap('Show the month');
   await expect(radio('Wednesday 10 February')).toBeChecked();
@@ -60,7 +60,7 @@ test('the month grid opens on today and reaches earlier months', async ({
 });
 
 test('an officer adds, reassigns and cancels a shift', async ({
-  ward: { officer, amina, bilal },
+  groupFixture: { officer, amina, bilal },
   openPhone,
 }) => {
   const { tap, radio, field, text, openOfficerArea } = await openPhone(officer);

@@ -15,7 +15,7 @@ async function requestSwap({ all, tap, radio, field }) {
 }
 
 test('a request reaches a locked phone, and accepting exchanges the shifts @check-04', async ({
-  ward: { amina, bilal },
+  groupFixture: { amina, bilal },
   openPhone,
 }) => {
   const [hers, his] = await Promise.all([openPhone(amina), openPhone(bilal)]);
@@ -44,26 +44,26 @@ test('a request reaches a locked phone, and accepting exchanges the shifts @chec
 });
 
 test('a closed app is reached by e-mail @check-04', async ({
-  world,
-  ward: { amina, bilal },
+  testServer,
+  groupFixture: { amina, bilal },
   openPhone,
 }) => {
   const [hers, his] = await Promise.all([openPhone(amina), openPhone(bilal)]);
   await his.page.close();
   await requestSwap(hers);
   await expect
-    .poll(() => world.mailbox.mails)
+    .poll(() => testServer.mailbox.mails)
     .toMatchObject([{ to: bilal.email, subject: 'Amina Benali asks you for a swap' }]);
 });
 
 test('accepting after an officer’s edit swaps nothing @check-05', async ({
-  ward: { amina, aminas, bilal, bilals, officer },
+  groupFixture: { amina, aminaShift, bilal, bilalShift, officer },
   openPhone,
 }) => {
-  await askSwap(amina, aminas, bilal, bilals);
+  await askSwap(amina, aminaShift, bilal, bilalShift);
   const { tab, tap, text, all } = await openPhone(bilal);
   await tab('Swaps').click();
-  await officer.patch(`/shifts/${aminas.id}`, { start: '09:00' });
+  await officer.patch(`/shifts/${aminaShift.id}`, { start: '09:00' });
   await tap('Accept');
   await expect(text('Shift changed, request expired')).toBeVisible();
   await expect(all('swap')).toContainText('Expired');
@@ -72,7 +72,7 @@ test('accepting after an officer’s edit swaps nothing @check-05', async ({
 });
 
 test('with no push channel, an open app shows a request within 30 seconds', async ({
-  ward: { amina, aminas, bilal },
+  groupFixture: { amina, aminaShift, bilal },
   openPhone,
 }) => {
   const { tab, text, all, page } = await openPhone(bilal, {
@@ -82,17 +82,17 @@ test('with no push channel, an open app shows a request within 30 seconds', asyn
   await tab('Swaps').click();
   await expect(text('No request received')).toBeVisible();
   await page.waitForLoadState('networkidle');
-  await askSwap(amina, aminas, bilal);
+  await askSwap(amina, aminaShift, bilal);
   await page.clock.fastForward(30_000);
   await expect(all('swap')).toContainText('Hand-over');
 });
 
 test('both people are warned of an overlap, which does not block', async ({
-  world,
-  ward: { amina, bilal },
+  testServer,
+  groupFixture: { amina, bilal },
   openPhone,
 }) => {
-  await world.shift(bilal, '2027-02-15', { start: '14:00' });
+  await testServer.shift(bilal, '2027-02-15', { start: '14:00' });
   const [hers, his] = await Promise.all([openPhone(amina), openPhone(bilal)]);
   await hers.all('shift-row').click();
   await hers.tap('Request swap');
@@ -108,12 +108,12 @@ test('both people are warned of an overlap, which does not block', async ({
 });
 
 test('tapping a notification in the panel opens Swaps', async ({
-  ward: { amina, aminas, bilal },
+  groupFixture: { amina, aminaShift, bilal },
   openPhone,
 }) => {
   const { tap, all, page } = await openPhone(bilal, { viewport: { width: 1200, height: 900 } });
   await tap('Settings');
-  await askSwap(amina, aminas, bilal);
+  await askSwap(amina, aminaShift, bilal);
   await tap(/^Tap$/);
   await tap('Decline');
   await expect(all('swap')).toContainText('Declined');
@@ -123,7 +123,7 @@ test('tapping a notification in the panel opens Swaps', async ({
 });
 
 test('a request whose response is lost is sent once and reported as sent', async ({
-  ward: { amina, bilal },
+  groupFixture: { amina, bilal },
   openPhone,
 }) => {
   const phone = await openPhone(amina);

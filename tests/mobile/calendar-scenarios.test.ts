@@ -27,7 +27,8 @@ function share(google, ...phones) {
 
 describe.each(['ios', 'android'])('on %s', (platform) => {
   const test = base.extend({
-    idle: ({ world }, provide) => provide((user) => calendarPhone(world.url, platform, user)),
+    idle: ({ testServer }, provide) =>
+      provide((user) => calendarPhone(testServer.url, platform, user)),
     syncing: ({ idle }, provide) =>
       provide(async (user) => {
         const phone = await idle(user);
@@ -35,24 +36,27 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
         return phone;
       }),
     /** Amina's shifts, once she has three. */
-    three: async ({ world, ward: { amina, aminas } }, provide) =>
+    three: async ({ testServer, groupFixture: { amina, aminaShift } }, provide) =>
       provide(
         [
-          aminas,
-          await world.shift(amina, '2027-02-23'),
-          await world.shift(amina, '2027-02-26'),
+          aminaShift,
+          await testServer.shift(amina, '2027-02-23'),
+          await testServer.shift(amina, '2027-02-26'),
         ].map(({ startsAt }) => startsAt),
       ),
   });
 
   test('1. a first sync makes an event for each own shift, without private notes', async ({
-    world,
+    testServer,
     three,
     syncing,
-    ward: { group, amina, aminas, bilal },
+    groupFixture: { group, amina, aminaShift, bilal },
   }) => {
-    await world.shifts(group, Array(35).fill({ assigneeId: bilal.memberId, date: '2027-03-01' }));
-    await amina.put(`/shifts/${aminas.id}/note`, { text: 'Private' });
+    await testServer.shifts(
+      group,
+      Array(35).fill({ assigneeId: bilal.memberId, date: '2027-03-01' }),
+    );
+    await amina.put(`/shifts/${aminaShift.id}/note`, { text: 'Private' });
     const phone = await syncing(amina);
     expect(startsOf(phone)).toEqual(three);
     expect(phone.events()[0]).toMatchObject({
@@ -69,7 +73,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test('2. no change, or the same import again, writes nothing', async ({
     syncing,
-    ward: { group, amina, officer },
+    groupFixture: { group, amina, officer },
   }) => {
     const importAgain = () =>
       importerFor(officer, group).importFile(csv('2027-03-01,8,20,Ward,Amina Benali'));
@@ -82,14 +86,14 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test('3. an edit, also after a swap, updates in place and keeps the user’s alarms and notes', async ({
     syncing,
-    ward: { amina, aminas, bilal, bilals, officer },
+    groupFixture: { amina, aminaShift, bilal, bilalShift, officer },
   }) => {
-    await swapShifts(amina, aminas, bilal, bilals);
+    await swapShifts(amina, aminaShift, bilal, bilalShift);
     const phone = await syncing(amina);
     const [{ id, notes }] = phone.events();
     const theirs = { alarms: [-45], notes: `Park behind\n${notes}` };
     editEvent(phone.device, id, theirs);
-    await officer.patch(`/shifts/${bilals.id}`, { start: '21:00', location: 'Theatre' });
+    await officer.patch(`/shifts/${bilalShift.id}`, { start: '21:00', location: 'Theatre' });
     expect(await phone.sync()).toEqual(['update']);
     expect(phone.events()).toMatchObject([
       { id, title: 'Shift 21:00–08:00', location: 'Theatre', ...theirs },
@@ -98,36 +102,39 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test('4. only an accepted swap moves events, on both phones', async ({
     syncing,
-    ward: { amina, aminas, bilal, bilals },
+    groupFixture: { amina, aminaShift, bilal, bilalShift },
   }) => {
     const phones = [await syncing(amina), await syncing(bilal)];
     const syncBoth = () => Promise.all(phones.map((phone) => phone.sync()));
-    const { id } = (await askSwap(amina, aminas, bilal, bilals)).body;
+    const { id } = (await askSwap(amina, aminaShift, bilal, bilalShift)).body;
     expect(await syncBoth()).toEqual([[], []]);
     await bilal.post(`/swaps/${id}/decline`);
     expect(await syncBoth()).toEqual([[], []]);
-    await swapShifts(amina, aminas, bilal, bilals);
+    await swapShifts(amina, aminaShift, bilal, bilalShift);
     expect(await syncBoth()).toEqual(Array(2).fill(['create', 'delete']));
-    expect(phones.map((phone) => startsOf(phone))).toEqual([[bilals.startsAt], [aminas.startsAt]]);
+    expect(phones.map((phone) => startsOf(phone))).toEqual([
+      [bilalShift.startsAt],
+      [aminaShift.startsAt],
+    ]);
   });
 
   test('5. the only shift’s event goes when it is swapped away or cancelled', async ({
     syncing,
-    ward: { amina, aminas, bilal, chaima, chaimas, officer },
+    groupFixture: { amina, aminaShift, bilal, chaima, chaimaShift, officer },
   }) => {
     const phones = [await syncing(amina), await syncing(chaima)];
-    await swapShifts(amina, aminas, bilal);
-    await officer.delete(`/shifts/${chaimas.id}`);
+    await swapShifts(amina, aminaShift, bilal);
+    await officer.delete(`/shifts/${chaimaShift.id}`);
     for (const phone of phones)
       expect([await phone.sync(), phone.events()]).toEqual([['delete'], []]);
   });
 
   test('6. a failed, malformed or foreign answer writes nothing', async ({
     syncing,
-    ward: { amina, aminas, bilal },
+    groupFixture: { amina, aminaShift, bilal },
   }) => {
     const phone = await syncing(amina);
-    await swapShifts(amina, aminas, bilal);
+    await swapShifts(amina, aminaShift, bilal);
     const faults = [
       networks.cut,
       networks.captivePortal,
@@ -143,28 +150,28 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     ['keep', 1],
   ])(
     '7. an unexplained empty roster is held until the user says %s',
-    async ([verdict, left], { syncing, ward: { amina, aminas } }) => {
+    async ([verdict, left], { syncing, groupFixture: { amina, aminaShift } }) => {
       const phone = await syncing(amina);
       phone.network = rewriting((own) => ({ ...own, shifts: [] }));
-      expect([await phone.sync(), phone.state().unexplainedIds]).toEqual([[], [aminas.id]]);
+      expect([await phone.sync(), phone.state().unexplainedIds]).toEqual([[], [aminaShift.id]]);
       await phone.app.calendar.settleUnexplained(verdict);
       expect([phone.events().length, phone.state().unexplainedIds]).toEqual([left, []]);
     },
   );
 
   test('8. events last what their shifts really last, whatever the phone’s zone', async ({
-    world,
+    testServer,
     syncing,
   }) => {
-    world.context.zone = createZone('Europe/Paris');
-    const nadia = await world.member(await world.group(), 'Nadia Mernissi');
+    testServer.context.zone = createZone('Europe/Paris');
+    const nadia = await testServer.member(await testServer.group(), 'Nadia Mernissi');
     const shifts = [
       ['2027-03-27', '20:00', '08:00'],
       ['2027-05-01', '08:00', '08:00'],
       ['2027-06-01', '12:00', '00:00'],
       ['2027-10-30', '20:00', '08:00'],
     ];
-    for (const [date, start, end] of shifts) await world.shift(nadia, date, { start, end });
+    for (const [date, start, end] of shifts) await testServer.shift(nadia, date, { start, end });
     const phone = await syncing(nadia);
     expect(phone.events().map(({ start, end, allDay }) => allDay || (end - start) / HOUR)).toEqual([
       11, 24, 12, 13,
@@ -177,15 +184,15 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   });
 
   test('9. a running shift is not doubled, and an ended one is left alone', async ({
-    world,
+    testServer,
     syncing,
-    ward: { amina, aminas, officer },
+    groupFixture: { amina, aminaShift, officer },
   }) => {
     const phone = await syncing(amina);
-    world.setTime(Date.parse(aminas.startsAt) + HOUR);
+    testServer.setTime(Date.parse(aminaShift.startsAt) + HOUR);
     expect(await phone.sync()).toEqual([]);
-    world.advance(DAY);
-    await officer.delete(`/shifts/${aminas.id}`);
+    testServer.advance(DAY);
+    await officer.delete(`/shifts/${aminaShift.id}`);
     expect([await phone.sync(), phone.events().length, phone.state().unexplainedIds]).toEqual([
       [],
       1,
@@ -196,7 +203,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   test('10. a crash after any write, or a create that saves and throws, doubles nothing', async ({
     three,
     idle,
-    ward: { amina },
+    groupFixture: { amina },
   }) => {
     const mishaps = [1, 2, 3].map((nth) => (phone) => phone.crashAfterWrite(nth));
     if (platform === 'android')
@@ -215,7 +222,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test('11. triggers at the same moment give one pass and one rerun', async ({
     syncing,
-    ward: { amina },
+    groupFixture: { amina },
   }) => {
     const phone = await syncing(amina);
     await Promise.all([1, 2, 3, 4, 5].map(phone.sync));
@@ -224,7 +231,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test('12. a reinstall finds its calendar again and adopts the events', async ({
     syncing,
-    ward: { amina, aminas },
+    groupFixture: { amina, aminaShift },
   }) => {
     const phone = await syncing(amina);
     await phone.target(GARDES);
@@ -232,29 +239,29 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     await phone.reinstall();
     await phone.app.calendar.turnOn();
     expect(phone.device.events).toEqual(before);
-    expect(phone.state()).toMatchObject({ target: { id: GARDES }, syncedIds: [aminas.id] });
+    expect(phone.state()).toMatchObject({ target: { id: GARDES }, syncedIds: [aminaShift.id] });
   });
 
   test('13. when an old id names a private event, that one is left and ours is found', async ({
     syncing,
-    ward: { amina, aminas, officer },
+    groupFixture: { amina, aminaShift, officer },
   }) => {
     const phone = await syncing(amina);
     const [{ id, ...ours }] = phone.events();
     const dentist = { ...ours, uid: 'dentist', title: 'Dentist', notes: '' };
     phone.device.events = { [id]: { ...dentist }, 77: ours };
-    await officer.patch(`/shifts/${aminas.id}`, { location: 'Theatre' });
+    await officer.patch(`/shifts/${aminaShift.id}`, { location: 'Theatre' });
     expect(await phone.sync()).toEqual(['update']);
     expect(phone.device.events).toMatchObject({ [id]: dentist, 77: { location: 'Theatre' } });
   });
 
   test('14. two phones that both created keep the same copy, then stop', async ({
-    world,
+    testServer,
     syncing,
-    ward: { amina },
+    groupFixture: { amina },
   }) => {
     const first = await syncing(amina);
-    world.advance(1000);
+    testServer.advance(1000);
     const phones = [first, await syncing(amina)];
     const [{ uid }] = first.events();
     const google = createGoogle();
@@ -267,22 +274,22 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test('15. a second phone with an old copy undoes nothing', async ({
     syncing,
-    ward: { amina, aminas, bilal, bilals },
+    groupFixture: { amina, aminaShift, bilal, bilalShift },
   }) => {
     const [fresh, stale] = [await syncing(amina), await syncing(amina)];
     const google = createGoogle();
     await stale.app.queries.fetchQuery(rosterQuery(stale.app));
     share(google, fresh, stale);
-    await swapShifts(amina, aminas, bilal, bilals);
+    await swapShifts(amina, aminaShift, bilal, bilalShift);
     await fresh.sync();
     share(google, fresh, stale);
     for (stale.network of [networks.cut, networks.good])
-      expect([await stale.sync(), startsOf(stale)]).toEqual([[], [bilals.startsAt]]);
+      expect([await stale.sync(), startsOf(stale)]).toEqual([[], [bilalShift.startsAt]]);
   });
 
   test('16. HTML notes, an added reminder, a renamed zone and Arabic digits write nothing', async ({
     syncing,
-    ward: { amina },
+    groupFixture: { amina },
   }) => {
     const phone = await syncing(amina);
     const google = createGoogle();
@@ -299,7 +306,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test('17. an event that is deleted, moved or unmarked is restored; moved and unmarked, it is theirs', async ({
     syncing,
-    ward: { amina, aminas },
+    groupFixture: { amina, aminaShift },
   }) => {
     const phone = await syncing(amina);
     const current = () => phone.events()[0];
@@ -308,7 +315,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect(await phone.sync()).toEqual(['create']);
     for (const edit of [moved, { notes: 'Mine' }, { allDay: true }]) {
       editEvent(phone.device, current().id, edit);
-      expect([await phone.sync(), startsOf(phone)]).toEqual([['update'], [aminas.startsAt]]);
+      expect([await phone.sync(), startsOf(phone)]).toEqual([['update'], [aminaShift.startsAt]]);
     }
     expect(current().notes).toMatch(/^Mine\n\ntanawub-/);
 
@@ -319,14 +326,14 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test('18. look-alikes, and a colleague’s events in a shared calendar, are untouched', async ({
     syncing,
-    ward: { amina, bilal, bilals },
+    groupFixture: { amina, bilal, bilalShift },
   }) => {
     const [hers, his] = [await syncing(amina), await syncing(bilal)];
     const { title, start, end, location } = hers.events()[0];
     addEvent(hers.device, MAIN, { title, start, end, location });
     share(createGoogle(), hers, his);
     const foreign = hers.events().slice(1);
-    await swapShifts(bilal, bilals, amina);
+    await swapShifts(bilal, bilalShift, amina);
     expect(await hers.sync()).toEqual(['create']);
     await hers.app.calendar.removeFutureEvents();
     expect(hers.events()).toEqual(foreign);
@@ -335,7 +342,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test('19. a hidden, read-only or missing target pauses sync with its reason', async ({
     syncing,
-    ward: { amina, aminas },
+    groupFixture: { amina, aminaShift },
   }) => {
     const phone = await syncing(amina);
     const target = phone.device.calendars.find(({ id }) => id === MAIN);
@@ -349,13 +356,13 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
       expect([await phone.sync(), phone.state().pause]).toEqual([[], pause]);
     }
     await phone.target(GARDES);
-    expect([phone.state().pause, startsOf(phone, GARDES)]).toEqual([null, [aminas.startsAt]]);
+    expect([phone.state().pause, startsOf(phone, GARDES)]).toEqual([null, [aminaShift.startsAt]]);
   });
 
   test('20. a change of target resumes, and fills the new one before it clears the old', async ({
     three,
     syncing,
-    ward: { amina },
+    groupFixture: { amina },
   }) => {
     for (const [nth, halfway] of [
       [2, [3, 2]],
@@ -377,14 +384,14 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test.for(['denied', 'write-only'])(
     '21. permission %s or withdrawn turns sync off, and a new grant doubles nothing',
-    async (refusal, { three, idle, ward: { amina } }) => {
+    async (apiError, { three, idle, groupFixture: { amina } }) => {
       const phone = await idle(amina);
       const turnOnWith = (permission) => {
         phone.device.permission = permission;
         return phone.app.calendar.turnOn().then(phone.state);
       };
-      expect(await turnOnWith(refusal)).toMatchObject({ enabled: false, pause: 'denied' });
-      phone.afterWrite(2, () => (phone.device.permission = refusal));
+      expect(await turnOnWith(apiError)).toMatchObject({ enabled: false, pause: 'denied' });
+      phone.afterWrite(2, () => (phone.device.permission = apiError));
       expect(await turnOnWith('granted')).toMatchObject({ enabled: false, pause: 'denied' });
       expect(await turnOnWith('granted')).toMatchObject({ enabled: true, pause: null });
       expect(startsOf(phone)).toEqual(three);
@@ -394,7 +401,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   test('22. signing out stops a pass, and the next user inherits nothing', async ({
     three,
     idle,
-    ward: { amina, bilal },
+    groupFixture: { amina, bilal },
   }) => {
     const phone = await idle(amina);
     phone.afterWrite(1, () =>
@@ -408,34 +415,34 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test('23. a background run follows a swap; a locked keychain or a 401 touches nothing', async ({
     syncing,
-    ward: { amina, aminas, bilal, bilals, officer },
+    groupFixture: { amina, aminaShift, bilal, bilalShift, officer },
   }) => {
     const phone = await syncing(amina);
-    await swapShifts(amina, aminas, bilal, bilals);
+    await swapShifts(amina, aminaShift, bilal, bilalShift);
     phone.keychainLocked = true;
     const ports = phone.ports();
     await expect(refreshInBackground(ports)).rejects.toThrow('Locked');
-    expect(startsOf(phone)).toEqual([aminas.startsAt]);
+    expect(startsOf(phone)).toEqual([aminaShift.startsAt]);
 
     phone.keychainLocked = false;
     await refreshInBackground(ports);
-    expect(startsOf(phone)).toEqual([bilals.startsAt]);
+    expect(startsOf(phone)).toEqual([bilalShift.startsAt]);
     expect(phone.dump()).toContain('Chaïma Ferhat');
 
-    await officer.delete(`/shifts/${bilals.id}`);
+    await officer.delete(`/shifts/${bilalShift.id}`);
     await amina.post('/auth/signout');
     await refreshInBackground(phone.ports());
-    expect(startsOf(phone)).toEqual([bilals.startsAt]);
+    expect(startsOf(phone)).toEqual([bilalShift.startsAt]);
   });
 
   test('24. a shift added twice by hand has one event, is followed alone, and sync adopts it', async ({
     three,
     idle,
-    ward: { amina, aminas, officer },
+    groupFixture: { amina, aminaShift, officer },
   }) => {
     const phone = await idle(amina);
-    await Promise.all([1, 2].map(() => phone.app.calendar.add(aminas.id)));
-    await officer.patch(`/shifts/${aminas.id}`, { location: 'Theatre' });
+    await Promise.all([1, 2].map(() => phone.app.calendar.add(aminaShift.id)));
+    await officer.patch(`/shifts/${aminaShift.id}`, { location: 'Theatre' });
     await phone.sync();
     expect(phone.events()).toMatchObject([{ location: 'Theatre' }]);
     await phone.app.calendar.turnOn();
@@ -443,28 +450,28 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   });
 
   test('a new reminder reaches future events once, and later ones as they are made', async ({
-    world,
+    testServer,
     syncing,
-    ward: { amina },
+    groupFixture: { amina },
   }) => {
     const phone = await syncing(amina);
     await phone.app.calendar.chooseReminder(120);
     expect(phone.events()).toMatchObject([{ alarms: [-120] }]);
     editEvent(phone.device, phone.events()[0].id, { alarms: [-5] });
-    await world.shift(amina, '2027-03-01');
+    await testServer.shift(amina, '2027-03-01');
     await phone.sync();
     expect(phone.events()).toMatchObject([{ alarms: [-5] }, { alarms: [-120] }]);
   });
 
   test('a zone unknown to the phone, and a shift typed decades ahead, double nothing', async ({
-    world,
+    testServer,
     idle,
-    ward: { amina, aminas },
+    groupFixture: { amina, aminaShift },
   }) => {
-    await world.shift(amina, '2072-02-15');
+    await testServer.shift(amina, '2072-02-15');
     const phone = await idle(amina);
     phone.network = rewriting((own) => ({ ...own, timeZone: 'Africa/Newly_Named' }));
     await phone.app.calendar.turnOn();
-    expect([await phone.sync(), startsOf(phone)]).toEqual([[], [aminas.startsAt]]);
+    expect([await phone.sync(), startsOf(phone)]).toEqual([[], [aminaShift.startsAt]]);
   });
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { i18n, localeAmong, speak } from '@/lib/i18n';
+import { i18n, selectLocale, setLocale } from '@/lib/i18n';
 import { catalog } from '@/lib/i18n/catalog';
 import { formatDay } from '@/lib/i18n/dates';
 
@@ -13,7 +13,7 @@ test('every translation fills the same blanks', () => {
 });
 
 test('Arabic counts take their own forms, in Latin digits', () => {
-  speak('ar');
+  setLocale('ar');
   expect([0, 1, 2, 3, 11, 100].map((count) => i18n.t('swaps.colleagues', { count }))).toEqual([
     '0 زميل',
     'زميل واحد',
@@ -25,14 +25,14 @@ test('Arabic counts take their own forms, in Latin digits', () => {
 });
 
 test('what a user typed is never read as a template', () => {
-  speak('fr');
+  setLocale('fr');
   expect(i18n.t('common.quoted', { text: '$t(common.back) {{text}} $& <b>' })).toBe(
     '«\u00A0$t(common.back) {{text}} $& <b>\u00A0»',
   );
 });
 
 test('an unsupported device language gives French', () => {
-  expect([localeAmong(['es']), localeAmong([null, 'ar', 'en'])]).toEqual(['fr', 'ar']);
+  expect([selectLocale(['es']), selectLocale([null, 'ar', 'en'])]).toEqual(['fr', 'ar']);
 });
 
 test('days are written in each language', () => {

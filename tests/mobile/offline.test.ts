@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { signIn } from '@/lib/api/accounts';
-import { Unreachable } from '@/lib/api/client';
+import { NetworkError } from '@/lib/api/client';
 import { rosterQuery } from '@/lib/roster';
 import { PASSWORD } from '../support/builders';
 import { networks, nodePhone } from '../support/node-phone';
@@ -14,30 +14,30 @@ const enter = async (app, { email }) =>
 
 describe('notes', () => {
   test('survive the app being killed mid-note, and go out later', async ({
-    world,
-    ward: { amina, aminas },
+    testServer,
+    groupFixture: { amina, aminaShift },
   }) => {
-    const phone = nodePhone(world.url);
-    (await phone.start(amina)).notes.edit(aminas.id, 'Half a sente');
+    const phone = nodePhone(testServer.url);
+    (await phone.start(amina)).notes.edit(aminaShift.id, 'Half a sente');
     await (await phone.start()).notes.flush();
     expect(await notesOf(amina)).toEqual(['Half a sente']);
   });
 
   test('typed on after a lost answer are no conflict', async ({
-    world,
-    ward: { amina, aminas },
+    testServer,
+    groupFixture: { amina, aminaShift },
   }) => {
-    const phone = nodePhone(world.url);
+    const phone = nodePhone(testServer.url);
     const app = await phone.start(amina);
     phone.network = networks.losingAnswers;
-    app.notes.edit(aminas.id, 'One');
+    app.notes.edit(aminaShift.id, 'One');
     await app.notes.flush();
-    app.notes.edit(aminas.id, 'One, two');
+    app.notes.edit(aminaShift.id, 'One, two');
 
     phone.network = networks.good;
     const { notes } = await phone.start();
     await notes.flush();
-    expect(notes.store.getState()[aminas.id]).toEqual({
+    expect(notes.store.getState()[aminaShift.id]).toEqual({
       text: 'One, two',
       baseVersion: 2,
       unsent: false,
@@ -46,31 +46,31 @@ describe('notes', () => {
   });
 
   test('written on two phones keep both texts until the user chooses', async ({
-    world,
-    ward: { amina, aminas },
+    testServer,
+    groupFixture: { amina, aminaShift },
   }) => {
-    const { notes } = await nodePhone(world.url).start(amina);
-    await amina.put(`/shifts/${aminas.id}/note`, { text: 'Tablet' });
-    notes.edit(aminas.id, 'Phone');
+    const { notes } = await nodePhone(testServer.url).start(amina);
+    await amina.put(`/shifts/${aminaShift.id}/note`, { text: 'Tablet' });
+    notes.edit(aminaShift.id, 'Phone');
     await Promise.all([notes.flush(), notes.pull()]);
-    expect(notes.store.getState()[aminas.id]).toMatchObject({
+    expect(notes.store.getState()[aminaShift.id]).toMatchObject({
       text: 'Phone',
       rival: { text: 'Tablet' },
     });
 
-    notes.settle(aminas.id, 'Phone');
+    notes.settle(aminaShift.id, 'Phone');
     await notes.flush();
     expect(await notesOf(amina)).toEqual(['Phone']);
   });
 
   test('are parked by a 401, and only ever sent as their author', async ({
-    world,
-    ward: { amina, aminas, bilal },
+    testServer,
+    groupFixture: { amina, aminaShift, bilal },
   }) => {
-    const app = await nodePhone(world.url).start();
+    const app = await nodePhone(testServer.url).start();
     await enter(app, amina);
-    await world.as(app.credentials.getState().token).post('/auth/signout');
-    app.notes.edit(aminas.id, 'Mine');
+    await testServer.as(app.credentials.getState().token).post('/auth/signout');
+    app.notes.edit(aminaShift.id, 'Mine');
     await app.notes.flush();
     expect(app.session.getState()).toMatchObject({ user: null, interrupted: { id: amina.id } });
 
@@ -87,17 +87,17 @@ describe('notes', () => {
 
 test.for(['cut', 'captivePortal'])(
   'a %s network wipes nothing and signs nobody out',
-  async (kind, { world, ward: { amina, aminas } }) => {
-    const phone = nodePhone(world.url);
+  async (kind, { testServer, groupFixture: { amina, aminaShift } }) => {
+    const phone = nodePhone(testServer.url);
     await fetchRoster(await phone.start(amina));
     phone.network = networks[kind];
     const app = await phone.start();
-    app.notes.edit(aminas.id, 'Queued');
+    app.notes.edit(aminaShift.id, 'Queued');
     await Promise.all([app.notes.flush(), app.account.refresh()]);
 
-    await expect(fetchRoster(app)).rejects.toThrow(Unreachable);
+    await expect(fetchRoster(app)).rejects.toThrow(NetworkError);
     expect(keptRoster(app).shifts).toHaveLength(3);
-    expect(app.notes.store.getState()[aminas.id].unsent).toBe(true);
+    expect(app.notes.store.getState()[aminaShift.id].unsent).toBe(true);
     expect([app.connection.getState().offline, app.session.getState().user.id]).toEqual([
       true,
       amina.id,
@@ -105,8 +105,11 @@ test.for(['cut', 'captivePortal'])(
   },
 );
 
-test('the roster outlives a 401 for the same user', async ({ world, ward: { amina } }) => {
-  const app = await nodePhone(world.url).start(amina);
+test('the roster outlives a 401 for the same user', async ({
+  testServer,
+  groupFixture: { amina },
+}) => {
+  const app = await nodePhone(testServer.url).start(amina);
   await fetchRoster(app);
   await amina.post('/auth/signout');
   await app.account.refresh();
@@ -117,13 +120,13 @@ test('the roster outlives a 401 for the same user', async ({ world, ward: { amin
 
 test.for(['good', 'cut'])(
   'signing out on a %s network leaves nothing of the account',
-  async (kind, { world, ward: { amina, aminas } }) => {
-    const phone = nodePhone(world.url);
+  async (kind, { testServer, groupFixture: { amina, aminaShift } }) => {
+    const phone = nodePhone(testServer.url);
     const app = await phone.start(amina);
     await fetchRoster(app);
     phone.network = networks[kind];
-    app.notes.edit(aminas.id, 'Secret');
-    const traces = [amina.id, amina.email, amina.session.token, aminas.id, 'Secret'];
+    app.notes.edit(aminaShift.id, 'Secret');
+    const traces = [amina.id, amina.email, amina.session.token, aminaShift.id, 'Secret'];
     expect(traces.filter((trace) => phone.dump().includes(trace))).toEqual(traces);
 
     await Promise.allSettled([fetchRoster(app), app.notes.flush(), app.account.signOut()]);
@@ -135,10 +138,10 @@ test.for(['good', 'cut'])(
 );
 
 test('a preference chosen offline reaches the server after a restart', async ({
-  world,
-  ward: { amina },
+  testServer,
+  groupFixture: { amina },
 }) => {
-  const phone = nodePhone(world.url);
+  const phone = nodePhone(testServer.url);
   phone.network = networks.cut;
   const { account } = await phone.start(amina);
   account.prefer({ pushEnabled: false });
@@ -148,8 +151,8 @@ test('a preference chosen offline reaches the server after a restart', async ({
   expect((await amina.get('/account')).body.pushEnabled).toBe(false);
 });
 
-test('a token left by an earlier install is wiped', async ({ world }) => {
-  const phone = nodePhone(world.url);
+test('a token left by an earlier install is wiped', async ({ testServer }) => {
+  const phone = nodePhone(testServer.url);
   phone.secrets.set('session-token', 'left behind');
   await phone.start();
   expect(phone.secrets.size).toBe(0);

@@ -3,7 +3,7 @@ import { createPollingPush } from '../../dev/stand-ins/polling-push';
 import { askSwap, swapShifts } from '../support/builders';
 import { test } from '../support/server-test';
 
-function deviceOf(world, user) {
+function deviceOf(testServer, user) {
   const memory = new Map();
   const raised = [];
   const device = {
@@ -13,7 +13,7 @@ function deviceOf(world, user) {
   };
   /** Opens the app for one poll, and returns the steps that it raised. */
   return async () => {
-    const channel = createPollingPush({ baseURL: world.url }, device);
+    const channel = createPollingPush({ baseURL: testServer.url }, device);
     await channel.register(user.session);
     await channel.unregister();
     return raised.splice(0);
@@ -21,19 +21,19 @@ function deviceOf(world, user) {
 }
 
 test('each step is raised once, also those missed while the app was closed', async ({
-  world,
-  ward: { amina, aminas, bilal, bilals, chaima, officer },
+  testServer,
+  groupFixture: { amina, aminaShift, bilal, bilalShift, chaima, officer },
 }) => {
-  const devices = [amina, bilal, chaima].map((user) => deviceOf(world, user));
+  const devices = [amina, bilal, chaima].map((user) => deviceOf(testServer, user));
   const openAll = () => Promise.all(devices.map((open) => open()));
-  const ask = async () => (await askSwap(amina, aminas, bilal, bilals)).body.id;
+  const ask = async () => (await askSwap(amina, aminaShift, bilal, bilalShift)).body.id;
   await openAll();
 
   await bilal.post(`/swaps/${await ask()}/decline`);
   await amina.post(`/swaps/${await ask()}/cancel`);
   await ask();
-  await officer.delete(`/shifts/${bilals.id}`);
-  await swapShifts(amina, aminas, bilal);
+  await officer.delete(`/shifts/${bilalShift.id}`);
+  await swapShifts(amina, aminaShift, bilal);
 
   expect(await openAll()).toEqual([
     ['declined', 'expired', 'accepted'],
@@ -41,5 +41,5 @@ test('each step is raised once, also those missed while the app was closed', asy
     [],
   ]);
   expect(await openAll()).toEqual([[], [], []]);
-  expect(await deviceOf(world, bilal)()).toEqual([]);
+  expect(await deviceOf(testServer, bilal)()).toEqual([]);
 });

@@ -1,8 +1,8 @@
 // Serves the sample association on a temporary database until SIGTERM.
 import { seedOnce } from '../../dev/seed';
-import { createWorld } from '../support/world';
+import { createTestServer } from '../support/test-server';
 
-const world = await createWorld();
-await seedOnce(world.context);
-process.once('SIGTERM', world.close);
-console.log(JSON.stringify({ port: Number(new URL(world.url).port) }));
+const testServer = await createTestServer();
+await seedOnce(testServer.context);
+process.once('SIGTERM', testServer.close);
+console.log(JSON.stringify({ port: Number(new URL(testServer.url).port) }));

@@ -10,7 +10,7 @@ import { issueCard } from '../support/cards';
 import { csv, importerFor } from '../support/imports';
 import { spawnServer } from '../support/release-server';
 import { test } from '../support/server-test';
-import { clientFor } from '../support/world';
+import { clientFor } from '../support/test-server';
 
 const INSTALL_TIMEOUT = 300_000;
 const RELEASE_FILES = [
@@ -48,36 +48,41 @@ beforeAll(() => {
 
 afterAll(() => rmSync(installDirectory, { recursive: true }));
 
-test('a missing setting is named', async ({ world }) => {
-  await expect(startInstalledServer({ ...world.environment, TIME_ZONE: '' })).rejects.toThrow(
+test('a missing setting is named', async ({ testServer }) => {
+  await expect(startInstalledServer({ ...testServer.environment, TIME_ZONE: '' })).rejects.toThrow(
     'TIME_ZONE',
   );
 });
 
-test('an imported shift is swapped and the requester is notified', async ({ world, ward }) => {
-  await world.stopWorker();
-  const server = await startInstalledServer(world.environment);
+test('an imported shift is swapped and the requester is notified', async ({
+  testServer,
+  groupFixture,
+}) => {
+  await testServer.stopWorker();
+  const server = await startInstalledServer(testServer.environment);
   onTestFinished(() => server.stop('SIGKILL'));
-  const [officer, amina, bilal] = [ward.officer, ward.amina, ward.bilal].map((user) =>
-    connectUser(server, user),
-  );
+  const [officer, amina, bilal] = [
+    groupFixture.officer,
+    groupFixture.amina,
+    groupFixture.bilal,
+  ].map((user) => connectUser(server, user));
 
-  await importerFor(officer, ward.group).importFile(
+  await importerFor(officer, groupFixture.group).importFile(
     csv('2045-03-14,08:00,20:00,Ward 2,Amina Benali'),
   );
   const importedShift = (await amina.get('/shifts/mine')).body.shifts.at(-1);
   await swapShifts(amina, importedShift, bilal);
-  expect(await world.takeMail()).toContainEqual(
+  expect(await testServer.takeMail()).toContainEqual(
     expect.objectContaining({ to: amina.email, subject: 'Bilal Toumi accepted your request' }),
   );
 });
 
 test('a backup restores into a server with the same data and media', async ({
-  world,
-  ward: { amina, officer },
+  testServer,
+  groupFixture: { amina, officer },
 }) => {
   const { photoKey } = await issueCard(amina, officer);
-  const { DATABASE_URL, MEDIA_DIR } = world.environment;
+  const { DATABASE_URL, MEDIA_DIR } = testServer.environment;
   const dumpFile = path.join(installDirectory, 'tanawub.dump');
   const restored = {
     DATABASE_URL: withDatabase(DATABASE_URL, `${new URL(DATABASE_URL).pathname}_restored`),
@@ -89,7 +94,7 @@ test('a backup restores into a server with the same data and media', async ({
   await createDatabaseIfMissing(restored.DATABASE_URL);
   onTestFinished(() => dropDatabase(restored.DATABASE_URL));
   execFileSync('pg_restore', ['--no-owner', `--dbname=${restored.DATABASE_URL}`, dumpFile]);
-  const server = await startInstalledServer({ ...world.environment, ...restored });
+  const server = await startInstalledServer({ ...testServer.environment, ...restored });
   onTestFinished(() => server.stop('SIGKILL'));
 
   for (const apiPath of ['/account', '/shifts?month=2027-02', `/media/${photoKey}`]) {

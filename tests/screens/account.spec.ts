@@ -1,7 +1,7 @@
 import { codeIn, PASSWORD } from '../support/builders';
 import { login, tour } from './tour';
 
-tour('getting in', undefined, async ({ shot, press, open, field, words, world, page }) => {
+tour('getting in', undefined, async ({ shot, press, open, field, words, testServer, page }) => {
   await open('roster.title');
   await shot('guest');
   await press('account.signIn');
@@ -14,7 +14,7 @@ tour('getting in', undefined, async ({ shot, press, open, field, words, world, p
   await press('account.signUp');
   await field(words('account.code')).waitFor();
   await shot('confirm-address');
-  await field(words('account.code')).fill(codeIn((await world.takeMail())[0]));
+  await field(words('account.code')).fill(codeIn((await testServer.takeMail())[0]));
   await page.keyboard.press('Enter');
   await field(words('members.fullName')).waitFor();
   await shot('profile');
@@ -40,10 +40,10 @@ tour('password reset', undefined, async ({ shot, press, open, field, words }) =>
   await shot('password-reset');
 });
 
-tour('privacy', login('member'), async ({ shot, press, page, world }) => {
+tour('privacy', login('member'), async ({ shot, press, page, testServer }) => {
   await press('settings.title');
   await press('deletion.title');
   await shot('delete-account');
-  await page.goto(`${world.url}/privacy`);
+  await page.goto(`${testServer.url}/privacy`);
   await shot('privacy');
 });

@@ -1,11 +1,11 @@
 import { login, tour } from './tour';
 
-tour('card', login('member'), async ({ shot, open, world, setVisible, text, words }) => {
+tour('card', login('member'), async ({ shot, open, testServer, setVisible, text, words }) => {
   await open('common.cardTab');
   await shot('card');
   for (const status of ['requested', 'expired', 'revoked', 'rejected']) {
     const reason = status === 'rejected' ? 'Photo trop sombre' : null;
-    await world.sql(
+    await testServer.sql(
       'update cards set status = $1, reject_reason = $2, valid_until = null where secret is not null',
       [status, reason],
     );
@@ -21,7 +21,7 @@ tour('card request', login('member', 1), async ({ shot, open }) => {
 });
 
 tour('card desk', login('officer'), async (phone) => {
-  const { shot, press, tap, back, all, words, world, openOfficerArea, openTab } = phone;
+  const { shot, press, tap, back, all, words, testServer, openOfficerArea, openTab } = phone;
   await openOfficerArea();
   await press('cards.queue');
   await shot('card-queue');
@@ -38,7 +38,7 @@ tour('card desk', login('officer'), async (phone) => {
   await holder.tab(words('common.cardTab')).click();
   await all('scan-result').waitFor();
   await shot('scan-valid');
-  await world.sql("update cards set status = 'revoked'");
+  await testServer.sql("update cards set status = 'revoked'");
   await press('cards.scanNext');
   await phone.text(words('cards.scan_revoked')).waitFor();
   await shot('scan-invalid');

@@ -18,7 +18,7 @@ tour('home', undefined, async ({ shot, open, all, back, page }) => {
 tour(
   'community',
   login('member'),
-  async ({ shot, open, all, tap, back, field, words, world, setVisible, page }) => {
+  async ({ shot, open, all, tap, back, field, words, testServer, setVisible, page }) => {
     await open('common.communityTab');
     await tap('Liste des médicaments');
     await field(words('documents.search')).fill('amio');
@@ -26,7 +26,7 @@ tour(
     await shot('document');
     await back();
     await all('document').nth(1).getByRole('button').last().click();
-    await world.sql("update documents set version = 2 where title like 'Rel%'");
+    await testServer.sql("update documents set version = 2 where title like 'Rel%'");
     await setVisible(true);
     await shot('documents');
     await open('activities.title');

@@ -3,11 +3,11 @@ import { login, tour } from './tour';
 tour(
   'applicants',
   login('officer'),
-  async ({ shot, press, tap, radio, words, world, page, openOfficerArea }) => {
-    const [group] = await world.sql(
+  async ({ shot, press, tap, radio, words, testServer, page, openOfficerArea }) => {
+    const [group] = await testServer.sql(
       "select group_id as id from members where full_name = 'Tarek Ziani'",
     );
-    await world.createApplicant('Tarek Ziani', group);
+    await testServer.createApplicant('Tarek Ziani', group);
     await openOfficerArea();
     await press('members.applicantsText');
     await page.getByRole('checkbox').first().click();

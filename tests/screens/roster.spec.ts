@@ -32,10 +32,10 @@ tour('no swaps', login('member', 1), async ({ shot, open }) => {
   await shot('swaps-empty');
 });
 
-tour('note conflict', login('member'), async ({ shot, all, field, text, words, world }) => {
+tour('note conflict', login('member'), async ({ shot, all, field, text, words, testServer }) => {
   await all('shift-row').first().click();
   await text(words('roster.saved')).waitFor();
-  await world.sql("update notes set text = 'Staff déplacé à 8:30.', version = 9");
+  await testServer.sql("update notes set text = 'Staff déplacé à 8:30.', version = 9");
   await field(words('roster.note')).fill('Relève avec Karim à 19:30.');
   await text(words('roster.keepBoth')).waitFor();
   await shot('shift-note-conflict');

@@ -1,19 +1,23 @@
 import { login, tour } from './tour';
 
-tour('empty states', login('member', 1), async ({ shot, open, text, words, world, setVisible }) => {
-  await world.sql('truncate shifts, news, documents, activities, group_revisions cascade');
-  await setVisible(true);
-  await text(words('roster.noOwnShift')).waitFor();
-  await shot('empty-roster');
-  await open('roster.service');
-  await shot('empty-service');
-  await open('common.homeTab');
-  await shot('empty-news');
-  await open('common.communityTab');
-  await shot('empty-documents');
-  await open('activities.title');
-  await shot('empty-activities');
-});
+tour(
+  'empty states',
+  login('member', 1),
+  async ({ shot, open, text, words, testServer, setVisible }) => {
+    await testServer.sql('truncate shifts, news, documents, activities, group_revisions cascade');
+    await setVisible(true);
+    await text(words('roster.noOwnShift')).waitFor();
+    await shot('empty-roster');
+    await open('roster.service');
+    await shot('empty-service');
+    await open('common.homeTab');
+    await shot('empty-news');
+    await open('common.communityTab');
+    await shot('empty-documents');
+    await open('activities.title');
+    await shot('empty-activities');
+  },
+);
 
 tour(
   'offline states',
@@ -29,8 +33,8 @@ tour(
   },
 );
 
-tour('suspension', login('member'), async ({ shot, text, words, world, setVisible }) => {
-  await world.sql("update users set status = 'suspended'");
+tour('suspension', login('member'), async ({ shot, text, words, testServer, setVisible }) => {
+  await testServer.sql("update users set status = 'suspended'");
   await setVisible(true);
   await text(words('account.suspendedText')).waitFor();
   await shot('suspended');

@@ -70,9 +70,9 @@ export function tour(title, user, walk) {
       .filter(Boolean)
       .join('-');
 
-    test(`${title} @${folder}`, async ({ world, openPhone }) => {
-      await seedOnce(world.context);
-      await world.takeMail();
+    test(`${title} @${folder}`, async ({ testServer, openPhone }) => {
+      await seedOnce(testServer.context);
+      await testServer.takeMail();
       const phone = await openPhone(user, {
         ...look,
         viewport: { width, height: width === 320 ? 640 : 844 },
@@ -100,7 +100,7 @@ export function tour(title, user, walk) {
       const press = (key) => phone.tap(words(key));
       const open = (key) => phone.tab(words(key)).click();
       const openTab = (other) => openPhone(other, { locale: look.locale, beside: phone });
-      await walk({ ...phone, openTab, world, shot, press, open });
+      await walk({ ...phone, openTab, testServer, shot, press, open });
     });
   }
 }

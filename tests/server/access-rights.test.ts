@@ -8,7 +8,7 @@ import {
   prepareRequest,
   sendRequest,
 } from '../support/routes/fixture';
-import { outcome, sharedWorldTest as test } from '../support/server-test';
+import { outcome, sharedServerTest as test } from '../support/server-test';
 
 function listRouteNames(router) {
   return router.stack.flatMap(({ route, handle }) => {
@@ -21,17 +21,17 @@ function listRouteNames(router) {
 /** A member of another group is refused a swap with 409, because the colleague is not in it. */
 const isDenied = (response) => /^(401|403|404|409 colleague_unavailable)/.test(outcome(response));
 
-test('every route of the API has an entry', ({ world }) => {
-  const servedNames = listRouteNames(buildApp(world.context, 0).router);
+test('every route of the API has an entry', ({ testServer }) => {
+  const servedNames = listRouteNames(buildApp(testServer.context, 0).router);
   expect(routes.map((route) => route.name).sort()).toEqual(servedNames.sort());
 });
 
 describe.for(routes)('$name', (route) => {
-  test(`admits exactly: ${actorsByAccess[route.access].join(', ')}`, async ({ world }) => {
+  test(`admits exactly: ${actorsByAccess[route.access].join(', ')}`, async ({ testServer }) => {
     const admittedActors = [];
     for (const actorName of actorNames) {
-      const request = await prepareRequest(route, await createRouteFixture(world), actorName);
-      if (!isDenied(await sendRequest(world.url, request))) admittedActors.push(actorName);
+      const request = await prepareRequest(route, await createRouteFixture(testServer), actorName);
+      if (!isDenied(await sendRequest(testServer.url, request))) admittedActors.push(actorName);
     }
     expect(admittedActors).toEqual(actorsByAccess[route.access]);
   });

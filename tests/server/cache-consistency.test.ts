@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { buildApp } from '@tanawub/server/app';
 import { askSwap } from '../support/builders';
 import { test } from '../support/server-test';
-import { clientFor } from '../support/world';
+import { clientFor } from '../support/test-server';
 
 const CACHED_PATHS = ['/shifts', '/swaps'];
 
@@ -44,18 +44,24 @@ const stepArbitrary = fc.record({
   shiftIndex: fc.nat(5),
 });
 
-test('cached rosters and swap lists equal uncached ones after every write', async ({ world }) => {
-  const officer = await world.officer();
-  const groups = [await world.group('A'), await world.group('B'), await world.group('C')];
+test('cached rosters and swap lists equal uncached ones after every write', async ({
+  testServer,
+}) => {
+  const officer = await testServer.officer();
+  const groups = [
+    await testServer.group('A'),
+    await testServer.group('B'),
+    await testServer.group('C'),
+  ];
   const users = await Promise.all(
-    [0, 1, 2, 3, 4, 5].map((index) => world.member(groups[0], `Member ${index}`)),
+    [0, 1, 2, 3, 4, 5].map((index) => testServer.member(groups[0], `Member ${index}`)),
   );
-  const shifts = await Promise.all(users.map((user) => world.shift(user, '2027-03-10')));
+  const shifts = await Promise.all(users.map((user) => testServer.shift(user, '2027-03-10')));
   for (const index of [0, 2, 4])
     await askSwap(users[index], shifts[index], users[index + 1]).expect(201);
 
   for (const step of fc.sample(stepArbitrary, { seed: 8, numRuns: 90, unbiased: true })) {
-    const [shift] = await world.sql('select * from shifts where id = $1', [
+    const [shift] = await testServer.sql('select * from shifts where id = $1', [
       shifts[step.shiftIndex].id,
     ]);
     const assignee = users.find((user) => user.memberId === shift.assignee_id);
@@ -67,7 +73,7 @@ test('cached rosters and swap lists equal uncached ones after every write', asyn
       group: groups[step.groupIndex],
     });
 
-    const uncachedApp = buildApp(world.context, 0);
+    const uncachedApp = buildApp(testServer.context, 0);
     for (const user of users) {
       for (const path of CACHED_PATHS) {
         const expectedResponse = await clientFor(uncachedApp, user.session.token).get(path);

@@ -11,8 +11,8 @@ import { drainJobQueue } from '../support/database';
 import { startDatabaseProxy } from '../support/database-proxy';
 import { publishActivity } from '../support/publishing';
 import { spawnServer } from '../support/release-server';
+import { createTestServer } from '../support/test-server';
 import { createWorkload } from '../support/workload';
-import { createWorld } from '../support/world';
 
 const OPERATION_COUNT = 1000;
 const KILL_AT_OPERATION = 450;
@@ -21,9 +21,10 @@ const CAPACITY = 3;
 const RUN_TIMEOUT = 300_000;
 
 const servers = [];
-let world, proxy, workload;
+let testServer, proxy, workload;
 
-const startReleaseServer = () => spawnServer({ ...world.environment, DATABASE_URL: proxy.url });
+const startReleaseServer = () =>
+  spawnServer({ ...testServer.environment, DATABASE_URL: proxy.url });
 
 const createMany = (count, createOne) =>
   Promise.all(Array.from({ length: count }, (_, index) => createOne(index)));
@@ -37,19 +38,19 @@ async function injectFault(operationNumber) {
 }
 
 beforeAll(async () => {
-  world = await createWorld();
-  await world.stopWorker();
-  proxy = await startDatabaseProxy(world.environment.DATABASE_URL);
+  testServer = await createTestServer();
+  await testServer.stopWorker();
+  proxy = await startDatabaseProxy(testServer.environment.DATABASE_URL);
   servers.push(...(await createMany(2, startReleaseServer)));
 
-  const group = await world.group();
-  const officers = await createMany(2, world.officer);
-  const members = await createMany(8, (index) => world.member(group, `Member ${index}`));
+  const group = await testServer.group();
+  const officers = await createMany(2, testServer.officer);
+  const members = await createMany(8, (index) => testServer.member(group, `Member ${index}`));
   const activities = await createMany(2, () =>
     publishActivity(officers[0], { date: '2045-01-01', capacity: CAPACITY }),
   );
   const shifts = await createMany(48, (index) =>
-    world.shift(members[index % members.length], plusDays('2045-01-01', index)),
+    testServer.shift(members[index % members.length], plusDays('2045-01-01', index)),
   );
 
   const randomValues = fc.sample(fc.nat(), { seed: 8, numRuns: 10_000, unbiased: true });
@@ -70,7 +71,7 @@ beforeAll(async () => {
 afterAll(async () => {
   await Promise.all(servers.map((server) => server.stop('SIGKILL')));
   await proxy.close();
-  await world.close();
+  await testServer.close();
 });
 
 test('the faults interrupted requests', () => {
@@ -78,7 +79,7 @@ test('the faults interrupted requests', () => {
 });
 
 test('the workload reached every final status of a swap', async () => {
-  const rows = await world.sql('select distinct status from swaps');
+  const rows = await testServer.sql('select distinct status from swaps');
   expect(rows.map((row) => row.status)).toEqual(
     expect.arrayContaining(['accepted', 'declined', 'cancelled', 'expired']),
   );
@@ -86,7 +87,7 @@ test('the workload reached every final status of a swap', async () => {
 
 test('every shift has the assignee of its last acknowledged operation', async () => {
   const byVersion = workload.acknowledged.assignments.toSorted((a, b) => a.version - b.version);
-  const storedShifts = await world.sql(
+  const storedShifts = await testServer.sql(
     'select id, version, assignee_id as "assigneeId" from shifts',
   );
   expect(new Map(storedShifts.map((shift) => [shift.id, shift]))).toEqual(
@@ -106,19 +107,21 @@ test('no version of a shift was acknowledged with two assignees', () => {
 });
 
 test('no shift is in two pending requests', async () => {
-  const duplicates = await world.sql(`
+  const duplicates = await testServer.sql(`
     select shift_id from swaps, unnest(array[from_shift_id, to_shift_id]) as shift_id
     where status = 'pending' and shift_id is not null group by shift_id having count(*) > 1`);
   expect(duplicates).toEqual([]);
 });
 
 test('the stored registrations are the acknowledged ones', async () => {
-  const rows = await world.sql("select activity_id || ' ' || user_id as seat from registrations");
+  const rows = await testServer.sql(
+    "select activity_id || ' ' || user_id as seat from registrations",
+  );
   expect(new Set(rows.map((row) => row.seat))).toEqual(workload.acknowledged.seats);
 });
 
 test('no activity exceeds its capacity', async () => {
-  const overbooked = await world.sql(
+  const overbooked = await testServer.sql(
     'select activity_id from registrations group by 1 having count(*) > $1',
     [CAPACITY],
   );
@@ -127,16 +130,16 @@ test('no activity exceeds its capacity', async () => {
 
 test('every committed step of a swap has its notice', { timeout: RUN_TIMEOUT }, async () => {
   // The jobs of the killed server are still locked. The test skips the three-minute timeout.
-  await freeAbandonedJobs(world.context, 0);
-  await drainJobQueue(world);
-  const receivedMails = groupBy(world.mailbox.mails, ({ to, subject }) => `${to} ${subject}`);
+  await freeAbandonedJobs(testServer.context, 0);
+  await drainJobQueue(testServer);
+  const receivedMails = groupBy(testServer.mailbox.mails, ({ to, subject }) => `${to} ${subject}`);
   const emailsById = new Map(
-    (await world.sql('select * from users')).map((user) => [user.id, user.email]),
+    (await testServer.sql('select * from users')).map((user) => [user.id, user.email]),
   );
 
   const missingNotices = [];
-  for (const { id } of await world.sql('select id from swaps')) {
-    const swap = await getSwap(world.context, id);
+  for (const { id } of await testServer.sql('select id from swaps')) {
+    const swap = await getSwap(testServer.context, id);
     for (const step of new Set(['pending', swap.status])) {
       for (const userId of getRecipientIds(swap, step)) {
         const notice = `${emailsById.get(userId)} ${formatSwapHeadline(swap, step, { id: userId, locale: 'en' })}`;

@@ -4,7 +4,9 @@ import { swapShifts } from '../support/builders';
 import { csv, importerFor, sample, sampleGroup } from '../support/imports';
 import { outcome, test as base } from '../support/server-test';
 
-const test = base.extend({ team: async ({ world }, provide) => provide(await sampleGroup(world)) });
+const test = base.extend({
+  team: async ({ testServer }, provide) => provide(await sampleGroup(testServer)),
+});
 
 const AMINA = '2027-03-01,08:00,20:00,Urgences,Amina Benali';
 const YOUSSEF = '2027-03-05,08:00,20:00,Urgences,Youssef El Idrissi';
@@ -47,10 +49,10 @@ describe('a first import', () => {
   });
 
   test('adds unknown names to an empty group, once even if repeated', async ({
-    world,
+    testServer,
     team: { officer },
   }) => {
-    const empty = await world.group('Group C');
+    const empty = await testServer.group('Group C');
     const { preview, confirm, roster } = importerFor(officer, empty);
     const file = csv('2027-03-01,8,20,Ward,Zoé Martin', '2027-03-02,8,20,Ward,MARTIN Zoe');
     const choices = { names: { 'martin zoe': { action: 'create', memberStatus: 'resident' } } };
@@ -67,28 +69,28 @@ describe('a first import', () => {
   });
 
   test('writes nothing if its last row fails', async ({
-    world,
+    testServer,
     team: { preview, confirm, roster },
   }) => {
-    await world.sql("alter table shifts add check (location <> 'Ward 1199')");
+    await testServer.sql("alter table shifts add check (location <> 'Ward 1199')");
     const file = csv(
       ...Array.from({ length: 1200 }, (_, index) => AMINA.replace('Urgences', `Ward ${index}`)),
     );
     await confirm(await preview(file)).expect(500);
     expect([
       await roster(),
-      await world.sql('select * from import_batches'),
-      await world.takeMail(),
+      await testServer.sql('select * from import_batches'),
+      await testServer.takeMail(),
     ]).toEqual([[], [], []]);
-    expect(world.takeLogs()).toHaveLength(1);
+    expect(testServer.takeLogs()).toHaveLength(1);
   });
 
   test('points out double bookings, also with another group, without blocking', async ({
-    world,
+    testServer,
     team: { preview, confirm, youssef },
   }) => {
-    await world.shift(youssef, '2027-03-04', {
-      groupId: (await world.group()).id,
+    await testServer.shift(youssef, '2027-03-04', {
+      groupId: (await testServer.group()).id,
       start: '20:00',
       end: '09:00',
     });
@@ -107,7 +109,7 @@ describe('a first import', () => {
 
 describe('a second import', () => {
   test('of the same file changes nothing: swaps, edits and cancellations stand', async ({
-    world,
+    testServer,
     team: { importFile, roster, amina, youssef, officer },
   }) => {
     await importFile(march);
@@ -116,21 +118,21 @@ describe('a second import', () => {
     await officer.patch(`/shifts/${second.id}`, { date: '2027-04-20' });
     await officer.delete(`/shifts/${third.id}`);
     const before = await roster();
-    await world.takeMail();
+    await testServer.takeMail();
 
     expect(await importFile(march)).toMatchObject({ added: 0, changed: 0, cancelled: 0 });
     expect(await roster()).toEqual(before);
-    expect(await world.takeMail()).toEqual([]);
+    expect(await testServer.takeMail()).toEqual([]);
   });
 
   test('keeps ids and notes, and tells each member once', async ({
-    world,
+    testServer,
     team: { preview, importFile, roster, amina, youssef },
   }) => {
     await importFile(march);
     const before = await roster();
     await amina.put(`/shifts/${before[0].id}/note`, { text: 'Pager' });
-    await world.takeMail();
+    await testServer.takeMail();
 
     const corrected = csv(
       AMINA.replace('20:00', '14:00'),
@@ -152,7 +154,7 @@ describe('a second import', () => {
       { date: '2027-03-20' },
     ]);
     expect((await amina.get('/notes')).body.notes).toMatchObject([{ shiftId: before[0].id }]);
-    expect((await world.takeMail()).map(({ to }) => to).sort()).toEqual([
+    expect((await testServer.takeMail()).map(({ to }) => to).sort()).toEqual([
       amina.email,
       youssef.email,
     ]);
@@ -221,10 +223,10 @@ describe('a second import', () => {
   });
 
   test('does not double a shift that was added by hand', async ({
-    world,
+    testServer,
     team: { importFile, roster, amina },
   }) => {
-    const { id } = await world.shift(amina, '2027-03-01', { location: 'Urgences' });
+    const { id } = await testServer.shift(amina, '2027-03-01', { location: 'Urgences' });
     await importFile(csv(AMINA));
     expect(await roster()).toMatchObject([{ id, version: 1 }]);
   });

@@ -11,8 +11,8 @@ const flagsOf = ({ rows }) =>
     rows.filter((row) => row.problems.length > 0).map((row) => [row.line, row.problems.join()]),
   );
 
-test('every sample file gives its expected result', async ({ world }) => {
-  const { upload } = await sampleGroup(world);
+test('every sample file gives its expected result', async ({ testServer }) => {
+  const { upload } = await sampleGroup(testServer);
   for (const [name, { rows, flagged, refused }] of Object.entries(
     JSON.parse(sample('expected.json').toString()),
   )) {
@@ -24,11 +24,11 @@ test('every sample file gives its expected result', async ({ world }) => {
       );
     if (rows) expect(valuesOf(body), name).toEqual(rows);
   }
-  expect(await world.sql('select * from shifts')).toEqual([]);
+  expect(await testServer.sql('select * from shifts')).toEqual([]);
 });
 
-test('each problem has its name', async ({ world }) => {
-  const { preview } = await sampleGroup(world);
+test('each problem has its name', async ({ testServer }) => {
+  const { preview } = await sampleGroup(testServer);
   expect(flagsOf(await preview(sample('needs-choices.csv')))).toEqual({
     3: 'ambiguous_name',
     4: 'unknown_name',
@@ -40,8 +40,8 @@ test('each problem has its name', async ({ world }) => {
   });
 });
 
-test('other files of the same kinds read alike', async ({ world }) => {
-  const { preview, amina } = await sampleGroup(world);
+test('other files of the same kinds read alike', async ({ testServer }) => {
+  const { preview, amina } = await sampleGroup(testServer);
   const files = [
     'Jour;Date (jj/mm);Heure de début;Heure de fin;Service;Lieu;Nom;Prénom\r\nmardi;16/03/2027;8 h;20 h;Cardio;Urgences;BENALI;Amina\r\n',
     'DATE , START , END , LOCATION , MEMBER_NAME\r"2027-03-16" , "08:00" , "20:00" , "Urgences" , "Benali, Amina"\r',
@@ -75,8 +75,8 @@ test('other files of the same kinds read alike', async ({ world }) => {
   }
 });
 
-test('a file that cannot be trusted is refused, with the cause', async ({ world }) => {
-  const { upload } = await sampleGroup(world);
+test('a file that cannot be trusted is refused, with the cause', async ({ testServer }) => {
+  const { upload } = await sampleGroup(testServer);
   const row = '2027-03-01,08:00,20:00,Urgences,Amina Benali';
   const files = [
     ['422 file_empty', ''],
@@ -97,8 +97,10 @@ test('a file that cannot be trusted is refused, with the cause', async ({ world 
   for (const [expected, file] of files) expect(outcome(await upload(file))).toBe(expected);
 });
 
-test('line numbers count titles, blank lines and line breaks within cells', async ({ world }) => {
-  const { preview } = await sampleGroup(world);
+test('line numbers count titles, blank lines and line breaks within cells', async ({
+  testServer,
+}) => {
+  const { preview } = await sampleGroup(testServer);
   const { rows } = await preview(
     `March\n${csv('2027-03-01,8,20,"Bloc\nsalle 2",Amina Benali', '', 'Total,,,,')}`,
   );
@@ -108,8 +110,8 @@ test('line numbers count titles, blank lines and line breaks within cells', asyn
   ]);
 });
 
-test('one date order holds for a file', async ({ world }) => {
-  const { preview } = await sampleGroup(world);
+test('one date order holds for a file', async ({ testServer }) => {
+  const { preview } = await sampleGroup(testServer);
   const datesOf = async (dateOrder) =>
     (await preview(sample('unsure-date-order.csv'), { dateOrder })).rows.map((row) => row.date);
   expect(await datesOf('day-first')).toEqual(['2027-04-03', '2027-05-04']);
@@ -123,9 +125,9 @@ test('one date order holds for a file', async ({ world }) => {
   expect(flagsOf(await preview(mixed))).toEqual({ 4: 'bad_date', 5: 'date_order' });
 });
 
-test('a name that is less than sure is only suggested', async ({ world }) => {
-  const { preview, amina, youssef } = await sampleGroup(world);
-  const visitor = await world.record(await world.group(), 'Vera Visitor');
+test('a name that is less than sure is only suggested', async ({ testServer }) => {
+  const { preview, amina, youssef } = await sampleGroup(testServer);
+  const visitor = await testServer.record(await testServer.group(), 'Vera Visitor');
   const names = [
     'A. Benali',
     'Amina Ben Ali',
@@ -188,8 +190,8 @@ const spellings = fc.record({
   ),
 });
 
-test('random rosters in random spellings read back the same', async ({ world }) => {
-  const { preview, amina, youssef, helene } = await sampleGroup(world);
+test('random rosters in random spellings read back the same', async ({ testServer }) => {
+  const { preview, amina, youssef, helene } = await sampleGroup(testServer);
   const shift = fc.record({
     month: fc.nat(11),
     hours: fc.constantFrom([8, 20], [20, 8], [0, 12], [14, 23]),
@@ -236,8 +238,8 @@ test('random rosters in random spellings read back the same', async ({ world }) 
   await fc.assert(readsBack, { seed: 3, numRuns: 150 });
 });
 
-test('random bytes get a preview or a refusal that names the cause', async ({ world }) => {
-  const { upload } = await sampleGroup(world);
+test('random bytes get a preview or a apiError that names the cause', async ({ testServer }) => {
+  const { upload } = await sampleGroup(testServer);
   const noise = fc.string({
     unit: fc.constantFrom(...',,;"\n\r\t 019/:h-éم\ufeff', '__proto__', 'constructor'),
     maxLength: 80,

@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { askSwap, PASSWORD } from '../support/builders';
 import { askForCard } from '../support/cards';
 import { test } from '../support/fault-test';
-import { clientFor } from '../support/world';
+import { clientFor } from '../support/test-server';
 
 const POOL_SIZE = 12;
 const FUTURE_DATE = '2045-03-14';
@@ -22,7 +22,7 @@ test('/health reports a database outage and the recovery', async ({
 });
 
 test('a database outage is not reported as an ended session', async ({
-  ward: { amina },
+  groupFixture: { amina },
   proxy,
   startReleaseServer,
 }) => {
@@ -32,12 +32,12 @@ test('a database outage is not reported as an ended session', async ({
 });
 
 test('connections that fail at BEGIN do not exhaust the pool', async ({
-  ward: { aminas, officer },
+  groupFixture: { aminaShift, officer },
   proxy,
   startReleaseServer,
 }) => {
   const client = clientFor((await startReleaseServer()).url, officer.session.token);
-  const editShift = () => client.patch(`/shifts/${aminas.id}`, { location: 'Ward 2' });
+  const editShift = () => client.patch(`/shifts/${aminaShift.id}`, { location: 'Ward 2' });
   proxy.dropOnStatement('begin');
   for (let attempt = 0; attempt < POOL_SIZE; attempt++) await editShift().expect(500);
   proxy.dropOnStatement(undefined);
@@ -45,36 +45,36 @@ test('connections that fail at BEGIN do not exhaust the pool', async ({
 });
 
 test('mail is sent again after the worker has failed to complete a job', async ({
-  world,
-  ward: { amina, bilal, chaima },
+  testServer,
+  groupFixture: { amina, bilal, chaima },
   proxy,
   startReleaseServer,
 }) => {
   const server = await startReleaseServer();
   const client = clientFor(server.url, amina.session.token);
   proxy.dropOnStatement('delete from "graphile_worker"');
-  await askSwap(client, await world.shift(amina, FUTURE_DATE), bilal).expect(201);
+  await askSwap(client, await testServer.shift(amina, FUTURE_DATE), bilal).expect(201);
   await expect.poll(() => server.output.join()).toContain('Failed to complete jobs');
   proxy.dropOnStatement(undefined);
 
-  await askSwap(client, await world.shift(amina, FUTURE_DATE), chaima).expect(201);
-  await expect.poll(() => world.mailbox.mails.map((mail) => mail.to)).toContain(chaima.email);
+  await askSwap(client, await testServer.shift(amina, FUTURE_DATE), chaima).expect(201);
+  await expect.poll(() => testServer.mailbox.mails.map((mail) => mail.to)).toContain(chaima.email);
 });
 
 test('SIGTERM lets a running request finish before the process exits', async ({
-  world,
-  ward: { aminas, officer },
+  testServer,
+  groupFixture: { aminaShift, officer },
   startReleaseServer,
 }) => {
   const server = await startReleaseServer();
-  const lockHolder = await world.context.db.$client.connect();
+  const lockHolder = await testServer.context.db.$client.connect();
   await lockHolder.query('begin; select from groups for update');
   const responseStatus = clientFor(server.url, officer.session.token)
-    .patch(`/shifts/${aminas.id}`, { location: 'Ward 2' })
+    .patch(`/shifts/${aminaShift.id}`, { location: 'Ward 2' })
     .then((response) => response.status);
   const blockedQueries =
     "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-  await expect.poll(() => world.sql(blockedQueries)).toHaveLength(1);
+  await expect.poll(() => testServer.sql(blockedQueries)).toHaveLength(1);
 
   const exitCode = server.stop('SIGTERM');
   await sleep(300);
@@ -83,7 +83,7 @@ test('SIGTERM lets a running request finish before the process exits', async ({
 });
 
 test('the log of failed queries holds no token, password, note or secret', async ({
-  ward: { amina, aminas, officer },
+  groupFixture: { amina, aminaShift, officer },
   proxy,
   startReleaseServer,
 }) => {
@@ -92,7 +92,7 @@ test('the log of failed queries holds no token, password, note or secret', async
   const memberClient = clientFor(server.url, amina.session.token);
 
   proxy.dropOnStatement('insert into "notes"');
-  await memberClient.put(`/shifts/${aminas.id}/note`, { text: 'Private note' }).expect(500);
+  await memberClient.put(`/shifts/${aminaShift.id}/note`, { text: 'Private note' }).expect(500);
   proxy.dropOnStatement('insert into "users"');
   await memberClient
     .post('/auth/signup', { email: 'nadia@example.org', password: PASSWORD })

@@ -14,12 +14,12 @@ import {
 import { outcome, test } from '../support/server-test';
 
 describe('news', () => {
-  test('is paged newest first, by kind', async ({ world, ward: { officer } }) => {
+  test('is paged newest first, by kind', async ({ testServer, groupFixture: { officer } }) => {
     for (let number = 1; number <= 31; number++)
       await publishNews(officer, { title: { ar: `خبر ${number}` } });
     await publishNews(officer, { kind: 'event' });
     const titles = async (query) =>
-      (await world.guest.get(`/news?kind=announcement&${query}`)).body.news.map(
+      (await testServer.guest.get(`/news?kind=announcement&${query}`)).body.news.map(
         ({ title }) => title.ar,
       );
     expect((await titles('')).slice(0, 2)).toEqual(['خبر 31', 'خبر 30']);
@@ -27,7 +27,7 @@ describe('news', () => {
   });
 
   test('needs a title in one language, and cannot publish a card’s photo', async ({
-    ward: { amina, officer },
+    groupFixture: { amina, officer },
   }) => {
     const { photoKey } = (await askForCard(amina)).body;
     const publish = async (fields) =>
@@ -38,28 +38,29 @@ describe('news', () => {
   });
 
   test('makes its images public, at a phone’s sizes, until it is removed', async ({
-    world,
-    ward: { officer },
+    testServer,
+    groupFixture: { officer },
   }) => {
     const key = await imageKey(officer);
-    await world.guest.get(`/media/${key}`).expect(401);
+    await testServer.guest.get(`/media/${key}`).expect(401);
     const { id } = await publishNews(officer, { imageKeys: [key] });
     const widthOf = async (size) =>
-      (await sharp((await world.guest.get(`/media/${key}?size=${size}`)).body).metadata()).width;
+      (await sharp((await testServer.guest.get(`/media/${key}?size=${size}`)).body).metadata())
+        .width;
     expect(await Promise.all(['thumb', 'medium', 'full'].map(widthOf))).toEqual([320, 1080, 1600]);
     await officer.delete(`/news/${id}`).expect(204);
-    await world.guest.get(`/media/${key}`).expect(401);
+    await testServer.guest.get(`/media/${key}`).expect(401);
   });
 });
 
 describe('activities', () => {
   test('twenty members racing for one seat give one registration', async ({
-    world,
-    ward: { group, officer },
+    testServer,
+    groupFixture: { group, officer },
   }) => {
     const { id } = await publishActivity(officer);
     const members = await Promise.all(
-      Array.from({ length: 20 }, (_, index) => world.member(group, `Member ${index}`)),
+      Array.from({ length: 20 }, (_, index) => testServer.member(group, `Member ${index}`)),
     );
     const answers = await Promise.all(
       members.map((member) => member.post(`/activities/${id}/register`)),
@@ -77,8 +78,8 @@ describe('activities', () => {
   });
 
   test('a seat is given up only before the start, and capacity stays above the count', async ({
-    world,
-    ward: { amina, bilal, officer },
+    testServer,
+    groupFixture: { amina, bilal, officer },
   }) => {
     const activity = await publishActivity(officer, { capacity: 5 });
     const seat = `/activities/${activity.id}/register`;
@@ -91,21 +92,21 @@ describe('activities', () => {
       registeredCount: 1,
     });
 
-    world.setTime(activity.startsAt);
+    testServer.setTime(activity.startsAt);
     expect([outcome(await amina.delete(seat)), outcome(await bilal.post(seat))]).toEqual(
       Array(2).fill('409 activity_started'),
     );
   });
 
   test('a private one is hidden from guests and pending accounts, by id and by image too', async ({
-    world,
-    ward: { amina, officer },
+    testServer,
+    groupFixture: { amina, officer },
   }) => {
     const open = await publishActivity(officer, { public: true });
     const closed = await publishActivity(officer, { imageKey: await imageKey(officer) });
     for (const [reader, sees] of [
-      [world.guest, false],
-      [await world.account(), false],
+      [testServer.guest, false],
+      [await testServer.account(), false],
       [amina, true],
     ]) {
       expect((await reader.get('/activities')).body.activities.map(({ id }) => id).sort()).toEqual(
@@ -119,15 +120,15 @@ describe('activities', () => {
 
 describe('documents', () => {
   test('are for their groups alone, by id and by file key too', async ({
-    world,
-    ward: { group, amina, officer },
+    testServer,
+    groupFixture: { group, amina, officer },
   }) => {
-    const [second, third] = [await world.group('Group B'), await world.group('Group C')];
+    const [second, third] = [await testServer.group('Group B'), await testServer.group('Group C')];
     const document = await publishDocument(officer, [group, second]);
     for (const [reader, sees] of [
       [amina, true],
-      [await world.member(second, 'Sami Second'), true],
-      [await world.member(third, 'Tarek Third'), false],
+      [await testServer.member(second, 'Sami Second'), true],
+      [await testServer.member(third, 'Tarek Third'), false],
     ]) {
       expect((await reader.get('/documents')).body.documents).toEqual(
         sees ? [{ ...document, groupId: reader.groupId }] : [],
@@ -137,7 +138,7 @@ describe('documents', () => {
     }
   });
 
-  test('take a new version with a new file only', async ({ ward: { group, officer } }) => {
+  test('take a new version with a new file only', async ({ groupFixture: { group, officer } }) => {
     const document = await publishDocument(officer, [group]);
     const versionAfter = async (changes) =>
       (await officer.put(`/documents/${document.id}`, { ...document, ...changes })).body.version;
@@ -154,8 +155,8 @@ describe('documents', () => {
 });
 
 test('files that nothing names are erased after a day', async ({
-  world,
-  ward: { group, amina, officer },
+  testServer,
+  groupFixture: { group, amina, officer },
 }) => {
   const named = [
     (await publishNews(officer, { imageKeys: [await imageKey(officer)] })).imageKeys[0],
@@ -165,10 +166,10 @@ test('files that nothing names are erased after a day', async ({
   ];
   const abandoned = await imageKey(officer);
   const keysAfterSweep = async () => {
-    await sweepMedia(world.context);
-    return new Set(readdirSync(world.environment.MEDIA_DIR).map((name) => name.split('.')[0]));
+    await sweepMedia(testServer.context);
+    return new Set(readdirSync(testServer.environment.MEDIA_DIR).map((name) => name.split('.')[0]));
   };
   expect(await keysAfterSweep()).toEqual(new Set([...named, abandoned]));
-  world.advance(DAY + 1000);
+  testServer.advance(DAY + 1000);
   expect(await keysAfterSweep()).toEqual(new Set(named));
 });

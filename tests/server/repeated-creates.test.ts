@@ -2,13 +2,13 @@
 import { expect } from 'vitest';
 import { routes } from '../support/routes';
 import { createRouteFixture, prepareRequest, sendRequest } from '../support/routes/fixture';
-import { outcome, sharedWorldTest as test } from '../support/server-test';
+import { outcome, sharedServerTest as test } from '../support/server-test';
 
-async function sendTwice(world, routeName, changedFields) {
+async function sendTwice(testServer, routeName, changedFields) {
   const route = routes.find(({ name }) => name === routeName);
-  const request = await prepareRequest(route, await createRouteFixture(world));
-  await sendRequest(world.url, request).expect(201);
-  return sendRequest(world.url, { ...request, body: { ...request.body, ...changedFields } });
+  const request = await prepareRequest(route, await createRouteFixture(testServer));
+  await sendRequest(testServer.url, request).expect(201);
+  return sendRequest(testServer.url, { ...request, body: { ...request.body, ...changedFields } });
 }
 
 test.for([
@@ -18,22 +18,24 @@ test.for([
   ['POST /news', { title: { fr: 'Titre corrigé' } }],
   ['POST /documents', { title: 'Corrected title' }],
   ['POST /activities', { capacity: 9 }],
-])('%s stores the changed values', async ([routeName, changedFields], { world }) => {
-  expect((await sendTwice(world, routeName, changedFields)).body).toMatchObject(changedFields);
+])('%s stores the changed values', async ([routeName, changedFields], { testServer }) => {
+  expect((await sendTwice(testServer, routeName, changedFields)).body).toMatchObject(changedFields);
 });
 
 test.for([
   ['POST /swaps', { message: 'Another message' }],
   ['POST /cards', { memberNumber: '26-99999' }],
-])('%s refuses changed values', async ([routeName, changedFields], { world }) => {
-  expect(outcome(await sendTwice(world, routeName, changedFields))).toBe('409 already_sent');
+])('%s refuses changed values', async ([routeName, changedFields], { testServer }) => {
+  expect(outcome(await sendTwice(testServer, routeName, changedFields))).toBe('409 already_sent');
 });
 
-test('POST /shifts refuses changed values once the shift has been changed', async ({ world }) => {
+test('POST /shifts refuses changed values once the shift has been changed', async ({
+  testServer,
+}) => {
   const route = routes.find(({ name }) => name === 'POST /shifts');
-  const request = await prepareRequest(route, await createRouteFixture(world));
+  const request = await prepareRequest(route, await createRouteFixture(testServer));
   const sendWithDate = (date) =>
-    sendRequest(world.url, { ...request, body: { ...request.body, date } });
+    sendRequest(testServer.url, { ...request, body: { ...request.body, date } });
   await sendWithDate('2045-03-14').expect(201);
   await sendWithDate('2045-03-15').expect(201);
   expect(outcome(await sendWithDate('2045-03-16'))).toBe('409 already_sent');

@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { drainJobQueue, dumpTables } from '../support/database';
 import { routes } from '../support/routes';
 import { createRouteFixture, prepareRequest, sendRequest } from '../support/routes/fixture';
-import { outcome, sharedWorldTest as test } from '../support/server-test';
+import { outcome, sharedServerTest as test } from '../support/server-test';
 
 // Each of these sends a new code by design, so the app does not retry them.
 const CODE_ROUTES = ['POST /auth/forgot', 'POST /auth/resend'];
@@ -13,21 +13,24 @@ const writeRoutes = routes.filter(
 );
 
 /** Returns the mail count and the stored rows, except sessions and cache revisions. */
-async function captureState(world) {
-  await drainJobQueue(world);
-  const tables = { ...(await dumpTables(world)), sessions: [], group_revisions: [] };
+async function captureState(testServer) {
+  await drainJobQueue(testServer);
+  const tables = { ...(await dumpTables(testServer)), sessions: [], group_revisions: [] };
   const rows = Object.values(tables)
     .flat()
     .map((row) => row.replace(TIMESTAMP_PATTERN, ''));
-  return { rows, mailCount: world.mailbox.mails.length };
+  return { rows, mailCount: testServer.mailbox.mails.length };
 }
 
-test.for(writeRoutes)('a retry of $name succeeds and changes nothing', async (route, { world }) => {
-  const request = await prepareRequest(route, await createRouteFixture(world));
-  const firstOutcome = outcome(await sendRequest(world.url, request));
-  expect(firstOutcome).toMatch(/^20[014]$/);
-  const stateAfterFirst = await captureState(world);
+test.for(writeRoutes)(
+  'a retry of $name succeeds and changes nothing',
+  async (route, { testServer }) => {
+    const request = await prepareRequest(route, await createRouteFixture(testServer));
+    const firstOutcome = outcome(await sendRequest(testServer.url, request));
+    expect(firstOutcome).toMatch(/^20[014]$/);
+    const stateAfterFirst = await captureState(testServer);
 
-  expect(outcome(await sendRequest(world.url, request))).toBe(firstOutcome);
-  expect(await captureState(world)).toEqual(stateAfterFirst);
-});
+    expect(outcome(await sendRequest(testServer.url, request))).toBe(firstOutcome);
+    expect(await captureState(testServer)).toEqual(stateAfterFirst);
+  },
+);

@@ -7,20 +7,20 @@ const listApplicants = async (officer, status = 'pending') =>
 
 describe('exactMatch', () => {
   test('is the record with the same name in any spelling', async ({
-    world,
-    ward: { group, officer },
+    testServer,
+    groupFixture: { group, officer },
   }) => {
-    const record = await world.record(group, 'Inès Rahmani');
-    await world.createApplicant('RAHMANI Ines', group);
+    const record = await testServer.record(group, 'Inès Rahmani');
+    await testServer.createApplicant('RAHMANI Ines', group);
     expect(await listApplicants(officer)).toMatchObject([{ exactMatch: { id: record.id } }]);
   });
 
   test('is null when the applicant names another group', async ({
-    world,
-    ward: { group, officer },
+    testServer,
+    groupFixture: { group, officer },
   }) => {
-    await world.record(group, 'Inès Rahmani');
-    await world.createApplicant('Inès Rahmani', await world.group('Group B'));
+    await testServer.record(group, 'Inès Rahmani');
+    await testServer.createApplicant('Inès Rahmani', await testServer.group('Group B'));
     expect(await listApplicants(officer)).toMatchObject([{ exactMatch: null }]);
   });
 
@@ -31,9 +31,9 @@ describe('exactMatch', () => {
     ['the record already has an account', [], ['Amina Benali']],
   ])(
     'is null when %s',
-    async ([, recordNames, applicantNames], { world, ward: { group, officer } }) => {
-      for (const name of recordNames) await world.record(group, name);
-      for (const name of applicantNames) await world.createApplicant(name, group);
+    async ([, recordNames, applicantNames], { testServer, groupFixture: { group, officer } }) => {
+      for (const name of recordNames) await testServer.record(group, name);
+      for (const name of applicantNames) await testServer.createApplicant(name, group);
       const [applicant] = await listApplicants(officer);
       expect(applicant.exactMatch).toBeNull();
     },
@@ -41,37 +41,43 @@ describe('exactMatch', () => {
 });
 
 test('an unlinked record with a similar name is suggested', async ({
-  world,
-  ward: { group, officer },
+  testServer,
+  groupFixture: { group, officer },
 }) => {
-  const record = await world.record(group, 'Nadia Mernissi');
-  await world.member(group, 'Nadia Mernissi');
-  const { id } = await world.createApplicant('MERNISI Nadia');
+  const record = await testServer.record(group, 'Nadia Mernissi');
+  await testServer.member(group, 'Nadia Mernissi');
+  const { id } = await testServer.createApplicant('MERNISI Nadia');
   expect((await officer.get(`/users/${id}/suggestions`)).body.members).toMatchObject([
     { id: record.id },
   ]);
 });
 
 describe('linking several accounts', () => {
-  const createLink = async (world, group, name) => ({
-    userId: (await world.createApplicant(name)).id,
-    memberId: (await world.record(group, name)).id,
+  const createLink = async (testServer, group, name) => ({
+    userId: (await testServer.createApplicant(name)).id,
+    memberId: (await testServer.record(group, name)).id,
   });
 
-  test('sends each account one e-mail', async ({ world, ward: { group, officer } }) => {
+  test('sends each account one e-mail', async ({
+    testServer,
+    groupFixture: { group, officer },
+  }) => {
     const links = [
-      await createLink(world, group, 'Tarek Ziani'),
-      await createLink(world, group, 'Sonia Karoui'),
+      await createLink(testServer, group, 'Tarek Ziani'),
+      await createLink(testServer, group, 'Sonia Karoui'),
     ];
     await officer.post('/users/link', { links }).expect(204);
-    const subjects = (await world.takeMail()).map((mail) => mail.subject);
+    const subjects = (await testServer.takeMail()).map((mail) => mail.subject);
     expect(subjects).toEqual(['Your account is verified', 'Your account is verified']);
   });
 
-  test('links none if one record is taken', async ({ world, ward: { group, amina, officer } }) => {
-    const validLink = await createLink(world, group, 'Tarek Ziani');
+  test('links none if one record is taken', async ({
+    testServer,
+    groupFixture: { group, amina, officer },
+  }) => {
+    const validLink = await createLink(testServer, group, 'Tarek Ziani');
     const invalidLink = {
-      ...(await createLink(world, group, 'Sonia Karoui')),
+      ...(await createLink(testServer, group, 'Sonia Karoui')),
       memberId: amina.memberId,
     };
     expect(outcome(await officer.post('/users/link', { links: [validLink, invalidLink] }))).toBe(
@@ -82,15 +88,18 @@ describe('linking several accounts', () => {
 });
 
 describe('refusing', () => {
-  test('moves the applicant to the refused list', async ({ world, ward: { officer } }) => {
-    const { id } = await world.createApplicant('Tarek Ziani');
+  test('moves the applicant to the refused list', async ({
+    testServer,
+    groupFixture: { officer },
+  }) => {
+    const { id } = await testServer.createApplicant('Tarek Ziani');
     await officer.post(`/users/${id}/refuse`).expect(200);
     expect(await listApplicants(officer)).toEqual([]);
     expect(await listApplicants(officer, 'suspended')).toMatchObject([{ id }]);
   });
 
   test('fails for an account that another officer has linked', async ({
-    ward: { amina, officer },
+    groupFixture: { amina, officer },
   }) => {
     expect(outcome(await officer.post(`/users/${amina.id}/refuse`))).toBe(
       '409 account_already_linked',
@@ -99,11 +108,11 @@ describe('refusing', () => {
 });
 
 test('the review counts include complete applications and card requests', async ({
-  world,
-  ward: { amina, officer },
+  testServer,
+  groupFixture: { amina, officer },
 }) => {
-  await world.createApplicant('Tarek Ziani');
-  await world.account({ fullName: 'Profile Not Submitted' });
+  await testServer.createApplicant('Tarek Ziani');
+  await testServer.account({ fullName: 'Profile Not Submitted' });
   await askForCard(amina);
   expect((await officer.get('/review-counts')).body).toEqual({
     applicantCount: 1,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { overlaps, strainOf } from '@tanawub/shared/shift-rules';
+import { overlaps, getScheduleConflict } from '@tanawub/shared/shift-rules';
 import { HOUR } from '@tanawub/shared/time';
 import { readEndTime, readStartTime } from '@tanawub/shared/typed-time';
 
@@ -16,7 +16,7 @@ test.for([
   [[span(31, 40)], undefined],
   [[], undefined],
 ])('the strain of 08:00–20:00 beside %j', ([others, expected]) => {
-  expect(strainOf(span(8, 20), others)).toEqual(expected);
+  expect(getScheduleConflict(span(8, 20), others)).toEqual(expected);
 });
 
 test('two shifts overlap exactly when they share an hour', () => {

@@ -18,7 +18,7 @@ export async function openBrowserPhone(
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.message));
   page.on('console', (message) => {
-    // The browser itself logs every refusal and every request that a test cuts.
+    // The browser itself logs every API error and every request that a test cuts.
     if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
       errors.push(message.text());
   });

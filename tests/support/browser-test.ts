@@ -1,22 +1,22 @@
 import { test as base, expect } from '@playwright/test';
 import { openBrowserPhone } from './browser-phone';
+import { createTestServer } from './test-server';
 import { webBuild } from './web-build';
-import { createWorld } from './world';
 
 export const test = base.extend({
-  async world({}, provide) {
-    const world = await createWorld({ webBuild });
-    await provide(world);
-    await world.close();
+  async testServer({}, provide) {
+    const testServer = await createTestServer({ webBuild });
+    await provide(testServer);
+    await testServer.close();
   },
 
-  ward: async ({ world }, provide) => provide(await world.ward()),
+  groupFixture: async ({ testServer }, provide) => provide(await testServer.createGroupFixture()),
 
   /** Opens the app on a new phone, signed in through its form if a user is given. */
-  async openPhone({ browser, world }, provide) {
+  async openPhone({ browser, testServer }, provide) {
     const phones = [];
     await provide(async (user?, options?) => {
-      const phone = await openBrowserPhone(browser, world.url, options);
+      const phone = await openBrowserPhone(browser, testServer.url, options);
       phones.push(phone);
       if (user) await phone.signIn(user);
       return phone;

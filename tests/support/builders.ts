@@ -12,7 +12,7 @@ const passwordHash = hash(PASSWORD);
 
 export const codeIn = (mail) => mail.text.match(/^\d{6}$/m)[0];
 
-/** Puts groups, people and shifts straight into a world's database. */
+/** Puts groups, people and shifts straight into a test server's database. */
 export function createBuilders(context, clientFor) {
   const insert = async (table, values) =>
     (await context.db.insert(table).values(values).returning())[0];
@@ -79,7 +79,7 @@ export function createBuilders(context, clientFor) {
   }
 
   /** Three colleagues with a shift each, and an officer. */
-  async function ward() {
+  async function createGroupFixture() {
     const team = await group();
     const amina = await member(team, 'Amina Benali');
     const bilal = await member(team, 'Bilal Toumi');
@@ -90,17 +90,27 @@ export function createBuilders(context, clientFor) {
       bilal,
       chaima,
       officer: await officer(),
-      aminas: await shift(amina, '2027-02-15'),
-      bilals: await shift(bilal, '2027-02-18', {
+      aminaShift: await shift(amina, '2027-02-15'),
+      bilalShift: await shift(bilal, '2027-02-18', {
         start: '20:00',
         end: '08:00',
         location: 'Intensive care',
       }),
-      chaimas: await shift(chaima, '2027-02-21'),
+      chaimaShift: await shift(chaima, '2027-02-21'),
     };
   }
 
-  return { group, record, account, member, officer, createApplicant, shift, shifts, ward };
+  return {
+    group,
+    record,
+    account,
+    member,
+    officer,
+    createApplicant,
+    shift,
+    shifts,
+    createGroupFixture,
+  };
 }
 
 export const askSwap = (from, shift, to, theirs?, more = {}) =>

@@ -4,19 +4,19 @@ import { test as serverTest } from './server-test';
 
 /** Adds release servers whose database connections pass through `proxy`. */
 export const test = serverTest.extend({
-  async proxy({ world }, provide) {
-    const proxy = await startDatabaseProxy(world.environment.DATABASE_URL);
+  async proxy({ testServer }, provide) {
+    const proxy = await startDatabaseProxy(testServer.environment.DATABASE_URL);
     await provide(proxy);
     await proxy.close();
   },
 
-  async startReleaseServer({ world, proxy }, provide) {
+  async startReleaseServer({ testServer, proxy }, provide) {
     // The release servers use the real clock, and only their workers run jobs.
-    world.setTime(Date.now());
-    await world.stopWorker();
+    testServer.setTime(Date.now());
+    await testServer.stopWorker();
     const servers = [];
     await provide(async () => {
-      const server = await spawnServer({ ...world.environment, DATABASE_URL: proxy.url });
+      const server = await spawnServer({ ...testServer.environment, DATABASE_URL: proxy.url });
       servers.push(server);
       return server;
     });

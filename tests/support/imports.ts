@@ -7,20 +7,20 @@ export const sample = (name) => readFileSync(samplePath(name));
 export const csv = (...rows) => ['date,start,end,location,member_name', ...rows].join('\n');
 
 /** The group that the sample files were written for. */
-export async function sampleGroup(world) {
-  const group = await world.group('Group B');
-  const amina = await world.member(group, 'Amina Benali');
-  const youssef = await world.member(group, 'Youssef El Idrissi');
-  const helene = await world.member(group, 'Hélène Traoré');
+export async function sampleGroup(testServer) {
+  const group = await testServer.group('Group B');
+  const amina = await testServer.member(group, 'Amina Benali');
+  const youssef = await testServer.member(group, 'Youssef El Idrissi');
+  const helene = await testServer.member(group, 'Hélène Traoré');
   const namesakes = [
-    await world.record(group, 'Mohamed Alaoui', {
+    await testServer.record(group, 'Mohamed Alaoui', {
       memberNumber: '21-00958',
       memberStatus: 'assistant',
     }),
-    await world.record(group, 'Mohamed Alaoui', { memberNumber: '25-03102' }),
+    await testServer.record(group, 'Mohamed Alaoui', { memberNumber: '25-03102' }),
   ];
-  for (const name of ['أحمد بن عيسى', 'فاطمة الزهراء']) await world.record(group, name);
-  const officer = await world.officer();
+  for (const name of ['أحمد بن عيسى', 'فاطمة الزهراء']) await testServer.record(group, name);
+  const officer = await testServer.officer();
   return { group, amina, youssef, helene, namesakes, officer, ...importerFor(officer, group) };
 }
 

@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 
-export function runAdminCommand(world, args) {
+export function runAdminCommand(testServer, args) {
   return promisify(execFile)(process.execPath, ['server/dist/admin.js', ...args], {
-    env: { ...process.env, ...world.environment },
+    env: { ...process.env, ...testServer.environment },
   });
 }
 

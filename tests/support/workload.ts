@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { plusDays } from '@tanawub/shared/time';
-import { clientFor } from './world';
+import { clientFor } from './test-server';
 
 /** `randomValues` are consumed in order. `servers` can change while the workload runs. */
 export function createWorkload({ servers, group, members, activities, randomValues }) {

@@ -11,7 +11,7 @@ import { Scroll } from '@/components/ui/page';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { useOwnCard } from '@/hooks/cards';
 import { useRefreshOnFocus } from '@/hooks/server';
-import { useTimeWords, useToday } from '@/hooks/time';
+import { useDateFormatter, useToday } from '@/hooks/time';
 
 const icons = {
   requested: 'hourglass-outline',
@@ -28,7 +28,7 @@ interface InactiveProps {
 
 function InactiveCard({ member, card, status }: InactiveProps) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const [again, setAgain] = useState(false);
   if (again) return <RequestForm member={member} memberNumber={card.memberNumber} />;
 

@@ -16,14 +16,14 @@ import { Text } from '@/components/ui/text';
 import { useGroup } from '@/hooks/members';
 import { useRoster } from '@/hooks/roster';
 import { useMember } from '@/hooks/runtime';
-import { useNow, useTimeWords } from '@/hooks/time';
+import { useNow, useDateFormatter } from '@/hooks/time';
 import { joinWithDots } from '@/lib/names';
 import type { RosterIndex } from '@/lib/roster';
 import type { ScreenProps } from '@/lib/routes';
 
 function Summary({ shift, roster, own }: { shift: Shift; roster: RosterIndex; own: boolean }) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const group = useGroup(shift.groupId);
   return (
     <>

@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/text';
 import { useDecideCard } from '@/hooks/cards';
 import { useCheckedForm } from '@/hooks/form';
 import { useOffline } from '@/hooks/runtime';
-import { useTimeWords, useToday } from '@/hooks/time';
+import { useDateFormatter, useToday } from '@/hooks/time';
 import type { CardDecision } from '@/lib/api/cards';
 import { joinWithDots, groupTitle } from '@/lib/names';
 import type { ScreenProps } from '@/lib/routes';
@@ -24,13 +24,13 @@ export function CardReviewScreen({ navigation, route }: ScreenProps<'CardReview'
   const { t } = useTranslation();
   const { card } = route.params;
   const { holder } = card;
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const today = useToday();
   const offline = useOffline();
   const decision = useDecideCard();
   const [explaining, setExplaining] = useState(false);
   const { control, handleSubmit } = useCheckedForm(reasonInput, { reason: '' });
-  const refusal = card.status === 'requested' ? 'reject' : 'revoke';
+  const apiError = card.status === 'requested' ? 'reject' : 'revoke';
 
   function decide(step: CardDecision['step'], reason?: string) {
     setExplaining(false);
@@ -64,7 +64,7 @@ export function CardReviewScreen({ navigation, route }: ScreenProps<'CardReview'
       />
       <View className="flex-row gap-2">
         <Button
-          {...stateOf(refusal)}
+          {...stateOf(apiError)}
           kind="danger"
           onPress={() => setExplaining(true)}
           className="flex-1"
@@ -105,7 +105,7 @@ export function CardReviewScreen({ navigation, route }: ScreenProps<'CardReview'
         )}
       </Scroll>
       {explaining && (
-        <Sheet title={t(`cards.${refusal}`)} onClose={() => setExplaining(false)}>
+        <Sheet title={t(`cards.${apiError}`)} onClose={() => setExplaining(false)}>
           <FormField
             control={control}
             name="reason"
@@ -116,8 +116,8 @@ export function CardReviewScreen({ navigation, route }: ScreenProps<'CardReview'
           />
           <Button
             kind="danger"
-            label={t(`cards.${refusal}`)}
-            onPress={handleSubmit(({ reason }) => decide(refusal, reason))}
+            label={t(`cards.${apiError}`)}
+            onPress={handleSubmit(({ reason }) => decide(apiError, reason))}
           />
         </Sheet>
       )}

@@ -13,7 +13,7 @@ import { Section } from '@/components/ui/section';
 import { usePastImports } from '@/hooks/imports';
 import { useGroups } from '@/hooks/members';
 import { useRefreshOnFocus } from '@/hooks/server';
-import { useTimeWords } from '@/hooks/time';
+import { useDateFormatter } from '@/hooks/time';
 import { useReviewCounts } from '@/hooks/users';
 import type { ScreenProps } from '@/lib/routes';
 
@@ -47,7 +47,7 @@ function MenuRow({ screen, icon, badgeCount, ...rowProps }: MenuRowProps) {
 
 export function OfficerScreen({ navigation }: ScreenProps<'Officer'>) {
   const { t } = useTranslation();
-  const timeFormat = useTimeWords();
+  const timeFormat = useDateFormatter();
   const counts = useReviewCounts();
   const lastImport = usePastImports().data?.[0];
   const hasNoGroup = useGroups().data?.length === 0;

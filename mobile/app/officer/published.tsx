@@ -14,7 +14,7 @@ import { useAllActivities } from '@/hooks/activities';
 import { useAllDocuments } from '@/hooks/documents';
 import { useLook } from '@/hooks/look';
 import { useGroupsSummary } from '@/hooks/members';
-import { useTimeWords } from '@/hooks/time';
+import { useDateFormatter } from '@/hooks/time';
 import { joinWithDots } from '@/lib/names';
 import type { ScreenProps } from '@/lib/routes';
 
@@ -69,7 +69,7 @@ export function PublishedNewsScreen({ navigation, route }: ScreenProps<'Publishe
 export function PublishedActivitiesScreen({ navigation }: ScreenProps<'PublishedActivities'>) {
   const { t } = useTranslation();
   const { locale } = useLook();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   return (
     <Published title={t('activities.title')} onAdd={() => navigation.navigate('ActivityForm', {})}>
       <Rows

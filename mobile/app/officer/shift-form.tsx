@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shiftValues } from '@tanawub/shared/roster';
-import { endsNextDay, wallDurationOf } from '@tanawub/shared/shift-rules';
+import { endsNextDay, getWallDuration } from '@tanawub/shared/shift-rules';
 import { readEndTime, readStartTime } from '@tanawub/shared/typed-time';
 import { MemberField } from '@/components/members/member-field';
 import { ConfirmedButton } from '@/components/ui/confirmed-button';
@@ -13,7 +13,7 @@ import { Hint } from '@/components/ui/notice';
 import { Scroll } from '@/components/ui/page';
 import { typedTime, useCheckedForm } from '@/hooks/form';
 import { useCancelShift, useSaveShift } from '@/hooks/roster';
-import { useTimeWords } from '@/hooks/time';
+import { useDateFormatter } from '@/hooks/time';
 import type { ScreenProps } from '@/lib/routes';
 
 const typedShift = shiftValues.extend({
@@ -25,10 +25,10 @@ const blank = { assigneeId: '', date: '', start: '', end: '', location: '' };
 /** Says how the typed hours were understood. */
 function Length({ typed }: { typed: [string, string] }) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const [start, end] = [readStartTime(typed[0]), readEndTime(typed[1])];
   if (!start || !end) return null;
-  const length = words.length(wallDurationOf({ start, end }));
+  const length = words.length(getWallDuration({ start, end }));
   return (
     <Hint
       icon="time-outline"

@@ -6,7 +6,7 @@ import { TabPage } from '@/components/account/tab-page';
 import { NewsFeed } from '@/components/news/feed';
 import { Segmented } from '@/components/ui/segmented';
 import { useRefreshOnFocus } from '@/hooks/server';
-import { useTimeWords, useToday } from '@/hooks/time';
+import { useDateFormatter, useToday } from '@/hooks/time';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function HomeScreen() {
   useRefreshOnFocus('news');
 
   return (
-    <TabPage title={t('common.homeTab')} subtitle={useTimeWords().day(useToday(), 'heading')}>
+    <TabPage title={t('common.homeTab')} subtitle={useDateFormatter().day(useToday(), 'heading')}>
       <Segmented
         options={newsKinds.map((value) => ({ value, label: t(`news.${value}Tab`) }))}
         value={kind}

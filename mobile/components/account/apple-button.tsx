@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useEnter } from '@/hooks/account';
 import { useLook } from '@/hooks/look';
 import { signInWithApple } from '@/lib/api/accounts';
-import { report } from '@/lib/feedback';
-import { explain } from '@/lib/i18n';
+import { showToast } from '@/lib/feedback';
+import { formatError } from '@/lib/i18n';
 import type { AppleSignIn } from '@/lib/ports/apple-sign-in';
 import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
@@ -20,7 +20,7 @@ export function AppleButton({ appleSignIn }: { appleSignIn: AppleSignIn }) {
       const credential = await appleSignIn.requestCredential();
       if (credential) await signInMutation.mutateAsync({ ...credential, locale });
     } catch (error) {
-      report('error', explain(error));
+      showToast('error', formatError(error));
     }
   }
 

@@ -7,7 +7,7 @@ import { useCheckedForm } from '@/hooks/form';
 import { useLook } from '@/hooks/look';
 import { useRuntime } from '@/hooks/runtime';
 import { signIn, signUp } from '@/lib/api/accounts';
-import { explain } from '@/lib/i18n';
+import { formatError } from '@/lib/i18n';
 import { Button, LinkButton } from '../ui/button';
 import { FormField } from '../ui/form-field';
 import { Notice } from '../ui/notice';
@@ -72,7 +72,7 @@ export function CredentialsStep({ startCreating }: { startCreating: boolean }) {
           className="-my-3 self-end"
         />
       )}
-      {enter.error && <Notice tint="red" text={explain(enter.error)} />}
+      {enter.error && <Notice tint="red" text={formatError(enter.error)} />}
       <Button label={t(`account.${mode}`)} busy={enter.isPending} onPress={submit} />
       {appleSignIn && <AppleButton appleSignIn={appleSignIn} />}
       <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">

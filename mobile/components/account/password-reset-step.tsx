@@ -6,7 +6,7 @@ import { leftToRight } from '@tanawub/shared/spelling';
 import { useEnter, useRequestResetCode } from '@/hooks/account';
 import { useCheckedForm } from '@/hooks/form';
 import { resetPassword } from '@/lib/api/accounts';
-import { explain } from '@/lib/i18n';
+import { formatError } from '@/lib/i18n';
 import { Button, LinkButton } from '../ui/button';
 import { FormField } from '../ui/form-field';
 import { Hint, Notice } from '../ui/notice';
@@ -44,7 +44,7 @@ function NewPasswordForm({ email, onBack }: Props) {
         onSubmitEditing={() => void submitForm()}
       />
       <Hint text={t('account.resetSignsOut')} />
-      {resetMutation.error && <Notice tint="red" text={explain(resetMutation.error)} />}
+      {resetMutation.error && <Notice tint="red" text={formatError(resetMutation.error)} />}
       <Button
         label={t('account.savePassword')}
         busy={resetMutation.isPending}

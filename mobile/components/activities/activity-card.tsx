@@ -7,7 +7,7 @@ import { readIn } from '@tanawub/shared/localized';
 import { useRegistration } from '@/hooks/activities';
 import { useLook } from '@/hooks/look';
 import { useMember, useOffline, useUser } from '@/hooks/runtime';
-import { useNow, useTimeWords } from '@/hooks/time';
+import { useNow, useDateFormatter } from '@/hooks/time';
 import { Button } from '../ui/button';
 import { RowCard } from '../ui/card';
 import { Chip } from '../ui/chip';
@@ -28,7 +28,7 @@ export function ActivitySummary({
   locale,
 }: SummaryProps) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   return (
     <View className="flex-row items-start gap-3 px-4 py-3.5">
       <View

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Activity } from '@tanawub/shared/activities';
 import { groupBy } from '@tanawub/shared/collections';
-import { monthOf } from '@tanawub/shared/time';
+import { getMonth } from '@tanawub/shared/time';
 import { useActivities } from '@/hooks/activities';
 import { useRefreshOnFocus } from '@/hooks/server';
-import { useTimeWords } from '@/hooks/time';
+import { useDateFormatter } from '@/hooks/time';
 import { LineList, linesOf } from '../ui/list';
 import { Section } from '../ui/section';
 import { EmptyState, Loaded } from '../ui/states';
@@ -14,12 +14,12 @@ import { ActivityCard } from './activity-card';
 export function ActivityList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const query = useActivities();
   useRefreshOnFocus('activities');
 
   const linesFor = (activities: Activity[]) =>
-    [...groupBy(activities, ({ date }) => monthOf(date))].flatMap(([month, items], index) =>
+    [...groupBy(activities, ({ date }) => getMonth(date))].flatMap(([month, items], index) =>
       linesOf({
         id: month,
         kind: 'activity',

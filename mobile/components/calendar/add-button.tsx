@@ -6,7 +6,7 @@ import { useCalendarState } from '@/hooks/calendar';
 import { useLook } from '@/hooks/look';
 import { useMember, useRuntime } from '@/hooks/runtime';
 import { faceOf } from '@/lib/calendar/planner';
-import { report } from '@/lib/feedback';
+import { showToast } from '@/lib/feedback';
 import { joinWithDots } from '@/lib/names';
 import { Button } from '../ui/button';
 
@@ -30,16 +30,16 @@ export function AddToCalendarButton({
       own
         ? calendar.add(shift.id)
         : calendar.showForm({ ...face, title: joinWithDots(face.title, assigneeName) }),
-    onError: () => report('error', t('calendar.failed')),
+    onError: () => showToast('error', t('calendar.failed')),
     onSuccess(pause) {
       if (own && !pause)
-        report(
+        showToast(
           'success',
           t('calendar.savedTo', { name: calendar.store.getState().target?.title ?? '' }),
         );
       else if (own && pause !== 'offline') openSettings();
       else if (pause)
-        report('error', t(`calendar.${pause === 'no_target' ? 'noCalendar' : pause}`));
+        showToast('error', t(`calendar.${pause === 'no_target' ? 'noCalendar' : pause}`));
     },
   });
 

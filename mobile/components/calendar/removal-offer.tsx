@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCalendarState } from '@/hooks/calendar';
 import { useRuntime } from '@/hooks/runtime';
-import { report } from '@/lib/feedback';
+import { showToast } from '@/lib/feedback';
 import { Card } from '../ui/card';
 import { ChoiceRow } from '../ui/row';
 
@@ -27,7 +27,9 @@ export function useRemovalOffer() {
     ),
     async removeIfAsked() {
       if (ticked)
-        await calendar.removeFutureEvents().catch(() => report('error', t('calendar.notRemoved')));
+        await calendar
+          .removeFutureEvents()
+          .catch(() => showToast('error', t('calendar.notRemoved')));
       setTicked(false);
     },
   };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCalendarState } from '@/hooks/calendar';
 import { useMember, useRuntime } from '@/hooks/runtime';
-import { useTimeWords, useToday } from '@/hooks/time';
+import { useDateFormatter, useToday } from '@/hooks/time';
 import { Button } from '../ui/button';
 import { Hint, Notice } from '../ui/notice';
 import { Text } from '../ui/text';
@@ -12,7 +12,7 @@ import { Text } from '../ui/text';
 export function SyncStatus() {
   const { t } = useTranslation();
   const { calendar, ports } = useRuntime();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const today = useToday();
   const { pause, syncedIds, syncedAt, unexplainedIds } = useCalendarState();
 

@@ -13,7 +13,7 @@ import { useCardPayload, useRaisedBrightness } from '@/hooks/cards';
 import { useLook } from '@/hooks/look';
 import { useGroup } from '@/hooks/members';
 import { useOffline } from '@/hooks/runtime';
-import { useNow, useTimeWords } from '@/hooks/time';
+import { useNow, useDateFormatter } from '@/hooks/time';
 import { groupTitle } from '@/lib/names';
 import { GoldRule } from '../ui/card';
 import { Mark } from '../ui/mark';
@@ -91,7 +91,7 @@ interface Props {
 /** The active card. Every colour in it is the same in both themes. */
 export function ActiveCard({ member, card, photo, secret }: Props) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const inView = useIsFocused();
   const { height, fontScale } = useWindowDimensions();
   useRaisedBrightness();

@@ -9,7 +9,7 @@ import { useImagePicker } from '@/hooks/media';
 import { useGroup } from '@/hooks/members';
 import { useOffline } from '@/hooks/runtime';
 import type { Attachment } from '@/lib/api/upload';
-import { explain } from '@/lib/i18n';
+import { formatError } from '@/lib/i18n';
 import { groupTitle } from '@/lib/names';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -96,7 +96,7 @@ export function RequestForm({
         </Card>
       </Field>
       <UploadProgress share={progress} />
-      {request.error && <Notice tint="red" text={explain(request.error)} />}
+      {request.error && <Notice tint="red" text={formatError(request.error)} />}
       {offline && <Hint text={t('common.needsNetwork')} className="justify-center" />}
       <Button
         icon="id-card-outline"

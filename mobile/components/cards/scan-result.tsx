@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { HeldCard, Verdict } from '@tanawub/shared/cards';
 import { leftToRight } from '@tanawub/shared/spelling';
-import { useTimeWords } from '@/hooks/time';
+import { useDateFormatter } from '@/hooks/time';
 import { joinWithDots, groupTitle } from '@/lib/names';
 import { Button, IconButton } from '../ui/button';
 import { Icon } from '../ui/icon';
@@ -21,7 +21,7 @@ const looks = {
 
 function Holder({ card }: { card: HeldCard }) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const facts = [
     [t('members.group'), groupTitle(card.group)],
     [t('members.number'), leftToRight(card.memberNumber)],
@@ -61,7 +61,7 @@ function Holder({ card }: { card: HeldCard }) {
 export function ScanResult({ verdict, onNext }: { verdict?: Verdict; onNext: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const { top, bottom } = useSafeAreaInsets();
   const outcome = verdict?.valid ? 'valid' : (verdict?.reason ?? 'unanswered');
   const { band, tone, icon } =

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isRefusal } from '@tanawub/shared/refusals';
+import { isApiError } from '@tanawub/shared/api-errors';
 import { useImport } from '@/hooks/imports';
 import type { PickedFile } from '@/lib/api/upload';
-import { explain } from '@/lib/i18n';
+import { formatError } from '@/lib/i18n';
 import { Button, IconButton } from '../ui/button';
 import { FormPage } from '../ui/form-page';
 import { Notice } from '../ui/notice';
@@ -59,12 +59,12 @@ export function ImportPreview({ file, groupId, source }: Props) {
         <Scroll>
           {header}
           {error ? (
-            <Notice tint="red" text={explain(error)} className="mt-4" />
+            <Notice tint="red" text={formatError(error)} className="mt-4" />
           ) : (
             <Skeleton className="mt-4" />
           )}
           {error &&
-            (isRefusal(error) ? (
+            (isApiError(error) ? (
               <FormatExample />
             ) : (
               <Button kind="soft" label={t('common.retry')} onPress={refetch} className="mt-3" />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { ImportBatch } from '@tanawub/shared/imports';
 import { usePastImports, useTally } from '@/hooks/imports';
 import { useGroup } from '@/hooks/members';
-import { useTimeWords, useToday } from '@/hooks/time';
+import { useDateFormatter, useToday } from '@/hooks/time';
 import { joinWithDots, groupTitle } from '@/lib/names';
 import { RowCard } from '../ui/card';
 import { Row } from '../ui/row';
@@ -11,7 +11,7 @@ import { Loaded } from '../ui/states';
 import { Text } from '../ui/text';
 
 function BatchRow({ batch }: { batch: ImportBatch }) {
-  const when = useTimeWords().moment(batch.createdAt, useToday());
+  const when = useDateFormatter().moment(batch.createdAt, useToday());
   const group = groupTitle(useGroup(batch.groupId));
   const tally = useTally();
   return <Row title={batch.fileName} detail={`${joinWithDots(group, when)}\n${tally(batch)}`} />;

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { dateOrders, type Cells } from '@tanawub/shared/imports';
-import { hoursText, wallDurationOf } from '@tanawub/shared/shift-rules';
+import { hoursText, getWallDuration } from '@tanawub/shared/shift-rules';
 import { leftToRight } from '@tanawub/shared/spelling';
-import { useTimeWords } from '@/hooks/time';
+import { useDateFormatter } from '@/hooks/time';
 import { afternoonEnd, forRows } from '@/lib/imports';
 import { Button } from '../ui/button';
 import { ChoiceRow } from '../ui/row';
@@ -13,7 +13,7 @@ import { QuestionCard, type QuestionProps } from './question-card';
 
 export function DateOrderQuestion(props: QuestionProps) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const { readings } = props.question.rows[0];
   return (
     <QuestionCard {...props}>
@@ -32,13 +32,13 @@ export function DateOrderQuestion(props: QuestionProps) {
 
 export function HoursQuestion(props: QuestionProps) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const [row] = props.question.rows;
   const option = (end: string | undefined, ending: 'endsNextDay' | 'endsSameDay') =>
     end !== undefined && (
       <ChoiceRow
         title={leftToRight(hoursText({ ...row, end }))}
-        detail={t(`roster.${ending}`, { length: words.length(wallDurationOf({ ...row, end })) })}
+        detail={t(`roster.${ending}`, { length: words.length(getWallDuration({ ...row, end })) })}
         onPress={() => props.onAnswer({ ends: { [row.hoursKey ?? '']: end } })}
       />
     );

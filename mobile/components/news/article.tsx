@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Locale } from '@tanawub/shared/fields';
 import { readIn } from '@tanawub/shared/localized';
 import type { NewsItem } from '@tanawub/shared/news';
-import { useTimeWords } from '@/hooks/time';
+import { useDateFormatter } from '@/hooks/time';
 import type { Attachment } from '@/lib/api/upload';
 import { Markdown } from '../ui/markdown';
 import { AttachedPicture } from '../ui/picture';
@@ -20,7 +20,7 @@ export function Dateline({ item }: { item: Omit<NewsItem, 'id'> }) {
           : t(`news.${item.kind}`)}
       </Text>
       <Text variant="caption" tone="muted">
-        {useTimeWords().date(item.publishedAt)}
+        {useDateFormatter().date(item.publishedAt)}
       </Text>
     </View>
   );

@@ -4,7 +4,7 @@ import { readIn } from '@tanawub/shared/localized';
 import type { NewsItem, NewsKind } from '@tanawub/shared/news';
 import { useLook } from '@/hooks/look';
 import { useNewsFeed } from '@/hooks/news';
-import { useTimeWords } from '@/hooks/time';
+import { useDateFormatter } from '@/hooks/time';
 import { Card, CardSlice } from '../ui/card';
 import { Chevron } from '../ui/icon';
 import { List } from '../ui/list';
@@ -60,7 +60,7 @@ function Lead({ item }: { item: NewsItem }) {
 
 function Brief({ item }: { item: NewsItem }) {
   const { locale } = useLook();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const [cover] = item.imageKeys;
   return (
     <View className="flex-row items-center gap-3 px-3 py-2.5">

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Publication } from '@/hooks/publishing';
-import { explain } from '@/lib/i18n';
+import { formatError } from '@/lib/i18n';
 import { Button } from '../ui/button';
 import { ConfirmedButton } from '../ui/confirmed-button';
 import { FormPage } from '../ui/form-page';
@@ -47,7 +47,7 @@ export function PublishPage<Input, Values>({
       warnings={
         <>
           <UploadProgress share={progress} />
-          {save.error && <Notice tint="red" text={explain(save.error)} />}
+          {save.error && <Notice tint="red" text={formatError(save.error)} />}
           {Object.keys(form.formState.errors).length > 0 && (
             <Notice tint="red" text={t('publish.checkFields')} />
           )}

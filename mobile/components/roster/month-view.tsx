@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Shift } from '@tanawub/shared/roster';
 import { hoursText } from '@tanawub/shared/shift-rules';
-import { monthOf } from '@tanawub/shared/time';
+import { getMonth } from '@tanawub/shared/time';
 import { useRoster } from '@/hooks/roster';
 import { useMember } from '@/hooks/runtime';
 import { useToday } from '@/hooks/time';
@@ -61,7 +61,7 @@ export function MonthView({ recent, groupId, onlyOwn, onOpen }: Props) {
   const today = useToday();
   const memberId = useMember()?.memberId ?? '';
   const [day, setDay] = useState(today);
-  const month = day < recent.from ? monthOf(day) : undefined;
+  const month = day < recent.from ? getMonth(day) : undefined;
   const query = useRoster({ groupId, month });
   const own = query.data?.shiftsOf(memberId) ?? [];
 
@@ -73,8 +73,8 @@ export function MonthView({ recent, groupId, onlyOwn, onOpen }: Props) {
   return (
     <Scroll>
       <MonthGrid
-        month={monthOf(day)}
-        onMonth={(next) => setDay(next === monthOf(today) ? today : `${next}-01`)}
+        month={getMonth(day)}
+        onMonth={(next) => setDay(next === getMonth(today) ? today : `${next}-01`)}
         selected={day}
         onSelect={setDay}
         markOf={markOf}

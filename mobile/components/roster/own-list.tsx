@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { groupBy } from '@tanawub/shared/collections';
-import { durationOf, hasEnded, hasStarted } from '@tanawub/shared/shift-rules';
-import { monthOf } from '@tanawub/shared/time';
+import { getDuration, hasEnded, hasStarted } from '@tanawub/shared/shift-rules';
+import { getMonth } from '@tanawub/shared/time';
 import { useSwapHolding } from '@/hooks/swaps';
-import { useNow, useTimeWords, useToday } from '@/hooks/time';
+import { useNow, useDateFormatter, useToday } from '@/hooks/time';
 import { Icon } from '../ui/icon';
 import { LineList, linesOf } from '../ui/list';
 import { Section } from '../ui/section';
@@ -21,7 +21,7 @@ export function OwnList({
   onRefresh,
 }: RosterListProps & { memberId: string }) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const now = useNow();
   const today = useToday();
   const holderOf = useSwapHolding();
@@ -30,14 +30,14 @@ export function OwnList({
     .filter((shift) => shift.date >= today || !hasEnded(shift, now));
   const next = shifts.find((shift) => !hasEnded(shift, now));
 
-  const lines = [...groupBy(shifts, (shift) => monthOf(shift.date))].flatMap(([month, items]) =>
+  const lines = [...groupBy(shifts, (shift) => getMonth(shift.date))].flatMap(([month, items]) =>
     linesOf({
       id: month,
       kind: 'shift',
       items,
       apart: true,
       heading() {
-        const length = words.length(items.reduce((total, shift) => total + durationOf(shift), 0));
+        const length = words.length(items.reduce((total, shift) => total + getDuration(shift), 0));
         const aside = t('roster.load', {
           shifts: t('roster.shifts', { count: items.length }),
           length,

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { Slot } from '@tanawub/shared/roster';
-import { durationOf, endsNextDay, hasEnded, hasStarted } from '@tanawub/shared/shift-rules';
+import { getDuration, endsNextDay, hasEnded, hasStarted } from '@tanawub/shared/shift-rules';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { plusDays } from '@tanawub/shared/time';
 import { useLook } from '@/hooks/look';
-import { useNow, useTimeWords } from '@/hooks/time';
+import { useNow, useDateFormatter } from '@/hooks/time';
 import { HeroCard } from '../ui/card';
 import { Chip } from '../ui/chip';
 import { Direction } from '../ui/direction';
@@ -17,7 +17,7 @@ import { skyOf } from './hours';
 
 function Countdown({ shift }: { shift: Slot }) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const now = useNow();
   const label = hasStarted(shift, now)
     ? t(hasEnded(shift, now) ? 'roster.ended' : 'roster.running')
@@ -28,11 +28,11 @@ function Countdown({ shift }: { shift: Slot }) {
 function Timeline({ shift }: { shift: Slot }) {
   const { t } = useTranslation();
   const { heroGold, hero } = useLook().palette;
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const lastDay = plusDays(shift.date, endsNextDay(shift) ? 1 : 0);
   const captions = [
     t('roster.fromDay', { day: words.day(shift.date, 'short') }),
-    words.length(durationOf(shift)),
+    words.length(getDuration(shift)),
     t('roster.toDay', { day: words.day(lastDay, 'short') }),
   ];
 

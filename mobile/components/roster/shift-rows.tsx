@@ -5,7 +5,7 @@ import type { Shift } from '@tanawub/shared/roster';
 import { useLook } from '@/hooks/look';
 import { useHasNote } from '@/hooks/roster';
 import { useMember } from '@/hooks/runtime';
-import { useTimeWords, useToday } from '@/hooks/time';
+import { useDateFormatter, useToday } from '@/hooks/time';
 import { joinWithDots, shortName } from '@/lib/names';
 import type { RosterIndex } from '@/lib/roster';
 import { Avatar } from '../ui/avatar';
@@ -28,7 +28,7 @@ interface RowProps {
 /** A row of "My shifts". `held` means that it is in a pending request. */
 export function OwnShiftRow({ shift, roster, held, onOpen }: RowProps & { held: boolean }) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const arabic = useLook().locale === 'ar';
   const hasNote = useHasNote(shift.id);
 
@@ -112,7 +112,7 @@ export function ServiceRow({ shift, roster, onOpen }: RowProps) {
 
 export function DayHeading({ day, count, first }: { day: string; count: number; first?: boolean }) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const today = useToday();
   return (
     <View className={clsx('flex-row flex-wrap items-center gap-x-2 pb-2', !first && 'pt-4')}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Slot } from '@tanawub/shared/roster';
 import type { SwapSide } from '@tanawub/shared/swaps';
-import { useTimeWords } from '@/hooks/time';
+import { useDateFormatter } from '@/hooks/time';
 import { Hours } from '../roster/hours';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -18,7 +18,7 @@ interface PanelProps {
 
 export function ShiftPanel({ way, shift, wide, className }: PanelProps) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const tone = way === 'give' ? 'muted' : 'primaryText';
   return (
     <View

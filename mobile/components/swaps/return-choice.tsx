@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { Shift } from '@tanawub/shared/roster';
-import { useTimeWords } from '@/hooks/time';
+import { useDateFormatter } from '@/hooks/time';
 import { Hours } from '../roster/hours';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
@@ -18,7 +18,7 @@ interface Props {
 /** Which of the colleague's shifts to take in return, if any. */
 export function ReturnChoice({ shifts, chosen, onChoose }: Props) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
 
   const tile = (shift: Shift | null, title: string, detail: string, hours?: ReactNode) => (
     <Touch

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Swap, SwapAnswer, SwapSide, SwapStatus } from '@tanawub/shared/swaps';
 import { useOffline } from '@/hooks/runtime';
 import { useAnswerSwap } from '@/hooks/swaps';
-import { useTimeWords, useToday } from '@/hooks/time';
+import { useDateFormatter, useToday } from '@/hooks/time';
 import { joinWithDots } from '@/lib/names';
 import { Avatar } from '../ui/avatar';
 import { Button } from '../ui/button';
@@ -66,7 +66,7 @@ function Answers({ swap, side }: Props) {
 
 export function PendingSwapCard({ swap, side }: Props) {
   const { t } = useTranslation();
-  const sent = useTimeWords().moment(swap.createdAt, useToday());
+  const sent = useDateFormatter().moment(swap.createdAt, useToday());
   return (
     <Card testID="swap" stripe="waiting" className="mb-2 pt-1.5">
       <Person
@@ -88,7 +88,7 @@ export function PendingSwapCard({ swap, side }: Props) {
 
 export function ClosedSwapRow({ swap, side }: Props) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const day = words.day(swap.fromShift.date, 'dayMonth');
   const shifts = swap.toShift
     ? t('swaps.dayForDay', { day, other: words.day(swap.toShift.date, 'dayMonth') })

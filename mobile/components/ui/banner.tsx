@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '@/hooks/runtime';
-import { useTimeWords, useToday } from '@/hooks/time';
+import { useDateFormatter, useToday } from '@/hooks/time';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -28,7 +28,7 @@ export function Banner({ icon, title, aside }: { icon: IconName; title: string; 
 
 export function OfflineBanner() {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const today = useToday();
   const at = useStore(useRuntime().clock, (clock) => clock.lastAnswerAt);
   const when = at && (words.wall(at).day === today ? words.wall(at).time : words.moment(at, today));

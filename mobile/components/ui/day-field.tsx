@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { monthOf } from '@tanawub/shared/time';
-import { useTimeWords, useToday } from '@/hooks/time';
+import { getMonth } from '@tanawub/shared/time';
+import { useDateFormatter, useToday } from '@/hooks/time';
 import type { Bound } from './form-field';
 import { MonthGrid } from './month-grid';
 import { SelectField } from './select-field';
@@ -12,11 +12,11 @@ export function DayField<Typed extends FieldValues, Checked>({
   label,
   ...bound
 }: Bound<Typed, Checked> & { label: string }) {
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const today = useToday();
   const { field, fieldState } = useController(bound);
   const day: string = field.value;
-  const [month, setMonth] = useState(monthOf(day || today));
+  const [month, setMonth] = useState(getMonth(day || today));
 
   return (
     <SelectField

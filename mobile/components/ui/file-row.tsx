@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { useTranslation } from 'react-i18next';
 import type { PickedFile } from '@/lib/api/upload';
-import { report } from '@/lib/feedback';
+import { showToast } from '@/lib/feedback';
 import { IconTile } from './avatar';
 import { Row } from './row';
 import { Text } from './text';
@@ -32,7 +32,7 @@ export function FileRow({ name, detail, onPick }: Props) {
           {t(name ? 'common.change' : 'common.browse')}
         </Text>
       }
-      onPress={() => pick().catch(() => report('error', t('common.unreadableFile')))}
+      onPress={() => pick().catch(() => showToast('error', t('common.unreadableFile')))}
     />
   );
 }

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { chunks } from '@tanawub/shared/collections';
-import { monthOf, plusDays, plusMonths } from '@tanawub/shared/time';
+import { getMonth, plusDays, plusMonths } from '@tanawub/shared/time';
 import type { Tone } from '@/constants/palette';
-import { useTimeWords, useToday } from '@/hooks/time';
+import { useDateFormatter, useToday } from '@/hooks/time';
 import { joinWithDots } from '@/lib/names';
 import { IconButton } from './button';
 import { Card, Divider } from './card';
@@ -18,7 +18,7 @@ function weeksOf(month: string): string[][] {
   const first = `${month}-01`;
   const monday = plusDays(first, -((new Date(first).getUTCDay() + 6) % 7));
   const days = Array.from({ length: 42 }, (_, index) => plusDays(monday, index));
-  return [...chunks(days, 7)].filter((week) => week.some((day) => monthOf(day) === month));
+  return [...chunks(days, 7)].filter((week) => week.some((day) => getMonth(day) === month));
 }
 
 interface DayMark {
@@ -35,7 +35,7 @@ interface CellProps {
 }
 
 function DayCell({ day, today, selected, mark, onPress }: CellProps) {
-  const words = useTimeWords();
+  const words = useDateFormatter();
   let [ground, tone]: [string, Tone] = ['bg-surface', day < today ? 'muted' : 'text'];
   if (mark) [ground, tone] = ['bg-primary-soft', 'primaryText'];
   if (selected) [ground, tone] = ['bg-primary', 'onPrimary'];
@@ -80,7 +80,7 @@ interface Props {
 
 export function MonthGrid({ month, onMonth, selected, onSelect, markOf, legend }: Props) {
   const { t } = useTranslation();
-  const words = useTimeWords();
+  const words = useDateFormatter();
   const today = useToday();
   const weeks = weeksOf(month);
 
@@ -122,7 +122,7 @@ export function MonthGrid({ month, onMonth, selected, onSelect, markOf, legend }
           <View key={week[0]} className="flex-row">
             {week.map((day) => (
               <View key={day} className="flex-1">
-                {monthOf(day) === month && (
+                {getMonth(day) === month && (
                   <DayCell
                     day={day}
                     today={today}

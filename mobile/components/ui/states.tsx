@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOffline } from '@/hooks/runtime';
-import { explain } from '@/lib/i18n';
+import { formatError } from '@/lib/i18n';
 import { Button, type ButtonProps } from './button';
 import { RowCard } from './card';
 import { tints, type Tint } from './chip';
@@ -86,7 +86,7 @@ export function Loaded<Data>({ query, className = 'mx-4', children }: LoadedProp
     <EmptyState
       icon="alert-circle-outline"
       title={t('common.loadFailed')}
-      text={explain(query.error)}
+      text={formatError(query.error)}
       action={action}
     />
   );

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { Pressable, type PressableProps } from 'react-native';
-import { feelTap } from '@/lib/feedback';
+import { triggerTapHaptic } from '@/lib/feedback';
 
 export interface TouchProps extends Omit<PressableProps, 'onPress'> {
   onPress?: () => unknown;
@@ -15,7 +15,7 @@ export function Touch({ feel = 'row', role = 'button', className, onPress, ...pr
       role={role}
       className={clsx(feel === 'button' ? 'active:scale-[0.97]' : 'active:opacity-70', className)}
       onPress={() => {
-        if (feel === 'button') feelTap();
+        if (feel === 'button') triggerTapHaptic();
         onPress?.();
       }}
     />

@@ -1,6 +1,6 @@
 import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import * as z from 'zod';
-import { isRefusalCode, Refusal } from '@tanawub/shared/refusals';
+import { isApiErrorCode, ApiError } from '@tanawub/shared/api-errors';
 import { SECOND, SERVER_TIME_HEADER, UTC_OFFSET_HEADER } from '@tanawub/shared/time';
 import type { Ports } from '../ports';
 
@@ -8,26 +8,26 @@ const SLOW_AFTER = 5 * SECOND;
 const GIVE_UP_AFTER = 20 * SECOND;
 
 /** No usable answer: no network, a time-out, a failing server, or a captive portal in its place. */
-export class Unreachable extends Error {}
+export class NetworkError extends Error {}
 
 interface Listeners {
   token(): string | null;
-  onAnswer(clock: { serverTime: number; utcOffset: number; sentAt: number }): void;
-  onSilence(sentAt: number): void;
+  onResponse(clock: { serverTime: number; utcOffset: number; sentAt: number }): void;
+  onNetworkError(sentAt: number): void;
   /** `token` is the one that the refused request carried. */
-  onRefusal(refusal: Refusal, token: string | null): void;
+  onApiError(apiError: ApiError, token: string | null): void;
 }
 
 export type Tagged<Data> = Data & { etag?: string };
 
-const refusalBody = z.object({
+const errorBody = z.object({
   code: z.string(),
   details: z.record(z.string(), z.unknown()).optional(),
 });
 
-function refusalOf(body: unknown): Refusal {
-  const { code = '', details } = refusalBody.safeParse(body).data ?? {};
-  return new Refusal(isRefusalCode(code) ? code : 'invalid_input', details);
+function parseApiError(body: unknown): ApiError {
+  const { code = '', details } = errorBody.safeParse(body).data ?? {};
+  return new ApiError(isApiErrorCode(code) ? code : 'invalid_input', details);
 }
 
 export function createClient(server: Ports['server'], listeners: Listeners) {
@@ -39,7 +39,9 @@ export function createClient(server: Ports['server'], listeners: Listeners) {
     const token = listeners.token();
     const sentAt = Date.now();
     // A request that sets its own time-out is expected to take long.
-    const slow = request.timeout ? undefined : setTimeout(listeners.onSilence, SLOW_AFTER, sentAt);
+    const slow = request.timeout
+      ? undefined
+      : setTimeout(listeners.onNetworkError, SLOW_AFTER, sentAt);
     const response = await http
       .request<unknown>({ ...request, headers: { ...request.headers, ...bearer(token) } })
       .catch(() => undefined);
@@ -47,19 +49,19 @@ export function createClient(server: Ports['server'], listeners: Listeners) {
 
     const serverTime = Number(response?.headers[SERVER_TIME_HEADER]);
     if (!response || !serverTime || response.status >= 500) {
-      listeners.onSilence(sentAt);
-      throw new Unreachable();
+      listeners.onNetworkError(sentAt);
+      throw new NetworkError();
     }
-    listeners.onAnswer({
+    listeners.onResponse({
       serverTime,
       utcOffset: Number(response.headers[UTC_OFFSET_HEADER]),
       sentAt,
     });
     if (response.status < 400) return response;
 
-    const refusal = refusalOf(response.data);
-    listeners.onRefusal(refusal, token);
-    throw refusal;
+    const apiError = parseApiError(response.data);
+    listeners.onApiError(apiError, token);
+    throw apiError;
   }
 
   const read = async <Data>(shape: z.ZodType<Data>, request: AxiosRequestConfig) =>

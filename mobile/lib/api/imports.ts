@@ -1,3 +1,4 @@
+import { ApiError } from '@tanawub/shared/api-errors';
 import {
   IMPORT_MAX_BYTES,
   importBatch,
@@ -6,21 +7,20 @@ import {
   type ImportDraft,
   type ImportInput,
 } from '@tanawub/shared/imports';
-import { Refusal } from '@tanawub/shared/refusals';
 import type { Api } from './client';
-import { formWith, patiently, type PickedFile } from './upload';
+import { formWith, uploadRequestConfig, type PickedFile } from './upload';
 
 export const getImports = async (api: Api) => (await api.get(importList, '/imports')).imports;
 
 export async function previewFile(api: Api, file: PickedFile, groupId: string) {
-  if ((file.size ?? 0) > IMPORT_MAX_BYTES) throw new Refusal('file_too_large');
+  if ((file.size ?? 0) > IMPORT_MAX_BYTES) throw new ApiError('file_too_large');
   // React Native percent-encodes the name of the file part, so `fileName` is a separate field.
   const form = await formWith(file, { groupId, fileName: file.name });
-  return api.post(importPreview, '/imports/preview', form, patiently);
+  return api.post(importPreview, '/imports/preview', form, uploadRequestConfig);
 }
 
 export const previewDraft = (api: Api, draft: ImportDraft) =>
-  api.post(importPreview, '/imports/preview', draft, patiently);
+  api.post(importPreview, '/imports/preview', draft, uploadRequestConfig);
 
 export const applyImport = (api: Api, input: ImportInput) =>
-  api.post(importBatch, '/imports', input, patiently);
+  api.post(importBatch, '/imports', input, uploadRequestConfig);

@@ -1,8 +1,8 @@
 import { fromByteArray } from 'base64-js';
+import { ApiError } from '@tanawub/shared/api-errors';
 import { DOCUMENT_MAX_BYTES, storedMedia, type MediaPurpose } from '@tanawub/shared/media';
-import { Refusal } from '@tanawub/shared/refusals';
 import type { Api } from './client';
-import { formWith, patiently, type PickedFile } from './upload';
+import { formWith, uploadRequestConfig, type PickedFile } from './upload';
 
 export async function uploadMedia(
   api: Api,
@@ -10,9 +10,9 @@ export async function uploadMedia(
   fields: { id: string; purpose: MediaPurpose },
   onProgress: (share: number) => void,
 ) {
-  if ((file.size ?? 0) > DOCUMENT_MAX_BYTES) throw new Refusal('document_too_large');
+  if ((file.size ?? 0) > DOCUMENT_MAX_BYTES) throw new ApiError('document_too_large');
   return api.post(storedMedia, '/media', await formWith(file, fields), {
-    ...patiently,
+    ...uploadRequestConfig,
     onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
   });
 }

@@ -14,7 +14,7 @@ export interface Attachment {
   local?: PickedFile;
 }
 
-export const patiently = { timeout: 5 * MINUTE };
+export const uploadRequestConfig = { timeout: 5 * MINUTE };
 
 export async function formWith(
   { uri, name, mimeType }: PickedFile,

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { isActiveMember } from '@tanawub/shared/accounts';
 import { getOwnShifts } from '../api/roster';
 import type { Core } from '../core';
-import { shelfOf } from '../offline/shelf';
+import { createKeyValueStore } from '../offline/key-value-store';
 import { oneAtATime } from '../one-at-a-time';
 import { followUser } from '../stores/session';
 import { runPass, type Workplace } from './pass';
@@ -18,21 +18,24 @@ export const denied = {
 export function createRunner({ api, db, ports, session }: Core) {
   const store = createStore(() => initialCalendarState);
   let userId: string | undefined;
-  /** Counts what outdates a running pass: another user, or other settings. */
+  /** Counts what invalidates a running pass: another user, or other settings. */
   let era = 0;
 
   followUser(session, (signedIn) => {
     userId = signedIn;
     era += 1;
     const kept = userId
-      ? shelfOf(db, `state:${userId}`).read<CalendarState>('calendar')
+      ? createKeyValueStore(db, `state:${userId}`).read<CalendarState>('calendar')
       : undefined;
     store.setState({ ...initialCalendarState, ...kept });
   });
 
   function record(changes: Partial<CalendarState>): void {
     if (!userId) return;
-    shelfOf(db, `state:${userId}`).write('calendar', { ...store.getState(), ...changes });
+    createKeyValueStore(db, `state:${userId}`).write('calendar', {
+      ...store.getState(),
+      ...changes,
+    });
     store.setState(changes);
   }
 

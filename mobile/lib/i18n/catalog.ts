@@ -1,5 +1,6 @@
 import { account } from './phrases/account';
 import { activities } from './phrases/activities';
+import { apiError } from './phrases/api-error';
 import { association } from './phrases/association';
 import { calendar } from './phrases/calendar';
 import { cards } from './phrases/cards';
@@ -11,7 +12,6 @@ import { members } from './phrases/members';
 import { news } from './phrases/news';
 import { officer } from './phrases/officer';
 import { publish } from './phrases/publish';
-import { refusal } from './phrases/refusal';
 import { register } from './phrases/register';
 import { roster } from './phrases/roster';
 import { settings } from './phrases/settings';
@@ -32,7 +32,7 @@ export const catalog = {
   news,
   officer,
   publish,
-  refusal,
+  apiError,
   register,
   roster,
   settings,

@@ -2,9 +2,9 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { isApiError } from '@tanawub/shared/api-errors';
 import { locales, type Locale } from '@tanawub/shared/fields';
-import { isRefusal } from '@tanawub/shared/refusals';
-import { Unreachable } from '../api/client';
+import { NetworkError } from '../api/client';
 import { catalog } from './catalog';
 import type { Phrases } from './phrase';
 
@@ -29,7 +29,7 @@ declare module 'i18next' {
 const bindPunctuation = (text: string) =>
   text.replace(/ ([:;?!»%])/g, '\u00A0$1').replace(/« /g, '«\u00A0');
 
-function resourcesOf(phrases: Phrases, locale: Locale): Record<string, string> {
+function getResources(phrases: Phrases, locale: Locale): Record<string, string> {
   const entries = Object.entries(phrases).flatMap(([key, phrase]): [string, string][] => {
     const text = phrase[locale];
     if (typeof text === 'string') return [[key, text]];
@@ -45,22 +45,22 @@ void i18n
   .use(initReactI18next)
   .init({ resources: {}, initAsync: false, interpolation: { escapeValue: false } });
 
-export function speak(locale: Locale): void {
+export function setLocale(locale: Locale): void {
   if (i18n.language === locale) return;
   const topics = Object.entries(catalog).map(([topic, phrases]) => [
     topic,
-    resourcesOf(phrases, locale),
+    getResources(phrases, locale),
   ]);
   i18n.addResourceBundle(locale, 'translation', Object.fromEntries(topics));
   void i18n.changeLanguage(locale);
 }
 
 /** The first of the device's languages that the app speaks, or French. */
-export function localeAmong(languages: (string | null)[]): Locale {
+export function selectLocale(languages: (string | null)[]): Locale {
   return languages.flatMap((language) => locales.filter((known) => known === language))[0] ?? 'fr';
 }
 
-export function explain(error: unknown): string {
-  if (isRefusal(error)) return i18n.t(`refusal.${error.code}`, { replace: error.details });
-  return i18n.t(error instanceof Unreachable ? 'common.unreachable' : 'common.failed');
+export function formatError(error: unknown): string {
+  if (isApiError(error)) return i18n.t(`apiError.${error.code}`, { replace: error.details });
+  return i18n.t(error instanceof NetworkError ? 'common.unreachable' : 'common.failed');
 }

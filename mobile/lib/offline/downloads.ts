@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { GroupDocument } from '@tanawub/shared/documents';
 import type { Core } from '../core';
 import { followUser } from '../stores/session';
-import { shelfOf, type Shelf } from './shelf';
+import { createKeyValueStore, type KeyValueStore } from './key-value-store';
 
 export interface LocalDownload {
   documentId: string;
@@ -18,7 +18,7 @@ export function createDownloads({ api, db, ports, session }: Core) {
   /** How far each running download is, from 0 to 1. */
   const transfers = createStore<Record<string, number | 'failed' | undefined>>(() => ({}));
   const running = new Map<string, AbortController>();
-  let shelf: Shelf | undefined;
+  let storage: KeyValueStore | undefined;
 
   function reset(kept = {}) {
     for (const controller of running.values()) controller.abort();
@@ -27,15 +27,15 @@ export function createDownloads({ api, db, ports, session }: Core) {
   }
 
   followUser(session, (userId) => {
-    shelf = userId ? shelfOf(db, `answers:${userId}`) : undefined;
-    reset(shelf?.read('downloads'));
+    storage = userId ? createKeyValueStore(db, `answers:${userId}`) : undefined;
+    reset(storage?.read('downloads'));
   });
 
   /** The earlier file goes only once the record no longer names it. */
   function record(documentId: string, download?: LocalDownload) {
     const earlier = saved.getState()[documentId];
     saved.setState({ [documentId]: download });
-    shelf?.write('downloads', saved.getState());
+    storage?.write('downloads', saved.getState());
     if (earlier && earlier.localPath !== download?.localPath) ports.files.remove(earlier.localPath);
   }
 

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
-import { isRefusal } from '@tanawub/shared/refusals';
+import { isApiError } from '@tanawub/shared/api-errors';
 import { note as serverNote, type Note } from '@tanawub/shared/roster';
 import { getNotes, saveNote } from '../api/roster';
 import type { Core } from '../core';
 import { oneAtATime } from '../one-at-a-time';
 import { followUser, selectDataOwner } from '../stores/session';
-import { shelfOf } from './shelf';
+import { createKeyValueStore } from './key-value-store';
 
 const PAUSE_BEFORE_SENDING = 700;
 
@@ -29,7 +29,10 @@ export function createNoteQueue({ api, db, session }: Core) {
   followUser(session, (userId) => {
     authorId = userId;
     clearTimeout(pause);
-    store.setState(userId ? shelfOf(db, `notes:${userId}`).readAll<LocalNote>() : {}, true);
+    store.setState(
+      userId ? createKeyValueStore(db, `notes:${userId}`).readAll<LocalNote>() : {},
+      true,
+    );
   });
 
   function change(shiftId: string, changes: Partial<LocalNote>): void {
@@ -41,7 +44,7 @@ export function createNoteQueue({ api, db, session }: Core) {
       ...store.getState()[shiftId],
       ...changes,
     };
-    shelfOf(db, `notes:${authorId}`).write(shiftId, note);
+    createKeyValueStore(db, `notes:${authorId}`).write(shiftId, note);
     store.setState({ [shiftId]: note });
   }
 
@@ -58,7 +61,7 @@ export function createNoteQueue({ api, db, session }: Core) {
       await send(shiftId, sender);
     } catch (error) {
       // Any other failure leaves the note queued.
-      if (sender !== authorId || !isRefusal(error, 'note_conflict')) return;
+      if (sender !== authorId || !isApiError(error, 'note_conflict')) return;
       change(shiftId, { rival: serverNote.parse(error.details?.note), inFlight: undefined });
     }
   }
@@ -82,7 +85,7 @@ export function createNoteQueue({ api, db, session }: Core) {
     /** Reads SQLite, because `store` is empty while the session is interrupted. */
     countUnsent(): number {
       const owner = selectDataOwner(session.getState());
-      const notes = owner ? shelfOf(db, `notes:${owner.id}`).readAll<LocalNote>() : {};
+      const notes = owner ? createKeyValueStore(db, `notes:${owner.id}`).readAll<LocalNote>() : {};
       return Object.values(notes).filter((note) => note.unsent).length;
     },
 

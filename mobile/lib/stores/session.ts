@@ -15,7 +15,7 @@ export const signedOut: SessionState = { user: null, unsentPreferences: null, in
 export const selectDataOwner = (state: SessionState) => state.user ?? state.interrupted;
 
 /** Changes whenever what was read earlier may no longer be shown. */
-export const standingOf = (user: User | null) =>
+export const getCacheScope = (user: User | null) =>
   user ? `${user.id} ${user.status} ${user.memberId}` : 'guest';
 
 /** Returns the sign-up step that `user` must complete before an officer can verify the account. */

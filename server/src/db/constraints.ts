@@ -1,8 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
-import { Refusal, type RefusalCode } from '@tanawub/shared/refusals';
+import { ApiError, type ApiErrorCode } from '@tanawub/shared/api-errors';
 
-const refusalsByConstraint: Record<string, RefusalCode> = {
+const errorCodesByConstraint: Record<string, ApiErrorCode> = {
   members_number_unique: 'number_taken',
   members_group_id_groups_id_fk: 'unknown_group',
   users_member_unique: 'member_already_linked',
@@ -14,13 +14,13 @@ const refusalsByConstraint: Record<string, RefusalCode> = {
   cards_one_open: 'card_open',
 };
 
-/** Returns the refusal for a violation of a known constraint, or undefined for any other error. */
-export function mapConstraintError(error: unknown): Refusal | undefined {
+/** Returns the API error for a violation of a known constraint, or undefined for any other error. */
+export function mapConstraintError(error: unknown): ApiError | undefined {
   if (!(error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError)) return;
   const constraint = error.cause.constraint ?? '';
-  const code = refusalsByConstraint[constraint];
-  if (code) return new Refusal(code);
+  const code = errorCodesByConstraint[constraint];
+  if (code) return new ApiError(code);
   // The caller's account was deleted while the request was running.
-  if (constraint.endsWith('_users_id_fk')) return new Refusal('signed_out');
-  return constraint.endsWith('_pkey') ? new Refusal('id_taken') : undefined;
+  if (constraint.endsWith('_users_id_fk')) return new ApiError('signed_out');
+  return constraint.endsWith('_pkey') ? new ApiError('id_taken') : undefined;
 }

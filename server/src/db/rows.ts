@@ -1,15 +1,15 @@
 import { sql, type Column } from 'drizzle-orm';
-import { Refusal, type RefusalCode } from '@tanawub/shared/refusals';
+import { ApiError, type ApiErrorCode } from '@tanawub/shared/api-errors';
 
-/** The first row of a result, or a refusal when there is none. */
-export function one<Row>(rows: Row[], otherwise: RefusalCode = 'not_found'): Row {
+/** The first row of a result, or an API error when there is none. */
+export function getFirstOrThrow<Row>(rows: Row[], otherwise: ApiErrorCode = 'not_found'): Row {
   const [row] = rows;
-  if (row === undefined) throw new Refusal(otherwise);
+  if (row === undefined) throw new ApiError(otherwise);
   return row;
 }
 
 /** Like `inArray`, with one parameter however long the list is. */
-export const among = (column: Column, values: Iterable<string>) =>
+export const matchAny = (column: Column, values: Iterable<string>) =>
   sql`${column} = any(${sql.param([...values])})`;
 
 /** Keeps a statement well under PostgreSQL's 65,535 parameters. */

@@ -5,7 +5,7 @@ import {
   type ActiveMember,
   type Officer,
 } from '@tanawub/shared/accounts';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { Context } from '../context';
 import { createCallerFinder, type Caller } from '../services/accounts/sessions';
 
@@ -29,31 +29,32 @@ export function identifyCaller(context: Context): RequestHandler {
   };
 }
 
-export function callerOf(req: Request): Caller {
-  if (!req.caller) throw new Refusal('signed_out');
+export function requireCaller(req: Request): Caller {
+  if (!req.caller) throw new ApiError('signed_out');
   return req.caller;
 }
 
 /** Any account, also a pending or a suspended one. */
-export const accountOf = (req: Request) => callerOf(req).user;
+export const requireAccount = (req: Request) => requireCaller(req).user;
 
 /** For what guests may read too. An ended session is refused, not served as a guest's. */
-export const readerOf = (req: Request) => (req.headers.authorization ? accountOf(req) : undefined);
+export const getViewer = (req: Request) =>
+  req.headers.authorization ? requireAccount(req) : undefined;
 
-export function memberOf(req: Request): ActiveMember {
-  const user = accountOf(req);
-  if (!isActiveMember(user)) throw new Refusal('members_only');
+export function requireMember(req: Request): ActiveMember {
+  const user = requireAccount(req);
+  if (!isActiveMember(user)) throw new ApiError('members_only');
   return user;
 }
 
-export function officerOf(req: Request): Officer {
-  const user = accountOf(req);
-  if (!isOfficer(user)) throw new Refusal('officers_only');
+export function requireOfficer(req: Request): Officer {
+  const user = requireAccount(req);
+  if (!isOfficer(user)) throw new ApiError('officers_only');
   return user;
 }
 
 /** One of the checks above as a middleware, for a route that does not need its result first. */
-export const only =
+export const createGuard =
   (check: (req: Request) => unknown): RequestHandler =>
   (req, _res, next) => {
     check(req);

@@ -1,32 +1,32 @@
 import type { ErrorRequestHandler } from 'express';
 import * as z from 'zod';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { Context } from '../context';
 import { mapConstraintError } from '../db/constraints';
 
 /** What Express and its body parser throw for a request that they cannot read. */
 const unreadable = z.object({ status: z.int().min(400).max(499) });
 
-function asRefusal(error: unknown): Refusal | undefined {
-  if (error instanceof Refusal) return error;
+function toApiError(error: unknown): ApiError | undefined {
+  if (error instanceof ApiError) return error;
   if (error instanceof z.ZodError) {
     const issues = error.issues.slice(0, 5).map(({ path, message }) => ({ path, message }));
-    return new Refusal('invalid_input', { issues });
+    return new ApiError('invalid_input', { issues });
   }
   const status = unreadable.safeParse(error).data?.status;
-  if (status) return new Refusal(status === 413 ? 'too_large' : 'invalid_input');
+  if (status) return new ApiError(status === 413 ? 'too_large' : 'invalid_input');
   return mapConstraintError(error);
 }
 
 export const answerFailures =
   ({ log }: Context): ErrorRequestHandler =>
   (error: unknown, req, res, _next) => {
-    const refusal = asRefusal(error);
-    if (!refusal) log.error({ error, method: req.method, path: req.path }, 'request failed');
+    const apiError = toApiError(error);
+    if (!apiError) log.error({ error, method: req.method, path: req.path }, 'request failed');
 
     if (res.headersSent) res.destroy();
-    else if (refusal) {
-      const { status, code, message, details } = refusal;
+    else if (apiError) {
+      const { status, code, message, details } = apiError;
       res.status(status).json({ code, message, details });
     } else res.status(500).json({ code: 'server_error', message: 'The server failed. Try again' });
   };

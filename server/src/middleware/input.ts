@@ -1,11 +1,11 @@
 import { json, type Request, type RequestHandler } from 'express';
 import multer from 'multer';
+import { ApiError, type ApiErrorCode } from '@tanawub/shared/api-errors';
 import { id } from '@tanawub/shared/fields';
-import { Refusal, type RefusalCode } from '@tanawub/shared/refusals';
 
 const MAX_JSON_DEPTH = 16;
 
-export const idOf = (req: Request) => id.parse(req.params.id);
+export const requireId = (req: Request) => id.parse(req.params.id);
 
 function exceedsDepth(value: unknown, maxDepth: number): boolean {
   if (typeof value !== 'object' || value === null) return false;
@@ -17,12 +17,12 @@ export function parseJsonBody(maxBytes: number): RequestHandler {
   const parseJson = json({ limit: maxBytes });
   return (req, res, next) =>
     parseJson(req, res, (error: unknown) => {
-      next(exceedsDepth(req.body, MAX_JSON_DEPTH) ? new Refusal('invalid_input') : error);
+      next(exceedsDepth(req.body, MAX_JSON_DEPTH) ? new ApiError('invalid_input') : error);
     });
 }
 
 /** Reads a multipart form with one `file` into memory. */
-export function acceptFile(maxBytes: number, tooLarge: RefusalCode): RequestHandler {
+export function acceptFile(maxBytes: number, tooLarge: ApiErrorCode): RequestHandler {
   const read = multer({
     defParamCharset: 'utf8',
     limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 },
@@ -31,11 +31,11 @@ export function acceptFile(maxBytes: number, tooLarge: RefusalCode): RequestHand
   return (req, res, next) =>
     read(req, res, (error: unknown) => {
       const overLimit = error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE';
-      next(error ? new Refusal(overLimit ? tooLarge : 'invalid_input') : undefined);
+      next(error ? new ApiError(overLimit ? tooLarge : 'invalid_input') : undefined);
     });
 }
 
-export function fileOf(req: Request): Express.Multer.File {
-  if (!req.file) throw new Refusal('file_missing');
+export function requireFile(req: Request): Express.Multer.File {
+  if (!req.file) throw new ApiError('file_missing');
   return req.file;
 }

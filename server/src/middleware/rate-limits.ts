@@ -1,7 +1,7 @@
 import type { Request } from 'express';
 import { ipKeyGenerator, rateLimit, type Options } from 'express-rate-limit';
 import { emailInput } from '@tanawub/shared/accounts';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import { MINUTE } from '@tanawub/shared/time';
 
 export const byNetwork = (req: Request) => ipKeyGenerator(req.ip ?? '');
@@ -23,6 +23,6 @@ export const throttle = (
     keyGenerator: key,
     legacyHeaders: false,
     standardHeaders: true,
-    handler: (_req, _res, next) => next(new Refusal('too_many_requests')),
+    handler: (_req, _res, next) => next(new ApiError('too_many_requests')),
     ...options,
   });

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { codeInput, emailInput, preferencesInput, profileInput } from '@tanawub/shared/accounts';
 import type { Context } from '../context';
-import { accountOf, callerOf, getBearerToken } from '../middleware/caller';
+import { requireAccount, requireCaller, getBearerToken } from '../middleware/caller';
 import { byAccount, throttle } from '../middleware/rate-limits';
 import { confirmAddress, correctAddress, resendCode } from '../services/accounts/address';
 import { deleteAccount, hasDeletedAccount } from '../services/accounts/deletion';
@@ -13,34 +13,34 @@ export function createAccountRouter(context: Context): Router {
   const codeMailLimiter = throttle(5, byAccount);
 
   router.post('/auth/confirm', async (req, res) => {
-    res.json(await confirmAddress(context, accountOf(req), codeInput.parse(req.body).code));
+    res.json(await confirmAddress(context, requireAccount(req), codeInput.parse(req.body).code));
   });
 
   router.post('/auth/resend', codeMailLimiter, async (req, res) => {
-    await resendCode(context, accountOf(req));
+    await resendCode(context, requireAccount(req));
     res.status(204).end();
   });
 
   router.get('/account', (req, res) => {
-    res.json(accountOf(req));
+    res.json(requireAccount(req));
   });
 
   router.patch('/account', async (req, res) => {
-    res.json(await savePreferences(context, accountOf(req), preferencesInput.parse(req.body)));
+    res.json(await savePreferences(context, requireAccount(req), preferencesInput.parse(req.body)));
   });
 
   router.put('/account/email', codeMailLimiter, async (req, res) => {
-    res.json(await correctAddress(context, accountOf(req), emailInput.parse(req.body).email));
+    res.json(await correctAddress(context, requireAccount(req), emailInput.parse(req.body).email));
   });
 
   router.put('/account/profile', async (req, res) => {
-    res.json(await saveProfile(context, accountOf(req), profileInput.parse(req.body)));
+    res.json(await saveProfile(context, requireAccount(req), profileInput.parse(req.body)));
   });
 
   router.delete('/account', async (req, res) => {
     const token = getBearerToken(req);
     const isRetry = token !== undefined && (await hasDeletedAccount(context, token));
-    if (!isRetry) await deleteAccount(context, callerOf(req));
+    if (!isRetry) await deleteAccount(context, requireCaller(req));
     res.status(204).end();
   });
 

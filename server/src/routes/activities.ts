@@ -2,8 +2,8 @@ import { Router } from 'express';
 import { activityInput } from '@tanawub/shared/activities';
 import { pageFilter } from '@tanawub/shared/paging';
 import type { Context } from '../context';
-import { memberOf, officerOf, only, readerOf } from '../middleware/caller';
-import { idOf } from '../middleware/input';
+import { requireMember, requireOfficer, createGuard, getViewer } from '../middleware/caller';
+import { requireId } from '../middleware/input';
 import { editActivity, publishActivity, removeActivity } from '../services/activities/publish';
 import { getActivity, listActivities, listAllActivities } from '../services/activities/read';
 import { listRegistrations, setRegistered } from '../services/activities/seats';
@@ -13,47 +13,49 @@ export function activityRoutes(context: Context): Router {
   const edit = activityInput.omit({ id: true });
 
   router.get('/activities', async (req, res) => {
-    res.json({ activities: await listActivities(context, readerOf(req)) });
+    res.json({ activities: await listActivities(context, getViewer(req)) });
   });
 
   router.get('/activities/all', async (req, res) => {
     res.json({
       activities: await listAllActivities(
         context,
-        officerOf(req),
+        requireOfficer(req),
         pageFilter.parse(req.query).offset,
       ),
     });
   });
 
   router.get('/activities/:id', async (req, res) => {
-    res.json(await getActivity(context, readerOf(req), idOf(req)));
+    res.json(await getActivity(context, getViewer(req), requireId(req)));
   });
 
   router.post('/activities/:id/register', async (req, res) => {
-    res.json(await setRegistered(context, memberOf(req), idOf(req), true));
+    res.json(await setRegistered(context, requireMember(req), requireId(req), true));
   });
 
   router.delete('/activities/:id/register', async (req, res) => {
-    res.json(await setRegistered(context, memberOf(req), idOf(req), false));
+    res.json(await setRegistered(context, requireMember(req), requireId(req), false));
   });
 
-  router.get('/activities/:id/registrations', only(officerOf), async (req, res) => {
-    res.json({ registrations: await listRegistrations(context, idOf(req)) });
+  router.get('/activities/:id/registrations', createGuard(requireOfficer), async (req, res) => {
+    res.json({ registrations: await listRegistrations(context, requireId(req)) });
   });
 
   router.post('/activities', async (req, res) => {
     res
       .status(201)
-      .json(await publishActivity(context, officerOf(req), activityInput.parse(req.body)));
+      .json(await publishActivity(context, requireOfficer(req), activityInput.parse(req.body)));
   });
 
   router.put('/activities/:id', async (req, res) => {
-    res.json(await editActivity(context, officerOf(req), idOf(req), edit.parse(req.body)));
+    res.json(
+      await editActivity(context, requireOfficer(req), requireId(req), edit.parse(req.body)),
+    );
   });
 
-  router.delete('/activities/:id', only(officerOf), async (req, res) => {
-    await removeActivity(context, idOf(req));
+  router.delete('/activities/:id', createGuard(requireOfficer), async (req, res) => {
+    await removeActivity(context, requireId(req));
     res.status(204).end();
   });
 

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { associationInput } from '@tanawub/shared/association';
 import type { Context } from '../context';
-import { officerOf, only } from '../middleware/caller';
+import { requireOfficer, createGuard } from '../middleware/caller';
 import { readAssociation, saveAssociation } from '../services/association';
 
 export function associationRoutes(context: Context): Router {
@@ -11,7 +11,7 @@ export function associationRoutes(context: Context): Router {
     res.json(await readAssociation(context));
   });
 
-  router.put('/association', only(officerOf), async (req, res) => {
+  router.put('/association', createGuard(requireOfficer), async (req, res) => {
     res.json(await saveAssociation(context, associationInput.parse(req.body)));
   });
 

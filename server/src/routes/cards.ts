@@ -1,8 +1,8 @@
 import { Router } from 'express';
 import { cardFilter, cardInput, reasonInput, scanInput } from '@tanawub/shared/cards';
 import type { Context } from '../context';
-import { memberOf, officerOf, only } from '../middleware/caller';
-import { idOf } from '../middleware/input';
+import { requireMember, requireOfficer, createGuard } from '../middleware/caller';
+import { requireId } from '../middleware/input';
 import { approveCard, rejectCard, revokeCard } from '../services/cards/decide';
 import { latestCardOf, listCards, secretOf } from '../services/cards/read';
 import { requestCard } from '../services/cards/request';
@@ -12,36 +12,36 @@ export function cardRoutes(context: Context): Router {
   const router = Router();
 
   router.get('/cards/mine', async (req, res) => {
-    res.json({ card: await latestCardOf(context, memberOf(req)) });
+    res.json({ card: await latestCardOf(context, requireMember(req)) });
   });
 
   router.get('/cards/:id/secret', async (req, res) => {
-    res.json(await secretOf(context, memberOf(req), idOf(req)));
+    res.json(await secretOf(context, requireMember(req), requireId(req)));
   });
 
   router.post('/cards', async (req, res) => {
-    res.status(201).json(await requestCard(context, memberOf(req), cardInput.parse(req.body)));
+    res.status(201).json(await requestCard(context, requireMember(req), cardInput.parse(req.body)));
   });
 
-  router.get('/cards', only(officerOf), async (req, res) => {
+  router.get('/cards', createGuard(requireOfficer), async (req, res) => {
     res.json({ cards: await listCards(context, cardFilter.parse(req.query)) });
   });
 
-  router.post('/cards/verify', only(officerOf), async (req, res) => {
+  router.post('/cards/verify', createGuard(requireOfficer), async (req, res) => {
     res.json(await verifyCard(context, scanInput.parse(req.body).payload));
   });
 
   router.post('/cards/:id/approve', async (req, res) => {
-    res.json(await approveCard(context, officerOf(req), idOf(req)));
+    res.json(await approveCard(context, requireOfficer(req), requireId(req)));
   });
 
-  router.post('/cards/:id/reject', only(officerOf), async (req, res) => {
-    res.json(await rejectCard(context, idOf(req), reasonInput.parse(req.body).reason));
+  router.post('/cards/:id/reject', createGuard(requireOfficer), async (req, res) => {
+    res.json(await rejectCard(context, requireId(req), reasonInput.parse(req.body).reason));
   });
 
-  router.post('/cards/:id/revoke', only(officerOf), async (req, res) => {
+  router.post('/cards/:id/revoke', createGuard(requireOfficer), async (req, res) => {
     res.json(
-      await revokeCard(context, idOf(req), reasonInput.partial().parse(req.body ?? {}).reason),
+      await revokeCard(context, requireId(req), reasonInput.partial().parse(req.body ?? {}).reason),
     );
   });
 

@@ -2,8 +2,8 @@ import { Router } from 'express';
 import { documentInput } from '@tanawub/shared/documents';
 import { pageFilter } from '@tanawub/shared/paging';
 import type { Context } from '../context';
-import { accountOf, memberOf, officerOf, only } from '../middleware/caller';
-import { idOf } from '../middleware/input';
+import { requireAccount, requireMember, requireOfficer, createGuard } from '../middleware/caller';
+import { requireId } from '../middleware/input';
 import {
   editDocument,
   getDocument,
@@ -17,27 +17,27 @@ export function documentRoutes(context: Context): Router {
   const router = Router();
 
   router.get('/documents', async (req, res) => {
-    res.json({ documents: await listDocuments(context, memberOf(req)) });
+    res.json({ documents: await listDocuments(context, requireMember(req)) });
   });
 
-  router.get('/documents/all', only(officerOf), async (req, res) => {
+  router.get('/documents/all', createGuard(requireOfficer), async (req, res) => {
     res.json({ documents: await listAllDocuments(context, pageFilter.parse(req.query).offset) });
   });
 
   router.get('/documents/:id', async (req, res) => {
-    res.json(await getDocument(context, accountOf(req), idOf(req)));
+    res.json(await getDocument(context, requireAccount(req), requireId(req)));
   });
 
-  router.post('/documents', only(officerOf), async (req, res) => {
+  router.post('/documents', createGuard(requireOfficer), async (req, res) => {
     res.status(201).json(await publishDocument(context, documentInput.parse(req.body)));
   });
 
-  router.put('/documents/:id', only(officerOf), async (req, res) => {
-    res.json(await editDocument(context, idOf(req), documentInput.parse(req.body)));
+  router.put('/documents/:id', createGuard(requireOfficer), async (req, res) => {
+    res.json(await editDocument(context, requireId(req), documentInput.parse(req.body)));
   });
 
-  router.delete('/documents/:id', only(officerOf), async (req, res) => {
-    await removeDocument(context, idOf(req));
+  router.delete('/documents/:id', createGuard(requireOfficer), async (req, res) => {
+    await removeDocument(context, requireId(req));
     res.status(204).end();
   });
 

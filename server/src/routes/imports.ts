@@ -6,8 +6,8 @@ import {
   type ImportDraft,
 } from '@tanawub/shared/imports';
 import type { Context } from '../context';
-import { officerOf, only } from '../middleware/caller';
-import { acceptFile, fileOf, parseJsonBody } from '../middleware/input';
+import { requireOfficer, createGuard } from '../middleware/caller';
+import { acceptFile, requireFile, parseJsonBody } from '../middleware/input';
 import { applyImport, listImports } from '../services/imports/apply';
 import { previewImport } from '../services/imports/plan';
 import { readRosterFile } from '../services/imports/read-file';
@@ -15,7 +15,7 @@ import { readRosterFile } from '../services/imports/read-file';
 /** The first preview sends the file. Later ones send its rows back, with the officer's choices. */
 function parseImportDraft(req: Request): ImportDraft {
   if (req.is('json')) return importDraft.parse(req.body);
-  const { originalname, buffer } = fileOf(req);
+  const { originalname, buffer } = requireFile(req);
   return importDraft.parse({
     fileName: originalname,
     ...req.body,
@@ -28,16 +28,18 @@ export function createImportRouter(context: Context): Router {
   const file = acceptFile(IMPORT_MAX_BYTES, 'file_too_large');
   const rows = parseJsonBody(4 * IMPORT_MAX_BYTES);
 
-  router.get('/imports', only(officerOf), async (_req, res) => {
+  router.get('/imports', createGuard(requireOfficer), async (_req, res) => {
     res.json({ imports: await listImports(context) });
   });
 
-  router.post('/imports/preview', only(officerOf), file, rows, async (req, res) => {
+  router.post('/imports/preview', createGuard(requireOfficer), file, rows, async (req, res) => {
     res.json(await previewImport(context, parseImportDraft(req)));
   });
 
-  router.post('/imports', only(officerOf), rows, async (req, res) => {
-    res.status(201).json(await applyImport(context, officerOf(req), importInput.parse(req.body)));
+  router.post('/imports', createGuard(requireOfficer), rows, async (req, res) => {
+    res
+      .status(201)
+      .json(await applyImport(context, requireOfficer(req), importInput.parse(req.body)));
   });
 
   return router;

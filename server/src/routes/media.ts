@@ -7,8 +7,8 @@ import {
   mediaInput,
 } from '@tanawub/shared/media';
 import type { Context } from '../context';
-import { accountOf, memberOf } from '../middleware/caller';
-import { acceptFile, fileOf, idOf } from '../middleware/input';
+import { requireAccount, requireMember } from '../middleware/caller';
+import { acceptFile, requireFile, requireId } from '../middleware/input';
 import { byAccount, throttle } from '../middleware/rate-limits';
 import { findReadableFile } from '../services/media/access';
 import { storeMedia } from '../services/media/store';
@@ -17,8 +17,8 @@ const anyFile = acceptFile(DOCUMENT_MAX_BYTES, 'document_too_large');
 const photo = acceptFile(IMAGE_MAX_BYTES, 'image_too_large');
 
 const upload: RequestHandler = (req, res, next) => {
-  if (isOfficer(accountOf(req))) return anyFile(req, res, next);
-  memberOf(req);
+  if (isOfficer(requireAccount(req))) return anyFile(req, res, next);
+  requireMember(req);
   return photo(req, res, next);
 };
 
@@ -27,15 +27,15 @@ export function mediaRoutes(context: Context): Router {
   const photos = throttle(20, byAccount, { skip: (req) => isOfficer(req.caller?.user) });
 
   router.post('/media', photos, upload, async (req, res) => {
-    const { buffer } = fileOf(req);
+    const { buffer } = requireFile(req);
     res
       .status(201)
-      .json(await storeMedia(context, accountOf(req), mediaInput.parse(req.body), buffer));
+      .json(await storeMedia(context, requireAccount(req), mediaInput.parse(req.body), buffer));
   });
 
   router.get('/media/:id', async (req, res) => {
     const { size } = mediaFilter.parse(req.query);
-    const { name, mime } = await findReadableFile(context, req.caller?.user, idOf(req), size);
+    const { name, mime } = await findReadableFile(context, req.caller?.user, requireId(req), size);
     const headers = {
       'Content-Type': mime,
       'Cross-Origin-Resource-Policy': 'cross-origin',

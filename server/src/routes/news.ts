@@ -1,8 +1,8 @@
 import { Router } from 'express';
 import { newsFilter, newsInput } from '@tanawub/shared/news';
 import type { Context } from '../context';
-import { officerOf, only } from '../middleware/caller';
-import { idOf } from '../middleware/input';
+import { requireOfficer, createGuard } from '../middleware/caller';
+import { requireId } from '../middleware/input';
 import { editNews, getNews, listNews, publishNews, removeNews } from '../services/news';
 
 export function newsRoutes(context: Context): Router {
@@ -13,19 +13,19 @@ export function newsRoutes(context: Context): Router {
   });
 
   router.get('/news/:id', async (req, res) => {
-    res.json(await getNews(context, idOf(req)));
+    res.json(await getNews(context, requireId(req)));
   });
 
-  router.post('/news', only(officerOf), async (req, res) => {
+  router.post('/news', createGuard(requireOfficer), async (req, res) => {
     res.status(201).json(await publishNews(context, newsInput.parse(req.body)));
   });
 
-  router.put('/news/:id', only(officerOf), async (req, res) => {
-    res.json(await editNews(context, idOf(req), newsInput.parse(req.body)));
+  router.put('/news/:id', createGuard(requireOfficer), async (req, res) => {
+    res.json(await editNews(context, requireId(req), newsInput.parse(req.body)));
   });
 
-  router.delete('/news/:id', only(officerOf), async (req, res) => {
-    await removeNews(context, idOf(req));
+  router.delete('/news/:id', createGuard(requireOfficer), async (req, res) => {
+    await removeNews(context, requireId(req));
     res.status(204).end();
   });
 

@@ -6,8 +6,8 @@ import {
   linkInput,
 } from '@tanawub/shared/register';
 import type { Context } from '../context';
-import { officerOf, only } from '../middleware/caller';
-import { idOf } from '../middleware/input';
+import { requireOfficer, createGuard } from '../middleware/caller';
+import { requireId } from '../middleware/input';
 import { applyAccountAction } from '../services/members/account-actions';
 import { listApplicants, suggestMembers } from '../services/members/applicants';
 import { listOfficers } from '../services/members/officers';
@@ -18,34 +18,34 @@ import { linkAccount, linkAccounts } from '../services/members/verification';
 export function createUserRouter(context: Context): Router {
   const router = Router();
 
-  router.get('/review-counts', only(officerOf), async (_req, res) => {
+  router.get('/review-counts', createGuard(requireOfficer), async (_req, res) => {
     res.json(await getReviewCounts(context));
   });
 
-  router.get('/users/applicants', only(officerOf), async (req, res) => {
+  router.get('/users/applicants', createGuard(requireOfficer), async (req, res) => {
     res.json({ users: await listApplicants(context, applicantFilter.parse(req.query)) });
   });
 
-  router.get('/users/officers', only(officerOf), async (_req, res) => {
+  router.get('/users/officers', createGuard(requireOfficer), async (_req, res) => {
     res.json({ users: await listOfficers(context) });
   });
 
-  router.get('/users/:id/suggestions', only(officerOf), async (req, res) => {
-    res.json({ members: await suggestMembers(context, idOf(req)) });
+  router.get('/users/:id/suggestions', createGuard(requireOfficer), async (req, res) => {
+    res.json({ members: await suggestMembers(context, requireId(req)) });
   });
 
-  router.post('/users/link', only(officerOf), async (req, res) => {
+  router.post('/users/link', createGuard(requireOfficer), async (req, res) => {
     await linkAccounts(context, batchLinkInput.parse(req.body).links);
     res.status(204).end();
   });
 
-  router.post('/users/:id/link', only(officerOf), async (req, res) => {
-    res.json(await linkAccount(context, idOf(req), linkInput.parse(req.body)));
+  router.post('/users/:id/link', createGuard(requireOfficer), async (req, res) => {
+    res.json(await linkAccount(context, requireId(req), linkInput.parse(req.body)));
   });
 
   for (const action of accountActions) {
-    router.post(`/users/:id/${action}`, only(officerOf), async (req, res) => {
-      res.json(await applyAccountAction(context, idOf(req), action));
+    router.post(`/users/:id/${action}`, createGuard(requireOfficer), async (req, res) => {
+      res.json(await applyAccountAction(context, requireId(req), action));
     });
   }
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { arrayContains, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import { isActiveMember, isOfficer, type ActiveMember, type User } from '@tanawub/shared/accounts';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { DocumentInput, GroupDocument } from '@tanawub/shared/documents';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
-import { Refusal } from '@tanawub/shared/refusals';
 import type { Context } from '../context';
-import { among, one } from '../db/rows';
+import { matchAny, getFirstOrThrow } from '../db/rows';
 import { documents } from '../db/schema/documents';
 import { media } from '../db/schema/media';
 import { groups } from '../db/schema/members';
@@ -23,7 +23,7 @@ const selectDocuments = ({ db }: Context) =>
     .innerJoin(media, eq(media.key, documents.fileKey));
 
 const withId = async (context: Context, id: string): Promise<GroupDocument> =>
-  one(await selectDocuments(context).where(eq(documents.id, id)));
+  getFirstOrThrow(await selectDocuments(context).where(eq(documents.id, id)));
 
 export const sharedWith = ({ groupId }: ActiveMember) =>
   arrayContains(documents.groupIds, [groupId]);
@@ -51,14 +51,16 @@ export async function getDocument(
   id: string,
 ): Promise<GroupDocument> {
   if (isOfficer(reader)) return withId(context, id);
-  if (!isActiveMember(reader)) throw new Refusal('members_only');
-  return one((await listDocuments(context, reader)).filter((document) => document.id === id));
+  if (!isActiveMember(reader)) throw new ApiError('members_only');
+  return getFirstOrThrow(
+    (await listDocuments(context, reader)).filter((document) => document.id === id),
+  );
 }
 
 async function checked({ db, clock }: Context, input: DocumentInput) {
   const groupIds = [...new Set(input.groupIds)];
-  if ((await db.$count(groups, among(groups.id, groupIds))) < groupIds.length)
-    throw new Refusal('unknown_group');
+  if ((await db.$count(groups, matchAny(groups.id, groupIds))) < groupIds.length)
+    throw new ApiError('unknown_group');
   await requireMedia(db, [input.fileKey], 'document');
   return { ...input, groupIds, updatedAt: clock().toISOString() };
 }

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { desc, eq } from 'drizzle-orm';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { NewsFilter, NewsInput, NewsItem } from '@tanawub/shared/news';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
-import { Refusal } from '@tanawub/shared/refusals';
 import type { Context } from '../context';
-import { one } from '../db/rows';
+import { getFirstOrThrow } from '../db/rows';
 import { news } from '../db/schema/news';
 import { requireMedia } from './media/store';
 
@@ -19,11 +19,11 @@ export function listNews({ db }: Context, { kind, offset }: NewsFilter): Promise
 }
 
 export async function getNews({ db }: Context, id: string): Promise<NewsItem> {
-  return one(await db.select().from(news).where(eq(news.id, id)));
+  return getFirstOrThrow(await db.select().from(news).where(eq(news.id, id)));
 }
 
 async function checkImages({ db }: Context, { kind, imageKeys }: NewsInput) {
-  if (kind === 'gallery' && imageKeys.length === 0) throw new Refusal('gallery_empty');
+  if (kind === 'gallery' && imageKeys.length === 0) throw new ApiError('gallery_empty');
   await requireMedia(db, imageKeys, 'image');
 }
 
@@ -38,7 +38,7 @@ export async function publishNews(context: Context, { id = randomUUID(), ...inpu
 
 export async function editNews(context: Context, id: string, input: NewsInput): Promise<NewsItem> {
   await checkImages(context, input);
-  return one(
+  return getFirstOrThrow(
     await context.db
       .update(news)
       .set({ ...input, id })

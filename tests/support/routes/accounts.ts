@@ -24,16 +24,16 @@ export const accountRoutes = [
   [
     'POST /auth/apple',
     'public',
-    async ({ world }) => ({
-      body: await createAppleRequest(world, { sub: randomUUID(), email: createEmail() }),
+    async ({ testServer }) => ({
+      body: await createAppleRequest(testServer, { sub: randomUUID(), email: createEmail() }),
     }),
   ],
   ['POST /auth/forgot', 'public', ({ pending }) => ({ body: { email: pending.email } })],
   [
     'POST /auth/reset',
     'public',
-    async ({ world, pending }) => {
-      const code = await issueCode(world.context, pending, 'reset');
+    async ({ testServer, pending }) => {
+      const code = await issueCode(testServer.context, pending, 'reset');
       return { body: { email: pending.email, code, password: 'a new password' } };
     },
   ],
@@ -41,8 +41,8 @@ export const accountRoutes = [
   [
     'POST /auth/confirm',
     'account',
-    async ({ world, pending }) => ({
-      body: { code: await issueCode(world.context, pending, 'confirm') },
+    async ({ testServer, pending }) => ({
+      body: { code: await issueCode(testServer.context, pending, 'confirm') },
     }),
   ],
   ['POST /auth/resend', 'account'],

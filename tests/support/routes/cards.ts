@@ -32,9 +32,9 @@ export const cardRoutes = [
   [
     'POST /cards/verify',
     'officer',
-    async ({ world, member, officer }) => {
+    async ({ testServer, member, officer }) => {
       const card = await issueCard(member, officer);
-      return { body: { payload: await card.payloadAt(world.context.clock()) } };
+      return { body: { payload: await card.payloadAt(testServer.context.clock()) } };
     },
   ],
   ['POST /cards/:id/approve', 'officer', async ({ member }) => ({ id: await requestCard(member) })],

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { clientFor } from '../world';
+import { clientFor } from '../test-server';
 
 export const actorNames = ['guest', 'pending', 'suspended', 'member', 'otherMember', 'officer'];
 
@@ -18,17 +18,17 @@ export const actorsByAccess = {
 export const createEmail = () => `${randomUUID()}@example.org`;
 
 /** Creates one actor of each kind, and a colleague of `member`, in `existingGroup` or a new one. */
-export async function createRouteFixture(world, existingGroup?) {
-  const group = existingGroup ?? (await world.group());
+export async function createRouteFixture(testServer, existingGroup?) {
+  const group = existingGroup ?? (await testServer.group());
   return {
-    world,
+    testServer,
     group,
-    pending: await world.account({ emailConfirmed: false }),
-    suspended: await world.member(group, 'Sami Suspended', { status: 'suspended' }),
-    member: await world.member(group, 'Amina Benali'),
-    colleague: await world.member(group, 'Bilal Toumi'),
-    otherMember: await world.member(await world.group('Group B'), 'Omar Tazi'),
-    officer: await world.officer(),
+    pending: await testServer.account({ emailConfirmed: false }),
+    suspended: await testServer.member(group, 'Sami Suspended', { status: 'suspended' }),
+    member: await testServer.member(group, 'Amina Benali'),
+    colleague: await testServer.member(group, 'Bilal Toumi'),
+    otherMember: await testServer.member(await testServer.group('Group B'), 'Omar Tazi'),
+    officer: await testServer.officer(),
   };
 }
 

@@ -15,17 +15,19 @@ const createMemberBody = (group) => ({
   memberNumber: randomUUID(),
 });
 
-async function createLink({ world, group }) {
+async function createLink({ testServer, group }) {
   return {
-    userId: (await world.account()).id,
-    memberId: (await world.record(group, 'Sonia Karoui')).id,
+    userId: (await testServer.account()).id,
+    memberId: (await testServer.record(group, 'Sonia Karoui')).id,
   };
 }
 
 /** Returns a `prepare` function that targets a new linked account with `fields`. */
 const targetNewMember =
   (fields?) =>
-  async ({ world, group }) => ({ id: (await world.member(group, 'Nada Brahimi', fields)).id });
+  async ({ testServer, group }) => ({
+    id: (await testServer.member(group, 'Nada Brahimi', fields)).id,
+  });
 
 export const registerRoutes = [
   ['GET /groups', 'account'],
@@ -43,8 +45,8 @@ export const registerRoutes = [
   [
     'POST /members/move',
     'officer',
-    async ({ world, group, otherMember }) => {
-      const record = await world.record(group, 'Fares Ayari');
+    async ({ testServer, group, otherMember }) => {
+      const record = await testServer.record(group, 'Fares Ayari');
       return { body: { memberIds: [record.id], groupId: otherMember.groupId } };
     },
   ],
@@ -62,12 +64,16 @@ export const registerRoutes = [
   [
     'POST /users/:id/link',
     'officer',
-    async ({ world, group }) => ({
-      id: (await world.account()).id,
+    async ({ testServer, group }) => ({
+      id: (await testServer.account()).id,
       body: { member: createMemberBody(group) },
     }),
   ],
-  ['POST /users/:id/refuse', 'officer', async ({ world }) => ({ id: (await world.account()).id })],
+  [
+    'POST /users/:id/refuse',
+    'officer',
+    async ({ testServer }) => ({ id: (await testServer.account()).id }),
+  ],
   ['POST /users/:id/unlink', 'officer', targetNewMember()],
   ['POST /users/:id/suspend', 'officer', targetNewMember()],
   ['POST /users/:id/restore', 'officer', targetNewMember({ status: 'suspended' })],

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { monthOf, plusDays } from '@tanawub/shared/time';
+import { getMonth, plusDays } from '@tanawub/shared/time';
 import { askSwap } from '../builders';
 import { csv, importerFor } from '../imports';
 
-// Later than the clock of a test world, and than the real clock of a release server.
+// Later than the clock of a test test server, and than the real clock of a release server.
 const FUTURE_DATE = '2045-03-14';
 let rosterFileCount = 0;
 
@@ -13,11 +13,11 @@ function createRosterFile() {
   return Buffer.from(csv(`${date},08:00,20:00,Emergency,Unknown Name`));
 }
 
-const createShift = (world, assignee) => world.shift(assignee, FUTURE_DATE);
+const createShift = (testServer, assignee) => testServer.shift(assignee, FUTURE_DATE);
 
-async function createSwap(world, requester, recipient) {
-  const offeredShift = await createShift(world, requester);
-  const returnShift = await createShift(world, recipient);
+async function createSwap(testServer, requester, recipient) {
+  const offeredShift = await createShift(testServer, requester);
+  const returnShift = await createShift(testServer, recipient);
   const { body } = await askSwap(requester, offeredShift, recipient, returnShift).expect(201);
   return { id: body.id };
 }
@@ -35,8 +35,8 @@ export const rosterRoutes = [
   [
     'GET /shifts',
     'ownerOrOfficer',
-    ({ world, group }) => ({
-      query: { groupId: group.id, month: monthOf(world.context.clock().toISOString()) },
+    ({ testServer, group }) => ({
+      query: { groupId: group.id, month: getMonth(testServer.context.clock().toISOString()) },
     }),
   ],
   ['GET /shifts/mine', 'member'],
@@ -58,22 +58,22 @@ export const rosterRoutes = [
   [
     'PATCH /shifts/:id',
     'officer',
-    async ({ world, member }) => ({
-      id: (await createShift(world, member)).id,
+    async ({ testServer, member }) => ({
+      id: (await createShift(testServer, member)).id,
       body: { location: 'Ward 2', version: 1 },
     }),
   ],
   [
     'DELETE /shifts/:id',
     'officer',
-    async ({ world, member }) => ({ id: (await createShift(world, member)).id }),
+    async ({ testServer, member }) => ({ id: (await createShift(testServer, member)).id }),
   ],
   ['GET /notes', 'member'],
   [
     'PUT /shifts/:id/note',
     'owner',
-    async ({ world, member }) => ({
-      id: (await createShift(world, member)).id,
+    async ({ testServer, member }) => ({
+      id: (await createShift(testServer, member)).id,
       body: { text: 'Bring the badge', baseVersion: 0 },
     }),
   ],
@@ -81,11 +81,11 @@ export const rosterRoutes = [
   [
     'POST /swaps',
     'owner',
-    async ({ world, member, colleague }) => ({
+    async ({ testServer, member, colleague }) => ({
       body: {
         id: randomUUID(),
         toUserId: colleague.id,
-        fromShiftId: (await createShift(world, member)).id,
+        fromShiftId: (await createShift(testServer, member)).id,
         message: 'Thank you',
       },
     }),
@@ -93,17 +93,17 @@ export const rosterRoutes = [
   [
     'POST /swaps/:id/accept',
     'owner',
-    ({ world, member, colleague }) => createSwap(world, colleague, member),
+    ({ testServer, member, colleague }) => createSwap(testServer, colleague, member),
   ],
   [
     'POST /swaps/:id/decline',
     'owner',
-    ({ world, member, colleague }) => createSwap(world, colleague, member),
+    ({ testServer, member, colleague }) => createSwap(testServer, colleague, member),
   ],
   [
     'POST /swaps/:id/cancel',
     'owner',
-    ({ world, member, colleague }) => createSwap(world, member, colleague),
+    ({ testServer, member, colleague }) => createSwap(testServer, member, colleague),
   ],
   ['GET /imports', 'officer'],
   [

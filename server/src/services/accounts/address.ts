@@ -1,16 +1,16 @@
 import { and, eq, ne, not } from 'drizzle-orm';
 import type { User } from '@tanawub/shared/accounts';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { Context } from '../../context';
 import type { Executor, Transaction } from '../../db/connection';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { codeMail, spendCode } from './codes';
 import { getUser } from './users';
 
 export async function refuseIfTaken(executor: Executor, email: string): Promise<void> {
   const owners = await executor.$count(users, and(eq(users.email, email), users.emailConfirmed));
-  if (owners > 0) throw new Refusal('email_taken');
+  if (owners > 0) throw new ApiError('email_taken');
 }
 
 /** Confirms `email` for the account `id`, and deletes the other unconfirmed accounts that have it. */
@@ -25,7 +25,7 @@ export async function markEmailConfirmed(
     .set({ emailConfirmed: true })
     .where(and(hasEmail, eq(users.id, id)))
     .returning();
-  one(confirmedRows, 'wrong_code');
+  getFirstOrThrow(confirmedRows, 'wrong_code');
 }
 
 /**
@@ -42,7 +42,7 @@ export async function findOrCreateConfirmedAccount(
     .where(and(eq(users.email, values.email), users.emailConfirmed));
   if (existingAccount) return existingAccount.id;
 
-  const newAccount = one(await tx.insert(users).values(values).returning());
+  const newAccount = getFirstOrThrow(await tx.insert(users).values(values).returning());
   await markEmailConfirmed(tx, newAccount);
   return newAccount.id;
 }
@@ -56,7 +56,7 @@ export async function confirmAddress(context: Context, user: User, code: string)
 }
 
 export async function resendCode({ db }: Context, user: User): Promise<void> {
-  if (user.emailConfirmed) throw new Refusal('email_already_confirmed');
+  if (user.emailConfirmed) throw new ApiError('email_already_confirmed');
   await codeMail.queue(db, [{ userId: user.id, purpose: 'confirm' }]);
 }
 
@@ -65,7 +65,7 @@ export async function correctAddress({ db }: Context, user: User, email: string)
   return db.transaction(async (tx) => {
     const unconfirmed = and(eq(users.id, user.id), not(users.emailConfirmed));
     const corrected = await tx.update(users).set({ email }).where(unconfirmed).returning();
-    one(corrected, 'email_already_confirmed');
+    getFirstOrThrow(corrected, 'email_already_confirmed');
     await refuseIfTaken(tx, email);
     await codeMail.queue(tx, [{ userId: user.id, purpose: 'confirm' }]);
     return getUser(tx, user.id);

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { AppleSignInInput, Session } from '@tanawub/shared/accounts';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { AppleIdentity } from '../../config/apple';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/connection';
@@ -15,22 +15,22 @@ async function resolveAccountByEmail(
   { fullName, locale }: AppleSignInInput,
   createdAt: string,
 ): Promise<string> {
-  if (!email) throw new Refusal('apple_email_missing');
+  if (!email) throw new ApiError('apple_email_missing');
   return findOrCreateConfirmedAccount(tx, { email, fullName, locale, createdAt });
 }
 
 export async function signInWithApple(context: Context, input: AppleSignInInput): Promise<Session> {
   const { apple, db, clock } = context;
-  if (!apple) throw new Refusal('apple_disabled');
+  if (!apple) throw new ApiError('apple_disabled');
 
   const identity = await apple.verifyIdentityToken(input.identityToken, input.nonce);
-  if (!identity) throw new Refusal('apple_token_invalid');
+  if (!identity) throw new ApiError('apple_token_invalid');
 
   const refreshToken = await apple.exchangeAuthorizationCode(input.authorizationCode);
   const [account] = await db.select().from(users).where(eq(users.appleSubject, identity.subject));
   if (!refreshToken) {
     // A retried request carries a used code. Its first attempt has stored the refresh token.
-    if (!account) throw new Refusal('apple_token_invalid');
+    if (!account) throw new ApiError('apple_token_invalid');
     return openSession(context, account.id);
   }
 

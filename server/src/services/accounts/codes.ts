@@ -5,7 +5,7 @@ import { MINUTE } from '@tanawub/shared/time';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { defineMailKind } from '../../db/queue';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { emailCodes } from '../../db/schema/accounts';
 import type { CodePurpose } from '../../mail/code-letter';
 import { digest } from '../digest';
@@ -46,11 +46,14 @@ export async function spendCode(
     .set({ tries: sql`${emailCodes.tries} + 1` })
     .where(and(theirs, live))
     .returning();
-  one(counted, 'wrong_code');
+  getFirstOrThrow(counted, 'wrong_code');
 
   await db.transaction(async (tx) => {
     const right = eq(emailCodes.codeHash, hashOf(user, code));
-    one(await tx.delete(emailCodes).where(and(theirs, right)).returning(), 'wrong_code');
+    getFirstOrThrow(
+      await tx.delete(emailCodes).where(and(theirs, right)).returning(),
+      'wrong_code',
+    );
     await work(tx);
   });
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { desc, eq } from 'drizzle-orm';
 import type { PasswordResetInput, Session } from '@tanawub/shared/accounts';
-import { isRefusal } from '@tanawub/shared/refusals';
+import { isApiError } from '@tanawub/shared/api-errors';
 import type { Context } from '../../context';
 import { sessions, users } from '../../db/schema/accounts';
 import { markEmailConfirmed } from './address';
@@ -41,7 +41,8 @@ export async function resetPassword(context: Context, input: PasswordResetInput)
   } catch (error) {
     // A retried request carries a used code, and its password is already the current one.
     const isRetry =
-      isRefusal(error, 'wrong_code') && (await findAccountIdByPassword(context, input)) === user.id;
+      isApiError(error, 'wrong_code') &&
+      (await findAccountIdByPassword(context, input)) === user.id;
     if (!isRetry) throw error;
   }
   return openSession(context, user.id);

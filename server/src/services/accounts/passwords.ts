@@ -1,9 +1,9 @@
 import { hash, verify } from '@node-rs/argon2';
 import { desc, eq } from 'drizzle-orm';
 import type { Session, SignInInput, SignUpInput } from '@tanawub/shared/accounts';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { Context } from '../../context';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { refuseIfTaken } from './address';
 import { codeMail } from './codes';
@@ -29,7 +29,7 @@ export async function findAccountIdByPassword({ db }: Context, { email, password
 
 export async function signIn(context: Context, input: SignInInput): Promise<Session> {
   const userId = await findAccountIdByPassword(context, input);
-  if (!userId) throw new Refusal('wrong_credentials');
+  if (!userId) throw new ApiError('wrong_credentials');
   return openSession(context, userId);
 }
 
@@ -45,7 +45,7 @@ export async function signUp(context: Context, input: SignUpInput): Promise<Sess
     createdAt: context.clock().toISOString(),
   };
   const userId = await context.db.transaction(async (tx) => {
-    const { id } = one(await tx.insert(users).values(account).returning());
+    const { id } = getFirstOrThrow(await tx.insert(users).values(account).returning());
     await codeMail.queue(tx, [{ userId: id, purpose: 'confirm' }]);
     return id;
   });

@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
 import type { PreferencesInput, ProfileInput, User } from '@tanawub/shared/accounts';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { Context } from '../../context';
 import { users } from '../../db/schema/accounts';
 import { getUser } from './users';
 
 export async function saveProfile({ db }: Context, user: User, profile: ProfileInput) {
-  if (user.status !== 'pending') throw new Refusal('profile_locked');
+  if (user.status !== 'pending') throw new ApiError('profile_locked');
   await db.update(users).set(profile).where(eq(users.id, user.id));
   return getUser(db, user.id);
 }

@@ -3,7 +3,7 @@ import type { User } from '@tanawub/shared/accounts';
 import type { MemberStatus } from '@tanawub/shared/members';
 import { accountSummary, type AccountSummary } from '@tanawub/shared/register';
 import type { Executor } from '../../db/connection';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { groupRevisions, groups, members } from '../../db/schema/members';
 
@@ -45,7 +45,7 @@ export async function findUser(executor: Executor, id: string): Promise<User | u
 }
 
 export async function getUser(executor: Executor, id: string): Promise<User> {
-  return one(await selectUsers(executor).where(eq(users.id, id))).user;
+  return getFirstOrThrow(await selectUsers(executor).where(eq(users.id, id))).user;
 }
 
 export async function getAccountSummary(executor: Executor, id: string): Promise<AccountSummary> {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Officer } from '@tanawub/shared/accounts';
 import type { ActivityInput } from '@tanawub/shared/activities';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { Context } from '../../context';
 import { activities } from '../../db/schema/activities';
 import { requireMedia } from '../media/store';
@@ -34,7 +34,7 @@ export async function editActivity(
   if (input.imageKey) await requireMedia(context.db, [input.imageKey], 'image');
   await context.db.transaction(async (tx) => {
     const { taken } = await lockSeats(tx, id);
-    if (input.capacity < taken) throw new Refusal('capacity_too_low', { taken });
+    if (input.capacity < taken) throw new ApiError('capacity_too_low', { taken });
     await tx.update(activities).set(input).where(eq(activities.id, id));
   });
   return getActivity(context, officer, id);

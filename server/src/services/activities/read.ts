@@ -3,7 +3,7 @@ import type { User } from '@tanawub/shared/accounts';
 import type { Activity } from '@tanawub/shared/activities';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import type { Context } from '../../context';
-import { among, one } from '../../db/rows';
+import { matchAny, getFirstOrThrow } from '../../db/rows';
 import { activities, registrations } from '../../db/schema/activities';
 
 export const visibleTo = (reader?: User) =>
@@ -18,7 +18,7 @@ function selectActivities({ db }: Context, reader?: User) {
       registeredCount: db.$count(registrations, seats),
       ownSeats: db.$count(
         registrations,
-        and(seats, among(registrations.userId, reader ? [reader.id] : [])),
+        and(seats, matchAny(registrations.userId, reader ? [reader.id] : [])),
       ),
     })
     .from(activities);
@@ -65,7 +65,7 @@ export async function getActivity(
   reader: User | undefined,
   id: string,
 ): Promise<Activity> {
-  return one(
+  return getFirstOrThrow(
     present(
       context,
       await selectActivities(context, reader).where(and(eq(activities.id, id), visibleTo(reader))),

@@ -1,10 +1,10 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { ActiveMember } from '@tanawub/shared/accounts';
 import type { Activity, Registration } from '@tanawub/shared/activities';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/connection';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { activities, registrations } from '../../db/schema/activities';
 import { members } from '../../db/schema/members';
@@ -12,7 +12,7 @@ import { getActivity } from './read';
 
 /** Holds an activity's seats still until the transaction ends. */
 export async function lockSeats(tx: Transaction, id: string) {
-  const activity = one(
+  const activity = getFirstOrThrow(
     await tx.select().from(activities).where(eq(activities.id, id)).for('no key update'),
   );
   return { ...activity, taken: await tx.$count(registrations, eq(registrations.activityId, id)) };
@@ -31,8 +31,8 @@ export async function setRegistered(
     const seated = (await tx.$count(registrations, seat)) > 0;
     if (seated === wanted) return;
     const now = context.clock();
-    if (context.zone.instantOf(date, time) <= now) throw new Refusal('activity_started');
-    if (wanted && taken >= capacity) throw new Refusal('full');
+    if (context.zone.instantOf(date, time) <= now) throw new ApiError('activity_started');
+    if (wanted && taken >= capacity) throw new ApiError('full');
 
     if (wanted)
       await tx

@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Officer } from '@tanawub/shared/accounts';
+import { ApiError } from '@tanawub/shared/api-errors';
 import { academicYearEnd, type CardStatus, type MemberCard } from '@tanawub/shared/cards';
-import { Refusal } from '@tanawub/shared/refusals';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/connection';
 import { defineMailKind } from '../../db/queue';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { cards, type CardRow } from '../../db/schema/cards';
 import type { Decision } from '../../mail/card-letter';
 import { present } from './read';
@@ -22,14 +22,16 @@ function decide(
   more?: Partial<CardRow>,
 ): Promise<MemberCard> {
   return context.db.transaction(async (tx) => {
-    const card = one(await tx.select().from(cards).where(eq(cards.id, id)).for('update'));
+    const card = getFirstOrThrow(
+      await tx.select().from(cards).where(eq(cards.id, id)).for('update'),
+    );
     if (card.status === decision.status) return present(context, card);
-    if (card.status !== from || !card.userId) throw new Refusal('card_decided');
+    if (card.status !== from || !card.userId) throw new ApiError('card_decided');
 
     await cardMail.queue(tx, [{ ...decision, userId: card.userId }]);
     return present(
       context,
-      one(
+      getFirstOrThrow(
         await tx
           .update(cards)
           .set({ ...decision, ...more })

@@ -3,7 +3,7 @@ import type { ActiveMember } from '@tanawub/shared/accounts';
 import { statusOn, type CardFilter, type HeldCard, type MemberCard } from '@tanawub/shared/cards';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import type { Context } from '../../context';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { cards, type CardRow } from '../../db/schema/cards';
 import { groups, members } from '../../db/schema/members';
@@ -54,5 +54,5 @@ export async function latestCardOf(
 
 export async function secretOf({ db }: Context, user: ActiveMember, id: string) {
   const theirs = and(eq(cards.id, id), eq(cards.userId, user.id), eq(cards.status, 'active'));
-  return one(await db.select({ secret: cards.secret }).from(cards).where(theirs));
+  return getFirstOrThrow(await db.select({ secret: cards.secret }).from(cards).where(theirs));
 }

@@ -1,9 +1,9 @@
 import { and, eq, lt } from 'drizzle-orm';
 import type { ActiveMember } from '@tanawub/shared/accounts';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { CardInput, MemberCard } from '@tanawub/shared/cards';
-import { Refusal } from '@tanawub/shared/refusals';
 import type { Context } from '../../context';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { cards } from '../../db/schema/cards';
 import { requireMedia } from '../media/store';
@@ -20,7 +20,7 @@ export async function requestCard(
   const card = await context.db.transaction(async (tx) => {
     // Makes a repeated request wait for the first, and an unlinking wait for both.
     const stillLinked = and(eq(users.id, user.id), eq(users.memberId, user.memberId));
-    one(
+    getFirstOrThrow(
       await tx.select({ id: users.id }).from(users).where(stillLinked).for('no key update'),
       'members_only',
     );
@@ -33,13 +33,13 @@ export async function requestCard(
     if (repeated?.photoKey === input.photoKey && repeated.memberNumber === input.memberNumber) {
       return repeated;
     }
-    if (repeated) throw new Refusal('already_sent');
+    if (repeated) throw new ApiError('already_sent');
 
     const [photo] = await requireMedia(tx, [input.photoKey], 'card');
-    if (photo?.uploaderId !== user.id) throw new Refusal('unknown_media');
+    if (photo?.uploaderId !== user.id) throw new ApiError('unknown_media');
     const lapsed = and(eq(cards.status, 'active'), lt(cards.validUntil, context.zone.dayOf(now)));
     await tx.update(cards).set({ status: 'expired' }).where(and(theirs, lapsed));
-    return one(
+    return getFirstOrThrow(
       await tx
         .insert(cards)
         .values({ ...input, userId: user.id, requestedAt: now.toISOString() })

@@ -1,5 +1,6 @@
 import { desc, eq } from 'drizzle-orm';
 import type { Officer } from '@tanawub/shared/accounts';
+import { ApiError } from '@tanawub/shared/api-errors';
 import { chunks } from '@tanawub/shared/collections';
 import {
   countUnresolved,
@@ -7,9 +8,8 @@ import {
   type ImportInput,
   type PreviewRow,
 } from '@tanawub/shared/imports';
-import { Refusal } from '@tanawub/shared/refusals';
 import type { Context } from '../../context';
-import { one, ROWS_PER_STATEMENT } from '../../db/rows';
+import { getFirstOrThrow, ROWS_PER_STATEMENT } from '../../db/rows';
 import { importBatches } from '../../db/schema/imports';
 import { members } from '../../db/schema/members';
 import { publishShifts } from '../roster/edit';
@@ -33,14 +33,14 @@ export function applyImport(
     if (repeated) return repeated;
 
     const plan = await planImport(tx, input);
-    if (plan.basis !== input.basis) throw new Refusal('import_outdated');
-    if (countUnresolved(plan, input.choices) > 0) throw new Refusal('import_unresolved');
+    if (plan.basis !== input.basis) throw new ApiError('import_outdated');
+    if (countUnresolved(plan, input.choices) > 0) throw new ApiError('import_unresolved');
 
     const written = [...plan.results.values()].filter(({ before, after }) => before !== after);
     const dropped = plan.missing.filter(({ id }) => input.choices.missing?.[id] === 'cancel');
     const count = (outcome: PreviewRow['outcome']) =>
       plan.rows.filter((row) => row.outcome === outcome).length;
-    const batch = one(
+    const batch = getFirstOrThrow(
       await tx
         .insert(importBatches)
         .values({

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ExistingShift, ImportDraft, PreviewRow } from '@tanawub/shared/imports';
 import type { ShiftValues } from '@tanawub/shared/roster';
-import { sameValues, valuesOf } from '@tanawub/shared/shift-rules';
+import { sameValues, getShiftValues } from '@tanawub/shared/shift-rules';
 import type { ShiftRow } from '../../db/schema/roster';
 import { isVisible, type ShiftChange } from '../roster/store';
 import { pairRows } from './pairing';
@@ -10,7 +10,7 @@ import type { ReadRow } from './read-rows';
 const TIED_SHIFTS_SHOWN = 12;
 
 export const asExisting = (shift: ShiftRow): ExistingShift => ({
-  ...valuesOf(shift),
+  ...getShiftValues(shift),
   id: shift.id,
   cancelled: shift.cancelled,
 });

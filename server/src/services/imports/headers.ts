@@ -1,5 +1,5 @@
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { Cells } from '@tanawub/shared/imports';
-import { Refusal } from '@tanawub/shared/refusals';
 import { plainWords } from '@tanawub/shared/spelling';
 
 type Column = keyof Cells | 'firstName';
@@ -63,7 +63,7 @@ function positionOf(header: string[], column: string): number | undefined {
   const bestRank = found.reduce((best, { rank }) => Math.min(best, rank), Infinity);
   const [best, rival] = found.filter(({ rank }) => rank === bestRank);
   if (best && rival)
-    throw new Refusal('columns_ambiguous', { first: best.title, second: rival.title });
+    throw new ApiError('columns_ambiguous', { first: best.title, second: rival.title });
   return best?.position;
 }
 
@@ -76,7 +76,9 @@ export function cellPickerFor(header: string[]): (row: string[]) => Cells {
     ([column]) => positions.get(column) === undefined,
   );
   if (missing.length > 0) {
-    throw new Refusal('columns_missing', { columns: missing.map(([, title]) => title).join(', ') });
+    throw new ApiError('columns_missing', {
+      columns: missing.map(([, title]) => title).join(', '),
+    });
   }
 
   return (row) => {

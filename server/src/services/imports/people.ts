@@ -4,7 +4,7 @@ import { byId, groupBy } from '@tanawub/shared/collections';
 import type { ImportDraft, OpenName } from '@tanawub/shared/imports';
 import { memberInput, type Member } from '@tanawub/shared/members';
 import type { Executor } from '../../db/connection';
-import { among } from '../../db/rows';
+import { matchAny } from '../../db/rows';
 import { members } from '../../db/schema/members';
 import { createNameSearch, nameKey } from '../members/names';
 import { selectMembers } from '../members/read';
@@ -35,7 +35,7 @@ export async function identifyPeople(
     (choice) => ('memberId' in choice && choice.memberId) || [],
   );
   const loaded = await selectMembers(executor)
-    .where(or(eq(members.groupId, groupId), among(members.id, chosenIds)))
+    .where(or(eq(members.groupId, groupId), matchAny(members.id, chosenIds)))
     .orderBy(members.memberNumber, members.id);
   const known = byId(loaded);
   const inGroup = loaded.filter((member) => member.groupId === groupId);
@@ -47,7 +47,7 @@ export async function identifyPeople(
   );
   const unmatchedKeys = [...keys.values()].filter((key) => !matches.has(key));
   const otherGroupMembers = byNameKey(
-    await selectMembers(executor).where(among(members.nameKey, unmatchedKeys)),
+    await selectMembers(executor).where(matchAny(members.nameKey, unmatchedKeys)),
   );
   const assignees = new Map<string, string>();
   const open = new Map<string, OpenName>();

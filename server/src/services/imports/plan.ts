@@ -5,7 +5,7 @@ import { plusDays } from '@tanawub/shared/time';
 import type { Zone } from '../../config/zone';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/connection';
-import { among, one } from '../../db/rows';
+import { matchAny, getFirstOrThrow } from '../../db/rows';
 import { groups, members } from '../../db/schema/members';
 import { shifts } from '../../db/schema/roster';
 import { digest } from '../digest';
@@ -43,7 +43,7 @@ async function doubledAmong(
     .from(shifts)
     .where(
       and(
-        among(shifts.assigneeId, new Set(planned.map((shift) => shift.assigneeId))),
+        matchAny(shifts.assigneeId, new Set(planned.map((shift) => shift.assigneeId))),
         between(shifts.date, plusDays(days.first, -1), plusDays(days.last, 1)),
         not(shifts.cancelled),
       ),
@@ -57,7 +57,10 @@ async function doubledAmong(
 
 /** Works out all that an import would do. The preview shows this plan and the import applies it. */
 export async function planImport(executor: Executor, draft: ImportDraft) {
-  one(await executor.select().from(groups).where(eq(groups.id, draft.groupId)), 'unknown_group');
+  getFirstOrThrow(
+    await executor.select().from(groups).where(eq(groups.id, draft.groupId)),
+    'unknown_group',
+  );
   const people = await identifyPeople(executor, draft);
   const read = readRows(draft, people);
   const rows = read.map(({ row }) => row);
@@ -99,7 +102,7 @@ export async function previewImport(
     missing: missing.map(asExisting),
     members: [
       ...people.known.values(),
-      ...(await selectMembers(db).where(among(members.id, strangers))),
+      ...(await selectMembers(db).where(matchAny(members.id, strangers))),
     ],
   };
 }

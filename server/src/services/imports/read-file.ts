@@ -1,6 +1,6 @@
 import { CsvError, parse } from 'csv-parse/sync';
+import { ApiError } from '@tanawub/shared/api-errors';
 import { IMPORT_MAX_ROWS, type FileRow } from '@tanawub/shared/imports';
-import { Refusal } from '@tanawub/shared/refusals';
 import { cellPickerFor, headerScore } from './headers';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -17,12 +17,12 @@ interface CsvRow {
 
 function decode(bytes: Buffer): string {
   if (WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4)))
-    throw new Refusal('file_is_workbook');
-  if (bytes.includes(0)) throw new Refusal('file_not_utf8');
+    throw new ApiError('file_is_workbook');
+  if (bytes.includes(0)) throw new ApiError('file_not_utf8');
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new Refusal('file_not_utf8');
+    throw new ApiError('file_not_utf8');
   }
 }
 
@@ -78,7 +78,7 @@ function findHeader(text: string) {
     })),
   );
   const [header] = candidates.sort((a, b) => b.score - a.score);
-  if (!header) throw new Refusal('file_empty');
+  if (!header) throw new ApiError('file_empty');
   return header;
 }
 
@@ -89,16 +89,16 @@ export function readRosterFile(bytes: Buffer): FileRow[] {
   const pickCells = cellPickerFor(header.cells);
 
   const { rows, openQuoteLine } = split(text, header.delimiter, header.index + IMPORT_MAX_ROWS + 2);
-  if (openQuoteLine) throw new Refusal('file_bad_quote', { line: openQuoteLine });
+  if (openQuoteLine) throw new ApiError('file_bad_quote', { line: openQuoteLine });
   const body = rows.slice(header.index + 1);
-  if (body.length > IMPORT_MAX_ROWS) throw new Refusal('file_too_long');
+  if (body.length > IMPORT_MAX_ROWS) throw new ApiError('file_too_long');
 
   const tooWide = body.find(({ cells }) => cells.slice(header.cells.length).some(Boolean));
-  if (tooWide) throw new Refusal('row_too_wide', { line: tooWide.line });
+  if (tooWide) throw new ApiError('row_too_wide', { line: tooWide.line });
 
   // A printed roster repeats its header on each page.
   const headerText = header.cells.join('');
   const shiftRows = body.filter(({ cells }) => ![headerText, ''].includes(cells.join('')));
-  if (shiftRows.length === 0) throw new Refusal('file_empty');
+  if (shiftRows.length === 0) throw new ApiError('file_empty');
   return shiftRows.map(({ line, cells }) => ({ line, ...pickCells(cells) }));
 }

@@ -1,10 +1,10 @@
 import { and, arrayContains, eq, lt, notExists, sql } from 'drizzle-orm';
 import { isActiveMember, isOfficer, type User } from '@tanawub/shared/accounts';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { ImageSize } from '@tanawub/shared/media';
-import { Refusal } from '@tanawub/shared/refusals';
 import { DAY } from '@tanawub/shared/time';
 import type { Context } from '../../context';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { activities } from '../../db/schema/activities';
 import { cards } from '../../db/schema/cards';
 import { documents } from '../../db/schema/documents';
@@ -39,9 +39,9 @@ export async function findReadableFile(
   key: string,
   size: ImageSize,
 ) {
-  const row = one(await context.db.select().from(media).where(eq(media.key, key)));
+  const row = getFirstOrThrow(await context.db.select().from(media).where(eq(media.key, key)));
   if (!(await mayRead(context, row, reader)))
-    throw new Refusal(reader ? 'not_found' : 'signed_out');
+    throw new ApiError(reader ? 'not_found' : 'signed_out');
   return { name: fileNameOf(key, row.purpose === 'document' ? 'full' : size), mime: row.mime };
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { isOfficer, type User } from '@tanawub/shared/accounts';
+import { ApiError } from '@tanawub/shared/api-errors';
 import {
   imageSizes,
   storedMedia,
@@ -8,10 +9,9 @@ import {
   type MediaPurpose,
   type StoredMedia,
 } from '@tanawub/shared/media';
-import { Refusal } from '@tanawub/shared/refusals';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/connection';
-import { among, one } from '../../db/rows';
+import { matchAny, getFirstOrThrow } from '../../db/rows';
 import { media, type MediaRow } from '../../db/schema/media';
 import { renditionsOf } from './renditions';
 
@@ -23,7 +23,7 @@ export async function storeMedia(
   { id, purpose }: MediaInput,
   bytes: Buffer,
 ): Promise<StoredMedia> {
-  if (purpose !== 'card' && !isOfficer(uploader)) throw new Refusal('officers_only');
+  if (purpose !== 'card' && !isOfficer(uploader)) throw new ApiError('officers_only');
   const key = id ?? randomUUID();
   const { mime, files } = await renditionsOf(bytes, purpose);
   const row = {
@@ -42,7 +42,9 @@ export async function storeMedia(
       await context.media.write(fileNameOf(key, size), content);
     }
     const theirs = and(eq(media.key, key), eq(media.uploaderId, uploader.id));
-    return storedMedia.parse(one(await tx.select().from(media).where(theirs), 'id_taken'));
+    return storedMedia.parse(
+      getFirstOrThrow(await tx.select().from(media).where(theirs), 'id_taken'),
+    );
   });
 }
 
@@ -55,8 +57,8 @@ export async function requireMedia(
   const rows = await executor
     .select()
     .from(media)
-    .where(and(among(media.key, keys), eq(media.purpose, purpose)));
-  if (rows.length < new Set(keys).size) throw new Refusal('unknown_media');
+    .where(and(matchAny(media.key, keys), eq(media.purpose, purpose)));
+  if (rows.length < new Set(keys).size) throw new ApiError('unknown_media');
   return rows;
 }
 

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { AccountAction, AccountSummary } from '@tanawub/shared/register';
 import type { Context } from '../../context';
 import { defineMailKind } from '../../db/queue';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { users, type UserRow } from '../../db/schema/accounts';
 import { registrations } from '../../db/schema/activities';
 import type { AccountEvent } from '../../mail/account-email';
@@ -42,7 +42,7 @@ async function updateAccess(
 }
 
 const refuseAccount: ActionHandler = async (write, account) => {
-  if (account.role !== 'guest') throw new Refusal('account_already_linked');
+  if (account.role !== 'guest') throw new ApiError('account_already_linked');
   if (account.status === 'suspended') return;
   await updateAccess(write, account, { isSuspended: true });
   await accountMail.queue(write.tx, [{ userId: account.id, event: 'refused' }]);
@@ -93,8 +93,10 @@ export function applyAccountAction(
   action: AccountAction,
 ): Promise<AccountSummary> {
   return writeRegister(context, async (write) => {
-    const account = one(await write.tx.select().from(users).where(eq(users.id, userId)));
-    if (!account.emailConfirmed) throw new Refusal('email_unconfirmed');
+    const account = getFirstOrThrow(
+      await write.tx.select().from(users).where(eq(users.id, userId)),
+    );
+    if (!account.emailConfirmed) throw new ApiError('email_unconfirmed');
     if (account.memberId) write.touchedMemberIds.add(account.memberId);
     await actionHandlers[action](write, account);
     return getAccountSummary(write.tx, userId);

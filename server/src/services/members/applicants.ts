@@ -4,7 +4,7 @@ import type { Member } from '@tanawub/shared/members';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import { accountSummary, type Applicant, type ApplicantFilter } from '@tanawub/shared/register';
 import type { Context } from '../../context';
-import { among } from '../../db/rows';
+import { matchAny } from '../../db/rows';
 import { users, type UserRow } from '../../db/schema/accounts';
 import { members } from '../../db/schema/members';
 import { getUser } from '../accounts/users';
@@ -42,12 +42,12 @@ export async function listApplicants(
   const nameKeys = accounts.map((account) => nameKey(account.fullName));
 
   const [records, groupApplicants] = await Promise.all([
-    selectMembers(db).where(and(among(members.nameKey, nameKeys), isNull(users.id))),
+    selectMembers(db).where(and(matchAny(members.nameKey, nameKeys), isNull(users.id))),
     // Two applicants with the same name can be on different pages.
     db
       .select({ groupId: users.groupId, fullName: users.fullName })
       .from(users)
-      .where(and(isApplicant, among(users.groupId, groupIds))),
+      .where(and(isApplicant, matchAny(users.groupId, groupIds))),
   ]);
   const recordsByKey = groupBy(records, getMatchKey);
   const applicantsByKey = groupBy(groupApplicants, getMatchKey);

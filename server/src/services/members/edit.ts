@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { MemberInput } from '@tanawub/shared/members';
-import { Refusal } from '@tanawub/shared/refusals';
 import type { MemberWithAccount, MoveInput } from '@tanawub/shared/register';
 import type { Context } from '../../context';
-import { among } from '../../db/rows';
+import { matchAny } from '../../db/rows';
 import { members } from '../../db/schema/members';
 import { expireSwapsOf } from '../swaps/expiry';
 import { getMember } from './read';
@@ -12,12 +12,12 @@ import { addDerivedColumns } from './search';
 import { writeRegister, type RegisterWrite } from './write';
 
 async function changeGroup(write: RegisterWrite, { memberIds, groupId }: MoveInput): Promise<void> {
-  const records = await write.tx.select().from(members).where(among(members.id, memberIds));
-  if (records.length < new Set(memberIds).size) throw new Refusal('unknown_member');
+  const records = await write.tx.select().from(members).where(matchAny(members.id, memberIds));
+  if (records.length < new Set(memberIds).size) throw new ApiError('unknown_member');
 
   const movedRecords = records.filter((record) => record.groupId !== groupId);
   const movedIds = movedRecords.map((record) => record.id);
-  await write.tx.update(members).set({ groupId }).where(among(members.id, movedIds));
+  await write.tx.update(members).set({ groupId }).where(matchAny(members.id, movedIds));
   await expireSwapsOf(write, movedIds);
   for (const record of movedRecords) {
     write.touchedMemberIds.add(record.id);

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, ne } from 'drizzle-orm';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { Group } from '@tanawub/shared/members';
-import { Refusal } from '@tanawub/shared/refusals';
 import type { GroupInput } from '@tanawub/shared/register';
 import type { Context } from '../../context';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { groups } from '../../db/schema/members';
 
 export function listGroups({ db }: Context): Promise<Group[]> {
@@ -21,7 +21,7 @@ async function assertDistinctName({ db }: Context, group: Group): Promise<void> 
       eq(groups.name, group.name),
     ),
   );
-  if (duplicateCount > 0) throw new Refusal('group_exists');
+  if (duplicateCount > 0) throw new ApiError('group_exists');
 }
 
 export async function createGroup(context: Context, input: GroupInput): Promise<Group> {
@@ -38,5 +38,5 @@ export async function updateGroup(context: Context, id: string, input: GroupInpu
   const group = { ...input, id };
   await assertDistinctName(context, group);
   const rows = await context.db.update(groups).set(group).where(eq(groups.id, id)).returning();
-  return one(rows, 'unknown_group');
+  return getFirstOrThrow(rows, 'unknown_group');
 }

@@ -1,5 +1,5 @@
 import { and, eq, ne } from 'drizzle-orm';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import { accountSummary, type AccountSummary } from '@tanawub/shared/register';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/connection';
@@ -19,7 +19,7 @@ export async function assertOfficerRemains(tx: Transaction, userId: string): Pro
     users,
     and(eq(users.role, 'officer'), eq(users.status, 'active'), ne(users.id, userId)),
   );
-  if (otherOfficerCount === 0) throw new Refusal('last_officer');
+  if (otherOfficerCount === 0) throw new ApiError('last_officer');
 }
 
 /** Makes the account of `email` an active officer. A new account has no password. */

@@ -4,7 +4,7 @@ import { PAGE_SIZE } from '@tanawub/shared/paging';
 import type { MemberFilter, MemberWithAccount } from '@tanawub/shared/register';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/connection';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { members } from '../../db/schema/members';
 import { matching } from './search';
@@ -51,5 +51,5 @@ export function listGroupMembers({ db }: Context, groupId: string): Promise<Memb
 
 export async function getMember(executor: Executor, id: string): Promise<MemberWithAccount> {
   const rows = await selectMembersWithAccount(executor).where(eq(members.id, id));
-  return one(rows, 'unknown_member');
+  return getFirstOrThrow(rows, 'unknown_member');
 }

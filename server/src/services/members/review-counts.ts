@@ -1,7 +1,7 @@
 import { and, count, eq } from 'drizzle-orm';
 import type { ReviewCounts } from '@tanawub/shared/register';
 import type { Context } from '../../context';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { cards } from '../../db/schema/cards';
 import { buildApplicantCondition } from './applicants';
@@ -15,5 +15,5 @@ export async function getReviewCounts({ db }: Context): Promise<ReviewCounts> {
       .innerJoin(users, eq(users.id, cards.userId))
       .where(and(eq(cards.status, 'requested'), eq(users.status, 'active'))),
   ]);
-  return { applicantCount, cardRequestCount: one(cardRows).requestCount };
+  return { applicantCount, cardRequestCount: getFirstOrThrow(cardRows).requestCount };
 }

@@ -1,9 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
+import { ApiError } from '@tanawub/shared/api-errors';
 import { byId } from '@tanawub/shared/collections';
-import { Refusal } from '@tanawub/shared/refusals';
 import type { AccountLink, AccountSummary, LinkInput } from '@tanawub/shared/register';
 import type { Context } from '../../context';
-import { among } from '../../db/rows';
+import { matchAny } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { getAccountSummary } from '../accounts/users';
 import { accountMail } from './account-actions';
@@ -13,15 +13,15 @@ import { writeRegister, type RegisterWrite } from './write';
 /** Refuses if any of `links` is invalid. Returns those that do not exist yet. */
 async function validateLinks({ tx }: RegisterWrite, links: AccountLink[]): Promise<AccountLink[]> {
   const userIds = new Set(links.map((link) => link.userId));
-  if (userIds.size < links.length) throw new Refusal('account_already_linked');
-  const accounts = byId(await tx.select().from(users).where(among(users.id, userIds)));
+  if (userIds.size < links.length) throw new ApiError('account_already_linked');
+  const accounts = byId(await tx.select().from(users).where(matchAny(users.id, userIds)));
 
   const newLinks = links.filter((link) => accounts.get(link.userId)?.memberId !== link.memberId);
   for (const link of newLinks) {
     const account = accounts.get(link.userId);
-    if (!account) throw new Refusal('not_found');
-    if (account.memberId) throw new Refusal('account_already_linked');
-    if (!account.emailConfirmed) throw new Refusal('email_unconfirmed');
+    if (!account) throw new ApiError('not_found');
+    if (account.memberId) throw new ApiError('account_already_linked');
+    if (!account.emailConfirmed) throw new ApiError('email_unconfirmed');
   }
   return newLinks;
 }

@@ -3,7 +3,7 @@ import { union } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { lockRegisterExclusive } from '../../db/locks';
-import { among } from '../../db/rows';
+import { matchAny } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { members } from '../../db/schema/members';
 import { shifts } from '../../db/schema/roster';
@@ -25,9 +25,12 @@ async function findDependentGroupIds(tx: Transaction, memberIds: Set<string>): P
       .innerJoin(members, eq(members.id, users.memberId));
 
   const rows = await union(
-    tx.select({ groupId: shifts.groupId }).from(shifts).where(among(shifts.assigneeId, memberIds)),
-    selectPartyGroups(swaps.toUserId).where(among(swaps.fromMemberId, memberIds)),
-    selectPartyGroups(swaps.fromUserId).where(among(swaps.toMemberId, memberIds)),
+    tx
+      .select({ groupId: shifts.groupId })
+      .from(shifts)
+      .where(matchAny(shifts.assigneeId, memberIds)),
+    selectPartyGroups(swaps.toUserId).where(matchAny(swaps.fromMemberId, memberIds)),
+    selectPartyGroups(swaps.fromUserId).where(matchAny(swaps.toMemberId, memberIds)),
   );
   return rows.map((row) => row.groupId);
 }

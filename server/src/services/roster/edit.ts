@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import { shift, type NewShiftInput, type Shift, type ShiftEditInput } from '@tanawub/shared/roster';
 import { sameValues } from '@tanawub/shared/shift-rules';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/connection';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { shifts, type ShiftRow } from '../../db/schema/roster';
 import { expireSwapsHolding } from '../swaps/expiry';
 import { announceShifts } from './notices';
@@ -31,31 +31,33 @@ export function addShift(context: Context, input: NewShiftInput): Promise<Shift>
   const id = input.id ?? randomUUID();
   return writeRoster(context, [input.groupId], async (write) => {
     const [before] = await withId(write.tx, id);
-    if (before && before.groupId !== input.groupId) throw new Refusal('id_taken');
+    if (before && before.groupId !== input.groupId) throw new ApiError('id_taken');
     // A repeated request can carry corrected values, but must not undo a later edit or swap.
     if (before && before.version > 1) {
-      if (!sameValues(before, input)) throw new Refusal('already_sent');
+      if (!sameValues(before, input)) throw new ApiError('already_sent');
       return shift.parse(before);
     }
     const after = { ...input, id, cancelled: false, importBatchId: null, imported: null };
-    return shift.parse(one(await publishShifts(write, [{ before, after }])));
+    return shift.parse(getFirstOrThrow(await publishShifts(write, [{ before, after }])));
   });
 }
 
 async function changeShift(context: Context, id: string, change: (before: ShiftRow) => ShiftRow) {
-  const { groupId } = one(await withId(context.db, id));
+  const { groupId } = getFirstOrThrow(await withId(context.db, id));
   return writeRoster(context, [groupId], async (write) => {
-    const before = one(await withId(write.tx, id));
-    return shift.parse(one(await publishShifts(write, [{ before, after: change(before) }])));
+    const before = getFirstOrThrow(await withId(write.tx, id));
+    return shift.parse(
+      getFirstOrThrow(await publishShifts(write, [{ before, after: change(before) }])),
+    );
   });
 }
 
 export function editShift(context: Context, id: string, { version, ...values }: ShiftEditInput) {
   return changeShift(context, id, (before) => {
-    if (before.cancelled) throw new Refusal('shift_cancelled');
+    if (before.cancelled) throw new ApiError('shift_cancelled');
     const after = { ...before, ...values };
     const outdated = version !== undefined && version !== before.version;
-    if (outdated && !sameValues(before, after)) throw new Refusal('shift_outdated');
+    if (outdated && !sameValues(before, after)) throw new ApiError('shift_outdated');
     return after;
   });
 }

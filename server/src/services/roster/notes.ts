@@ -1,9 +1,9 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { ActiveMember } from '@tanawub/shared/accounts';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { Note, NoteInput } from '@tanawub/shared/roster';
 import type { Context } from '../../context';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { notes, releasedShifts, shifts } from '../../db/schema/roster';
 
 export function listNotes({ db }: Context, user: ActiveMember): Promise<Note[]> {
@@ -12,7 +12,7 @@ export function listNotes({ db }: Context, user: ActiveMember): Promise<Note[]> 
 
 /** A member annotates their group's shifts, any that is or was theirs, and any they already did. */
 async function refuseIfUnseen({ db }: Context, user: ActiveMember, shiftId: string) {
-  const { shift, released, note } = one(
+  const { shift, released, note } = getFirstOrThrow(
     await db
       .select({ shift: shifts, released: releasedShifts.shiftId, note: notes.id })
       .from(shifts)
@@ -24,7 +24,7 @@ async function refuseIfUnseen({ db }: Context, user: ActiveMember, shiftId: stri
       .where(eq(shifts.id, shiftId)),
   );
   const seen = shift.groupId === user.groupId || shift.assigneeId === user.memberId;
-  if (!seen && !released && !note) throw new Refusal('not_found');
+  if (!seen && !released && !note) throw new ApiError('not_found');
 }
 
 export async function saveNote(
@@ -49,12 +49,12 @@ export async function saveNote(
     .returning();
   if (saved) return saved;
 
-  const { note, repeated } = one(
+  const { note, repeated } = getFirstOrThrow(
     await context.db
       .select({ note: notes, repeated: eq(notes.text, text).mapWith(Boolean) })
       .from(notes)
       .where(and(eq(notes.userId, user.id), eq(notes.shiftId, shiftId))),
   );
-  if (!repeated) throw new Refusal('note_conflict', { note });
+  if (!repeated) throw new ApiError('note_conflict', { note });
   return note;
 }

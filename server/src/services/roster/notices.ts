@@ -1,7 +1,7 @@
 import { groupBy } from '@tanawub/shared/collections';
-import { valuesOf } from '@tanawub/shared/shift-rules';
+import { getShiftValues } from '@tanawub/shared/shift-rules';
 import { defineMailKind } from '../../db/queue';
-import { among } from '../../db/rows';
+import { matchAny } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import type { ShiftRow } from '../../db/schema/roster';
 import type { OwnChange } from '../../mail/roster-letter';
@@ -13,7 +13,7 @@ export const rosterMail = defineMailKind<{ changes: OwnChange[] }>('mail_roster'
 /** Queues one notice for each member whose future shifts are among the changes. */
 export async function announceShifts({ tx, now }: RosterWrite, changes: ShiftChange<ShiftRow>[]) {
   const ahead = (shift?: ShiftRow) =>
-    shift && !shift.cancelled && shift.endsAt > now ? valuesOf(shift) : undefined;
+    shift && !shift.cancelled && shift.endsAt > now ? getShiftValues(shift) : undefined;
 
   const felt = changes
     .filter(isVisible)
@@ -31,7 +31,7 @@ export async function announceShifts({ tx, now }: RosterWrite, changes: ShiftCha
   const readers = await tx
     .select({ userId: users.id, memberId: users.memberId })
     .from(users)
-    .where(among(users.memberId, byMember.keys()));
+    .where(matchAny(users.memberId, byMember.keys()));
   await rosterMail.queue(
     tx,
     readers.map(({ userId, memberId }) => ({

@@ -1,11 +1,11 @@
 import { and, eq, getTableColumns, gte, lt, ne, not, or } from 'drizzle-orm';
 import { isActiveMember, isOfficer } from '@tanawub/shared/accounts';
+import { ApiError } from '@tanawub/shared/api-errors';
 import { groupBy } from '@tanawub/shared/collections';
-import { Refusal } from '@tanawub/shared/refusals';
 import type { Roster, RosterFilter } from '@tanawub/shared/roster';
-import { monthOf, plusMonths } from '@tanawub/shared/time';
+import { getMonth, plusMonths } from '@tanawub/shared/time';
 import type { Context } from '../../context';
-import { among, one } from '../../db/rows';
+import { matchAny, getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { groupRevisions, groups, members } from '../../db/schema/members';
 import { shifts } from '../../db/schema/roster';
@@ -48,7 +48,7 @@ async function loadRoster({ db }: Context, { groupId, from, until }: Period) {
     .select({ id: members.id, fullName: members.fullName, userId: users.id })
     .from(members)
     .leftJoin(users, and(eq(users.memberId, members.id), eq(users.status, 'active'), belongs))
-    .where(or(belongs, among(members.id, new Set(inGroup.map((shift) => shift.assigneeId)))))
+    .where(or(belongs, matchAny(members.id, new Set(inGroup.map((shift) => shift.assigneeId)))))
     .orderBy(members.fullName, members.id);
 
   const busy = otherGroupShifts.map(({ assigneeId, startsAt, endsAt }) => ({
@@ -93,10 +93,10 @@ async function scopeOf({ db }: Context, { user, revision }: Caller, groupId?: st
       .from(groups)
       .leftJoin(groupRevisions, eq(groupRevisions.groupId, groups.id))
       .where(eq(groups.id, groupId));
-    return { groupId, memberId: '', ...one(group, 'unknown_group') };
+    return { groupId, memberId: '', ...getFirstOrThrow(group, 'unknown_group') };
   }
-  if (!isActiveMember(user)) throw new Refusal('members_only');
-  if (groupId && groupId !== user.groupId) throw new Refusal('officers_only');
+  if (!isActiveMember(user)) throw new ApiError('members_only');
+  if (groupId && groupId !== user.groupId) throw new ApiError('officers_only');
   return { groupId: user.groupId, memberId: user.memberId, revision };
 }
 
@@ -110,7 +110,8 @@ export function createRosterReader(context: Context) {
     clientTag?: string,
   ): Promise<TaggedResponse> => {
     const { groupId, memberId, revision } = await scopeOf(context, caller, filter.groupId);
-    const firstMonth = filter.month ?? plusMonths(monthOf(context.zone.dayOf(context.clock())), -1);
+    const firstMonth =
+      filter.month ?? plusMonths(getMonth(context.zone.dayOf(context.clock())), -1);
     const cacheKey = `${groupId} ${filter.month}`;
     const cacheRevision = `${revision} ${firstMonth}`;
 

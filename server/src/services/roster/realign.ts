@@ -1,7 +1,7 @@
 import { and, eq, gte } from 'drizzle-orm';
 import { plusDays } from '@tanawub/shared/time';
 import type { Context } from '../../context';
-import { among } from '../../db/rows';
+import { matchAny } from '../../db/rows';
 import { shifts } from '../../db/schema/roster';
 import { storeShifts } from './store';
 import { writeRoster } from './write';
@@ -20,7 +20,7 @@ export async function realignShifts(context: Context): Promise<void> {
   });
   if (wrong.length === 0) return;
 
-  const onWrongDays = among(date, new Set(wrong.map((stored) => stored.date)));
+  const onWrongDays = matchAny(date, new Set(wrong.map((stored) => stored.date)));
   const groups = await db.selectDistinct({ id: shifts.groupId }).from(shifts).where(onWrongDays);
   for (const group of groups) {
     await writeRoster(context, [group.id], async (write) => {

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { inArray, or, sql } from 'drizzle-orm';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { Zone } from '../../config/zone';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { lockRegisterShared } from '../../db/locks';
-import { among } from '../../db/rows';
+import { matchAny } from '../../db/rows';
 import { groupRevisions, groups, members } from '../../db/schema/members';
 
 export interface RosterWrite {
@@ -31,10 +31,10 @@ export function writeRoster<Result>(
     const lockedGroups = await tx
       .select({ id: groups.id })
       .from(groups)
-      .where(among(groups.id, groupIds))
+      .where(matchAny(groups.id, groupIds))
       .orderBy(groups.id)
       .for('no key update');
-    if (lockedGroups.length < new Set(groupIds).size) throw new Refusal('unknown_group');
+    if (lockedGroups.length < new Set(groupIds).size) throw new ApiError('unknown_group');
 
     const write = { tx, zone, now: clock().toISOString(), touchedMemberIds: new Set<string>() };
     const result = await operation(write);
@@ -49,14 +49,14 @@ export async function renewRevisions({ tx, touchedMemberIds }: RosterWrite, grou
   const homes = tx
     .select({ id: members.groupId })
     .from(members)
-    .where(among(members.id, touchedMemberIds));
+    .where(matchAny(members.id, touchedMemberIds));
   await tx
     .insert(groupRevisions)
     .select(
       tx
         .select({ groupId: groups.id, revision: sql<string>`${revision}::uuid`.as('revision') })
         .from(groups)
-        .where(or(among(groups.id, groupIds), inArray(groups.id, homes)))
+        .where(or(matchAny(groups.id, groupIds), inArray(groups.id, homes)))
         .orderBy(groups.id),
     )
     .onConflictDoUpdate({ target: groupRevisions.groupId, set: { revision } });

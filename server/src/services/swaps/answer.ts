@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import type { ActiveMember } from '@tanawub/shared/accounts';
-import { Refusal } from '@tanawub/shared/refusals';
+import { ApiError } from '@tanawub/shared/api-errors';
 import type { Swap, SwapAnswer } from '@tanawub/shared/swaps';
 import type { Context } from '../../context';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { swaps } from '../../db/schema/swaps';
 import { storeShifts } from '../roster/store';
 import { writeRoster, type RosterWrite } from '../roster/write';
@@ -35,10 +35,10 @@ export async function answerSwap(
   answer: SwapAnswer,
 ): Promise<Swap> {
   const { by, status } = answers[answer];
-  const request = one(await context.db.select().from(swaps).where(eq(swaps.id, id)));
+  const request = getFirstOrThrow(await context.db.select().from(swaps).where(eq(swaps.id, id)));
   if (request.fromUserId !== user.id && request.toUserId !== user.id)
-    throw new Refusal('not_found');
-  if (request[by] !== user.id) throw new Refusal('not_your_answer');
+    throw new ApiError('not_found');
+  if (request[by] !== user.id) throw new ApiError('not_your_answer');
 
   await writeRoster(context, [request.groupId], async (write) => {
     const [pending] = await loadPending(write.tx, eq(swaps.id, id));
@@ -51,9 +51,9 @@ export async function answerSwap(
     await closeSwaps(write, [pending.request], status);
   });
 
-  // Judged after the commit: an expiry must survive its refusal, and a repeated answer succeeds.
+  // Judged after the commit: an expiry must survive its API error, and a repeated answer succeeds.
   const swap = await getSwap(context, id);
   if (swap.status === status) return swap;
-  if (swap.status !== 'expired') throw new Refusal('swap_closed');
-  throw new Refusal(swap.expiryReason === 'shift_changed' ? 'shift_changed' : 'swap_expired');
+  if (swap.status !== 'expired') throw new ApiError('swap_closed');
+  throw new ApiError(swap.expiryReason === 'shift_changed' ? 'shift_changed' : 'swap_expired');
 }

@@ -4,7 +4,7 @@ import type { ExpiryReason } from '@tanawub/shared/swaps';
 import type { Zone } from '../../config/zone';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/connection';
-import { among } from '../../db/rows';
+import { matchAny } from '../../db/rows';
 import { shifts, type ShiftRow } from '../../db/schema/roster';
 import { swapHolds, swaps, type SwapRow } from '../../db/schema/swaps';
 import { writeRoster, type RosterWrite } from '../roster/write';
@@ -59,13 +59,13 @@ export async function expireSwapsHolding(write: RosterWrite, held: ShiftRow[]): 
   const holders = write.tx
     .select({ id: swapHolds.swapId })
     .from(swapHolds)
-    .where(among(swapHolds.shiftId, byId(held).keys()));
+    .where(matchAny(swapHolds.shiftId, byId(held).keys()));
   await expireLapsed(write, await loadPending(write.tx, inArray(swaps.id, holders)));
 }
 
 /** Expires the pending requests of `memberIds`. `write` must be a register write. */
 export async function expireSwapsOf(write: RosterWrite, memberIds: string[]): Promise<void> {
-  const theirs = or(among(swaps.fromMemberId, memberIds), among(swaps.toMemberId, memberIds));
+  const theirs = or(matchAny(swaps.fromMemberId, memberIds), matchAny(swaps.toMemberId, memberIds));
   const requests = await write.tx
     .select()
     .from(swaps)
@@ -77,7 +77,7 @@ export async function expireStartedSwaps(context: Context): Promise<void> {
   const now = context.clock().toISOString();
   const due = (await loadPending(context.db)).filter((swap) => hasBegun(swap, context.zone, now));
   for (const [groupId, ofGroup] of groupBy(due, ({ request }) => request.groupId)) {
-    const stillPending = among(
+    const stillPending = matchAny(
       swaps.id,
       ofGroup.map(({ request }) => request.id),
     );

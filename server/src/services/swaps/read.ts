@@ -2,7 +2,7 @@ import { desc, eq, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Swap } from '@tanawub/shared/swaps';
 import type { Context } from '../../context';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { members } from '../../db/schema/members';
 import { swaps, type RecordedShift } from '../../db/schema/swaps';
 import type { Caller } from '../accounts/sessions';
@@ -35,7 +35,7 @@ function present({ zone }: Context, { request: { groupId, ...request }, ...names
 }
 
 export async function getSwap(context: Context, id: string): Promise<Swap> {
-  return present(context, one(await selectSwaps(context).where(eq(swaps.id, id))));
+  return present(context, getFirstOrThrow(await selectSwaps(context).where(eq(swaps.id, id))));
 }
 
 export function createSwapsReader(context: Context) {

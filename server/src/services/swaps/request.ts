@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { isActiveMember, type ActiveMember } from '@tanawub/shared/accounts';
-import { Refusal, type RefusalCode } from '@tanawub/shared/refusals';
+import { ApiError, type ApiErrorCode } from '@tanawub/shared/api-errors';
 import type { Swap, SwapInput } from '@tanawub/shared/swaps';
 import type { Context } from '../../context';
-import { one } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { shifts, type ShiftRow } from '../../db/schema/roster';
 import { swapHolds, swaps, type RecordedShift, type SwapRow } from '../../db/schema/swaps';
 import { findUser } from '../accounts/users';
@@ -26,22 +26,22 @@ async function offeredShift(
   { tx, now }: RosterWrite,
   owner: ActiveMember,
   seen: { id: string; version?: number },
-  notTheirs: RefusalCode,
+  notTheirs: ApiErrorCode,
 ): Promise<ShiftRow> {
   const [shift] = await tx.select().from(shifts).where(eq(shifts.id, seen.id));
-  if (shift?.assigneeId !== owner.memberId) throw new Refusal(notTheirs);
-  if (shift.cancelled) throw new Refusal('shift_cancelled');
-  if (shift.groupId !== owner.groupId) throw new Refusal('other_group');
-  if (shift.startsAt <= now) throw new Refusal('shift_started');
-  if (shift.version !== (seen.version ?? shift.version)) throw new Refusal('shift_outdated');
+  if (shift?.assigneeId !== owner.memberId) throw new ApiError(notTheirs);
+  if (shift.cancelled) throw new ApiError('shift_cancelled');
+  if (shift.groupId !== owner.groupId) throw new ApiError('other_group');
+  if (shift.startsAt <= now) throw new ApiError('shift_started');
+  if (shift.version !== (seen.version ?? shift.version)) throw new ApiError('shift_outdated');
   return shift;
 }
 
 async function createRequest(write: RosterWrite, { id, groupId }: ActiveMember, input: SwapInput) {
   const from = await activeIn(write, groupId, id);
-  if (!from) throw new Refusal('other_group');
+  if (!from) throw new ApiError('other_group');
   const to = await activeIn(write, groupId, input.toUserId);
-  if (!to || to.id === from.id) throw new Refusal('colleague_unavailable');
+  if (!to || to.id === from.id) throw new ApiError('colleague_unavailable');
 
   const mine = { id: input.fromShiftId, version: input.fromShiftVersion };
   const given = await offeredShift(write, from, mine, 'not_your_shift');
@@ -50,7 +50,7 @@ async function createRequest(write: RosterWrite, { id, groupId }: ActiveMember, 
   const held = taken ? [given, taken] : [given];
   await expireSwapsHolding(write, held);
 
-  const request = one(
+  const request = getFirstOrThrow(
     await write.tx
       .insert(swaps)
       .values({
@@ -94,8 +94,8 @@ export async function requestSwap(
     const [repeated] = input.id
       ? await write.tx.select().from(swaps).where(eq(swaps.id, input.id))
       : [];
-    if (repeated && repeated.fromUserId !== user.id) throw new Refusal('id_taken');
-    if (repeated && !matchesInput(repeated, input)) throw new Refusal('already_sent');
+    if (repeated && repeated.fromUserId !== user.id) throw new ApiError('id_taken');
+    if (repeated && !matchesInput(repeated, input)) throw new ApiError('already_sent');
     return repeated ?? createRequest(write, user, input);
   });
   return getSwap(context, request.id);

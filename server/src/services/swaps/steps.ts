@@ -1,6 +1,6 @@
 import { getRecipientIds, type ExpiryReason, type SwapStatus } from '@tanawub/shared/swaps';
 import { defineMailKind } from '../../db/queue';
-import { among } from '../../db/rows';
+import { matchAny } from '../../db/rows';
 import { swapHolds, swaps, type RecordedShift, type SwapRow } from '../../db/schema/swaps';
 import type { RosterWrite } from '../roster/write';
 
@@ -31,8 +31,8 @@ export async function closeSwaps(
   const closedRequests = await write.tx
     .update(swaps)
     .set({ status, expiryReason, respondedAt: write.now })
-    .where(among(swaps.id, ids))
+    .where(matchAny(swaps.id, ids))
     .returning();
-  await write.tx.delete(swapHolds).where(among(swapHolds.swapId, ids));
+  await write.tx.delete(swapHolds).where(matchAny(swapHolds.swapId, ids));
   await announceStep(write, closedRequests, status);
 }

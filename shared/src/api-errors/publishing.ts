@@ -1,4 +1,4 @@
-export const publishingRefusals = {
+export const publishingErrors = {
   gallery_empty: [422, 'A gallery needs at least one image'],
   full: [409, 'Full'],
   activity_started: [409, 'This activity has started'],

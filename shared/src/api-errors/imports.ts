@@ -1,4 +1,4 @@
-export const importRefusals = {
+export const importErrors = {
   file_missing: [400, 'Attach the file as "file"'],
   file_too_large: [413, 'The file is over 2 MB. Split it by month'],
   file_too_long: [413, 'The file has over 10,000 rows. Split it by month'],

@@ -1,4 +1,4 @@
-export const mediaRefusals = {
+export const mediaErrors = {
   not_jpeg: [415, 'The image is not a readable JPEG'],
   image_too_large: [413, 'The image is over 5 MB'],
   not_a_document: [415, 'A document is a PDF or a JPEG'],

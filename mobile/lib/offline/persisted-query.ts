@@ -1,9 +1,9 @@
 import { queryOptions } from '@tanstack/react-query';
 import type { Core } from '../core';
-import { standingOf } from '../stores/session';
-import { shelfOf } from './shelf';
+import { getCacheScope } from '../stores/session';
+import { createKeyValueStore } from './key-value-store';
 
-/** The first word of a query's key. A write names the topics that it outdates. */
+/** The first word of a query's key. A write names the topics that it invalidates. */
 export type Topic =
   | 'roster'
   | 'swaps'
@@ -25,21 +25,22 @@ interface Read<Data> {
 }
 
 /** A server read that starts from its last answer in SQLite, and puts each new answer there. */
-export function keptQuery<Data>({ db, session }: Core, read: Read<Data>) {
+export function createPersistedQuery<Data>({ db, session }: Core, read: Read<Data>) {
   const { user } = session.getState();
-  const reader = () => (read.public ? 'anyone' : standingOf(session.getState().user));
-  const askedBy = reader();
-  const shelf = shelfOf(db, user && !read.public ? `answers:${user.id}` : 'public');
+  const getScope = () => (read.public ? 'anyone' : getCacheScope(session.getState().user));
+  const requestScope = getScope();
+  const storage = createKeyValueStore(db, user && !read.public ? `answers:${user.id}` : 'public');
   const name = read.key.join('/');
 
   return queryOptions<Data>({
-    queryKey: [...read.key, askedBy],
-    initialData: () => shelf.read<Data>(name),
+    queryKey: [...read.key, requestScope],
+    initialData: () => storage.read<Data>(name),
     initialDataUpdatedAt: 0,
     async queryFn({ client, queryKey, signal }) {
       const previous = client.getQueryData<Data>(queryKey);
       const data = await read.fetch(previous);
-      if (data !== previous && !signal.aborted && reader() === askedBy) shelf.write(name, data);
+      if (data !== previous && !signal.aborted && getScope() === requestScope)
+        storage.write(name, data);
       return data;
     },
   });

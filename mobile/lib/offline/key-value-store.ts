@@ -1,38 +1,38 @@
 import type { Database } from '../ports/database';
 
 /** `phone` and `public` belong to nobody. The others end with the id of the user they belong to. */
-type ShelfName = 'phone' | 'public' | `${'answers' | 'notes' | 'state'}:${string}`;
+type StoreName = 'phone' | 'public' | `${'answers' | 'notes' | 'state'}:${string}`;
 
 /** A named set of JSON values in SQLite. */
-export function shelfOf(db: Database, shelf: ShelfName) {
+export function createKeyValueStore(db: Database, storeName: StoreName) {
   return {
     read<Value>(key: string): Value | undefined {
       const [row] = db.all<{ value: string }>(
         'select value from shelves where shelf = ? and key = ?',
-        [shelf, key],
+        [storeName, key],
       );
       return row && (JSON.parse(row.value) as Value);
     },
     readAll<Value>(): Record<string, Value> {
       const rows = db.all<{ key: string; value: string }>(
         'select key, value from shelves where shelf = ?',
-        [shelf],
+        [storeName],
       );
       return Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value) as Value]));
     },
     write(key: string, value: unknown): void {
       db.run('insert or replace into shelves values (?, ?, ?)', [
-        shelf,
+        storeName,
         key,
         JSON.stringify(value),
       ]);
     },
-    clear: () => db.run('delete from shelves where shelf = ?', [shelf]),
+    clear: () => db.run('delete from shelves where shelf = ?', [storeName]),
   };
 }
 
-export type Shelf = ReturnType<typeof shelfOf>;
+export type KeyValueStore = ReturnType<typeof createKeyValueStore>;
 
-export function eraseShelvesOf(db: Database, userId: string): void {
+export function deleteUserStores(db: Database, userId: string): void {
   db.run('delete from shelves where shelf like ?', [`%:${userId}`]);
 }

@@ -1,4 +1,4 @@
-export const swapRefusals = {
+export const swapErrors = {
   not_your_shift: [403, 'You can only offer your own shifts'],
   not_their_shift: [409, 'The return shift is not this colleague’s'],
   other_group: [409, 'Both people and both shifts must be in one group'],

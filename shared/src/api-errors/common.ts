@@ -1,4 +1,4 @@
-export const commonRefusals = {
+export const commonErrors = {
   invalid_input: [400, 'The request is not valid'],
   signed_out: [401, 'Sign in to continue'],
   members_only: [403, 'Only verified members can do this'],

@@ -1,4 +1,4 @@
-export const memberRefusals = {
+export const memberErrors = {
   unknown_group: [404, 'This group does not exist'],
   unknown_member: [404, 'This member record does not exist'],
   number_taken: [409, 'Another member has this number'],

@@ -18,7 +18,7 @@ import {
 import { localEnvironment, wrapApiForBrowser } from '../../dev/server/surroundings';
 import { createBuilders } from './builders';
 
-/** A Wednesday. Every world's clock starts here, and runs. */
+/** A Wednesday. Every test server's clock starts here, and runs. */
 const START = '2027-02-10T09:00:00Z';
 
 export function clientFor(url, token?) {
@@ -36,7 +36,7 @@ export function clientFor(url, token?) {
 }
 
 /** The real server, worker and SMTP on a fresh database, with a clock that the test moves. */
-export async function createWorld({ settings = {}, webBuild = undefined } = {}) {
+export async function createTestServer({ settings = {}, webBuild = undefined } = {}) {
   const databaseUrl = withDatabase(
     await findPostgres(),
     `tanawub_test_${randomUUID().slice(0, 8)}`,

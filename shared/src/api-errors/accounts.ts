@@ -1,4 +1,4 @@
-export const accountRefusals = {
+export const accountErrors = {
   wrong_credentials: [401, 'Wrong e-mail address or password'],
   email_taken: [409, 'This address already has an account'],
   email_already_confirmed: [409, 'This address is already confirmed'],

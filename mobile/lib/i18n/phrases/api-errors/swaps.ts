@@ -1,0 +1,54 @@
+import type { Phrases } from '../../phrase';
+
+export const swapErrors = {
+  not_your_shift: {
+    en: 'This shift is no longer yours',
+    fr: 'Cette garde n’est plus la vôtre',
+    ar: 'لم تعد هذه المناوبة لك',
+  },
+  not_their_shift: {
+    en: 'The return shift is no longer this colleague’s',
+    fr: 'La garde en retour n’est plus celle de ce collègue',
+    ar: 'لم تعد المناوبة المقابلة لهذا الزميل',
+  },
+  other_group: {
+    en: 'Both people and both shifts must be in one group',
+    fr: 'Les deux personnes et les deux gardes doivent être du même groupe',
+    ar: 'يجب أن يكون الطرفان والمناوبتان في مجموعة واحدة',
+  },
+  colleague_unavailable: {
+    en: 'Choose a colleague of your group who has an active account',
+    fr: 'Choisissez un collègue de votre groupe au compte actif',
+    ar: 'اختر زميلًا من مجموعتك لديه حساب نشط',
+  },
+  shift_started: {
+    en: 'Only future shifts can be swapped',
+    fr: 'Seules les gardes à venir peuvent être échangées',
+    ar: 'لا يمكن تبادل إلا المناوبات القادمة',
+  },
+  shift_held: {
+    en: 'This shift is already in a pending request',
+    fr: 'Cette garde fait déjà l’objet d’une demande',
+    ar: 'هذه المناوبة ضمن طلب معلّق',
+  },
+  shift_changed: {
+    en: 'Shift changed, request expired',
+    fr: 'Garde modifiée, demande expirée',
+    ar: 'تغيّرت المناوبة وانتهت صلاحية الطلب',
+  },
+  swap_expired: {
+    en: 'This request has expired',
+    fr: 'Cette demande a expiré',
+    ar: 'انتهت صلاحية هذا الطلب',
+  },
+  swap_closed: {
+    en: 'This request has already been answered or cancelled',
+    fr: 'Cette demande a déjà été traitée ou annulée',
+    ar: 'سبق الرد على هذا الطلب أو إلغاؤه',
+  },
+  not_your_answer: {
+    en: 'This step is for the other person to take',
+    fr: 'Cette action revient à l’autre personne',
+    ar: 'هذا الإجراء يخصّ الطرف الآخر',
+  },
+} satisfies Phrases;
