@@ -15,7 +15,12 @@ const writeRoutes = routes.filter(
 /** Returns the mail count and the stored rows, except sessions and cache revisions. */
 async function captureState(testServer) {
   await drainJobQueue(testServer);
-  const tables = { ...(await dumpTables(testServer)), sessions: [], group_revisions: [] };
+  const tables = {
+    ...(await dumpTables(testServer)),
+    sessions: [],
+    group_revisions: [],
+    topic_revisions: [],
+  };
   const rows = Object.values(tables)
     .flat()
     .map((row) => row.replace(TIMESTAMP_PATTERN, ''));

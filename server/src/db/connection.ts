@@ -1,11 +1,12 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '@tanawub/shared/time';
+import { runAndStoreChanges } from './changes';
 
 const casing = 'snake_case';
 
-export function connectDatabase(connectionString: string, log: Logger) {
+export function connectDatabase(connectionString: string, log: Logger): Database {
   const pool = new pg.Pool({
     connectionString,
     max: 12,
@@ -23,7 +24,10 @@ export function connectDatabase(connectionString: string, log: Logger) {
   db.transaction = async (operation, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle({ client, casing }).transaction(operation, config);
+      return await drizzle({ client, casing }).transaction(
+        (tx) => runAndStoreChanges(tx, operation),
+        config,
+      );
     } finally {
       client.release();
     }
@@ -31,6 +35,6 @@ export function connectDatabase(connectionString: string, log: Logger) {
   return db;
 }
 
-export type Database = ReturnType<typeof connectDatabase>;
+export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Executor = Database | Transaction;

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
+import { publishChanges } from '../../db/changes';
 import type { Transaction } from '../../db/connection';
 import { lockRegisterExclusive } from '../../db/locks';
 import { matchAny } from '../../db/rows';
@@ -56,6 +57,7 @@ export function writeRegister<Result>(
 
     const dependentGroupIds = await findDependentGroupIds(tx, write.touchedMemberIds);
     await renewRevisions(write, [...write.previousGroupIds, ...dependentGroupIds]);
+    publishChanges(tx, ['account'], { memberIds: write.touchedMemberIds });
     return result;
   });
 }

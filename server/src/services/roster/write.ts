@@ -3,6 +3,7 @@ import { inArray, or, sql } from 'drizzle-orm';
 import { ApiError } from '@tanawub/shared/api-errors';
 import type { Zone } from '../../config/zone';
 import type { Context } from '../../context';
+import { publishChanges } from '../../db/changes';
 import type { Transaction } from '../../db/connection';
 import { lockRegisterShared } from '../../db/locks';
 import { matchAny } from '../../db/rows';
@@ -50,7 +51,7 @@ export async function renewRevisions({ tx, touchedMemberIds }: RosterWrite, grou
     .select({ id: members.groupId })
     .from(members)
     .where(matchAny(members.id, touchedMemberIds));
-  await tx
+  const renewed = await tx
     .insert(groupRevisions)
     .select(
       tx
@@ -59,5 +60,7 @@ export async function renewRevisions({ tx, touchedMemberIds }: RosterWrite, grou
         .where(or(matchAny(groups.id, groupIds), inArray(groups.id, homes)))
         .orderBy(groups.id),
     )
-    .onConflictDoUpdate({ target: groupRevisions.groupId, set: { revision } });
+    .onConflictDoUpdate({ target: groupRevisions.groupId, set: { revision } })
+    .returning({ groupId: groupRevisions.groupId });
+  publishChanges(tx, ['roster', 'swaps'], { groupIds: renewed.map((row) => row.groupId) });
 }
