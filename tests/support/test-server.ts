@@ -35,8 +35,15 @@ export function clientFor(url, token?) {
   };
 }
 
-/** The real server, worker and SMTP on a fresh database, with a clock that the test moves. */
-export async function createTestServer({ settings = {}, webBuild = undefined } = {}) {
+/**
+ * The real server, worker and SMTP on a fresh database, with a clock that the test moves.
+ * `restoreData` receives the settings and runs before the migrations.
+ */
+export async function createTestServer({
+  settings = {},
+  webBuild = undefined,
+  restoreData = undefined,
+} = {}) {
   const databaseUrl = withDatabase(
     await findPostgres(),
     `tanawub_test_${randomUUID().slice(0, 8)}`,
@@ -51,6 +58,7 @@ export async function createTestServer({ settings = {}, webBuild = undefined } =
     PORT: '0',
     ...settings,
   };
+  await restoreData?.(environment);
   const logs = [];
   let offset = Date.parse(START) - Date.now();
 
