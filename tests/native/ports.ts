@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { createDevicePorts } from '@/lib/device';
 import { createCalendarAdapter } from '@/lib/device/calendar';
 import { createCalendarDevice } from '../../dev/stand-ins/calendar/device';
-import { calendarModuleOver } from '../../dev/stand-ins/calendar/module';
+import { createFakeCalendarModule } from '../../dev/stand-ins/calendar/module';
 
 /** An axios adapter over node:http, because Jest has no native networking module. */
 async function sendWithNodeHttp(config) {
@@ -20,8 +20,9 @@ async function sendWithNodeHttp(config) {
 
 /** Returns the release ports, with fakes for the native modules that jest-expo does not mock. */
 export function createNativeTestPorts(baseURL) {
-  const calendarModule = calendarModuleOver(createCalendarDevice(Platform.OS), (_call, effect) =>
-    effect(),
+  const calendarModule = createFakeCalendarModule(
+    createCalendarDevice(Platform.OS),
+    (_call, effect) => effect(),
   );
   return {
     ...createDevicePorts(baseURL),

@@ -1,6 +1,6 @@
 import { createCalendarAdapter } from '@/lib/device/calendar';
 import { createCalendarDevice } from '../../dev/stand-ins/calendar/device';
-import { calendarModuleOver } from '../../dev/stand-ins/calendar/module';
+import { createFakeCalendarModule } from '../../dev/stand-ins/calendar/module';
 import { nodePhone } from './node-phone';
 
 export const [LOCAL, MAIN, GARDES] = ['1', '2', '3'];
@@ -11,7 +11,7 @@ export async function calendarPhone(url, platform, user, transport?) {
   const device = createCalendarDevice(platform);
 
   const calendarFor = (isAlive) =>
-    calendarModuleOver(device, (call, effect) => {
+    createFakeCalendarModule(device, (call, effect) => {
       if (!isAlive()) throw new Error('The process is dead');
       phone.calls.push(call);
       return phone.around(call, effect);

@@ -47,7 +47,7 @@ function contentOf({
 }
 
 /** expo-calendar as its iOS and Android sources behave, traps included. */
-export function calendarModuleOver(device: CalendarDevice, around: Around) {
+export function createFakeCalendarModule(device: CalendarDevice, around: Around) {
   const onIos = () => device.platform === 'ios';
 
   const guarded = async <Result>(call: Call, effect: () => Result) =>

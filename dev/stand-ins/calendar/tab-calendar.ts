@@ -1,7 +1,7 @@
 import { createCalendarAdapter } from '@/lib/device/calendar';
 import { tabStore } from '../tab-storage';
 import { createCalendarDevice, type CalendarDevice } from './device';
-import { calendarModuleOver } from './module';
+import { createFakeCalendarModule } from './module';
 
 /** The real calendar adapter over a stand-in device that the tab keeps and the panel shows. */
 export function createTabCalendar(platform: CalendarDevice['platform']) {
@@ -15,7 +15,7 @@ export function createTabCalendar(platform: CalendarDevice['platform']) {
   }
 
   const port = createCalendarAdapter(
-    calendarModuleOver(device, (_call, effect) => change(effect)),
+    createFakeCalendarModule(device, (_call, effect) => change(effect)),
     device.platform,
   );
   const permit = (granted: boolean) =>

@@ -5,7 +5,7 @@ import type { Shift } from '@tanawub/shared/roster';
 import { useCalendarState } from '@/hooks/calendar';
 import { useLook } from '@/hooks/look';
 import { useMember, useRuntime } from '@/hooks/runtime';
-import { faceOf } from '@/lib/calendar/planner';
+import { getEventFields } from '@/lib/calendar/planner';
 import { showToast } from '@/lib/feedback';
 import { joinWithDots } from '@/lib/names';
 import { Button } from '../ui/button';
@@ -20,7 +20,7 @@ export function AddToCalendarButton({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { calendar } = useRuntime();
-  const face = faceOf(shift, useLook().locale);
+  const fields = getEventFields(shift, useLook().locale);
   const { syncedIds } = useCalendarState();
   const own = useMember()?.memberId === shift.assigneeId;
   const openSettings = () => navigation.navigate('Calendar');
@@ -29,7 +29,7 @@ export function AddToCalendarButton({
     mutationFn: () =>
       own
         ? calendar.add(shift.id)
-        : calendar.showForm({ ...face, title: joinWithDots(face.title, assigneeName) }),
+        : calendar.showForm({ ...fields, title: joinWithDots(fields.title, assigneeName) }),
     onError: () => showToast('error', t('calendar.failed')),
     onSuccess(pause) {
       if (own && !pause)

@@ -4,7 +4,7 @@ import { groupBy } from '@tanawub/shared/collections';
 import { useCalendarState, usePhoneCalendars } from '@/hooks/calendar';
 import { useLook } from '@/hooks/look';
 import { useRuntime } from '@/hooks/runtime';
-import { sameCalendar } from '@/lib/calendar/state';
+import { isSameCalendar } from '@/lib/calendar/state';
 import type { PhoneCalendar } from '@/lib/ports/calendar';
 import { RowCard } from '../ui/card';
 import { Icon } from '../ui/icon';
@@ -72,7 +72,7 @@ function Calendars({ calendars }: { calendars: PhoneCalendar[] }) {
                     style={{ backgroundColor: calendar.color ?? palette.control }}
                   />
                 }
-                chosen={sameCalendar(calendar, target)}
+                chosen={isSameCalendar(calendar, target)}
                 onPress={() => sync.chooseTarget(calendar)}
               />
             )),

@@ -1,14 +1,20 @@
 import type { PreferencesInput } from '@tanawub/shared/accounts';
 import type { Core } from '../core';
-import type { EventFace } from '../ports/calendar';
+import type { EventFields } from '../ports/calendar';
 import { serverNow } from '../stores/connection';
-import { futureEventsIn, type Workplace } from './pass';
+import { futureEventsIn, type SyncContext } from './pass';
 import { createRunner, denied } from './runner';
-import { sameCalendar, unsynced, type CalendarRef, type CalendarState, type Pause } from './state';
+import {
+  isSameCalendar,
+  unsynced,
+  type CalendarRef,
+  type CalendarState,
+  type Pause,
+} from './state';
 
 /** What the user can ask of calendar sync. `remember` notes their choice on their account. */
 export function createCalendarSync(core: Core, remember: (choice: PreferencesInput) => void) {
-  const { store, sync, change, workplace } = createRunner(core);
+  const { store, sync, change, getSyncContext } = createRunner(core);
   const port = core.ports.calendar;
   const now = () => serverNow(core.clock.getState());
   const usableCalendars = async () =>
@@ -18,7 +24,7 @@ export function createCalendarSync(core: Core, remember: (choice: PreferencesInp
    * The calendar that already holds the user's events, as after a reinstall, or else their only
    * main Google calendar. Any other could be shared with someone, so it is theirs to choose.
    */
-  async function evidentTarget(place: Workplace): Promise<CalendarRef | null> {
+  async function evidentTarget(place: SyncContext): Promise<CalendarRef | null> {
     const calendars = await usableCalendars();
     for (const calendar of calendars) {
       if ((await futureEventsIn(place, calendar.id, now())).events.length > 0) return calendar;
@@ -31,12 +37,12 @@ export function createCalendarSync(core: Core, remember: (choice: PreferencesInp
 
   /** Asks for permission, finds a target if there is none, and applies `changes`. */
   async function begin(changes: (state: CalendarState) => Partial<CalendarState>): Promise<void> {
-    const place = workplace();
+    const place = getSyncContext();
     if (!place) return;
     const granted = await port.requestAccess().catch(() => false);
     const found =
       granted && !store.getState().target ? await evidentTarget(place).catch(() => null) : null;
-    if (workplace()?.userId !== place.userId) return;
+    if (getSyncContext()?.userId !== place.userId) return;
     const state = store.getState();
     await change(
       granted ? { target: state.target ?? found, pause: null, ...changes(state) } : denied,
@@ -62,10 +68,10 @@ export function createCalendarSync(core: Core, remember: (choice: PreferencesInp
     async removeFutureEvents(): Promise<void> {
       void change({ ...unsynced, enabled: false });
       const { target, leaving } = store.getState();
-      const place = workplace();
+      const place = getSyncContext();
       if (!place) return;
       for (const calendar of await port.calendars()) {
-        if (![target, ...leaving].some((ref) => sameCalendar(calendar, ref))) continue;
+        if (![target, ...leaving].some((ref) => isSameCalendar(calendar, ref))) continue;
         if (calendar.state !== 'usable') throw new Error(`The calendar is ${calendar.state}`);
         const { listing, events } = await futureEventsIn(place, calendar.id, now());
         for (const event of events) await listing.remove(event.id);
@@ -78,7 +84,7 @@ export function createCalendarSync(core: Core, remember: (choice: PreferencesInp
       return change({
         target: next,
         leaving: [...leaving, ...(target ? [target] : [])].filter(
-          (ref) => !sameCalendar(ref, next),
+          (ref) => !isSameCalendar(ref, next),
         ),
       });
     },
@@ -108,13 +114,13 @@ export function createCalendarSync(core: Core, remember: (choice: PreferencesInp
     },
 
     /** For a colleague's shift, which is not followed. */
-    async showForm(face: EventFace): Promise<Pause | null> {
+    async showForm(fields: EventFields): Promise<Pause | null> {
       if (!(await port.requestAccess())) return 'denied';
       const calendars = await usableCalendars();
       const calendar =
-        calendars.find((usable) => sameCalendar(usable, store.getState().target)) ?? calendars[0];
+        calendars.find((usable) => isSameCalendar(usable, store.getState().target)) ?? calendars[0];
       if (!calendar) return 'no_target';
-      await port.showForm(calendar.id, face);
+      await port.showForm(calendar.id, fields);
       return null;
     },
   };

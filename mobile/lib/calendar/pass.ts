@@ -5,13 +5,13 @@ import type { Database } from '../ports/database';
 import { linksOf, type CalendarLink } from './links';
 import { newCopyToken } from './marker';
 import { ownEventsAmong, plan, type Placement } from './planner';
-import { sameCalendar, type CalendarRef, type CalendarState } from './state';
+import { isSameCalendar, type CalendarRef, type CalendarState } from './state';
 
 const YEAR = 366 * DAY;
 /** iOS lists four years at most, and an event that is not listed would be made again each pass. */
 const HORIZON = 2 * YEAR;
 
-export interface Workplace {
+export interface SyncContext {
   port: CalendarPort;
   db: Database;
   userId: string;
@@ -21,7 +21,7 @@ export interface Workplace {
 
 /** Lists from a month ago to a year past the last known shift, to find events that were moved. */
 async function survey(
-  { port, db, userId }: Workplace,
+  { port, db, userId }: SyncContext,
   calendarId: string,
   now: number,
   shifts: OwnShifts['shifts'] = [],
@@ -35,7 +35,7 @@ async function survey(
   return { links, listing };
 }
 
-export async function futureEventsIn(place: Workplace, calendarId: string, now: number) {
+export async function futureEventsIn(place: SyncContext, calendarId: string, now: number) {
   const { links, listing } = await survey(place, calendarId, now);
   const events = ownEventsAmong(listing.events, links.known, place.userId).filter(
     ({ startsAt }) => Date.parse(startsAt) > now,
@@ -51,7 +51,7 @@ async function carryOut(listing: Listing, placement: Placement, timeZone: string
 
 /** Brings one calendar in line. A write that fails does not hold back the others. */
 async function reconcile(
-  place: Workplace,
+  place: SyncContext,
   calendar: CalendarRef,
   roster: OwnShifts,
   state: CalendarState,
@@ -68,7 +68,7 @@ async function reconcile(
     events: listing.events,
     links: links.known,
     follows: (shiftId) => state.enabled === true || state.addedIds.includes(shiftId),
-    leaving: !sameCalendar(calendar, state.target),
+    leaving: !isSameCalendar(calendar, state.target),
     copy: newCopyToken(roster.now),
   });
 
@@ -76,7 +76,7 @@ async function reconcile(
   const steps = [
     ...placements.map((placement) => async () => {
       const eventId = await carryOut(listing, placement, roster.timeZone);
-      placed.push({ ...placement, ...placement.face, eventId });
+      placed.push({ ...placement, ...placement.fields, eventId });
     }),
     ...removals.map((eventId) => () => listing.remove(eventId)),
   ];
@@ -88,7 +88,7 @@ async function reconcile(
 
 /** One pass over the target and then any earlier ones. Returns what to record of it. */
 export async function runPass(
-  place: Workplace,
+  place: SyncContext,
   answer: OwnShifts,
   state: CalendarState,
 ): Promise<Partial<CalendarState>> {
@@ -99,7 +99,7 @@ export async function runPass(
   };
   const calendars = await place.port.calendars();
   const stateOf = (ref: CalendarRef) =>
-    calendars.find((calendar) => sameCalendar(calendar, ref))?.state ?? 'gone';
+    calendars.find((calendar) => isSameCalendar(calendar, ref))?.state ?? 'gone';
   if (!state.target) return { pause: 'no_target' };
   const condition = stateOf(state.target);
   if (condition !== 'usable') return { pause: condition };

@@ -3,26 +3,26 @@ import type { Locale } from '@tanawub/shared/fields';
 import type { OwnShifts, Slot } from '@tanawub/shared/roster';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { calendar as phrases } from '../i18n/phrases/calendar';
-import type { CalendarEvent, EventChanges, EventFace } from '../ports/calendar';
+import type { CalendarEvent, EventChanges, EventFields } from '../ports/calendar';
 import type { CalendarLink } from './links';
 import { hasAnyMarker, markersOf, type Marker } from './marker';
 
 /** The title holds the hours, since a phone with old zone rules draws a right instant wrongly. */
-export function faceOf(
+export function getEventFields(
   { start, end, startsAt, endsAt, location }: Slot,
   locale: Locale,
-): EventFace {
+): EventFields {
   const hours = `${start}–${end}`;
   const title = `${phrases.eventTitle[locale]} ${locale === 'ar' ? leftToRight(hours) : hours}`;
   return { title, startsAt, endsAt, location, allDay: false };
 }
 
-type Written = Pick<EventFace, 'title' | 'startsAt' | 'endsAt'>;
+type Written = Pick<EventFields, 'title' | 'startsAt' | 'endsAt'>;
 
 const sameTitleAndTimes = (a: Written, b: Written) =>
   a.title === b.title && a.startsAt === b.startsAt && a.endsAt === b.endsAt;
 
-const sameFace = (a: EventFace, b: EventFace) =>
+const hasSameFields = (a: EventFields, b: EventFields) =>
   sameTitleAndTimes(a, b) && a.location === b.location && a.allDay === b.allDay;
 
 interface OwnEvent extends CalendarEvent, Marker {
@@ -64,7 +64,7 @@ interface Situation {
 }
 
 /** One shift's event as it should be, and the write, if any, that makes it so. */
-export type Placement = Marker & { face: EventFace } & (
+export type Placement = Marker & { fields: EventFields } & (
     { create: Required<EventChanges> } | { eventId: string; update?: EventChanges }
   );
 
@@ -78,23 +78,23 @@ interface Plan {
 
 function place(
   shiftId: string,
-  face: EventFace,
+  fields: EventFields,
   kept: OwnEvent | undefined,
   situation: Situation,
 ): Placement {
   const { roster, reminder } = situation;
   const marker = { shiftId, copy: kept?.copy ?? situation.copy };
   const mark = markersOf(roster.userId).write(marker);
-  if (!kept) return { ...marker, face, create: { face, notes: mark, reminder } };
+  if (!kept) return { ...marker, fields, create: { fields, notes: mark, reminder } };
 
   const changes: EventChanges = {
-    ...(!sameFace(kept, face) && { face }),
+    ...(!hasSameFields(kept, fields) && { fields }),
     ...(!kept.marked && { notes: kept.notes ? `${kept.notes}\n\n${mark}` : mark }),
-    ...(situation.reminderDue && face.startsAt > roster.now && { reminder }),
+    ...(situation.reminderDue && fields.startsAt > roster.now && { reminder }),
   };
   return {
     ...marker,
-    face,
+    fields,
     eventId: kept.id,
     update: Object.keys(changes).length > 0 ? changes : undefined,
   };
@@ -112,13 +112,13 @@ export function plan(situation: Situation): Plan {
   const remove = (events: OwnEvent[]) => result.removals.push(...events.map(({ id }) => id));
 
   for (const shift of leaving ? [] : roster.shifts.filter(({ id }) => follows(id))) {
-    const face = faceOf(shift, roster.locale);
+    const fields = getEventFields(shift, roster.locale);
     // A copy that the user made in their calendar shares its token: the one in place wins.
-    const rank = (event: OwnEvent) => `${event.copy} ${sameFace(event, face) ? 0 : 1}`;
+    const rank = (event: OwnEvent) => `${event.copy} ${hasSameFields(event, fields) ? 0 : 1}`;
     const [kept, ...copies] = (unclaimed.get(shift.id) ?? []).sort((a, b) =>
       rank(a) < rank(b) ? -1 : 1,
     );
-    result.placements.push(place(shift.id, face, kept, situation));
+    result.placements.push(place(shift.id, fields, kept, situation));
     remove(copies);
     unclaimed.delete(shift.id);
   }

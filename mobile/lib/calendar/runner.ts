@@ -5,7 +5,7 @@ import type { Core } from '../core';
 import { createKeyValueStore } from '../offline/key-value-store';
 import { oneAtATime } from '../one-at-a-time';
 import { followUser } from '../stores/session';
-import { runPass, type Workplace } from './pass';
+import { runPass, type SyncContext } from './pass';
 import { initialCalendarState, isActive, unsynced, type CalendarState } from './state';
 
 export const denied = {
@@ -19,11 +19,11 @@ export function createRunner({ api, db, ports, session }: Core) {
   const store = createStore(() => initialCalendarState);
   let userId: string | undefined;
   /** Counts what invalidates a running pass: another user, or other settings. */
-  let era = 0;
+  let generation = 0;
 
   followUser(session, (signedIn) => {
     userId = signedIn;
-    era += 1;
+    generation += 1;
     const kept = userId
       ? createKeyValueStore(db, `state:${userId}`).read<CalendarState>('calendar')
       : undefined;
@@ -39,14 +39,14 @@ export function createRunner({ api, db, ports, session }: Core) {
     store.setState(changes);
   }
 
-  function workplace(): Workplace | undefined {
-    const begun = era;
+  function getSyncContext(): SyncContext | undefined {
+    const begun = generation;
     return userId
-      ? { port: ports.calendar, db, userId, isCurrent: () => era === begun }
+      ? { port: ports.calendar, db, userId, isCurrent: () => generation === begun }
       : undefined;
   }
 
-  async function attempt(place: Workplace): Promise<Partial<CalendarState>> {
+  async function attempt(place: SyncContext): Promise<Partial<CalendarState>> {
     if (!(await place.port.hasAccess())) return denied;
     // Only a fresh answer is acted on, so a phone with an old copy of the roster undoes nothing.
     const answer = await getOwnShifts(api).catch(() => undefined);
@@ -58,7 +58,7 @@ export function createRunner({ api, db, ports, session }: Core) {
   }
 
   const sync = oneAtATime(async () => {
-    const place = workplace();
+    const place = getSyncContext();
     if (!place || !isActiveMember(session.getState().user) || !isActive(store.getState())) return;
     const result = await attempt(place).catch(() => ({ pause: 'failed' }) as const);
     if (place.isCurrent()) record(result);
@@ -67,10 +67,10 @@ export function createRunner({ api, db, ports, session }: Core) {
   return {
     store,
     sync,
-    workplace,
+    getSyncContext,
     /** Stops the running pass, and settles once one has run with the new settings. */
     change(changes: Partial<CalendarState>): Promise<void> {
-      era += 1;
+      generation += 1;
       record(changes);
       return sync();
     },

@@ -48,5 +48,5 @@ export const isActive = (state: CalendarState) =>
   state.enabled === true || state.addedIds.length > 0;
 
 /** Android reuses row numbers, so an id that now belongs to another account is another calendar. */
-export const sameCalendar = (a: CalendarRef, b: CalendarRef | null) =>
+export const isSameCalendar = (a: CalendarRef, b: CalendarRef | null) =>
   a.id === b?.id && a.account === b.account;

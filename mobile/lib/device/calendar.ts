@@ -82,13 +82,13 @@ const describeEvent = (event: NativeEvent): CalendarEvent => ({
 });
 
 /** A key is absent, never undefined, where nothing is to change. */
-const detailsOf = ({ face, notes, reminder }: EventChanges) => ({
-  ...(face && {
-    title: face.title,
-    startDate: new Date(face.startsAt),
-    endDate: new Date(face.endsAt),
-    allDay: face.allDay,
-    location: face.location,
+const detailsOf = ({ fields, notes, reminder }: EventChanges) => ({
+  ...(fields && {
+    title: fields.title,
+    startDate: new Date(fields.startsAt),
+    endDate: new Date(fields.endsAt),
+    allDay: fields.allDay,
+    location: fields.location,
   }),
   ...(notes !== undefined && { notes }),
   ...(reminder !== undefined && {
@@ -137,8 +137,8 @@ export function createCalendarAdapter(
       };
     },
 
-    async showForm(calendarId, face) {
-      await (await find(calendarId)).addEventWithForm(detailsOf({ face }));
+    async showForm(calendarId, fields) {
+      await (await find(calendarId)).addEventWithForm(detailsOf({ fields }));
     },
   };
 }

@@ -10,7 +10,7 @@ export interface PhoneCalendar {
 }
 
 /** The parts of an event that the roster owns. */
-export interface EventFace {
+export interface EventFields {
   title: string;
   startsAt: string;
   endsAt: string;
@@ -18,14 +18,14 @@ export interface EventFace {
   allDay: boolean;
 }
 
-export interface CalendarEvent extends EventFace {
+export interface CalendarEvent extends EventFields {
   id: string;
   notes: string;
 }
 
 /** What is left out stays as it is. */
 export interface EventChanges {
-  face?: EventFace;
+  fields?: EventFields;
   notes?: string;
   /** Minutes before the start, or null for no alarm. */
   reminder?: number | null;
@@ -47,5 +47,5 @@ export interface CalendarPort {
   calendars(): Promise<PhoneCalendar[]>;
   list(calendarId: string, from: Date, to: Date): Promise<Listing>;
   /** Opens the system's own form for a new event, filled in. */
-  showForm(calendarId: string, face: EventFace): Promise<void>;
+  showForm(calendarId: string, fields: EventFields): Promise<void>;
 }
