@@ -22,6 +22,9 @@ export const localizedTitle = localizedInput(TITLE_MAX).refine(
   },
 );
 
-/** The chosen language, or else French, Arabic, English. */
+/** Returns `locale` if `versions` is written in it, or else the first of French, Arabic, English. */
+export const selectLanguage = (versions: Localized, locale: Locale): Locale =>
+  [locale, ...locales].find((language) => versions[language]) ?? locale;
+
 export const readIn = (versions: Localized, locale: Locale) =>
-  versions[locale] || versions.fr || versions.ar || versions.en;
+  versions[selectLanguage(versions, locale)];

@@ -9,7 +9,7 @@ import { Card, CardSlice } from '../ui/card';
 import { Chevron } from '../ui/icon';
 import { List } from '../ui/list';
 import { Mark } from '../ui/mark';
-import { excerptOf } from '../ui/markdown';
+import { getExcerpt } from '../ui/markdown';
 import { MediaPicture } from '../ui/picture';
 import { EmptyState, Loaded } from '../ui/states';
 import { Passage, Text } from '../ui/text';
@@ -41,7 +41,7 @@ function Cover({ item: { kind, imageKeys } }: { item: NewsItem }) {
 
 function Lead({ item }: { item: NewsItem }) {
   const { locale } = useLook();
-  const excerpt = excerptOf(readIn(item.body, locale));
+  const excerpt = getExcerpt(readIn(item.body, locale));
   return (
     <Card className="mb-3">
       <Cover item={item} />

@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { Platform, Pressable, TextInput, type TextInputProps } from 'react-native';
 import { typeStyle } from '@/constants/typography';
 import { useLook } from '@/hooks/look';
-import { isArabic } from '@/lib/names';
+import { getTextDirection } from '@/lib/text-direction';
 
 export type InputProps = TextInputProps & { ref?: Ref<Pick<TextInput, 'focus'>> };
 
@@ -16,7 +16,7 @@ export function BareInput({ ref, className, onFocus, onBlur, ...props }: InputPr
   useImperativeHandle(ref, () => ({ focus: focusInput }));
 
   const isRtlLayout = direction === 'rtl';
-  const isRtlText = props.value ? isArabic(props.value) : isRtlLayout;
+  const isRtlText = props.value ? getTextDirection(props.value) === 'rtl' : isRtlLayout;
   const { lineHeight, ...fontStyle } = typeStyle('body', isRtlLayout);
 
   const input = (

@@ -1,8 +1,9 @@
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { Locale } from '@tanawub/shared/fields';
 import type { Tone } from '@/constants/palette';
 import { typeStyle, type Variant, type Weight } from '@/constants/typography';
 import { useLook } from '@/hooks/look';
-import { isArabic } from '@/lib/names';
+import { formatBidiText, getTextDirection } from '@/lib/text-direction';
 
 export interface TextProps extends NativeTextProps {
   variant?: Variant;
@@ -14,7 +15,11 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** A phone swaps `left` and `right` in a right-to-left layout. A browser does not. */
-export function textAlignOf(align: TextProps['align'], text: 'ltr' | 'rtl', layout: 'ltr' | 'rtl') {
+export function getTextAlign(
+  align: TextProps['align'],
+  text: 'ltr' | 'rtl',
+  layout: 'ltr' | 'rtl',
+) {
   if (align === 'center') return 'center';
   const onTheRight = (align === 'end') !== (text === 'rtl');
   const swapped = Platform.OS !== 'web' && layout === 'rtl';
@@ -41,7 +46,7 @@ export function Text({
         {
           color: look.palette[tone],
           writingDirection,
-          textAlign: textAlignOf(align, writingDirection, look.direction),
+          textAlign: getTextAlign(align, writingDirection, look.direction),
         },
         style,
       ]}
@@ -49,11 +54,16 @@ export function Text({
   );
 }
 
-/** A passage that someone wrote, set in the direction of its own script. */
-export function Passage({ children, ...props }: TextProps & { children: string }) {
+/** User-written text, in its own direction. `language` is the one that it was entered under. */
+export function Passage({
+  children,
+  language,
+  ...props
+}: TextProps & { children: string; language?: Locale }) {
+  const direction = getTextDirection(children, language) ?? 'ltr';
   return (
-    <Text {...props} direction={isArabic(children) ? 'rtl' : 'ltr'}>
-      {children}
+    <Text {...props} direction={direction}>
+      {formatBidiText(children, direction)}
     </Text>
   );
 }

@@ -1,0 +1,47 @@
+import type { Locale } from '@tanawub/shared/fields';
+import { leftToRight } from '@tanawub/shared/spelling';
+
+export type TextDirection = 'ltr' | 'rtl';
+
+const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' };
+
+const ARABIC_LETTER = /[\u0621-\u064a]/;
+const LATIN_LETTER = /[a-zà-öø-ÿ]/i;
+
+const PHONE_NUMBER = /(?:\(\+?\d+\) ?|\+)?\d(?:[ \u00a0.-]?(?:\(0\) ?)?\d){7,}(?![\w:])/;
+const GROUPED_THOUSANDS = /\d{1,3}(?:[ \u00a0]\d{3})+(?:[.,]\d+)?(?!\w)/;
+const RANGE_OR_PRODUCT = /\d[\w.,:/]*[-–*×][\w.,:/*×–-]*\w/;
+const COMPOUND_NUMBER = new RegExp(
+  `(?<![\\w./*×-])(?:${PHONE_NUMBER.source}|${GROUPED_THOUSANDS.source}|${RANGE_OR_PRODUCT.source})`,
+  'g',
+);
+
+/**
+ * Returns the direction of most words of `text`, or undefined if it has no letter. When `language`
+ * is Arabic, one Arabic word is enough, since the others are then names.
+ */
+export function getTextDirection(text: string, language?: Locale): TextDirection | undefined {
+  const words = text.split(/\s+/);
+  const arabicCount = words.filter((word) => ARABIC_LETTER.test(word)).length;
+  const latinCount = words.filter((word) => LATIN_LETTER.test(word)).length;
+  if (arabicCount === 0) return latinCount === 0 ? undefined : 'ltr';
+  return language === 'ar' || arabicCount >= latinCount ? 'rtl' : 'ltr';
+}
+
+/** Isolates each number of several groups, which right-to-left layout would otherwise reverse. */
+export const isolateNumbers = (text: string) => text.replace(COMPOUND_NUMBER, leftToRight);
+
+/**
+ * Returns the mark that `line` needs in front to be laid out in `direction`, or ''.
+ * Android ignores the `writingDirection` style, and follows the first letter of each line.
+ */
+export function getDirectionMark(line: string, direction: TextDirection): string {
+  const otherScript = direction === 'rtl' ? LATIN_LETTER : ARABIC_LETTER;
+  return otherScript.test(line) ? DIRECTION_MARKS[direction] : '';
+}
+
+/** Adds the control characters that lay plain `text` out in `direction`. */
+export function formatBidiText(text: string, direction: TextDirection): string {
+  const lines = (direction === 'rtl' ? isolateNumbers(text) : text).split('\n');
+  return lines.map((line) => getDirectionMark(line, direction) + line).join('\n');
+}
