@@ -61,12 +61,16 @@ function OwnCard({ member }: { member: ActiveMember }) {
   const status = card && statusOn(card, today);
   useRefreshOnFocus('cards');
 
-  function body() {
-    if (!card || !status) return <RequestForm member={member} />;
-    return status === 'active' ? (
-      <ActiveCard {...{ member, card, photo, secret }} />
-    ) : (
-      <InactiveCard key={card.id} {...{ member, card, status }} />
+  function renderBody() {
+    if (card && status === 'active') return <ActiveCard {...{ member, card, photo, secret }} />;
+    return (
+      <Scroll>
+        {card && status && status !== 'active' ? (
+          <InactiveCard key={card.id} {...{ member, card, status }} />
+        ) : (
+          <RequestForm member={member} />
+        )}
+      </Scroll>
     );
   }
 
@@ -75,7 +79,7 @@ function OwnCard({ member }: { member: ActiveMember }) {
       title={t('cards.title')}
       subtitle={t(status === 'active' ? 'cards.brightened' : 'cards.subtitle')}
     >
-      <Loaded query={query}>{() => <Scroll>{body()}</Scroll>}</Loaded>
+      <Loaded query={query}>{renderBody}</Loaded>
     </TabPage>
   );
 }

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { clsx } from 'clsx';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type { ActiveMember } from '@tanawub/shared/accounts';
 import { CODE_LIFE } from '@tanawub/shared/card-code';
@@ -14,14 +15,26 @@ import { useLook } from '@/hooks/look';
 import { useGroup } from '@/hooks/members';
 import { useOffline } from '@/hooks/runtime';
 import { useNow, useDateFormatter } from '@/hooks/time';
+import { getCodeLayout, QUIET_ZONE_SCALE } from '@/lib/cards/layout';
 import { groupTitle } from '@/lib/names';
 import { GoldRule } from '../ui/card';
 import { Mark } from '../ui/mark';
+import { Scroll } from '../ui/page';
 import { Picture } from '../ui/picture';
 import { Ring } from '../ui/progress';
 import { Text } from '../ui/text';
 
-const COMPACT_HEIGHT = 750;
+/** The padding of `Scroll` and the border of the card. */
+const CARD_TOP_OFFSET = 5;
+
+/** Returns the last size that a view had while it was visible, and its `onLayout` handler. */
+function useMeasuredSize(initialSide = 0) {
+  const [size, setSize] = useState({ width: initialSide, height: initialSide });
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height > 0) setSize({ width: layout.width, height: layout.height });
+  }
+  return { ...size, onLayout };
+}
 
 /** The only part of the card that renders each second. */
 function Countdown() {
@@ -53,7 +66,7 @@ function Code({ cardId, secret, size }: { cardId: string; secret?: string; size:
   const offline = useOffline();
   const payload = useCardPayload(cardId, secret);
   return (
-    <View className="items-center justify-center" style={{ height: size * 1.26 }}>
+    <View className="items-center justify-center" style={{ height: size * QUIET_ZONE_SCALE }}>
       {payload && (
         <View testID="card-code" role="img" aria-label={t('cards.code')}>
           <QRCode value={payload} size={size} color={ink} backgroundColor={paper} />
@@ -88,23 +101,10 @@ interface Props {
   secret?: string;
 }
 
-/** The active card. Every colour in it is the same in both themes. */
-export function ActiveCard({ member, card, photo, secret }: Props) {
+function Band() {
   const { t } = useTranslation();
-  const words = useDateFormatter();
-  const inView = useIsFocused();
-  const { height, fontScale } = useWindowDimensions();
-  useRaisedBrightness();
-
-  // With a short screen or large text, the code comes first so that it needs no scrolling.
-  const isCompact = height / fontScale < COMPACT_HEIGHT;
-  const code = <Code cardId={card.id} secret={secret} size={isCompact ? 184 : 232} />;
-
   return (
-    <View
-      testID="member-card"
-      className="overflow-hidden rounded-sheet border border-line bg-paper"
-    >
+    <>
       <View className="flex-row items-center gap-3 bg-hero px-5 py-2.5">
         <Mark width={36} />
         <View className="flex-1">
@@ -117,38 +117,89 @@ export function ActiveCard({ member, card, photo, secret }: Props) {
         </View>
       </View>
       <GoldRule />
-      <View className="px-4">
-        {isCompact && code}
-        <View
-          className={clsx('flex-row gap-4 border-line py-4', isCompact ? 'border-t' : 'border-b')}
-        >
-          <Picture
-            source={photo}
-            cachePolicy="memory"
-            alt={t('cards.photo')}
-            className="h-[125px] w-[100px] rounded-control bg-line"
-          />
-          <View className="flex-1">
-            <Text variant="title" tone="ink" maxFontSizeMultiplier={1.2}>
-              {member.fullName}
-            </Text>
-            <Text weight="medium" tone="ink">
-              {t(`members.${member.memberStatus}`)}
-            </Text>
-            <Text variant="small" tone="inkMuted" className="grow pb-2">
-              {groupTitle(useGroup(member.groupId)) || member.service}
-            </Text>
-            <View className="flex-row flex-wrap justify-between gap-x-3">
-              <Fact label={t('members.number')} value={leftToRight(card.memberNumber)} />
-              {card.validUntil && (
-                <Fact label={t('cards.expires')} value={words.day(card.validUntil, 'date')} />
-              )}
-            </View>
-          </View>
+    </>
+  );
+}
+
+function Holder({ member, card, photo }: Omit<Props, 'secret'>) {
+  const { t } = useTranslation();
+  const dateFormatter = useDateFormatter();
+  return (
+    <View className="flex-row gap-4 py-4">
+      <Picture
+        source={photo}
+        cachePolicy="memory"
+        alt={t('cards.photo')}
+        className="h-[125px] w-[100px] rounded-control bg-line"
+      />
+      <View className="flex-1">
+        <Text variant="title" tone="ink" maxFontSizeMultiplier={1.2}>
+          {member.fullName}
+        </Text>
+        <Text weight="medium" tone="ink">
+          {t(`members.${member.memberStatus}`)}
+        </Text>
+        <Text variant="small" tone="inkMuted" className="grow pb-2">
+          {groupTitle(useGroup(member.groupId)) || member.service}
+        </Text>
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Fact label={t('members.number')} value={leftToRight(card.memberNumber || '—')} />
+          {card.validUntil && (
+            <Fact label={t('cards.expires')} value={dateFormatter.day(card.validUntil, 'date')} />
+          )}
         </View>
-        {!isCompact && code}
-        {inView && <Countdown />}
       </View>
+    </View>
+  );
+}
+
+/** The active card in its scroll view. Every colour in it is the same in both themes. */
+export function ActiveCard({ secret, ...holderProps }: Props) {
+  const isFocused = useIsFocused();
+  const viewport = useMeasuredSize(Infinity);
+  const band = useMeasuredSize();
+  const holder = useMeasuredSize();
+  const countdown = useMeasuredSize();
+  useRaisedBrightness();
+
+  const { position, size } = getCodeLayout({
+    visibleHeight: viewport.height - CARD_TOP_OFFSET,
+    width: band.width || viewport.width,
+    bandHeight: band.height,
+    holderHeight: holder.height,
+    countdownHeight: countdown.height,
+  });
+  const code = (
+    <View className="px-4">
+      <Code cardId={holderProps.card.id} secret={secret} size={size} />
+      <View onLayout={countdown.onLayout}>{isFocused && <Countdown />}</View>
+    </View>
+  );
+
+  return (
+    <View className="flex-1" onLayout={viewport.onLayout}>
+      <Scroll>
+        <View
+          testID="member-card"
+          className="overflow-hidden rounded-sheet border border-line bg-paper"
+        >
+          {position === 'top' && code}
+          <View onLayout={band.onLayout}>
+            <Band />
+          </View>
+          {position === 'belowBand' && code}
+          <View
+            onLayout={holder.onLayout}
+            className={clsx(
+              'mx-4 border-line',
+              position === 'belowHolder' ? 'border-b' : 'border-t',
+            )}
+          >
+            <Holder {...holderProps} />
+          </View>
+          {position === 'belowHolder' && code}
+        </View>
+      </Scroll>
     </View>
   );
 }
