@@ -48,6 +48,16 @@ export function useOwnCard() {
   return { query, photo, secret };
 }
 
+/** Another member's card photo, as a `data:` URL. It is dropped when it leaves the screen. */
+export function useCardPhoto(photoKey: string | null) {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: ['card-photo', photoKey],
+    queryFn: photoKey ? () => getInlineImage(api, photoKey) : skipToken,
+    gcTime: 0,
+  });
+}
+
 const sha256: Sha256 = (data) => digest(CryptoDigestAlgorithm.SHA256, data);
 
 /** The current window's payload and never an older one. The next is signed ahead, so none blinks. */

@@ -9,8 +9,8 @@ import { joinWithDots, groupTitle } from '@/lib/names';
 import { Button, IconButton } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { LightStatusBar } from '../ui/page';
-import { MediaPicture } from '../ui/picture';
 import { Text } from '../ui/text';
+import { HolderPhoto } from './holder-photo';
 
 /** No answer is never red: it says nothing about the card. */
 const looks = {
@@ -24,18 +24,12 @@ function Holder({ card }: { card: HeldCard }) {
   const words = useDateFormatter();
   const facts = [
     [t('members.group'), groupTitle(card.group)],
-    [t('members.number'), leftToRight(card.memberNumber)],
+    [t('members.number'), leftToRight(card.memberNumber || '—')],
     [t('cards.expires'), card.validUntil && words.day(card.validUntil, 'longDate')],
   ];
   return (
     <>
-      <MediaPicture
-        restricted
-        mediaKey={card.photoKey}
-        size="medium"
-        alt={t('cards.photo')}
-        className="mb-3 h-[200px] w-40 self-center rounded-card bg-line"
-      />
+      <HolderPhoto photoKey={card.photoKey} className="mb-3 min-h-[200px] w-40" />
       <Text variant="title" tone="ink" align="center">
         {card.holder.fullName}
       </Text>

@@ -15,6 +15,11 @@ export const cards = {
   },
   band: { en: 'Member card · Active', fr: 'Carte de membre · Active', ar: 'بطاقة العضوية · سارية' },
   photo: { en: 'Photo', fr: 'Photo', ar: 'الصورة' },
+  photoFailed: {
+    en: 'The photo did not load',
+    fr: 'La photo n’a pas été chargée',
+    ar: 'تعذّر تحميل الصورة',
+  },
   code: { en: 'QR code', fr: 'Code QR', ar: 'رمز QR' },
   expires: { en: 'Expires', fr: 'Expire le', ar: 'تنتهي في' },
   nextCode: {
