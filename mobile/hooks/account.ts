@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { Session, User } from '@tanawub/shared/accounts';
 import type { Locale } from '@tanawub/shared/fields';
+import { DELETE_ACCOUNT_MUTATION_KEY } from '@/lib/account';
 import {
   confirmEmail,
   correctEmail,
@@ -11,6 +12,8 @@ import {
   saveProfile,
 } from '@/lib/api/accounts';
 import type { Api } from '@/lib/api/client';
+import { showToast } from '@/lib/feedback';
+import { formatError } from '@/lib/i18n';
 import { openLink } from '@/lib/links';
 import { useLook } from './look';
 import { useRuntime } from './runtime';
@@ -57,17 +60,17 @@ export const useRequestResetCode = () =>
 /** `beforeSignOut` runs after the server has deleted the account, while its local data exists. */
 export function useDeleteAccount(beforeSignOut: () => Promise<void>) {
   const { t } = useTranslation();
-  const { account, credentials, session } = useRuntime();
-  // If the response is lost, a background request gets a 401 and clears both before the retry.
-  const [{ token }] = useState(credentials.getState);
-  const [{ user }] = useState(session.getState);
-
-  return useApiMutation((api) => deleteAccount(api, token), {
-    success: t('deletion.done'),
-    async apply() {
+  const { account, api, session } = useRuntime();
+  return useMutation({
+    mutationKey: DELETE_ACCOUNT_MUTATION_KEY,
+    async mutationFn() {
+      const { user } = session.getState();
+      await deleteAccount(api);
       await beforeSignOut();
       if (user) await account.clearLocalData(user);
     },
+    onSuccess: () => showToast('success', t('deletion.done')),
+    onError: (error) => showToast('error', formatError(error)),
   });
 }
 

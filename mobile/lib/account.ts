@@ -1,28 +1,42 @@
 import type { PreferencesInput, Session, User } from '@tanawub/shared/accounts';
-import { getAccount, savePreferences, signOut } from './api/accounts';
+import { getAccount, savePreferences } from './api/accounts';
 import type { Core } from './core';
+import { logError } from './log';
 import { deleteUserStores, createKeyValueStore } from './offline/key-value-store';
+import { createSignOutQueue } from './offline/sign-out-queue';
 import { oneAtATime } from './one-at-a-time';
 import { selectDataOwner, signedOut, getCacheScope } from './stores/session';
 
-/** Erases what one feature keeps of a user outside the shelves. */
+export const DELETE_ACCOUNT_MUTATION_KEY = ['delete-account'];
+
+/** Erases what one feature keeps of a user outside the key-value stores. */
 type Eraser = (userId: string) => void | Promise<void>;
 
 /** Every step runs, whichever of the others fail. */
 const runAll = (steps: Eraser[], userId: string) =>
-  Promise.allSettled(steps.map(async (step) => step(userId)));
+  Promise.all(
+    steps.map(async (step) => {
+      try {
+        await step(userId);
+      } catch (error) {
+        logError('erase account data', error);
+      }
+    }),
+  );
 
 /** Who is signed in on this phone, and what becomes of their data when that changes. */
 export function createAccount(core: Core, erasers: Eraser[]) {
   const { api, db, ports, queries, session, credentials } = core;
+  const signOutQueue = createSignOutQueue(core);
 
   /** Drops the copy of what the server showed this user. Their notes stay. */
   function dropCopy(user: User) {
-    const standing = getCacheScope(user);
+    const cacheScope = getCacheScope(user);
     return runAll(
       [
         (userId) => createKeyValueStore(db, `answers:${userId}`).clear(),
-        () => queries.removeQueries({ predicate: ({ queryKey }) => queryKey.at(-1) === standing }),
+        () =>
+          queries.removeQueries({ predicate: ({ queryKey }) => queryKey.at(-1) === cacheScope }),
         ...erasers,
       ],
       user.id,
@@ -41,7 +55,9 @@ export function createAccount(core: Core, erasers: Eraser[]) {
   const refresh = oneAtATime(async () => {
     const { user, unsentPreferences: sent } = session.getState();
     if (!user) return;
-    const fresh = await (sent ? savePreferences(api, sent) : getAccount(api)).catch(() => null);
+    const fresh = await (sent ? savePreferences(api, sent) : getAccount(api)).catch((error) =>
+      logError('refresh the account', error),
+    );
     // A newer answer or choice has arrived meanwhile; the next refresh follows it.
     if (!fresh || session.getState().user !== user) return;
     if (sent) session.setState({ unsentPreferences: null });
@@ -54,7 +70,15 @@ export function createAccount(core: Core, erasers: Eraser[]) {
     if (user) session.setState({ ...signedOut, interrupted: user });
   }
 
+  function eraseDeletedAccount(): void {
+    const { user } = session.getState();
+    // A deletion made on this phone clears the data itself, after it has removed calendar events.
+    const isDeletingHere = queries.isMutating({ mutationKey: DELETE_ACCOUNT_MUTATION_KEY }) > 0;
+    if (user && !isDeletingHere) void clearLocalData(user);
+  }
+
   core.apiErrors.subscribe(({ last }) => {
+    if (last?.code === 'account_deleted') eraseDeletedAccount();
     if (last?.code === 'signed_out') interrupt();
     if (last?.code === 'members_only' || last?.code === 'officers_only') void refresh();
   });
@@ -79,8 +103,10 @@ export function createAccount(core: Core, erasers: Eraser[]) {
     /** Also clears the data of a user whose session the server has ended. */
     async signOut(): Promise<void> {
       const user = selectDataOwner(session.getState());
+      const { token } = credentials.getState();
       if (!user) return;
-      signOut(api).catch(() => undefined);
+      if (token)
+        await signOutQueue.add(token).catch((error) => logError('queue a sign-out', error));
       await clearLocalData(user);
     },
 

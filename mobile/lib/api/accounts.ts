@@ -23,10 +23,11 @@ export const requestResetCode = (api: Api, input: { email: string }) =>
 export const resetPassword = (api: Api, input: PasswordResetInput) =>
   api.post(session, '/auth/reset', input);
 
-export const deleteAccount = (api: Api, token: string | null) =>
-  api.delete(nothing, '/account', undefined, { headers: { Authorization: `Bearer ${token}` } });
+export const deleteAccount = (api: Api) => api.delete(nothing, '/account');
 
-export const signOut = (api: Api) => api.post(nothing, '/auth/signout');
+/** Ends the session of `token`, whoever is signed in now. */
+export const signOut = (api: Api, token: string) =>
+  api.post(nothing, '/auth/signout', undefined, { headers: { Authorization: `Bearer ${token}` } });
 
 export const confirmEmail = (api: Api, input: { code: string }) =>
   api.post(user, '/auth/confirm', input);

@@ -43,7 +43,7 @@ export function createClient(server: Ports['server'], listeners: Listeners) {
       ? undefined
       : setTimeout(listeners.onNetworkError, SLOW_AFTER, sentAt);
     const response = await http
-      .request<unknown>({ ...request, headers: { ...request.headers, ...bearer(token) } })
+      .request<unknown>({ ...request, headers: { ...bearer(token), ...request.headers } })
       .catch(() => undefined);
     clearTimeout(slow);
 

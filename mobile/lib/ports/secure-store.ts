@@ -1,5 +1,6 @@
+/** The secrets of the signed-in account. */
 export const secretNames = ['session-token', 'card-secret'] as const;
-export type SecretName = (typeof secretNames)[number];
+export type SecretName = (typeof secretNames)[number] | 'signed-out-tokens';
 
 /** The keychain. `read` rejects while it is locked, which is not the same as an absent value. */
 export interface SecureStore {

@@ -1,5 +1,6 @@
 export const accountErrors = {
   wrong_credentials: [401, 'Wrong e-mail address or password'],
+  account_deleted: [401, 'This account has been deleted'],
   email_taken: [409, 'This address already has an account'],
   email_already_confirmed: [409, 'This address is already confirmed'],
   wrong_code: [400, 'This code is wrong or has expired'],

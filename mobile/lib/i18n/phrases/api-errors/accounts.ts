@@ -41,4 +41,9 @@ export const accountErrors = {
     fr: 'Ce compte Apple n’a pas d’adresse vérifiée. Inscrivez-vous par e-mail.',
     ar: 'ليس لحساب Apple هذا بريد موثّق. أنشئ حسابًا بالبريد الإلكتروني.',
   },
+  account_deleted: {
+    en: 'This account has been deleted',
+    fr: 'Ce compte a été supprimé',
+    ar: 'تم حذف هذا الحساب',
+  },
 } satisfies Phrases;

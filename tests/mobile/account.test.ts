@@ -1,0 +1,49 @@
+import { describe, expect } from 'vitest';
+import { getAccount } from '@/lib/api/accounts';
+import { networks, nodePhone } from '../support/node-phone';
+import { outcome, test } from '../support/server-test';
+
+const POLL_OPTIONS = { timeout: 20_000 };
+
+const waitForEmptyQueue = (phone) =>
+  expect.poll(() => phone.secrets.has('signed-out-tokens'), POLL_OPTIONS).toBe(false);
+
+async function signOutOffline(testServer, user) {
+  const phone = nodePhone(testServer.url);
+  const app = await phone.start(user);
+  phone.network = networks.cut;
+  await app.account.signOut();
+  await expect.poll(() => app.connection.getState().offline, POLL_OPTIONS).toBe(true);
+  phone.network = networks.good;
+  return { phone, app };
+}
+
+test('a sign-out ends the session and erases its token', async ({ testServer }) => {
+  const [phone, user] = [nodePhone(testServer.url), await testServer.account()];
+  await (await phone.start(user)).account.signOut();
+  await waitForEmptyQueue(phone);
+  expect(phone.dump()).not.toContain(user.session.token);
+  expect(outcome(await user.get('/account'))).toBe('401 signed_out');
+});
+
+describe('an offline sign-out', () => {
+  test('is sent at the next start', async ({ testServer }) => {
+    const user = await testServer.account();
+    const { phone } = await signOutOffline(testServer, user);
+    await phone.start();
+    await waitForEmptyQueue(phone);
+    expect(outcome(await user.get('/account'))).toBe('401 signed_out');
+  });
+
+  test('is sent on reconnection, and does not end the next user’s session', async ({
+    testServer,
+  }) => {
+    const [user, nextUser] = [await testServer.account(), await testServer.account()];
+    const { phone, app } = await signOutOffline(testServer, user);
+    await app.account.enter(nextUser.session);
+    await getAccount(app.api);
+    await waitForEmptyQueue(phone);
+    expect(outcome(await user.get('/account'))).toBe('401 signed_out');
+    expect(outcome(await nextUser.get('/account'))).toBe('200');
+  });
+});
