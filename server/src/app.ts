@@ -19,6 +19,7 @@ import { createImportRouter } from './routes/imports';
 import { mediaRoutes } from './routes/media';
 import { createMemberRouter } from './routes/members';
 import { newsRoutes } from './routes/news';
+import { createNotificationRouter } from './routes/notifications';
 import { createPrivacyRouter } from './routes/privacy';
 import { createRosterRouter } from './routes/roster';
 import { createSwapRouter } from './routes/swaps';
@@ -39,6 +40,7 @@ export function buildApp(context: Context, trustedProxies: number): Express {
   app.use(parseJsonBody(MAX_JSON_BYTES));
   app.use(createRosterRouter(context));
   app.use(createSwapRouter(context));
+  app.use(createNotificationRouter(context));
   app.use(createAuthRouter(context));
   app.use(createAccountRouter(context));
   app.use(createGroupRouter(context));

@@ -128,24 +128,26 @@ test('no activity exceeds its capacity', async () => {
   expect(overbooked).toEqual([]);
 });
 
-test('every committed step of a swap has its notice', { timeout: RUN_TIMEOUT }, async () => {
+test('the last step of every swap is e-mailed', { timeout: RUN_TIMEOUT }, async () => {
   // The jobs of the killed server are still locked. The test skips the three-minute timeout.
   await freeAbandonedJobs(testServer.context, 0);
   await drainJobQueue(testServer);
-  const receivedMails = groupBy(testServer.mailbox.mails, ({ to, subject }) => `${to} ${subject}`);
+  const receivedMails = groupBy(
+    testServer.mailbox.mails,
+    ({ to, subject }) => `${to} ${subject.split(' · ')[0]}`,
+  );
   const emailsById = new Map(
     (await testServer.sql('select * from users')).map((user) => [user.id, user.email]),
   );
 
-  const missingNotices = [];
+  const missingMails = [];
   for (const { id } of await testServer.sql('select id from swaps')) {
     const swap = await getSwap(testServer.context, id);
-    for (const step of new Set(['pending', swap.status])) {
-      for (const userId of getRecipientIds(swap, step)) {
-        const notice = `${emailsById.get(userId)} ${formatSwapHeadline(swap, step, { id: userId, locale: 'en' })}`;
-        if (!receivedMails.get(notice)?.pop()) missingNotices.push(notice);
-      }
+    for (const userId of getRecipientIds(swap, swap.status)) {
+      const title = formatSwapHeadline(swap, swap.status, { id: userId, locale: 'en' });
+      const mailKey = `${emailsById.get(userId)} ${title}`;
+      if (!receivedMails.get(mailKey)?.pop()) missingMails.push(mailKey);
     }
   }
-  expect(missingNotices).toEqual([]);
+  expect(missingMails).toEqual([]);
 });

@@ -1,14 +1,9 @@
 import type { TaskList } from 'graphile-worker';
 import type { Context } from '../context';
-import { swapLetter } from '../mail/swap-letter';
 import { expireStartedSwaps } from '../services/swaps/expiry';
-import { getSwap } from '../services/swaps/read';
-import { swapMail } from '../services/swaps/steps';
-import { mailTask } from './mail-task';
+import { remindUnansweredSwaps } from '../services/swaps/reminders';
 
-export const swapTasks = (context: Context): TaskList => ({
-  ...mailTask(context, swapMail, async (reader, { swapId, step }) =>
-    reader.pushEnabled ? swapLetter(await getSwap(context, swapId), step, reader) : undefined,
-  ),
+export const createSwapTasks = (context: Context): TaskList => ({
   expire_swaps: () => expireStartedSwaps(context),
+  remind_swaps: () => remindUnansweredSwaps(context),
 });

@@ -6,9 +6,9 @@ import { SECOND } from '@tanawub/shared/time';
 import type { Context } from '../context';
 import { sweepMedia } from '../services/media/access';
 import { createAccountTasks } from './accounts';
-import { cardTasks } from './cards';
-import { rosterTasks } from './roster';
-import { swapTasks } from './swaps';
+import { createLegacyMailTasks } from './legacy-mail';
+import { createNotificationTasks } from './notifications';
+import { createSwapTasks } from './swaps';
 
 const RESTART_DELAY = 2 * SECOND;
 
@@ -16,7 +16,9 @@ const RESTART_DELAY = 2 * SECOND;
 const crontab = [
   '* * * * * expire_swaps ?max=1',
   '* * * * * free_abandoned_jobs ?max=1',
+  '* * * * * remind_swaps ?max=1',
   '17 * * * * sweep_media ?max=1',
+  '47 * * * * sweep_notifications ?max=1',
 ].join('\n');
 
 /** Unlocks jobs locked for over `timeoutSeconds`. graphile-worker's own timeout is four hours. */
@@ -40,9 +42,9 @@ function startRunner(context: Context): Promise<Runner> {
     crontab,
     taskList: {
       ...createAccountTasks(context),
-      ...cardTasks(context),
-      ...rosterTasks(context),
-      ...swapTasks(context),
+      ...createLegacyMailTasks(context),
+      ...createNotificationTasks(context),
+      ...createSwapTasks(context),
       sweep_media: () => sweepMedia(context),
       free_abandoned_jobs: () => freeAbandonedJobs(context),
     },

@@ -1,14 +1,16 @@
 import nodemailer from 'nodemailer';
+import type { User } from '@tanawub/shared/accounts';
 import { SECOND } from '@tanawub/shared/time';
-
-/** Mail is plain text, so what users typed can never become markup. */
-export interface Letter {
-  subject: string;
-  paragraphs: string[];
-}
+import type { EmailMessage, Paragraph } from './message';
 
 export interface Mailer {
-  send(address: string, letter: Letter): Promise<void>;
+  send(recipient: Pick<User, 'email' | 'locale'>, message: EmailMessage): Promise<void>;
+}
+
+function renderParagraph(paragraph: Paragraph): string {
+  if (typeof paragraph === 'string') return paragraph;
+  if ('code' in paragraph) return paragraph.code;
+  return paragraph.details.map(({ label, value }) => `${label} ${value}`).join('\n');
 }
 
 export function createSmtpMailer(url: string, from: string): Mailer {
@@ -18,8 +20,8 @@ export function createSmtpMailer(url: string, from: string): Mailer {
     socketTimeout: 30 * SECOND,
   });
   return {
-    async send(address, { subject, paragraphs }) {
-      const text = [...paragraphs, 'Tanawub'].join('\n\n');
+    async send({ email: address }, { subject, paragraphs }) {
+      const text = [...paragraphs.map(renderParagraph), 'Tanawub'].join('\n\n');
       try {
         await transport.sendMail({ from, to: { name: '', address }, subject, text });
       } catch (error) {

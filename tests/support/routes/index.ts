@@ -2,10 +2,18 @@
 // retries, and the benchmark of routes, all iterate over this list.
 import { accountRoutes } from './accounts';
 import { cardRoutes } from './cards';
+import { notificationRoutes } from './notifications';
 import { publishingRoutes } from './publishing';
 import { registerRoutes } from './register';
 import { rosterRoutes } from './roster';
 
-export const routes = [accountRoutes, registerRoutes, rosterRoutes, cardRoutes, publishingRoutes]
+export const routes = [
+  accountRoutes,
+  registerRoutes,
+  rosterRoutes,
+  notificationRoutes,
+  cardRoutes,
+  publishingRoutes,
+]
   .flat()
   .map(([name, access, prepare]) => ({ name, access, prepare }));

@@ -33,6 +33,7 @@ export const swaps = pgTable(
     expiryReason: expiryReason(),
     createdAt: instant().notNull(),
     respondedAt: instant(),
+    remindedAt: instant(),
   },
   (table) => [
     index('swaps_from_user').on(table.fromUserId),

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import type { Executor, Transaction } from '../../db/connection';
 import { getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
-import { codeMail, spendCode } from './codes';
+import { queueCodeEmail, spendCode } from './codes';
 import { getUser } from './users';
 
 export async function refuseIfTaken(executor: Executor, email: string): Promise<void> {
@@ -57,7 +57,7 @@ export async function confirmAddress(context: Context, user: User, code: string)
 
 export async function resendCode({ db }: Context, user: User): Promise<void> {
   if (user.emailConfirmed) throw new ApiError('email_already_confirmed');
-  await codeMail.queue(db, [{ userId: user.id, purpose: 'confirm' }]);
+  await queueCodeEmail(db, { userId: user.id, purpose: 'confirm' });
 }
 
 export async function correctAddress({ db }: Context, user: User, email: string): Promise<User> {
@@ -67,7 +67,7 @@ export async function correctAddress({ db }: Context, user: User, email: string)
     const corrected = await tx.update(users).set({ email }).where(unconfirmed).returning();
     getFirstOrThrow(corrected, 'email_already_confirmed');
     await refuseIfTaken(tx, email);
-    await codeMail.queue(tx, [{ userId: user.id, purpose: 'confirm' }]);
+    await queueCodeEmail(tx, { userId: user.id, purpose: 'confirm' });
     return getUser(tx, user.id);
   });
 }

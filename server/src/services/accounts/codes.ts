@@ -3,34 +3,53 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { CODE_LENGTH, CODE_MINUTES, type User } from '@tanawub/shared/accounts';
 import { MINUTE } from '@tanawub/shared/time';
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/connection';
-import { defineMailKind } from '../../db/queue';
+import type { Executor, Transaction } from '../../db/connection';
+import { addJobs, removeJob } from '../../db/queue';
 import { getFirstOrThrow } from '../../db/rows';
 import { emailCodes } from '../../db/schema/accounts';
-import type { CodePurpose } from '../../mail/code-letter';
+import { buildCodeEmail, type CodePurpose } from '../../mail/code-email';
 import { digest } from '../digest';
+import { findUser } from './users';
+
+export const MAIL_CODE_TASK = 'mail_code';
 
 const TRIES = 5;
+/** The user is waiting for a code, so it runs before all other jobs. */
+const CODE_PRIORITY = -1;
 
 type Addressee = Pick<User, 'id' | 'email'>;
 
-export const codeMail = defineMailKind<{ purpose: CodePurpose }>('mail_code');
+export interface CodeJob {
+  userId: string;
+  purpose: CodePurpose;
+}
 
-const hashOf = (user: Addressee, code: string) => digest(`${user.id} ${user.email} ${code}`);
+const hashCode = (user: Addressee, code: string) => digest(`${user.id} ${user.email} ${code}`);
 
-/** Draws a new code, which replaces the user's earlier one for the same purpose. */
-export async function issueCode({ db, clock }: Context, user: Addressee, purpose: CodePurpose) {
+const getJobKey = ({ userId, purpose }: CodeJob) => `${MAIL_CODE_TASK}:${userId}:${purpose}`;
+
+/** Replaces the queued job of the same user and purpose, whose retry would cancel the new code. */
+export function queueCodeEmail(executor: Executor, job: CodeJob): Promise<void> {
+  return addJobs(executor, MAIL_CODE_TASK, [job], { priority: CODE_PRIORITY, key: getJobKey(job) });
+}
+
+/** Generates the code at send time, so the queue never stores it and retries do not age it. */
+export async function sendCodeEmail({ db, clock, mailer }: Context, { userId, purpose }: CodeJob) {
+  const user = await findUser(db, userId);
+  if (!user || (purpose === 'confirm' && user.emailConfirmed)) return;
+
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const fresh = {
-    codeHash: hashOf(user, code),
+  await mailer.send(user, buildCodeEmail(code, purpose, user.locale));
+  // Stored after the send, so that a failed send leaves the previous code valid.
+  const values = {
+    codeHash: hashCode(user, code),
     expiresAt: new Date(clock().getTime() + CODE_MINUTES * MINUTE).toISOString(),
     tries: 0,
   };
   await db
     .insert(emailCodes)
-    .values({ userId: user.id, purpose, ...fresh })
-    .onConflictDoUpdate({ target: [emailCodes.userId, emailCodes.purpose], set: fresh });
-  return code;
+    .values({ userId, purpose, ...values })
+    .onConflictDoUpdate({ target: [emailCodes.userId, emailCodes.purpose], set: values });
 }
 
 /** Counts a try and, if the code is right, uses it up in one transaction with `work`. */
@@ -49,11 +68,12 @@ export async function spendCode(
   getFirstOrThrow(counted, 'wrong_code');
 
   await db.transaction(async (tx) => {
-    const right = eq(emailCodes.codeHash, hashOf(user, code));
+    const right = eq(emailCodes.codeHash, hashCode(user, code));
     getFirstOrThrow(
       await tx.delete(emailCodes).where(and(theirs, right)).returning(),
       'wrong_code',
     );
+    await removeJob(tx, getJobKey({ userId: user.id, purpose }));
     await work(tx);
   });
 }

@@ -11,6 +11,7 @@ import { digest } from '../digest';
 import { eraseMedia } from '../media/store';
 import { assertOfficerRemains } from '../members/officers';
 import { writeRegister, type RegisterWrite } from '../members/write';
+import { eraseAuthoredMessages } from '../notifications/store';
 import { closeSwaps } from '../swaps/steps';
 import type { Caller } from './sessions';
 
@@ -48,13 +49,14 @@ async function eraseAccount(context: Context, write: RegisterWrite, account: Use
   if (account.memberId) write.touchedMemberIds.add(account.memberId);
 
   await clearSwaps(write, account.id);
+  await eraseAuthoredMessages(tx, account.id);
   await anonymizeCards(tx, account.id);
   if (account.appleRefreshToken) {
     const revocation: AppleRevocation = { refreshToken: account.appleRefreshToken };
     await addJobs(tx, REVOKE_APPLE_TOKEN_TASK, [revocation]);
   }
   await eraseMedia(context, tx, and(eq(media.uploaderId, account.id), eq(media.purpose, 'card')));
-  // Cascades to sessions, e-mail codes, notes and registrations.
+  // Cascades to sessions, e-mail codes, notes, notifications and registrations.
   await tx.delete(users).where(eq(users.id, account.id));
 }
 

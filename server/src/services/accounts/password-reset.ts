@@ -6,7 +6,7 @@ import { isApiError } from '@tanawub/shared/api-errors';
 import type { Context } from '../../context';
 import { sessions, users } from '../../db/schema/accounts';
 import { markEmailConfirmed } from './address';
-import { codeMail, spendCode } from './codes';
+import { queueCodeEmail, spendCode } from './codes';
 import { findAccountIdByPassword } from './passwords';
 import { openSession } from './sessions';
 
@@ -26,7 +26,7 @@ async function resolveResetAccount({ db }: Context, email: string) {
 
 export async function requestPasswordReset(context: Context, email: string): Promise<void> {
   const account = await resolveResetAccount(context, email);
-  await codeMail.queue(context.db, [{ userId: account.id, purpose: 'reset' }]);
+  await queueCodeEmail(context.db, { userId: account.id, purpose: 'reset' });
 }
 
 export async function resetPassword(context: Context, input: PasswordResetInput): Promise<Session> {

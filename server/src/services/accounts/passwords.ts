@@ -6,7 +6,7 @@ import type { Context } from '../../context';
 import { getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { refuseIfTaken } from './address';
-import { codeMail } from './codes';
+import { queueCodeEmail } from './codes';
 import { openSession } from './sessions';
 
 /** Bounds the hashing cost of one attempt when several unconfirmed accounts share an address. */
@@ -46,7 +46,7 @@ export async function signUp(context: Context, input: SignUpInput): Promise<Sess
   };
   const userId = await context.db.transaction(async (tx) => {
     const { id } = getFirstOrThrow(await tx.insert(users).values(account).returning());
-    await codeMail.queue(tx, [{ userId: id, purpose: 'confirm' }]);
+    await queueCodeEmail(tx, { userId: id, purpose: 'confirm' });
     return id;
   });
   return openSession(context, userId);

@@ -3,15 +3,16 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Officer } from '@tanawub/shared/accounts';
 import { ApiError } from '@tanawub/shared/api-errors';
 import { academicYearEnd, type CardStatus, type MemberCard } from '@tanawub/shared/cards';
+import type { NotificationContent } from '@tanawub/shared/notifications';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/connection';
-import { defineMailKind } from '../../db/queue';
+import { lockRegisterShared } from '../../db/locks';
 import { getFirstOrThrow } from '../../db/rows';
 import { cards, type CardRow } from '../../db/schema/cards';
-import type { Decision } from '../../mail/card-letter';
+import { storeNotifications } from '../notifications/store';
 import { present } from './read';
 
-export const cardMail = defineMailKind<Decision>('mail_card');
+type Decision = Omit<NotificationContent<'card'>, 'type'>;
 
 /** Taking a decision again changes nothing, so an approved card keeps its secret. */
 function decide(
@@ -22,13 +23,16 @@ function decide(
   more?: Partial<CardRow>,
 ): Promise<MemberCard> {
   return context.db.transaction(async (tx) => {
+    await lockRegisterShared(tx);
     const card = getFirstOrThrow(
       await tx.select().from(cards).where(eq(cards.id, id)).for('update'),
     );
     if (card.status === decision.status) return present(context, card);
     if (card.status !== from || !card.userId) throw new ApiError('card_decided');
 
-    await cardMail.queue(tx, [{ ...decision, userId: card.userId }]);
+    await storeNotifications({ tx, now: context.clock().toISOString() }, [
+      { userId: card.userId, content: { type: 'card', ...decision } },
+    ]);
     return present(
       context,
       getFirstOrThrow(

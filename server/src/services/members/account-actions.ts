@@ -1,19 +1,17 @@
 import { eq } from 'drizzle-orm';
 import { ApiError } from '@tanawub/shared/api-errors';
+import type { NotificationContent } from '@tanawub/shared/notifications';
 import type { AccountAction, AccountSummary } from '@tanawub/shared/register';
 import type { Context } from '../../context';
-import { defineMailKind } from '../../db/queue';
 import { getFirstOrThrow } from '../../db/rows';
 import { users, type UserRow } from '../../db/schema/accounts';
 import { registrations } from '../../db/schema/activities';
-import type { AccountEvent } from '../../mail/account-email';
 import { getAccountSummary } from '../accounts/users';
 import { revokeCardsOf } from '../cards/decide';
+import { deleteMemberNotifications, storeNotifications } from '../notifications/store';
 import { expireSwapsOf } from '../swaps/expiry';
 import { assertOfficerRemains } from './officers';
 import { writeRegister, type RegisterWrite } from './write';
-
-export const accountMail = defineMailKind<{ event: AccountEvent }>('mail_account');
 
 /** Every handler is idempotent: it changes nothing if `account` is already in the target state. */
 type ActionHandler = (write: RegisterWrite, account: UserRow) => Promise<void>;
@@ -41,16 +39,23 @@ async function updateAccess(
     .where(eq(users.id, account.id));
 }
 
+const notifyAccount = (
+  write: RegisterWrite,
+  account: UserRow,
+  event: NotificationContent<'account'>['event'],
+) => storeNotifications(write, [{ userId: account.id, content: { type: 'account', event } }]);
+
 const refuseAccount: ActionHandler = async (write, account) => {
   if (account.role !== 'guest') throw new ApiError('account_already_linked');
   if (account.status === 'suspended') return;
   await updateAccess(write, account, { isSuspended: true });
-  await accountMail.queue(write.tx, [{ userId: account.id, event: 'refused' }]);
+  await notifyAccount(write, account, 'refused');
 };
 
 const unlinkAccount: ActionHandler = async (write, account) => {
   if (!account.memberId) return;
   await updateAccess(write, account, { memberId: null });
+  await deleteMemberNotifications(write.tx, account.id);
   await expireSwapsOf(write, [account.memberId]);
   await revokeCardsOf(write.tx, account.id);
   await write.tx.delete(registrations).where(eq(registrations.userId, account.id));
@@ -61,13 +66,13 @@ const suspendAccount: ActionHandler = async (write, account) => {
   if (account.role === 'officer') await assertOfficerRemains(write.tx, account.id);
   await updateAccess(write, account, { isSuspended: true });
   if (account.memberId) await expireSwapsOf(write, [account.memberId]);
-  await accountMail.queue(write.tx, [{ userId: account.id, event: 'suspended' }]);
+  await notifyAccount(write, account, 'suspended');
 };
 
 const restoreAccount: ActionHandler = async (write, account) => {
   if (account.status !== 'suspended') return;
   await updateAccess(write, account, { isSuspended: false });
-  await accountMail.queue(write.tx, [{ userId: account.id, event: 'restored' }]);
+  await notifyAccount(write, account, 'restored');
 };
 
 const promoteAccount: ActionHandler = (write, account) =>

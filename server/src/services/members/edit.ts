@@ -4,12 +4,31 @@ import { ApiError } from '@tanawub/shared/api-errors';
 import type { MemberInput } from '@tanawub/shared/members';
 import type { MemberWithAccount, MoveInput } from '@tanawub/shared/register';
 import type { Context } from '../../context';
-import { matchAny } from '../../db/rows';
-import { members } from '../../db/schema/members';
+import { getFirstOrThrow, matchAny } from '../../db/rows';
+import { groups, members } from '../../db/schema/members';
+import { notifyMembers } from '../notifications/store';
 import { expireSwapsOf } from '../swaps/expiry';
 import { getMember } from './read';
 import { addDerivedColumns } from './search';
 import { writeRegister, type RegisterWrite } from './write';
+
+/** Must run before the records are moved, while they still name their previous group. */
+async function notifyGroupChange(write: RegisterWrite, { memberIds, groupId }: MoveInput) {
+  const { tx } = write;
+  const after = getFirstOrThrow(
+    await tx.select().from(groups).where(eq(groups.id, groupId)),
+    'unknown_group',
+  );
+  const rows = await tx
+    .select({ memberId: members.id, before: groups })
+    .from(members)
+    .innerJoin(groups, eq(groups.id, members.groupId))
+    .where(matchAny(members.id, memberIds));
+  await notifyMembers(
+    write,
+    rows.map(({ memberId, before }) => ({ memberId, content: { type: 'group', before, after } })),
+  );
+}
 
 async function changeGroup(write: RegisterWrite, { memberIds, groupId }: MoveInput): Promise<void> {
   const records = await write.tx.select().from(members).where(matchAny(members.id, memberIds));
@@ -17,6 +36,7 @@ async function changeGroup(write: RegisterWrite, { memberIds, groupId }: MoveInp
 
   const movedRecords = records.filter((record) => record.groupId !== groupId);
   const movedIds = movedRecords.map((record) => record.id);
+  await notifyGroupChange(write, { memberIds: movedIds, groupId });
   await write.tx.update(members).set({ groupId }).where(matchAny(members.id, movedIds));
   await expireSwapsOf(write, movedIds);
   for (const record of movedRecords) {

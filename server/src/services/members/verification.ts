@@ -6,7 +6,7 @@ import type { Context } from '../../context';
 import { matchAny } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { getAccountSummary } from '../accounts/users';
-import { accountMail } from './account-actions';
+import { storeNotifications } from '../notifications/store';
 import { insertMember } from './edit';
 import { writeRegister, type RegisterWrite } from './write';
 
@@ -39,9 +39,9 @@ async function applyLinks(write: RegisterWrite, links: AccountLink[]): Promise<v
       sql`json_to_recordset(${JSON.stringify(newLinks)}) as link("userId" uuid, "memberId" uuid)`,
     )
     .where(eq(users.id, sql`link."userId"`));
-  await accountMail.queue(
-    write.tx,
-    newLinks.map(({ userId }) => ({ userId, event: 'verified' })),
+  await storeNotifications(
+    write,
+    newLinks.map(({ userId }) => ({ userId, content: { type: 'account', event: 'verified' } })),
   );
   for (const link of newLinks) write.touchedMemberIds.add(link.memberId);
 }

@@ -8,7 +8,7 @@ import type { Executor } from '../../db/connection';
 import { getFirstOrThrow } from '../../db/rows';
 import { shifts, type ShiftRow } from '../../db/schema/roster';
 import { expireSwapsHolding } from '../swaps/expiry';
-import { announceShifts } from './notices';
+import { notifyShiftChanges } from './notifications';
 import { storeShifts, type ShiftChange } from './store';
 import { writeRoster, type RosterWrite } from './write';
 
@@ -20,7 +20,7 @@ export async function publishShifts(write: RosterWrite, changes: ShiftChange[]) 
     write,
     rows.filter((row) => row.cancelled),
   );
-  await announceShifts(write, stored);
+  await notifyShiftChanges(write, stored);
   return rows;
 }
 

@@ -1,8 +1,10 @@
 import { desc, eq, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Swap } from '@tanawub/shared/swaps';
+import type { Zone } from '../../config/zone';
 import type { Context } from '../../context';
-import { getFirstOrThrow } from '../../db/rows';
+import type { Executor } from '../../db/connection';
+import { getFirstOrThrow, matchAny } from '../../db/rows';
 import { members } from '../../db/schema/members';
 import { swaps, type RecordedShift } from '../../db/schema/swaps';
 import type { Caller } from '../accounts/sessions';
@@ -15,8 +17,8 @@ const MOST_LISTED = 200;
 const requester = alias(members, 'requester');
 const colleague = alias(members, 'colleague');
 
-const selectSwaps = ({ db }: Context) =>
-  db
+const selectSwaps = (executor: Executor) =>
+  executor
     .select({ request: swaps, fromName: requester.fullName, toName: colleague.fullName })
     .from(swaps)
     .innerJoin(requester, eq(requester.id, swaps.fromMemberId))
@@ -24,24 +26,32 @@ const selectSwaps = ({ db }: Context) =>
 
 type Row = Awaited<ReturnType<typeof selectSwaps>>[number];
 
-function present({ zone }: Context, { request: { groupId, ...request }, ...names }: Row): Swap {
-  const slotOf = (shift: RecordedShift) => ({ ...shift, ...zone.spanOf(shift) });
+function toResponse(
+  zone: Zone,
+  { request: { groupId, remindedAt, ...request }, ...names }: Row,
+): Swap {
+  const toSlot = (shift: RecordedShift) => ({ ...shift, ...zone.spanOf(shift) });
   return {
     ...request,
     ...names,
-    fromShift: slotOf(request.fromShift),
-    toShift: request.toShift && slotOf(request.toShift),
+    fromShift: toSlot(request.fromShift),
+    toShift: request.toShift && toSlot(request.toShift),
   };
 }
 
-export async function getSwap(context: Context, id: string): Promise<Swap> {
-  return present(context, getFirstOrThrow(await selectSwaps(context).where(eq(swaps.id, id))));
+export async function findSwaps(executor: Executor, zone: Zone, ids: string[]): Promise<Swap[]> {
+  const rows = await selectSwaps(executor).where(matchAny(swaps.id, ids));
+  return rows.map((row) => toResponse(zone, row));
+}
+
+export async function getSwap({ db, zone }: Context, id: string): Promise<Swap> {
+  return getFirstOrThrow(await findSwaps(db, zone, [id]));
 }
 
 export function createSwapsReader(context: Context) {
   const cache = createRevisionCache<TaggedResponse & { size: number }>(CACHE_MEGABYTES);
   const reader = sql.placeholder('userId');
-  const statement = selectSwaps(context)
+  const statement = selectSwaps(context.db)
     .where(or(eq(swaps.fromUserId, reader), eq(swaps.toUserId, reader)))
     // Descending order puts nulls first: the pending requests, then the latest answers.
     .orderBy(desc(swaps.respondedAt), desc(swaps.createdAt), swaps.id)
@@ -50,7 +60,7 @@ export function createSwapsReader(context: Context) {
 
   async function encodeSwaps(userId: string) {
     const rows = await statement.execute({ userId });
-    const json = JSON.stringify({ swaps: rows.map((row) => present(context, row)) });
+    const json = JSON.stringify({ swaps: rows.map((row) => toResponse(context.zone, row)) });
     return { tag: digest(json), size: json.length, chunks: [Buffer.from(json)] };
   }
 

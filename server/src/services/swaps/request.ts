@@ -10,7 +10,7 @@ import { findUser } from '../accounts/users';
 import { writeRoster, type RosterWrite } from '../roster/write';
 import { expireSwapsHolding } from './expiry';
 import { getSwap } from './read';
-import { announceStep } from './steps';
+import { notifySwapStep } from './steps';
 
 function record({ id, date, start, end, location, version }: ShiftRow): RecordedShift {
   return { id, date, start, end, location, version };
@@ -72,7 +72,7 @@ async function createRequest(write: RosterWrite, { id, groupId }: ActiveMember, 
   await write.tx
     .insert(swapHolds)
     .values(held.map((shift) => ({ shiftId: shift.id, swapId: request.id })));
-  await announceStep(write, [request], 'pending');
+  await notifySwapStep(write, [request.id], 'pending');
   return request;
 }
 

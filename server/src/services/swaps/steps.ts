@@ -1,25 +1,45 @@
-import { getRecipientIds, type ExpiryReason, type SwapStatus } from '@tanawub/shared/swaps';
-import { defineMailKind } from '../../db/queue';
+import type { NotificationContent, SwapStep } from '@tanawub/shared/notifications';
+import {
+  getRecipientIds,
+  sideOf,
+  type ExpiryReason,
+  type Swap,
+  type SwapStatus,
+} from '@tanawub/shared/swaps';
 import { matchAny } from '../../db/rows';
 import { swapHolds, swaps, type RecordedShift, type SwapRow } from '../../db/schema/swaps';
+import { storeNotifications } from '../notifications/store';
 import type { RosterWrite } from '../roster/write';
-
-export const swapMail = defineMailKind<{ swapId: string; step: SwapStatus }>('mail_swap');
+import { findSwaps } from './read';
 
 export const recordedShifts = ({ fromShift, toShift }: SwapRow): RecordedShift[] =>
   toShift ? [fromShift, toShift] : [fromShift];
 
-/** Queues a step's notices in the transaction that takes the step. */
-export function announceStep({ tx }: RosterWrite, requests: SwapRow[], step: SwapStatus) {
-  return swapMail.queue(
-    tx,
-    requests.flatMap((request) =>
-      getRecipientIds(request, step).map((userId) => ({ userId, swapId: request.id, step })),
+export function buildSwapContent(
+  swap: Swap,
+  step: SwapStep,
+  userId: string,
+): NotificationContent<'swap'> {
+  const { id: swapId, message, expiryReason } = swap;
+  return { type: 'swap', step, swapId, message, expiryReason, ...sideOf(swap, userId) };
+}
+
+/** Stores the notifications of `step` in the transaction that takes the step. */
+export async function notifySwapStep(write: RosterWrite, swapIds: string[], step: SwapStep) {
+  const requests = await findSwaps(write.tx, write.zone, swapIds);
+  await storeNotifications(
+    write,
+    requests.flatMap((swap) =>
+      getRecipientIds(swap, swap.status).map((userId) => ({
+        userId,
+        authorId: swap.fromUserId,
+        content: buildSwapContent(swap, step, userId),
+      })),
     ),
   );
 }
 
-/** Sets the final `status` of pending `requests`, releases their holds and queues the notices. */
+/** Sets the final `status` of pending `requests`, releases their holds and notifies the parties. */
 export async function closeSwaps(
   write: RosterWrite,
   requests: SwapRow[],
@@ -28,11 +48,10 @@ export async function closeSwaps(
 ): Promise<void> {
   if (requests.length === 0) return;
   const ids = requests.map((request) => request.id);
-  const closedRequests = await write.tx
+  await write.tx
     .update(swaps)
     .set({ status, expiryReason, respondedAt: write.now })
-    .where(matchAny(swaps.id, ids))
-    .returning();
+    .where(matchAny(swaps.id, ids));
   await write.tx.delete(swapHolds).where(matchAny(swapHolds.swapId, ids));
-  await announceStep(write, closedRequests, status);
+  await notifySwapStep(write, ids, status);
 }

@@ -1,11 +1,11 @@
 import { CODE_MINUTES } from '@tanawub/shared/accounts';
 import type { Locale } from '@tanawub/shared/fields';
 import type { codePurpose } from '../db/schema/accounts';
-import type { Letter } from './mailer';
+import type { EmailMessage } from './message';
 
 export type CodePurpose = (typeof codePurpose.enumValues)[number];
 
-const wording: Record<Locale, Record<CodePurpose | 'subject' | 'terms', string>> = {
+const translations: Record<Locale, Record<CodePurpose | 'subject' | 'terms', string>> = {
   en: {
     subject: 'Your Tanawub code',
     confirm: 'Enter this code in the app to confirm your address:',
@@ -19,14 +19,14 @@ const wording: Record<Locale, Record<CodePurpose | 'subject' | 'terms', string>>
     terms: `Il est valable une fois, pendant ${CODE_MINUTES} minutes. Si vous ne l’avez pas demandé, ignorez ce message et ne le donnez à personne.`,
   },
   ar: {
-    subject: 'رمزك في تناوب',
+    subject: 'رمزك في تطبيق تناوب',
     confirm: 'أدخل هذا الرمز في التطبيق لتأكيد بريدك الإلكتروني:',
     reset: 'أدخل هذا الرمز في التطبيق لاختيار كلمة مرور جديدة:',
     terms: `الرمز صالح مرة واحدة لمدة ${CODE_MINUTES} دقيقة. إن لم تطلبه فتجاهل هذه الرسالة ولا تعطه لأحد.`,
   },
 };
 
-export function codeLetter(code: string, purpose: CodePurpose, locale: Locale): Letter {
-  const words = wording[locale];
-  return { subject: words.subject, paragraphs: [words[purpose], code, words.terms] };
+export function buildCodeEmail(code: string, purpose: CodePurpose, locale: Locale): EmailMessage {
+  const texts = translations[locale];
+  return { subject: texts.subject, paragraphs: [texts[purpose], { code }, texts.terms] };
 }

@@ -1,0 +1,17 @@
+/** A labelled value, such as "You give:" and a shift. */
+export interface Detail {
+  label: string;
+  value: string;
+}
+
+/** A sentence, a panel of details, or a one-time code. All strings are plain text. */
+export type Paragraph = string | { details: Detail[]; isHighlighted?: boolean } | { code: string };
+
+export interface EmailMessage {
+  subject: string;
+  /** The heading of the HTML part. The default is `subject`. */
+  heading?: string;
+  paragraphs: Paragraph[];
+  /** The path of the screen that the message's link opens. The default opens the app as it was. */
+  appPath?: string;
+}

@@ -1,0 +1,122 @@
+import * as z from 'zod';
+import { activity } from './activities';
+import { day, id, instant } from './fields';
+import { localized } from './localized';
+import { group } from './members';
+import { pageFilter } from './paging';
+import { slot } from './roster';
+import { expiryReasons, swapStatuses } from './swaps';
+
+const MAX_MARKED_IDS = 500;
+
+/** A shift's date, hours and location when the notification was stored. */
+export const shiftSnapshot = slot.pick({ date: true, start: true, end: true, location: true });
+export type ShiftSnapshot = z.infer<typeof shiftSnapshot>;
+
+/** `before` is null for a shift that the recipient gained, and `after` for one that they lost. */
+const ownShiftChange = z.object({
+  shiftId: id,
+  before: shiftSnapshot.nullable(),
+  after: shiftSnapshot.nullable(),
+});
+export type OwnShiftChange = z.infer<typeof ownShiftChange>;
+
+/** A step of a swap request, from the recipient's side. */
+const swapContent = z.object({
+  type: z.literal('swap'),
+  step: z.enum([...swapStatuses, 'reminder']),
+  swapId: id,
+  incoming: z.boolean(),
+  otherName: z.string(),
+  gives: shiftSnapshot.extend({ id }).nullable(),
+  takes: shiftSnapshot.extend({ id }).nullable(),
+  message: z.string(),
+  expiryReason: z.enum(expiryReasons).nullable(),
+});
+
+const rosterContent = z.object({ type: z.literal('roster'), changes: z.array(ownShiftChange) });
+
+/** The recipient's member record was moved to another group. */
+const groupContent = z.object({ type: z.literal('group'), before: group, after: group });
+
+const accountContent = z.object({
+  type: z.literal('account'),
+  event: z.enum(['verified', 'refused', 'suspended', 'restored']),
+});
+
+const cardContent = z.object({
+  type: z.literal('card'),
+  status: z.enum(['active', 'rejected', 'revoked']),
+  validUntil: day.optional(),
+  rejectReason: z.string().optional(),
+});
+
+export const activitySchedule = activity.pick({ date: true, time: true, place: true });
+export type ActivitySchedule = z.infer<typeof activitySchedule>;
+
+/** An activity that the recipient registered for was moved, or removed if `after` is null. */
+const activityContent = z.object({
+  type: z.literal('activity'),
+  activityId: id,
+  title: localized,
+  before: activitySchedule,
+  after: activitySchedule.nullable(),
+});
+
+export const notificationContent = z.discriminatedUnion('type', [
+  swapContent,
+  rosterContent,
+  groupContent,
+  accountContent,
+  cardContent,
+  activityContent,
+]);
+export type NotificationType = z.infer<typeof notificationContent>['type'];
+export type NotificationContent<Type extends NotificationType = NotificationType> = Extract<
+  z.infer<typeof notificationContent>,
+  { type: Type }
+>;
+export type SwapStep = NotificationContent<'swap'>['step'];
+
+const notification = notificationContent.and(
+  z.object({ id, createdAt: instant, readAt: instant.nullable() }),
+);
+export type Notification = z.infer<typeof notification>;
+
+export const notificationList = z.object({
+  /** Omits the items that only a newer app can read. */
+  notifications: z
+    .array(notification.nullable().catch(null))
+    .transform((items) => items.filter((item) => item !== null)),
+  unreadCount: z.int(),
+});
+export type NotificationList = z.infer<typeof notificationList>;
+
+export const notificationFilter = pageFilter.extend({
+  type: z.enum(notificationContent.options.map((option) => option.shape.type.value)).optional(),
+  unread: z.stringbool().optional(),
+});
+export type NotificationFilter = z.infer<typeof notificationFilter>;
+
+/** Selects `ids`, or `throughId` and everything older, or everything if both are absent. */
+export const markReadInput = z.strictObject({
+  ids: z.array(id).max(MAX_MARKED_IDS).optional(),
+  throughId: id.optional(),
+});
+export type MarkReadInput = z.infer<typeof markReadInput>;
+
+/** Returns the path of the screen that `content` is about, as the app's linking resolves it. */
+export function getNotificationPath(content: NotificationContent): string {
+  switch (content.type) {
+    case 'swap':
+      return `/swaps/${content.swapId}`;
+    case 'roster':
+    case 'group':
+    case 'account':
+      return '/roster';
+    case 'card':
+      return '/card';
+    case 'activity':
+      return content.after ? `/activities/${content.activityId}` : '/community';
+  }
+}

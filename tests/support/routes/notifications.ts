@@ -1,0 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
+export const notificationRoutes = [
+  ['GET /notifications', 'account', () => ({ query: { offset: 0, type: 'roster', unread: true } })],
+  [
+    'POST /notifications/read',
+    'account',
+    () => ({ body: { ids: [randomUUID()], throughId: randomUUID() } }),
+  ],
+];
