@@ -4,7 +4,11 @@ import { build } from 'esbuild';
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 await build({
-  entryPoints: ['src/index.ts', 'src/admin.ts'],
+  entryPoints: {
+    index: 'src/index.ts',
+    admin: 'src/admin.ts',
+    'import-worker': 'src/services/imports/worker.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -3,7 +3,8 @@ import { day, id, instant, line, text } from './fields';
 import { member, memberStatus } from './members';
 import { shiftValues } from './roster';
 
-export const IMPORT_MAX_BYTES = 2 * 1024 * 1024;
+export const IMPORT_MAX_BYTES = 10 * 1024 * 1024;
+export const IMPORT_MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
 export const IMPORT_MAX_ROWS = 10_000;
 
 const lineNumber = z.int32().positive();
@@ -35,6 +36,15 @@ const rowChoice = cells
   })
   .partial();
 export type RowChoice = z.infer<typeof rowChoice>;
+
+export const layouts = [
+  'list',
+  'dates-by-posts',
+  'names-by-days',
+  'posts-by-dates',
+  'dates-by-names',
+] as const;
+export type Layout = (typeof layouts)[number];
 
 export const dateOrders = ['day-first', 'month-first'] as const;
 export type DateOrder = (typeof dateOrders)[number];

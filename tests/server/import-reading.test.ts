@@ -92,7 +92,7 @@ test('a file that cannot be trusted is refused, with the cause', async ({ testSe
       csv('2027-03-02,08:00,20:00,"Bloc,Amina Benali', '2027-03-03,08:00,20:00,Bloc",Amina Benali'),
     ],
     ['413 file_too_long', csv(...Array(10_001).fill(row))],
-    ['413 file_too_large', csv('x'.repeat(2 ** 21))],
+    ['413 file_too_large', csv('x'.repeat(10 * 2 ** 20))],
   ];
   for (const [expected, file] of files) expect(outcome(await upload(file))).toBe(expected);
 });

@@ -26,7 +26,7 @@ function parseImportDraft(req: Request): ImportDraft {
 export function createImportRouter(context: Context): Router {
   const router = Router();
   const file = acceptFile(IMPORT_MAX_BYTES, 'file_too_large');
-  const rows = parseJsonBody(4 * IMPORT_MAX_BYTES);
+  const rows = parseJsonBody(IMPORT_MAX_BYTES);
 
   router.get('/imports', createGuard(requireOfficer), async (_req, res) => {
     res.json({ imports: await listImports(context) });

@@ -1,9 +1,32 @@
 export const importErrors = {
   file_missing: [400, 'Attach the file as "file"'],
-  file_too_large: [413, 'The file is over 2 MB. Split it by month'],
+  file_too_large: [413, 'The file is over 10 MB. Copy the sheet into a new workbook'],
+  file_unpacks_too_large: [
+    413,
+    'The workbook is over 64 MB once unpacked. Copy the sheet into a new workbook',
+  ],
+  file_too_complex: [
+    413,
+    'Reading the file takes over 45 seconds or 512 MB of memory. Copy the sheet into a new workbook',
+  ],
+  file_not_utf8: [
+    422,
+    'The file is not UTF-8 text. Pick the Excel workbook itself, or save it as CSV UTF-8',
+  ],
+  file_is_pdf: [422, 'This is a PDF. Ask for the Excel workbook that it was made from'],
+  file_is_image: [422, 'This is an image. Ask for the Excel workbook that it shows'],
+  file_is_calendar: [422, 'This is a calendar file. Pick an Excel workbook or a CSV file'],
+  file_is_document: [
+    422,
+    'This is a text document or a web page. Copy its table into an Excel workbook',
+  ],
+  file_protected: [422, 'The workbook has a password. Save a copy without it'],
+  file_damaged: [
+    422,
+    'The file is damaged, or is not a workbook. Open it and save it again as .xlsx',
+  ],
   file_too_long: [413, 'The file has over 10,000 rows. Split it by month'],
   file_is_workbook: [422, 'The file is a workbook. Save its sheet as CSV UTF-8'],
-  file_not_utf8: [422, 'The file is not UTF-8 text. Save it as CSV UTF-8'],
   row_too_wide: [
     422,
     'Line {{line}} has more cells than the header. Put quotes around text that holds a separator',

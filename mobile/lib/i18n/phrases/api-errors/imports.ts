@@ -7,9 +7,54 @@ export const importErrors = {
     ar: 'اختر ملفًا أولًا',
   },
   file_too_large: {
-    en: 'The file is over 2 MB. Split it by month.',
-    fr: 'Le fichier dépasse 2 Mo. Découpez-le par mois.',
-    ar: 'يتجاوز الملف 2 ميغابايت. قسّمه حسب الشهر.',
+    en: 'The file is over 10 MB. Copy the sheet into a new workbook.',
+    fr: 'Le fichier dépasse 10 Mo. Copiez la feuille dans un nouveau classeur.',
+    ar: 'يتجاوز الملف 10 ميغابايت. انسخ الورقة إلى مصنّف جديد.',
+  },
+  file_unpacks_too_large: {
+    en: 'The workbook is over 64 MB once unpacked. Copy the sheet into a new workbook.',
+    fr: 'Le classeur dépasse 64 Mo une fois décompressé. Copiez la feuille dans un nouveau classeur.',
+    ar: 'يتجاوز المصنّف 64 ميغابايت بعد فك ضغطه. انسخ الورقة إلى مصنّف جديد.',
+  },
+  file_too_complex: {
+    en: 'Reading the file takes over 45 seconds or 512 MB of memory. Copy the sheet into a new workbook.',
+    fr: 'La lecture du fichier dépasse 45 secondes ou 512 Mo de mémoire. Copiez la feuille dans un nouveau classeur.',
+    ar: 'تتطلب قراءة الملف أكثر من 45 ثانية أو 512 ميغابايت من الذاكرة. انسخ الورقة إلى مصنّف جديد.',
+  },
+  file_not_utf8: {
+    en: 'The file is not UTF-8 text. Pick the Excel workbook itself, or save it as CSV UTF-8.',
+    fr: 'Le fichier n’est pas en UTF-8. Choisissez directement le classeur Excel, ou enregistrez-le en CSV UTF-8.',
+    ar: 'الملف ليس بترميز UTF-8. اختر مصنّف Excel نفسه، أو احفظه بصيغة CSV UTF-8.',
+  },
+  file_is_pdf: {
+    en: 'This is a PDF. Ask for the Excel workbook that it was made from.',
+    fr: 'C’est un PDF. Demandez le classeur Excel d’origine.',
+    ar: 'هذا ملف PDF. اطلب مصنّف Excel الأصلي.',
+  },
+  file_is_image: {
+    en: 'This is an image. Ask for the Excel workbook that it shows.',
+    fr: 'C’est une image. Demandez le classeur Excel d’origine.',
+    ar: 'هذه صورة. اطلب مصنّف Excel الأصلي.',
+  },
+  file_is_calendar: {
+    en: 'This is a calendar file. Pick an Excel workbook or a CSV file.',
+    fr: 'C’est un fichier d’agenda. Choisissez un classeur Excel ou un fichier CSV.',
+    ar: 'هذا ملف تقويم. اختر مصنّف Excel أو ملف CSV.',
+  },
+  file_is_document: {
+    en: 'This is a text document or a web page. Copy its table into an Excel workbook.',
+    fr: 'C’est un document texte ou une page web. Copiez son tableau dans un classeur Excel.',
+    ar: 'هذا مستند نصي أو صفحة ويب. انسخ جدوله إلى مصنّف Excel.',
+  },
+  file_protected: {
+    en: 'The workbook has a password. Save a copy without it.',
+    fr: 'Le classeur est protégé par un mot de passe. Enregistrez une copie sans mot de passe.',
+    ar: 'المصنّف محمي بكلمة مرور. احفظ نسخة منه بدونها.',
+  },
+  file_damaged: {
+    en: 'The file is damaged, or is not a workbook. Open it and save it again as .xlsx.',
+    fr: 'Le fichier est endommagé, ou n’est pas un classeur. Ouvrez-le et réenregistrez-le au format xlsx.',
+    ar: 'الملف تالف أو ليس مصنّفًا. افتحه واحفظه من جديد بصيغة xlsx.',
   },
   file_too_long: {
     en: 'The file has over 10,000 rows. Split it by month.',
@@ -20,11 +65,6 @@ export const importErrors = {
     en: 'This is a workbook, not a CSV file. In Excel, use Save as, then CSV UTF-8.',
     fr: 'C’est un classeur, pas un fichier CSV. Dans Excel : Enregistrer sous, puis CSV UTF-8.',
     ar: 'هذا مصنّف وليس ملف CSV. في Excel اختر «حفظ باسم» ثم CSV UTF-8.',
-  },
-  file_not_utf8: {
-    en: 'The file is not UTF-8 text, so names would be garbled. In Excel, use Save as, then CSV UTF-8.',
-    fr: 'Le fichier n’est pas en UTF-8 : les noms seraient déformés. Dans Excel : Enregistrer sous, puis CSV UTF-8.',
-    ar: 'الملف ليس بترميز UTF-8، لذا ستتشوّه الأسماء. في Excel اختر «حفظ باسم» ثم CSV UTF-8.',
   },
   row_too_wide: {
     en: 'Line {{line}} has more cells than the header. Put quotes around text that holds a comma or a semicolon.',

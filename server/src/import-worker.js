@@ -1,0 +1,7 @@
+// The worker thread's entry when the server runs from source: a thread inherits no TypeScript
+// loader. The release build bundles services/imports/worker.ts under this file's name.
+import { register } from 'tsx/esm/api';
+
+register();
+
+export const { decode } = await import('./services/imports/worker.ts');
