@@ -1,11 +1,20 @@
 import { json, type Request, type RequestHandler } from 'express';
 import multer from 'multer';
+import type * as z from 'zod';
 import { ApiError, type ApiErrorCode } from '@tanawub/shared/api-errors';
 import { id } from '@tanawub/shared/fields';
 
 const MAX_JSON_DEPTH = 16;
 
-export const requireId = (req: Request) => id.parse(req.params.id);
+/** Parses a part of a request. Unlike `schema.parse`, it blames a failure on the client. */
+export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const issues = result.error.issues.slice(0, 5).map(({ path, message }) => ({ path, message }));
+  throw new ApiError('invalid_input', { issues });
+}
+
+export const requireId = (req: Request) => parseInput(id, req.params.id);
 
 function exceedsDepth(value: unknown, maxDepth: number): boolean {
   if (typeof value !== 'object' || value === null) return false;

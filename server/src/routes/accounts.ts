@@ -2,6 +2,7 @@ import { Router } from 'express';
 import { codeInput, emailInput, preferencesInput, profileInput } from '@tanawub/shared/accounts';
 import type { Context } from '../context';
 import { requireAccount, requireCaller, getBearerToken } from '../middleware/caller';
+import { parseInput } from '../middleware/input';
 import { byAccount, throttle } from '../middleware/rate-limits';
 import { confirmAddress, correctAddress, resendCode } from '../services/accounts/address';
 import { deleteAccount, hasDeletedAccount } from '../services/accounts/deletion';
@@ -13,7 +14,9 @@ export function createAccountRouter(context: Context): Router {
   const codeMailLimiter = throttle(5, byAccount);
 
   router.post('/auth/confirm', async (req, res) => {
-    res.json(await confirmAddress(context, requireAccount(req), codeInput.parse(req.body).code));
+    res.json(
+      await confirmAddress(context, requireAccount(req), parseInput(codeInput, req.body).code),
+    );
   });
 
   router.post('/auth/resend', codeMailLimiter, async (req, res) => {
@@ -26,15 +29,19 @@ export function createAccountRouter(context: Context): Router {
   });
 
   router.patch('/account', async (req, res) => {
-    res.json(await savePreferences(context, requireAccount(req), preferencesInput.parse(req.body)));
+    res.json(
+      await savePreferences(context, requireAccount(req), parseInput(preferencesInput, req.body)),
+    );
   });
 
   router.put('/account/email', codeMailLimiter, async (req, res) => {
-    res.json(await correctAddress(context, requireAccount(req), emailInput.parse(req.body).email));
+    res.json(
+      await correctAddress(context, requireAccount(req), parseInput(emailInput, req.body).email),
+    );
   });
 
   router.put('/account/profile', async (req, res) => {
-    res.json(await saveProfile(context, requireAccount(req), profileInput.parse(req.body)));
+    res.json(await saveProfile(context, requireAccount(req), parseInput(profileInput, req.body)));
   });
 
   router.delete('/account', async (req, res) => {

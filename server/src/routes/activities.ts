@@ -3,7 +3,7 @@ import { activityInput } from '@tanawub/shared/activities';
 import { pageFilter } from '@tanawub/shared/paging';
 import type { Context } from '../context';
 import { requireMember, requireOfficer, createGuard, getViewer } from '../middleware/caller';
-import { requireId } from '../middleware/input';
+import { parseInput, requireId } from '../middleware/input';
 import { editActivity, publishActivity, removeActivity } from '../services/activities/publish';
 import { getActivity, listActivities, listAllActivities } from '../services/activities/read';
 import { listRegistrations, setRegistered } from '../services/activities/seats';
@@ -21,7 +21,7 @@ export function activityRoutes(context: Context): Router {
       activities: await listAllActivities(
         context,
         requireOfficer(req),
-        pageFilter.parse(req.query).offset,
+        parseInput(pageFilter, req.query).offset,
       ),
     });
   });
@@ -45,12 +45,14 @@ export function activityRoutes(context: Context): Router {
   router.post('/activities', async (req, res) => {
     res
       .status(201)
-      .json(await publishActivity(context, requireOfficer(req), activityInput.parse(req.body)));
+      .json(
+        await publishActivity(context, requireOfficer(req), parseInput(activityInput, req.body)),
+      );
   });
 
   router.put('/activities/:id', async (req, res) => {
     res.json(
-      await editActivity(context, requireOfficer(req), requireId(req), edit.parse(req.body)),
+      await editActivity(context, requireOfficer(req), requireId(req), parseInput(edit, req.body)),
     );
   });
 

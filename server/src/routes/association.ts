@@ -2,6 +2,7 @@ import { Router } from 'express';
 import { associationInput } from '@tanawub/shared/association';
 import type { Context } from '../context';
 import { requireOfficer, createGuard } from '../middleware/caller';
+import { parseInput } from '../middleware/input';
 import { readAssociation, saveAssociation } from '../services/association';
 
 export function associationRoutes(context: Context): Router {
@@ -12,7 +13,7 @@ export function associationRoutes(context: Context): Router {
   });
 
   router.put('/association', createGuard(requireOfficer), async (req, res) => {
-    res.json(await saveAssociation(context, associationInput.parse(req.body)));
+    res.json(await saveAssociation(context, parseInput(associationInput, req.body)));
   });
 
   return router;

@@ -8,6 +8,7 @@ import {
 } from '@tanawub/shared/accounts';
 import { DAY } from '@tanawub/shared/time';
 import type { Context } from '../context';
+import { parseInput } from '../middleware/input';
 import { byEmail, byNetwork, throttle } from '../middleware/rate-limits';
 import { signInWithApple } from '../services/accounts/apple';
 import { requestPasswordReset, resetPassword } from '../services/accounts/password-reset';
@@ -30,24 +31,24 @@ export function createAuthRouter(context: Context): Router {
   ];
 
   router.post('/auth/signup', ...signUpLimiters, async (req, res) => {
-    res.status(201).json(await signUp(context, signUpInput.parse(req.body)));
+    res.status(201).json(await signUp(context, parseInput(signUpInput, req.body)));
   });
 
   router.post('/auth/signin', passwordLimiter, async (req, res) => {
-    res.json(await signIn(context, signInInput.parse(req.body)));
+    res.json(await signIn(context, parseInput(signInInput, req.body)));
   });
 
   router.post('/auth/apple', throttle(300, byNetwork, failuresOnly), async (req, res) => {
-    res.json(await signInWithApple(context, appleSignInInput.parse(req.body)));
+    res.json(await signInWithApple(context, parseInput(appleSignInInput, req.body)));
   });
 
   router.post('/auth/forgot', ...resetMailLimiters, async (req, res) => {
-    await requestPasswordReset(context, emailInput.parse(req.body).email);
+    await requestPasswordReset(context, parseInput(emailInput, req.body).email);
     res.status(204).end();
   });
 
   router.post('/auth/reset', throttle(10, byEmail, failuresOnly), async (req, res) => {
-    res.json(await resetPassword(context, passwordResetInput.parse(req.body)));
+    res.json(await resetPassword(context, parseInput(passwordResetInput, req.body)));
   });
 
   router.post('/auth/signout', async (req, res) => {

@@ -2,7 +2,7 @@ import { Router } from 'express';
 import { cardFilter, cardInput, reasonInput, scanInput } from '@tanawub/shared/cards';
 import type { Context } from '../context';
 import { requireMember, requireOfficer, createGuard } from '../middleware/caller';
-import { requireId } from '../middleware/input';
+import { parseInput, requireId } from '../middleware/input';
 import { approveCard, rejectCard, revokeCard } from '../services/cards/decide';
 import { latestCardOf, listCards, secretOf } from '../services/cards/read';
 import { requestCard } from '../services/cards/request';
@@ -20,15 +20,17 @@ export function cardRoutes(context: Context): Router {
   });
 
   router.post('/cards', async (req, res) => {
-    res.status(201).json(await requestCard(context, requireMember(req), cardInput.parse(req.body)));
+    res
+      .status(201)
+      .json(await requestCard(context, requireMember(req), parseInput(cardInput, req.body)));
   });
 
   router.get('/cards', createGuard(requireOfficer), async (req, res) => {
-    res.json({ cards: await listCards(context, cardFilter.parse(req.query)) });
+    res.json({ cards: await listCards(context, parseInput(cardFilter, req.query)) });
   });
 
   router.post('/cards/verify', createGuard(requireOfficer), async (req, res) => {
-    res.json(await verifyCard(context, scanInput.parse(req.body).payload));
+    res.json(await verifyCard(context, parseInput(scanInput, req.body).payload));
   });
 
   router.post('/cards/:id/approve', async (req, res) => {
@@ -36,12 +38,16 @@ export function cardRoutes(context: Context): Router {
   });
 
   router.post('/cards/:id/reject', createGuard(requireOfficer), async (req, res) => {
-    res.json(await rejectCard(context, requireId(req), reasonInput.parse(req.body).reason));
+    res.json(await rejectCard(context, requireId(req), parseInput(reasonInput, req.body).reason));
   });
 
   router.post('/cards/:id/revoke', createGuard(requireOfficer), async (req, res) => {
     res.json(
-      await revokeCard(context, requireId(req), reasonInput.partial().parse(req.body ?? {}).reason),
+      await revokeCard(
+        context,
+        requireId(req),
+        parseInput(reasonInput.partial(), req.body ?? {}).reason,
+      ),
     );
   });
 

@@ -3,7 +3,7 @@ import { documentInput } from '@tanawub/shared/documents';
 import { pageFilter } from '@tanawub/shared/paging';
 import type { Context } from '../context';
 import { requireAccount, requireMember, requireOfficer, createGuard } from '../middleware/caller';
-import { requireId } from '../middleware/input';
+import { parseInput, requireId } from '../middleware/input';
 import {
   editDocument,
   getDocument,
@@ -21,7 +21,9 @@ export function documentRoutes(context: Context): Router {
   });
 
   router.get('/documents/all', createGuard(requireOfficer), async (req, res) => {
-    res.json({ documents: await listAllDocuments(context, pageFilter.parse(req.query).offset) });
+    res.json({
+      documents: await listAllDocuments(context, parseInput(pageFilter, req.query).offset),
+    });
   });
 
   router.get('/documents/:id', async (req, res) => {
@@ -29,11 +31,11 @@ export function documentRoutes(context: Context): Router {
   });
 
   router.post('/documents', createGuard(requireOfficer), async (req, res) => {
-    res.status(201).json(await publishDocument(context, documentInput.parse(req.body)));
+    res.status(201).json(await publishDocument(context, parseInput(documentInput, req.body)));
   });
 
   router.put('/documents/:id', createGuard(requireOfficer), async (req, res) => {
-    res.json(await editDocument(context, requireId(req), documentInput.parse(req.body)));
+    res.json(await editDocument(context, requireId(req), parseInput(documentInput, req.body)));
   });
 
   router.delete('/documents/:id', createGuard(requireOfficer), async (req, res) => {

@@ -2,7 +2,7 @@ import { Router } from 'express';
 import { groupInput } from '@tanawub/shared/register';
 import type { Context } from '../context';
 import { requireAccount, requireOfficer, createGuard } from '../middleware/caller';
-import { requireId } from '../middleware/input';
+import { parseInput, requireId } from '../middleware/input';
 import { createGroup, listGroups, updateGroup } from '../services/members/groups';
 import { listGroupMembers } from '../services/members/read';
 
@@ -18,11 +18,11 @@ export function createGroupRouter(context: Context): Router {
   });
 
   router.post('/groups', createGuard(requireOfficer), async (req, res) => {
-    res.status(201).json(await createGroup(context, groupInput.parse(req.body)));
+    res.status(201).json(await createGroup(context, parseInput(groupInput, req.body)));
   });
 
   router.put('/groups/:id', createGuard(requireOfficer), async (req, res) => {
-    res.json(await updateGroup(context, requireId(req), groupInput.parse(req.body)));
+    res.json(await updateGroup(context, requireId(req), parseInput(groupInput, req.body)));
   });
 
   return router;

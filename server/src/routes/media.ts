@@ -8,7 +8,7 @@ import {
 } from '@tanawub/shared/media';
 import type { Context } from '../context';
 import { requireAccount, requireMember } from '../middleware/caller';
-import { acceptFile, requireFile, requireId } from '../middleware/input';
+import { acceptFile, parseInput, requireFile, requireId } from '../middleware/input';
 import { byAccount, throttle } from '../middleware/rate-limits';
 import { findReadableFile } from '../services/media/access';
 import { storeMedia } from '../services/media/store';
@@ -30,11 +30,13 @@ export function mediaRoutes(context: Context): Router {
     const { buffer } = requireFile(req);
     res
       .status(201)
-      .json(await storeMedia(context, requireAccount(req), mediaInput.parse(req.body), buffer));
+      .json(
+        await storeMedia(context, requireAccount(req), parseInput(mediaInput, req.body), buffer),
+      );
   });
 
   router.get('/media/:id', async (req, res) => {
-    const { size } = mediaFilter.parse(req.query);
+    const { size } = parseInput(mediaFilter, req.query);
     const { name, mime } = await findReadableFile(context, req.caller?.user, requireId(req), size);
     const headers = {
       'Content-Type': mime,

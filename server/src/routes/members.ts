@@ -3,7 +3,7 @@ import { memberInput } from '@tanawub/shared/members';
 import { memberFilter, moveInput } from '@tanawub/shared/register';
 import type { Context } from '../context';
 import { requireOfficer, createGuard } from '../middleware/caller';
-import { requireId } from '../middleware/input';
+import { parseInput, requireId } from '../middleware/input';
 import { createMember, moveMembers, updateMember } from '../services/members/edit';
 import { getMember, searchMembers } from '../services/members/read';
 
@@ -11,7 +11,7 @@ export function createMemberRouter(context: Context): Router {
   const router = Router();
 
   router.get('/members', createGuard(requireOfficer), async (req, res) => {
-    res.json({ members: await searchMembers(context, memberFilter.parse(req.query)) });
+    res.json({ members: await searchMembers(context, parseInput(memberFilter, req.query)) });
   });
 
   router.get('/members/:id', createGuard(requireOfficer), async (req, res) => {
@@ -19,16 +19,16 @@ export function createMemberRouter(context: Context): Router {
   });
 
   router.post('/members', createGuard(requireOfficer), async (req, res) => {
-    res.status(201).json(await createMember(context, memberInput.parse(req.body)));
+    res.status(201).json(await createMember(context, parseInput(memberInput, req.body)));
   });
 
   router.post('/members/move', createGuard(requireOfficer), async (req, res) => {
-    await moveMembers(context, moveInput.parse(req.body));
+    await moveMembers(context, parseInput(moveInput, req.body));
     res.status(204).end();
   });
 
   router.put('/members/:id', createGuard(requireOfficer), async (req, res) => {
-    res.json(await updateMember(context, requireId(req), memberInput.parse(req.body)));
+    res.json(await updateMember(context, requireId(req), parseInput(memberInput, req.body)));
   });
 
   return router;

@@ -2,14 +2,14 @@ import { Router } from 'express';
 import { newsFilter, newsInput } from '@tanawub/shared/news';
 import type { Context } from '../context';
 import { requireOfficer, createGuard } from '../middleware/caller';
-import { requireId } from '../middleware/input';
+import { parseInput, requireId } from '../middleware/input';
 import { editNews, getNews, listNews, publishNews, removeNews } from '../services/news';
 
 export function newsRoutes(context: Context): Router {
   const router = Router();
 
   router.get('/news', async (req, res) => {
-    res.json({ news: await listNews(context, newsFilter.parse(req.query)) });
+    res.json({ news: await listNews(context, parseInput(newsFilter, req.query)) });
   });
 
   router.get('/news/:id', async (req, res) => {
@@ -17,11 +17,11 @@ export function newsRoutes(context: Context): Router {
   });
 
   router.post('/news', createGuard(requireOfficer), async (req, res) => {
-    res.status(201).json(await publishNews(context, newsInput.parse(req.body)));
+    res.status(201).json(await publishNews(context, parseInput(newsInput, req.body)));
   });
 
   router.put('/news/:id', createGuard(requireOfficer), async (req, res) => {
-    res.json(await editNews(context, requireId(req), newsInput.parse(req.body)));
+    res.json(await editNews(context, requireId(req), parseInput(newsInput, req.body)));
   });
 
   router.delete('/news/:id', createGuard(requireOfficer), async (req, res) => {

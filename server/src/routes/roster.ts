@@ -3,7 +3,7 @@ import { newShiftInput, noteInput, rosterFilter, shiftEditInput } from '@tanawub
 import type { Context } from '../context';
 import { requireCaller, requireMember, requireOfficer, createGuard } from '../middleware/caller';
 import { getClientTag, sendTagged } from '../middleware/etag';
-import { requireId } from '../middleware/input';
+import { parseInput, requireId } from '../middleware/input';
 import { addShift, cancelShift, editShift } from '../services/roster/edit';
 import { listNotes, saveNote } from '../services/roster/notes';
 import { readOwnShifts } from '../services/roster/own-shifts';
@@ -16,7 +16,7 @@ export function createRosterRouter(context: Context): Router {
   router.get('/shifts', async (req, res) => {
     const roster = await readRoster(
       requireCaller(req),
-      rosterFilter.parse(req.query),
+      parseInput(rosterFilter, req.query),
       getClientTag(req),
     );
     sendTagged(req, res, roster);
@@ -27,11 +27,11 @@ export function createRosterRouter(context: Context): Router {
   });
 
   router.post('/shifts', createGuard(requireOfficer), async (req, res) => {
-    res.status(201).json(await addShift(context, newShiftInput.parse(req.body)));
+    res.status(201).json(await addShift(context, parseInput(newShiftInput, req.body)));
   });
 
   router.patch('/shifts/:id', createGuard(requireOfficer), async (req, res) => {
-    res.json(await editShift(context, requireId(req), shiftEditInput.parse(req.body)));
+    res.json(await editShift(context, requireId(req), parseInput(shiftEditInput, req.body)));
   });
 
   router.delete('/shifts/:id', createGuard(requireOfficer), async (req, res) => {
@@ -45,7 +45,7 @@ export function createRosterRouter(context: Context): Router {
 
   router.put('/shifts/:id/note', async (req, res) => {
     res.json(
-      await saveNote(context, requireMember(req), requireId(req), noteInput.parse(req.body)),
+      await saveNote(context, requireMember(req), requireId(req), parseInput(noteInput, req.body)),
     );
   });
 

@@ -3,7 +3,7 @@ import { swapAnswers, swapInput } from '@tanawub/shared/swaps';
 import type { Context } from '../context';
 import { requireCaller, requireMember, createGuard } from '../middleware/caller';
 import { getClientTag, sendTagged } from '../middleware/etag';
-import { requireId } from '../middleware/input';
+import { parseInput, requireId } from '../middleware/input';
 import { answerSwap } from '../services/swaps/answer';
 import { createSwapsReader } from '../services/swaps/read';
 import { requestSwap } from '../services/swaps/request';
@@ -17,7 +17,9 @@ export function createSwapRouter(context: Context): Router {
   });
 
   router.post('/swaps', async (req, res) => {
-    res.status(201).json(await requestSwap(context, requireMember(req), swapInput.parse(req.body)));
+    res
+      .status(201)
+      .json(await requestSwap(context, requireMember(req), parseInput(swapInput, req.body)));
   });
 
   for (const answer of swapAnswers) {

@@ -7,7 +7,7 @@ import {
 } from '@tanawub/shared/register';
 import type { Context } from '../context';
 import { requireOfficer, createGuard } from '../middleware/caller';
-import { requireId } from '../middleware/input';
+import { parseInput, requireId } from '../middleware/input';
 import { applyAccountAction } from '../services/members/account-actions';
 import { listApplicants, suggestMembers } from '../services/members/applicants';
 import { listOfficers } from '../services/members/officers';
@@ -23,7 +23,7 @@ export function createUserRouter(context: Context): Router {
   });
 
   router.get('/users/applicants', createGuard(requireOfficer), async (req, res) => {
-    res.json({ users: await listApplicants(context, applicantFilter.parse(req.query)) });
+    res.json({ users: await listApplicants(context, parseInput(applicantFilter, req.query)) });
   });
 
   router.get('/users/officers', createGuard(requireOfficer), async (_req, res) => {
@@ -35,12 +35,12 @@ export function createUserRouter(context: Context): Router {
   });
 
   router.post('/users/link', createGuard(requireOfficer), async (req, res) => {
-    await linkAccounts(context, batchLinkInput.parse(req.body).links);
+    await linkAccounts(context, parseInput(batchLinkInput, req.body).links);
     res.status(204).end();
   });
 
   router.post('/users/:id/link', createGuard(requireOfficer), async (req, res) => {
-    res.json(await linkAccount(context, requireId(req), linkInput.parse(req.body)));
+    res.json(await linkAccount(context, requireId(req), parseInput(linkInput, req.body)));
   });
 
   for (const action of accountActions) {
