@@ -6,6 +6,11 @@ import { latinDigits } from './spelling';
 export const roles = ['guest', 'member', 'officer'] as const;
 export const accountStatuses = ['pending', 'active', 'suspended'] as const;
 
+/** The reminders that a shift's calendar event can have, in minutes before its start. */
+export const calendarReminders = [60, 120, 720, 1440] as const;
+const calendarReminder = z.literal(calendarReminders).nullable();
+export type CalendarReminder = z.infer<typeof calendarReminder>;
+
 export const user = z.object({
   id,
   authId: z.string(),
@@ -24,6 +29,7 @@ export const user = z.object({
   pushEnabled: z.boolean(),
   calendarSync: z.boolean(),
   calendarId: z.string().nullable(),
+  calendarReminder: z.int().nullable(),
   createdAt: instant,
 });
 export type User = z.infer<typeof user>;
@@ -92,6 +98,7 @@ export const preferencesInput = z
     pushEnabled: z.boolean(),
     calendarSync: z.boolean(),
     calendarId: text(500).nullable(),
+    calendarReminder,
   })
   .partial()
   .refine((changes) => Object.keys(changes).length > 0, 'Name at least one preference');

@@ -22,6 +22,7 @@ export const accountSummary = user.omit({
   pushEnabled: true,
   calendarSync: true,
   calendarId: true,
+  calendarReminder: true,
 });
 export type AccountSummary = z.infer<typeof accountSummary>;
 export const accountList = z.object({ users: z.array(accountSummary) });

@@ -52,11 +52,13 @@ export type RosterFilter = z.infer<typeof rosterFilter>;
 export const ownShifts = z.object({
   userId: id,
   locale,
+  /** The account's `calendarReminder`. */
+  reminder: z.int().nullable(),
   timeZone: z.string(),
   now: instant,
   /** Every shift of the reader that has not ended, in any group. */
   shifts: z.array(slot),
-  /** Shifts that were the reader's, and are now someone else's or cancelled. */
+  /** The viewer's former shifts: reassigned, cancelled, or edited and now in the past. */
   releasedIds: z.array(id),
 });
 export type OwnShifts = z.infer<typeof ownShifts>;

@@ -85,7 +85,7 @@ export const answering = (user, ownShifts) => async (config) => ({
   headers: { 'x-server-time': String(Date.parse(ownShifts().now)), 'x-utc-offset': '0' },
   data:
     config.url === '/shifts/mine'
-      ? { userId: user.id, locale: 'en', timeZone: 'UTC', ...ownShifts() }
+      ? { userId: user.id, locale: 'en', reminder: null, timeZone: 'UTC', ...ownShifts() }
       : user,
 });
 

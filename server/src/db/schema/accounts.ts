@@ -46,6 +46,8 @@ export const users = pgTable(
     pushEnabled: boolean().notNull().default(true),
     calendarSync: boolean().notNull().default(false),
     calendarId: text(),
+    /** Minutes before a shift, or null for no reminder. */
+    calendarReminder: integer(),
     createdAt: instant().notNull(),
   },
   (table) => [

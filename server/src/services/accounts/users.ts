@@ -27,6 +27,7 @@ const userColumns = {
   pushEnabled: users.pushEnabled,
   calendarSync: users.calendarSync,
   calendarId: users.calendarId,
+  calendarReminder: users.calendarReminder,
   createdAt: users.createdAt,
 };
 

@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, ne, not, or } from 'drizzle-orm';
+import { and, eq, gt, gte, lte, ne, not, or } from 'drizzle-orm';
 import type { ActiveMember } from '@tanawub/shared/accounts';
 import type { OwnShifts } from '@tanawub/shared/roster';
 import { plusDays } from '@tanawub/shared/time';
@@ -11,6 +11,7 @@ export function readOwnShifts(
 ): Promise<OwnShifts> {
   const { id, date, start, end, startsAt, endsAt, location, version } = shifts;
   const now = clock();
+  const isOwn = and(eq(shifts.assigneeId, user.memberId), not(shifts.cancelled));
   const unended = and(gte(date, plusDays(zone.dayOf(now), -1)), gt(endsAt, now.toISOString()));
 
   return db.transaction(
@@ -18,8 +19,13 @@ export function readOwnShifts(
       const held = await tx
         .select({ id, date, start, end, startsAt, endsAt, location, version })
         .from(shifts)
-        .where(and(eq(shifts.assigneeId, user.memberId), not(shifts.cancelled), unended))
+        .where(and(isOwn, unended))
         .orderBy(startsAt);
+      // An ended shift that was ever edited may have been moved from a date that is still ahead.
+      const editedAndEnded = tx
+        .select({ id })
+        .from(shifts)
+        .where(and(isOwn, lte(endsAt, now.toISOString()), gt(version, 1)));
       const released = await tx
         .select({ id })
         .from(releasedShifts)
@@ -29,10 +35,12 @@ export function readOwnShifts(
             eq(releasedShifts.memberId, user.memberId),
             or(shifts.cancelled, ne(shifts.assigneeId, user.memberId)),
           ),
-        );
+        )
+        .unionAll(editedAndEnded);
       return {
         userId: user.id,
         locale: user.locale,
+        reminder: user.calendarReminder,
         timeZone: zone.name,
         now: now.toISOString(),
         shifts: held,
