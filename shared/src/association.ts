@@ -2,12 +2,18 @@ import * as z from 'zod';
 import { text } from './fields';
 import { localized, localizedInput, localizedTitle } from './localized';
 
+/** Days of the week are numbered as by `Date.getDay`: 0 is Sunday and 6 is Saturday. */
+export const DEFAULT_WEEKEND_DAYS = [6, 0];
+
+const weekendDays = z.array(z.int().min(0).max(6)).max(7);
+
 export const association = z.object({
   name: localized,
   about: localized,
   email: z.string(),
   phone: z.string(),
   address: z.string(),
+  weekendDays,
 });
 export type Association = z.infer<typeof association>;
 
@@ -22,4 +28,7 @@ export const associationInput = z.object({
     .default(''),
   phone: text(40).trim().default(''),
   address: text(300).trim().default(''),
+  /** When omitted, the stored value is kept. */
+  weekendDays: weekendDays.optional(),
 });
+export type AssociationInput = z.infer<typeof associationInput>;

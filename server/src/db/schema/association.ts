@@ -1,4 +1,5 @@
-import { boolean, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { DEFAULT_WEEKEND_DAYS } from '@tanawub/shared/association';
 import type { Localized } from '@tanawub/shared/localized';
 
 /** Has one row at most. */
@@ -9,4 +10,5 @@ export const association = pgTable('association', {
   email: text().notNull(),
   phone: text().notNull(),
   address: text().notNull(),
+  weekendDays: integer().array().notNull().default(DEFAULT_WEEKEND_DAYS),
 });

@@ -1,0 +1,1 @@
+ALTER TABLE "association" ADD COLUMN "weekend_days" integer[] DEFAULT '{6,0}' NOT NULL;
