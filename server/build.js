@@ -8,6 +8,7 @@ await build({
     index: 'src/index.ts',
     admin: 'src/admin.ts',
     'import-worker': 'src/services/imports/worker.ts',
+    'pdf-worker': 'src/services/media/pdf-worker.ts',
   },
   outdir: 'dist',
   bundle: true,

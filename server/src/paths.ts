@@ -4,3 +4,4 @@ import { fileURLToPath } from 'node:url';
 export const migrationsFolder = fileURLToPath(new URL('../drizzle', import.meta.url));
 
 export const importWorkerUrl = new URL('import-worker.js', import.meta.url).href;
+export const pdfWorkerUrl = new URL('pdf-worker.js', import.meta.url).href;

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { id } from './fields';
 
 export const IMAGE_MAX_BYTES = 5 * 1024 * 1024;
+export const IMAGE_MAX_MEGAPIXELS = 40;
 export const DOCUMENT_MAX_BYTES = 25 * 1024 * 1024;
 
 /** A card's photo, an image to publish, or a document's file. */
@@ -14,6 +15,8 @@ export type ImageSize = (typeof imageSizes)[number];
 export const mediaInput = z.object({
   id: id.optional(),
   purpose: z.enum(mediaPurposes).default('card'),
+  /** A photo or an image is a JPEG unless this says `png`. It is stored as a JPEG on white. */
+  format: z.enum(['jpeg', 'png']).optional(),
 });
 export type MediaInput = z.infer<typeof mediaInput>;
 

@@ -1,8 +1,12 @@
+import sharp from 'sharp';
 import { medicinesList } from '../../dev/seed/documents';
 import { cover } from '../../dev/seed/drawings';
 import { upload } from './cards';
 
 const created = async (request) => (await request.expect(201)).body;
+
+export const createPlainImage = (width, height, background = '#1B5E3F') =>
+  sharp({ create: { width, height, channels: 4, background } });
 
 export const imageKey = async (officer, number = 0) =>
   (await created(upload(officer, await cover(number), 'image'))).key;

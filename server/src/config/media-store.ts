@@ -1,18 +1,23 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 export interface MediaStore {
+  directory: string;
   write(name: string, bytes: Buffer): Promise<void>;
   remove(name: string): Promise<void>;
-  directory: string;
+  createDirectory(): Promise<unknown>;
+  /** Rejects unless the directory exists and is readable and writable. */
+  checkAccess(): Promise<void>;
 }
 
-export async function openMediaStore(location: string): Promise<MediaStore> {
+export function createMediaStore(location: string): MediaStore {
   const directory = path.resolve(location);
-  await mkdir(directory, { recursive: true, mode: 0o700 });
   return {
     directory,
     write: (name, bytes) => writeFile(path.join(directory, name), bytes, { flush: true }),
     remove: (name) => rm(path.join(directory, name), { force: true }),
+    createDirectory: () => mkdir(directory, { recursive: true, mode: 0o700 }),
+    // The trailing separator makes a regular file fail with ENOTDIR.
+    checkAccess: () => access(directory + path.sep, constants.R_OK | constants.W_OK),
   };
 }

@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import { requireAccount, requireMember } from '../middleware/caller';
 import { acceptFile, parseInput, requireFile, requireId } from '../middleware/input';
 import { byAccount, throttle } from '../middleware/rate-limits';
+import { sendMediaFile } from '../middleware/send-file';
 import { findReadableFile } from '../services/media/access';
 import { storeMedia } from '../services/media/store';
 
@@ -44,7 +45,7 @@ export function mediaRoutes(context: Context): Router {
       // What a guest could read is public, and a key's content never changes.
       ...(!req.caller && { 'Cache-Control': 'public, max-age=86400' }),
     };
-    res.sendFile(name, { root: context.media.directory, headers });
+    await sendMediaFile(context, res, name, headers);
   });
 
   return router;

@@ -12,7 +12,7 @@ import { media, type MediaRow } from '../../db/schema/media';
 import { news } from '../../db/schema/news';
 import { visibleTo } from '../activities/read';
 import { sharedWith } from '../documents';
-import { eraseMedia, fileNameOf } from './store';
+import { eraseMedia, getFileName } from './store';
 
 /** A key is no permission: a file is for those who may read a record that names it. */
 async function mayRead({ db }: Context, { key, purpose, uploaderId }: MediaRow, reader?: User) {
@@ -42,7 +42,7 @@ export async function findReadableFile(
   const row = getFirstOrThrow(await context.db.select().from(media).where(eq(media.key, key)));
   if (!(await mayRead(context, row, reader)))
     throw new ApiError(reader ? 'not_found' : 'signed_out');
-  return { name: fileNameOf(key, row.purpose === 'document' ? 'full' : size), mime: row.mime };
+  return { name: getFileName(key, row.purpose === 'document' ? 'full' : size), mime: row.mime };
 }
 
 /** Erases the files that no record names, once a form that might still do so is long closed. */

@@ -13,19 +13,44 @@ import type { Context } from '../../context';
 import type { Executor } from '../../db/connection';
 import { matchAny, getFirstOrThrow } from '../../db/rows';
 import { media, type MediaRow } from '../../db/schema/media';
-import { renditionsOf } from './renditions';
+import { createRenditions } from './renditions';
 
-export const fileNameOf = (key: string, size: string) => `${key}.${size}`;
+export const getFileName = (key: string, size: string) => `${key}.${size}`;
+
+const removeFiles = (context: Context, key: string) =>
+  Promise.all(imageSizes.map((size) => context.media.remove(getFileName(key, size))));
+
+/** Writes all of `files`, or leaves none: a full disk fails in the middle of a file. */
+async function writeFiles(context: Context, key: string, files: Record<string, Buffer>) {
+  try {
+    for (const [size, content] of Object.entries(files))
+      await context.media.write(getFileName(key, size), content);
+  } catch (error) {
+    await removeFiles(context, key);
+    throw error;
+  }
+}
+
+/** Creates MEDIA_DIR only before the first upload: later, its absence means an unmounted volume. */
+export async function prepareMediaDirectory(context: Context): Promise<void> {
+  const [anyRow] = await context.db.select({ key: media.key }).from(media).limit(1);
+  try {
+    if (!anyRow) await context.media.createDirectory();
+    await context.media.checkAccess();
+  } catch (cause) {
+    throw new Error(`MEDIA_DIR must be an existing, writable directory. ${cause}`, { cause });
+  }
+}
 
 export async function storeMedia(
   context: Context,
   uploader: User,
-  { id, purpose }: MediaInput,
+  input: MediaInput,
   bytes: Buffer,
 ): Promise<StoredMedia> {
+  const { id: key = randomUUID(), purpose } = input;
   if (purpose !== 'card' && !isOfficer(uploader)) throw new ApiError('officers_only');
-  const key = id ?? randomUUID();
-  const { mime, files } = await renditionsOf(bytes, purpose);
+  const { mime, files } = await createRenditions(bytes, input);
   const row = {
     key,
     purpose,
@@ -37,13 +62,11 @@ export async function storeMedia(
 
   return context.db.transaction(async (tx) => {
     // The row claims the key, so a repeated or a borrowed id never overwrites a file.
-    const [claimed] = await tx.insert(media).values(row).onConflictDoNothing().returning();
-    for (const [size, content] of claimed ? Object.entries(files) : []) {
-      await context.media.write(fileNameOf(key, size), content);
-    }
-    const theirs = and(eq(media.key, key), eq(media.uploaderId, uploader.id));
+    const [insertedRow] = await tx.insert(media).values(row).onConflictDoNothing().returning();
+    if (insertedRow) await writeFiles(context, key, files);
+    const isOwnUpload = and(eq(media.key, key), eq(media.uploaderId, uploader.id));
     return storedMedia.parse(
-      getFirstOrThrow(await tx.select().from(media).where(theirs), 'id_taken'),
+      getFirstOrThrow(await tx.select().from(media).where(isOwnUpload), 'id_taken'),
     );
   });
 }
@@ -69,8 +92,7 @@ export function eraseMedia(
   which: SQL | undefined,
 ): Promise<void> {
   return executor.transaction(async (tx) => {
-    for (const { key } of await tx.delete(media).where(which).returning()) {
-      await Promise.all(imageSizes.map((size) => context.media.remove(fileNameOf(key, size))));
-    }
+    for (const { key } of await tx.delete(media).where(which).returning())
+      await removeFiles(context, key);
   });
 }

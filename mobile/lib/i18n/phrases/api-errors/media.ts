@@ -26,4 +26,29 @@ export const mediaErrors = {
     fr: 'Le fichier est introuvable. Choisissez-le à nouveau.',
     ar: 'لم يُعثر على الملف. اختره من جديد.',
   },
+  too_many_pixels: {
+    en: 'The image is over {{megapixels}} megapixels. Choose a smaller one.',
+    fr: 'L’image dépasse {{megapixels}} mégapixels. Choisissez-en une plus petite.',
+    ar: 'تتجاوز دقة الصورة {{megapixels}} ميغابكسل. اختر صورة أصغر.',
+  },
+  pdf_truncated: {
+    en: 'This PDF is incomplete. Download or export it again.',
+    fr: 'Ce PDF est incomplet. Téléchargez-le ou exportez-le à nouveau.',
+    ar: 'ملف PDF هذا ناقص. أعد تنزيله أو تصديره.',
+  },
+  pdf_damaged: {
+    en: 'This PDF is damaged and does not open. Export it again.',
+    fr: 'Ce PDF est endommagé et ne s’ouvre pas. Exportez-le à nouveau.',
+    ar: 'ملف PDF هذا تالف ولا يمكن فتحه. أعد تصديره.',
+  },
+  pdf_password: {
+    en: 'This PDF needs a password, so members could not open it. Save a copy without one.',
+    fr: 'Ce PDF demande un mot de passe : les membres ne pourraient pas l’ouvrir. Enregistrez-en une copie non protégée.',
+    ar: 'ملف PDF هذا محمي بكلمة مرور، ولن يستطيع الأعضاء فتحه. احفظ نسخة غير محمية.',
+  },
+  range_not_satisfiable: {
+    en: 'The download could not be resumed. Start it again.',
+    fr: 'Le téléchargement n’a pas pu reprendre. Relancez-le.',
+    ar: 'تعذّر استئناف التنزيل. ابدأه من جديد.',
+  },
 } satisfies Phrases;
