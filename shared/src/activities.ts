@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { clockTime, day, id, instant, line } from './fields';
 import { localized, localizedInput, localizedTitle } from './localized';
+import { group } from './members';
 
 export const activity = z.object({
   id,
@@ -18,9 +19,13 @@ export const activity = z.object({
   imageKey: id.nullable(),
   /** Whether the reader has a seat. */
   registered: z.boolean(),
+  version: z.int(),
 });
 export type Activity = z.infer<typeof activity>;
 export const activityList = z.object({ activities: z.array(activity) });
+
+export const activitySeat = activity.pick({ id: true, title: true, time: true, registered: true });
+export type ActivitySeat = z.infer<typeof activitySeat>;
 
 export const DESCRIPTION_MAX = 5000;
 
@@ -37,13 +42,20 @@ export const activityInput = z.object({
 });
 export type ActivityInput = z.infer<typeof activityInput>;
 
+export const activityEdit = activityInput
+  .omit({ id: true })
+  .extend({ version: z.int().optional() });
+export type ActivityEdit = z.infer<typeof activityEdit>;
+
 const registration = z.object({
   id,
   activityId: id,
   userId: id,
   createdAt: instant,
   fullName: z.string(),
+  memberNumber: z.string().nullable(),
   groupId: id,
+  group,
 });
 export type Registration = z.infer<typeof registration>;
 export const registrationList = z.object({ registrations: z.array(registration) });

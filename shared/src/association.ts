@@ -14,6 +14,8 @@ export const association = z.object({
   phone: z.string(),
   address: z.string(),
   weekendDays,
+  /** 0 until the first save. */
+  version: z.int(),
 });
 export type Association = z.infer<typeof association>;
 
@@ -30,5 +32,6 @@ export const associationInput = z.object({
   address: text(300).trim().default(''),
   /** When omitted, the stored value is kept. */
   weekendDays: weekendDays.optional(),
+  version: z.int().optional(),
 });
 export type AssociationInput = z.infer<typeof associationInput>;

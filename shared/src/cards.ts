@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { activitySeat } from './activities';
 import { day, id, instant, line } from './fields';
 import { group, memberStatus } from './members';
 import { searchFilter } from './paging';
@@ -51,7 +52,13 @@ export const reasonInput = z.object({ reason: line(REASON_MAX) });
 export const scanInput = z.object({ payload: z.string().max(8000) });
 
 export const verdict = z.discriminatedUnion('valid', [
-  z.object({ valid: z.literal(true), checkedAt: instant, card: heldCard }),
+  z.object({
+    valid: z.literal(true),
+    checkedAt: instant,
+    card: heldCard,
+    /** Today's activities. */
+    activities: z.array(activitySeat),
+  }),
   z.object({
     valid: z.literal(false),
     checkedAt: instant,

@@ -25,3 +25,8 @@ export const documentInput = z.object({
   fileKey: id,
 });
 export type DocumentInput = z.infer<typeof documentInput>;
+
+export const documentEdit = documentInput
+  .omit({ id: true })
+  .extend({ version: z.int().optional(), expectedUpdatedAt: instant.optional() });
+export type DocumentEdit = z.infer<typeof documentEdit>;

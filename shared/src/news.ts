@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, instant } from './fields';
+import { day, id, instant, text } from './fields';
 import { localized, localizedInput, localizedTitle } from './localized';
 import { pageFilter } from './paging';
 
@@ -17,7 +17,11 @@ export const newsItem = z.object({
   body: localized,
   /** The first is the cover. */
   imageKeys: z.array(id),
+  /** When and where an event takes place. Each is empty if the officer gave none. */
+  date: day.nullable(),
+  place: z.string(),
   publishedAt: instant,
+  version: z.int(),
 });
 export type NewsItem = z.infer<typeof newsItem>;
 export const newsList = z.object({ news: z.array(newsItem) });
@@ -31,5 +35,11 @@ export const newsInput = z.object({
   title: localizedTitle,
   body: localizedInput(BODY_MAX).prefault({}),
   imageKeys: z.array(id).max(MOST_IMAGES).default([]),
+  /** An edit that omits `date` or `place` keeps the stored value. */
+  date: day.nullable().optional(),
+  place: text(160).trim().optional(),
 });
 export type NewsInput = z.infer<typeof newsInput>;
+
+export const newsEdit = newsInput.omit({ id: true }).extend({ version: z.int().optional() });
+export type NewsEdit = z.infer<typeof newsEdit>;

@@ -10,7 +10,7 @@ import { AttachedPicture } from '../ui/picture';
 import { Passage, Text } from '../ui/text';
 import { Touch } from '../ui/touch';
 
-export function Dateline({ item }: { item: Omit<NewsItem, 'id'> }) {
+export function Dateline({ item }: { item: Omit<NewsItem, 'id' | 'version' | 'date' | 'place'> }) {
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -27,7 +27,7 @@ export function Dateline({ item }: { item: Omit<NewsItem, 'id'> }) {
 }
 
 interface Props {
-  item: Omit<NewsItem, 'id'>;
+  item: Omit<NewsItem, 'id' | 'version' | 'date' | 'place'>;
   locale: Locale;
   /** In a preview, the images that have not been uploaded yet. */
   images?: Attachment[];

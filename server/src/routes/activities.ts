@@ -1,16 +1,16 @@
 import { Router } from 'express';
-import { activityInput } from '@tanawub/shared/activities';
+import { activityEdit, activityInput } from '@tanawub/shared/activities';
 import { pageFilter } from '@tanawub/shared/paging';
 import type { Context } from '../context';
 import { requireMember, requireOfficer, createGuard, getViewer } from '../middleware/caller';
 import { parseInput, requireId } from '../middleware/input';
 import { editActivity, publishActivity, removeActivity } from '../services/activities/publish';
 import { getActivity, listActivities, listAllActivities } from '../services/activities/read';
-import { listRegistrations, setRegistered } from '../services/activities/seats';
+import { exportRegistrations, listRegistrations } from '../services/activities/registrations';
+import { setRegistered } from '../services/activities/seats';
 
 export function activityRoutes(context: Context): Router {
   const router = Router();
-  const edit = activityInput.omit({ id: true });
 
   router.get('/activities', async (req, res) => {
     res.json({ activities: await listActivities(context, getViewer(req)) });
@@ -42,6 +42,13 @@ export function activityRoutes(context: Context): Router {
     res.json({ registrations: await listRegistrations(context, requireId(req)) });
   });
 
+  router.get('/activities/:id/registrations/export', async (req, res) => {
+    const officer = requireOfficer(req);
+    const { id, date } = await getActivity(context, officer, requireId(req));
+    const csv = await exportRegistrations(context, id, officer.locale);
+    res.attachment(`registrations-${date}.csv`).send(csv);
+  });
+
   router.post('/activities', async (req, res) => {
     res
       .status(201)
@@ -52,7 +59,12 @@ export function activityRoutes(context: Context): Router {
 
   router.put('/activities/:id', async (req, res) => {
     res.json(
-      await editActivity(context, requireOfficer(req), requireId(req), parseInput(edit, req.body)),
+      await editActivity(
+        context,
+        requireOfficer(req),
+        requireId(req),
+        parseInput(activityEdit, req.body),
+      ),
     );
   });
 

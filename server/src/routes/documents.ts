@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { documentInput } from '@tanawub/shared/documents';
+import { documentEdit, documentInput } from '@tanawub/shared/documents';
 import { pageFilter } from '@tanawub/shared/paging';
 import type { Context } from '../context';
 import { requireAccount, requireMember, requireOfficer, createGuard } from '../middleware/caller';
@@ -35,7 +35,7 @@ export function documentRoutes(context: Context): Router {
   });
 
   router.put('/documents/:id', createGuard(requireOfficer), async (req, res) => {
-    res.json(await editDocument(context, requireId(req), parseInput(documentInput, req.body)));
+    res.json(await editDocument(context, requireId(req), parseInput(documentEdit, req.body)));
   });
 
   router.delete('/documents/:id', createGuard(requireOfficer), async (req, res) => {

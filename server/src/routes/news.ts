@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { newsFilter, newsInput } from '@tanawub/shared/news';
+import { newsEdit, newsFilter, newsInput } from '@tanawub/shared/news';
 import type { Context } from '../context';
 import { requireOfficer, createGuard } from '../middleware/caller';
 import { parseInput, requireId } from '../middleware/input';
@@ -21,7 +21,7 @@ export function newsRoutes(context: Context): Router {
   });
 
   router.put('/news/:id', createGuard(requireOfficer), async (req, res) => {
-    res.json(await editNews(context, requireId(req), parseInput(newsInput, req.body)));
+    res.json(await editNews(context, requireId(req), parseInput(newsEdit, req.body)));
   });
 
   router.delete('/news/:id', createGuard(requireOfficer), async (req, res) => {

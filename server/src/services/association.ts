@@ -5,7 +5,9 @@ import {
 } from '@tanawub/shared/association';
 import { unwritten } from '@tanawub/shared/localized';
 import type { Context } from '../context';
+import { getFirstOrThrow } from '../db/rows';
 import { association } from '../db/schema/association';
+import { assertCurrent, hasChanges } from './versions';
 
 const blank = {
   only: true,
@@ -15,6 +17,7 @@ const blank = {
   phone: '',
   address: '',
   weekendDays: DEFAULT_WEEKEND_DAYS,
+  version: 0,
 };
 
 export async function readAssociation({ db }: Context): Promise<Association> {
@@ -22,10 +25,14 @@ export async function readAssociation({ db }: Context): Promise<Association> {
   return information;
 }
 
-export async function saveAssociation(context: Context, information: AssociationInput) {
-  await context.db
-    .insert(association)
-    .values(information)
-    .onConflictDoUpdate({ target: association.only, set: information });
+export async function saveAssociation(context: Context, { version, ...values }: AssociationInput) {
+  await context.db.transaction(async (tx) => {
+    // The first save also needs a row to lock.
+    await tx.insert(association).values(blank).onConflictDoNothing();
+    const row = getFirstOrThrow(await tx.select().from(association).for('update'));
+    if (!hasChanges(row, values)) return;
+    assertCurrent(row.version, version);
+    await tx.update(association).set({ ...values, version: row.version + 1 });
+  });
   return readAssociation(context);
 }

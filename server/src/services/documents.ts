@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { arrayContains, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { arrayContains, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { isActiveMember, isOfficer, type ActiveMember, type User } from '@tanawub/shared/accounts';
 import { ApiError } from '@tanawub/shared/api-errors';
-import type { DocumentInput, GroupDocument } from '@tanawub/shared/documents';
+import type { DocumentEdit, DocumentInput, GroupDocument } from '@tanawub/shared/documents';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import type { Context } from '../context';
+import { publishChanges } from '../db/changes';
 import { matchAny, getFirstOrThrow } from '../db/rows';
 import { documents } from '../db/schema/documents';
 import { media } from '../db/schema/media';
 import { groups } from '../db/schema/members';
 import { requireMedia } from './media/store';
+import { assertCurrent, hasChanges } from './versions';
 
 const selectDocuments = ({ db }: Context) =>
   db
@@ -22,7 +24,7 @@ const selectDocuments = ({ db }: Context) =>
     .from(documents)
     .innerJoin(media, eq(media.key, documents.fileKey));
 
-const withId = async (context: Context, id: string): Promise<GroupDocument> =>
+const requireDocument = async (context: Context, id: string): Promise<GroupDocument> =>
   getFirstOrThrow(await selectDocuments(context).where(eq(documents.id, id)));
 
 export const sharedWith = ({ groupId }: ActiveMember) =>
@@ -30,12 +32,12 @@ export const sharedWith = ({ groupId }: ActiveMember) =>
 
 export async function listDocuments(
   context: Context,
-  reader: ActiveMember,
+  viewer: ActiveMember,
 ): Promise<GroupDocument[]> {
   const shared = await selectDocuments(context)
-    .where(sharedWith(reader))
+    .where(sharedWith(viewer))
     .orderBy(documents.folder, documents.title);
-  return shared.map((document) => ({ ...document, groupId: reader.groupId }));
+  return shared.map((document) => ({ ...document, groupId: viewer.groupId }));
 }
 
 export function listAllDocuments(context: Context, offset: number): Promise<GroupDocument[]> {
@@ -47,45 +49,75 @@ export function listAllDocuments(context: Context, offset: number): Promise<Grou
 
 export async function getDocument(
   context: Context,
-  reader: User,
+  viewer: User,
   id: string,
 ): Promise<GroupDocument> {
-  if (isOfficer(reader)) return withId(context, id);
-  if (!isActiveMember(reader)) throw new ApiError('members_only');
+  if (isOfficer(viewer)) return requireDocument(context, id);
+  if (!isActiveMember(viewer)) throw new ApiError('members_only');
   return getFirstOrThrow(
-    (await listDocuments(context, reader)).filter((document) => document.id === id),
+    (await listDocuments(context, viewer)).filter((document) => document.id === id),
   );
 }
 
-async function checked({ db, clock }: Context, input: DocumentInput) {
+/** Checks that the groups and the file exist, and returns `input` without repeated groups. */
+async function validateReferences({ db }: Context, input: Omit<DocumentInput, 'id'>) {
   const groupIds = [...new Set(input.groupIds)];
   if ((await db.$count(groups, matchAny(groups.id, groupIds))) < groupIds.length)
     throw new ApiError('unknown_group');
   await requireMedia(db, [input.fileKey], 'document');
-  return { ...input, groupIds, updatedAt: clock().toISOString() };
+  return { ...input, groupIds };
 }
 
 export async function publishDocument(
   context: Context,
   { id = randomUUID(), ...input }: DocumentInput,
 ) {
-  const values = { ...(await checked(context, input)), id, version: 1 };
-  const [insertedRow] = await context.db
-    .insert(documents)
-    .values(values)
-    .onConflictDoNothing()
-    .returning();
-  return insertedRow ? withId(context, id) : editDocument(context, id, input);
+  const values = await validateReferences(context, input);
+  const isNew = await context.db.transaction(async (tx) => {
+    const [insertedRow] = await tx
+      .insert(documents)
+      .values({ ...values, id, version: 1, updatedAt: context.clock().toISOString() })
+      .onConflictDoNothing()
+      .returning();
+    publishChanges(tx, ['documents'], { groupIds: insertedRow?.groupIds });
+    return insertedRow !== undefined;
+  });
+  return isNew ? requireDocument(context, id) : editDocument(context, id, input);
 }
 
-/** Only another file raises the version, so that a new title costs nobody a download. */
-export async function editDocument(context: Context, id: string, input: DocumentInput) {
-  const version = sql`${documents.version} + (${ne(documents.fileKey, input.fileKey)})::int`;
-  const values = { ...(await checked(context, input)), id, version };
-  await context.db.update(documents).set(values).where(eq(documents.id, id));
-  return withId(context, id);
+/**
+ * Only another file raises `version`, so that a new title costs nobody a download. An edit of the
+ * other fields is detected by `expectedUpdatedAt`.
+ */
+export async function editDocument(
+  context: Context,
+  id: string,
+  { version, expectedUpdatedAt, ...input }: DocumentEdit,
+) {
+  const values = await validateReferences(context, input);
+  await context.db.transaction(async (tx) => {
+    const row = getFirstOrThrow(
+      await tx.select().from(documents).where(eq(documents.id, id)).for('update'),
+    );
+    if (!hasChanges(row, values)) return;
+    assertCurrent(row.version, version);
+    assertCurrent(row.updatedAt, expectedUpdatedAt);
+    await tx
+      .update(documents)
+      .set({
+        ...values,
+        version: values.fileKey === row.fileKey ? row.version : row.version + 1,
+        updatedAt: context.clock().toISOString(),
+      })
+      .where(eq(documents.id, id));
+    publishChanges(tx, ['documents'], { groupIds: [...row.groupIds, ...values.groupIds] });
+  });
+  return requireDocument(context, id);
 }
 
-export async function removeDocument({ db }: Context, id: string): Promise<void> {
-  await db.delete(documents).where(eq(documents.id, id));
+export function removeDocument({ db }: Context, id: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const [deletedRow] = await tx.delete(documents).where(eq(documents.id, id)).returning();
+    publishChanges(tx, ['documents'], { groupIds: deletedRow?.groupIds });
+  });
 }

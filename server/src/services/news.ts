@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { desc, eq } from 'drizzle-orm';
 import { ApiError } from '@tanawub/shared/api-errors';
-import type { NewsFilter, NewsInput, NewsItem } from '@tanawub/shared/news';
+import type { NewsEdit, NewsFilter, NewsInput, NewsItem } from '@tanawub/shared/news';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import type { Context } from '../context';
 import { getFirstOrThrow } from '../db/rows';
 import { news } from '../db/schema/news';
 import { requireMedia } from './media/store';
+import { assertCurrent, hasChanges } from './versions';
 
 export function listNews({ db }: Context, { kind, offset }: NewsFilter): Promise<NewsItem[]> {
   return db
@@ -27,24 +28,35 @@ async function checkImages({ db }: Context, { kind, imageKeys }: NewsInput) {
   await requireMedia(db, imageKeys, 'image');
 }
 
-export async function publishNews(context: Context, { id = randomUUID(), ...input }: NewsInput) {
-  await checkImages(context, input);
-  await context.db
+export async function publishNews(
+  context: Context,
+  { id = randomUUID(), ...values }: NewsInput,
+): Promise<NewsItem> {
+  await checkImages(context, values);
+  const [insertedRow] = await context.db
     .insert(news)
-    .values({ ...input, id, publishedAt: context.clock().toISOString() })
-    .onConflictDoUpdate({ target: news.id, set: input });
-  return getNews(context, id);
+    .values({ ...values, id, publishedAt: context.clock().toISOString() })
+    .onConflictDoNothing()
+    .returning();
+  return insertedRow ?? editNews(context, id, values);
 }
 
-export async function editNews(context: Context, id: string, input: NewsInput): Promise<NewsItem> {
-  await checkImages(context, input);
-  return getFirstOrThrow(
-    await context.db
+export async function editNews(
+  context: Context,
+  id: string,
+  { version, ...values }: NewsEdit,
+): Promise<NewsItem> {
+  await checkImages(context, values);
+  await context.db.transaction(async (tx) => {
+    const row = getFirstOrThrow(await tx.select().from(news).where(eq(news.id, id)).for('update'));
+    if (!hasChanges(row, values)) return;
+    assertCurrent(row.version, version);
+    await tx
       .update(news)
-      .set({ ...input, id })
-      .where(eq(news.id, id))
-      .returning(),
-  );
+      .set({ ...values, version: row.version + 1 })
+      .where(eq(news.id, id));
+  });
+  return getNews(context, id);
 }
 
 export async function removeNews({ db }: Context, id: string): Promise<void> {

@@ -3,4 +3,6 @@ export const publishingErrors = {
   full: [409, 'Full'],
   activity_started: [409, 'This activity has started'],
   capacity_too_low: [409, '{{taken}} seats are already taken'],
+  activity_in_past: [422, 'This date and time have passed'],
+  item_changed: [409, 'Another officer changed this since you loaded it'],
 } as const;

@@ -76,6 +76,7 @@ export const publishingRoutes = [
   ['GET /activities/all', 'officer', selectFirstPage],
   ['GET /activities/:id', 'active', targetActivity],
   ['GET /activities/:id/registrations', 'officer', targetRegistration],
+  ['GET /activities/:id/registrations/export', 'officer', targetRegistration],
   ['POST /activities/:id/register', 'member', targetActivity],
   ['DELETE /activities/:id/register', 'member', targetRegistration],
   ['POST /activities', 'officer', () => ({ body: { ...activityFields, id: randomUUID() } })],

@@ -26,6 +26,7 @@ export const activities = pgTable(
     capacity: integer().notNull(),
     public: boolean().notNull(),
     imageKey: uuid().references(() => media.key),
+    version: integer().notNull().default(1),
   },
   (table) => [
     index('activities_date').on(table.date),

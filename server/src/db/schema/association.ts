@@ -11,4 +11,5 @@ export const association = pgTable('association', {
   phone: text().notNull(),
   address: text().notNull(),
   weekendDays: integer().array().notNull().default(DEFAULT_WEEKEND_DAYS),
+  version: integer().notNull().default(1),
 });

@@ -1,45 +1,57 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Officer } from '@tanawub/shared/accounts';
-import type { ActivityInput } from '@tanawub/shared/activities';
+import type { ActivityEdit, ActivityInput } from '@tanawub/shared/activities';
 import { ApiError } from '@tanawub/shared/api-errors';
 import type { Context } from '../../context';
 import { lockRegisterShared } from '../../db/locks';
 import { activities } from '../../db/schema/activities';
 import { requireMedia } from '../media/store';
+import { assertCurrent, hasChanges } from '../versions';
 import { notifyRegistrants } from './notifications';
 import { getActivity } from './read';
-import { lockSeats } from './seats';
+import { hasStarted, lockSeats } from './seats';
 
 export async function publishActivity(
   context: Context,
   officer: Officer,
-  { id = randomUUID(), ...input }: ActivityInput,
+  { id = randomUUID(), ...values }: ActivityInput,
 ) {
-  if (input.imageKey) await requireMedia(context.db, [input.imageKey], 'image');
-  const [insertedRow] = await context.db
-    .insert(activities)
-    .values({ ...input, id })
-    .onConflictDoNothing()
-    .returning();
-  return insertedRow
-    ? getActivity(context, officer, id)
-    : editActivity(context, officer, id, input);
+  if (values.imageKey) await requireMedia(context.db, [values.imageKey], 'image');
+  const isNew = await context.db.transaction(async (tx) => {
+    const [insertedRow] = await tx
+      .insert(activities)
+      .values({ ...values, id })
+      .onConflictDoNothing()
+      .returning();
+    if (insertedRow && hasStarted(context, values)) throw new ApiError('activity_in_past');
+    return insertedRow !== undefined;
+  });
+  return isNew ? getActivity(context, officer, id) : editActivity(context, officer, id, values);
 }
 
+/** A past activity can be corrected, but no activity can be moved into the past. */
 export async function editActivity(
   context: Context,
   officer: Officer,
   id: string,
-  input: ActivityInput,
+  { version, ...values }: ActivityEdit,
 ) {
-  if (input.imageKey) await requireMedia(context.db, [input.imageKey], 'image');
+  if (values.imageKey) await requireMedia(context.db, [values.imageKey], 'image');
   await context.db.transaction(async (tx) => {
     await lockRegisterShared(tx);
     const { taken, ...before } = await lockSeats(tx, id);
-    if (input.capacity < taken) throw new ApiError('capacity_too_low', { taken });
-    await tx.update(activities).set(input).where(eq(activities.id, id));
-    await notifyRegistrants(context, tx, before, input);
+    if (!hasChanges(before, values)) return;
+    assertCurrent(before.version, version);
+    const isMoved = hasChanges(before, { date: values.date, time: values.time });
+    if (isMoved && hasStarted(context, values)) throw new ApiError('activity_in_past');
+    if (values.capacity < taken) throw new ApiError('capacity_too_low', { taken });
+
+    await tx
+      .update(activities)
+      .set({ ...values, version: before.version + 1 })
+      .where(eq(activities.id, id));
+    await notifyRegistrants(context, tx, before, values);
   });
   return getActivity(context, officer, id);
 }

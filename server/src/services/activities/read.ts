@@ -1,16 +1,16 @@
 import { and, desc, eq, getTableColumns, gte } from 'drizzle-orm';
 import type { User } from '@tanawub/shared/accounts';
-import type { Activity } from '@tanawub/shared/activities';
+import type { Activity, ActivitySeat } from '@tanawub/shared/activities';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import type { Context } from '../../context';
 import { matchAny, getFirstOrThrow } from '../../db/rows';
 import { activities, registrations } from '../../db/schema/activities';
 
-export const visibleTo = (reader?: User) =>
-  reader?.status === 'active' ? undefined : eq(activities.public, true);
+export const visibleTo = (viewer?: User) =>
+  viewer?.status === 'active' ? undefined : eq(activities.public, true);
 
 /** Seats are counted, not stored, so they add up whatever removes a registration. */
-function selectActivities({ db }: Context, reader?: User) {
+function selectActivities({ db }: Context, viewer?: Pick<User, 'id'>) {
   const seats = eq(registrations.activityId, activities.id);
   return db
     .select({
@@ -18,13 +18,13 @@ function selectActivities({ db }: Context, reader?: User) {
       registeredCount: db.$count(registrations, seats),
       ownSeats: db.$count(
         registrations,
-        and(seats, matchAny(registrations.userId, reader ? [reader.id] : [])),
+        and(seats, matchAny(registrations.userId, viewer ? [viewer.id] : [])),
       ),
     })
     .from(activities);
 }
 
-function present(
+function toResponse(
   { zone }: Context,
   rows: Awaited<ReturnType<typeof selectActivities>>,
 ): Activity[] {
@@ -36,12 +36,12 @@ function present(
 }
 
 /** From today on, soonest first. */
-export async function listActivities(context: Context, reader?: User): Promise<Activity[]> {
+export async function listActivities(context: Context, viewer?: User): Promise<Activity[]> {
   const coming = gte(activities.date, context.zone.dayOf(context.clock()));
-  return present(
+  return toResponse(
     context,
-    await selectActivities(context, reader)
-      .where(and(coming, visibleTo(reader)))
+    await selectActivities(context, viewer)
+      .where(and(coming, visibleTo(viewer)))
       .orderBy(activities.date, activities.time),
   );
 }
@@ -51,7 +51,7 @@ export async function listAllActivities(
   officer: User,
   offset: number,
 ): Promise<Activity[]> {
-  return present(
+  return toResponse(
     context,
     await selectActivities(context, officer)
       .orderBy(desc(activities.date), activities.id)
@@ -62,13 +62,26 @@ export async function listAllActivities(
 
 export async function getActivity(
   context: Context,
-  reader: User | undefined,
+  viewer: User | undefined,
   id: string,
 ): Promise<Activity> {
   return getFirstOrThrow(
-    present(
+    toResponse(
       context,
-      await selectActivities(context, reader).where(and(eq(activities.id, id), visibleTo(reader))),
+      await selectActivities(context, viewer).where(and(eq(activities.id, id), visibleTo(viewer))),
     ),
   );
+}
+
+/** Returns each of today's activities, with whether the user is registered for it. */
+export async function listTodaysSeats(context: Context, userId: string): Promise<ActivitySeat[]> {
+  const rows = await selectActivities(context, { id: userId })
+    .where(eq(activities.date, context.zone.dayOf(context.clock())))
+    .orderBy(activities.time, activities.id);
+  return rows.map(({ id, title, time, ownSeats }) => ({
+    id,
+    title,
+    time,
+    registered: ownSeats > 0,
+  }));
 }

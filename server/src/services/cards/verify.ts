@@ -10,6 +10,7 @@ import {
 import type { Verdict } from '@tanawub/shared/cards';
 import type { Context } from '../../context';
 import { cards } from '../../db/schema/cards';
+import { listTodaysSeats } from '../activities/read';
 import { present, selectHeldCards } from './read';
 
 function isSignedBy(secret: string, code: CardCode, payload: string): boolean {
@@ -32,10 +33,15 @@ export async function verifyCard(context: Context, payload: string): Promise<Ver
 
   const [held] = await selectHeldCards(context).where(eq(cards.id, code.cardId));
   const card = present(context, issued);
-  if (!held || card.status === 'revoked') return { ...invalid, reason: 'revoked' };
+  if (!held || !card.userId || card.status === 'revoked') return { ...invalid, reason: 'revoked' };
   if (card.status !== 'active') return { ...invalid, reason: 'expired' };
 
   const age = windowAt(now.getTime()) - code.window;
   if (age !== 0 && age !== 1) return { ...invalid, reason: 'stale_code' };
-  return { ...invalid, valid: true, card: { ...card, holder: held.holder, group: held.group } };
+  return {
+    ...invalid,
+    valid: true,
+    card: { ...card, holder: held.holder, group: held.group },
+    activities: await listTodaysSeats(context, card.userId),
+  };
 }

@@ -15,33 +15,33 @@ import { sharedWith } from '../documents';
 import { eraseMedia, getFileName } from './store';
 
 /** A key is no permission: a file is for those who may read a record that names it. */
-async function mayRead({ db }: Context, { key, purpose, uploaderId }: MediaRow, reader?: User) {
-  if (isOfficer(reader)) return true;
+async function mayRead({ db }: Context, { key, purpose, uploaderId }: MediaRow, viewer?: User) {
+  if (isOfficer(viewer)) return true;
   switch (purpose) {
     case 'card':
-      return uploaderId === reader?.id;
+      return uploaderId === viewer?.id;
     case 'document':
       return (
-        isActiveMember(reader) &&
-        (await db.$count(documents, and(eq(documents.fileKey, key), sharedWith(reader)))) > 0
+        isActiveMember(viewer) &&
+        (await db.$count(documents, and(eq(documents.fileKey, key), sharedWith(viewer)))) > 0
       );
     case 'image':
       return (
         (await db.$count(news, arrayContains(news.imageKeys, [key]))) > 0 ||
-        (await db.$count(activities, and(eq(activities.imageKey, key), visibleTo(reader)))) > 0
+        (await db.$count(activities, and(eq(activities.imageKey, key), visibleTo(viewer)))) > 0
       );
   }
 }
 
 export async function findReadableFile(
   context: Context,
-  reader: User | undefined,
+  viewer: User | undefined,
   key: string,
   size: ImageSize,
 ) {
   const row = getFirstOrThrow(await context.db.select().from(media).where(eq(media.key, key)));
-  if (!(await mayRead(context, row, reader)))
-    throw new ApiError(reader ? 'not_found' : 'signed_out');
+  if (!(await mayRead(context, row, viewer)))
+    throw new ApiError(viewer ? 'not_found' : 'signed_out');
   return { name: getFileName(key, row.purpose === 'document' ? 'full' : size), mime: row.mime };
 }
 

@@ -17,4 +17,14 @@ export const publishingErrors = {
     fr: 'Il ne peut y avoir moins de places que les {{taken}} déjà prises',
     ar: 'لا يمكن أن يقل عدد المقاعد عن المحجوز منها: {{taken}}',
   },
+  activity_in_past: {
+    en: 'This date and time have passed. Choose later ones.',
+    fr: 'Cette date et cette heure sont déjà passées. Choisissez un créneau à venir.',
+    ar: 'هذا الموعد قد مضى. اختر موعدًا قادمًا.',
+  },
+  item_changed: {
+    en: 'Not saved yet: another officer changed this meanwhile. The form now combines their changes with yours. Check it, then save again.',
+    fr: 'Pas encore enregistré : un autre membre du bureau a modifié cet élément entre-temps. Le formulaire réunit ses changements et les vôtres. Vérifiez, puis enregistrez.',
+    ar: 'لم يُحفظ بعد: عدّل عضو آخر في المكتب هذا العنصر في الأثناء. يجمع النموذج الآن تعديلاته وتعديلاتك، فراجعه ثم احفظ من جديد.',
+  },
 } satisfies Phrases;
