@@ -12,6 +12,7 @@ import { activityRoutes } from './routes/activities';
 import { associationRoutes } from './routes/association';
 import { createAuthRouter } from './routes/auth';
 import { cardRoutes } from './routes/cards';
+import { createChangeRouter } from './routes/changes';
 import { documentRoutes } from './routes/documents';
 import { createGroupRouter } from './routes/groups';
 import { healthRoutes } from './routes/health';
@@ -41,6 +42,7 @@ export function buildApp(context: Context, trustedProxies: number): Express {
   app.use(createRosterRouter(context));
   app.use(createSwapRouter(context));
   app.use(createNotificationRouter(context));
+  app.use(createChangeRouter(context));
   app.use(createAuthRouter(context));
   app.use(createAccountRouter(context));
   app.use(createGroupRouter(context));

@@ -2,12 +2,14 @@ import type { Logger } from 'pino';
 import type { AppleClient } from './config/apple';
 import type { MediaStore } from './config/media-store';
 import type { Zone } from './config/zone';
+import type { ChangeListener } from './db/change-listener';
 import type { Database } from './db/connection';
 import type { Mailer } from './mail/mailer';
 
-/** All that the routes, services and jobs know of the test server outside them. */
+/** The dependencies of the routes, services and jobs. */
 export interface Context {
   db: Database;
+  changeListener: ChangeListener;
   clock: () => Date;
   zone: Zone;
   mailer: Mailer;

@@ -9,6 +9,7 @@ import { openMediaStore } from './config/media-store';
 import type { Settings } from './config/settings';
 import { createZone } from './config/zone';
 import type { Context } from './context';
+import { createChangeListener } from './db/change-listener';
 import { connectDatabase } from './db/connection';
 import { migrateDatabase } from './db/migrate';
 import { startWorker } from './jobs/worker';
@@ -21,9 +22,11 @@ const IDLE_CHECK_INTERVAL = 50;
 export async function openContext(settings: Settings, overrides: Partial<Context> = {}) {
   const log = overrides.log ?? createLog(settings.LOG_LEVEL);
   const appleCredentials = readAppleCredentials(settings);
+  const db = connectDatabase(settings.DATABASE_URL, log);
   const context: Context = {
     log,
-    db: connectDatabase(settings.DATABASE_URL, log),
+    db,
+    changeListener: createChangeListener(db, log),
     clock: () => new Date(),
     zone: createZone(settings.TIME_ZONE),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
@@ -53,12 +56,13 @@ export async function launchServer(
   const httpServer = createServer(wrapApi(buildApp(context, settings.TRUST_PROXY)));
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
   const stopWorker = startWorker(context);
+  const stopChangeListener = context.changeListener.start();
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     stopWorker,
     async stop() {
-      await Promise.all([closeHttpServer(httpServer), stopWorker()]);
+      await Promise.all([closeHttpServer(httpServer), stopChangeListener(), stopWorker()]);
       await context.db.$client.end();
     },
   };

@@ -46,6 +46,7 @@ export const accountRoutes = [
     }),
   ],
   ['POST /auth/resend', 'account'],
+  ['GET /changes', 'account', () => ({ query: { cursor: 'outdated' } })],
   ['GET /account', 'account'],
   ['PATCH /account', 'account', () => ({ body: { locale: 'ar', calendarId: '7' } })],
   ['PUT /account/email', 'account', () => ({ body: { email: createEmail() } })],

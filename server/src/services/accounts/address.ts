@@ -2,6 +2,7 @@ import { and, eq, ne, not } from 'drizzle-orm';
 import type { User } from '@tanawub/shared/accounts';
 import { ApiError } from '@tanawub/shared/api-errors';
 import type { Context } from '../../context';
+import { publishChanges } from '../../db/changes';
 import type { Executor, Transaction } from '../../db/connection';
 import { getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
@@ -26,6 +27,7 @@ export async function markEmailConfirmed(
     .where(and(hasEmail, eq(users.id, id)))
     .returning();
   getFirstOrThrow(confirmedRows, 'wrong_code');
+  publishChanges(tx, ['account'], { userIds: [id] });
 }
 
 /**
@@ -67,6 +69,7 @@ export async function correctAddress({ db }: Context, user: User, email: string)
     const corrected = await tx.update(users).set({ email }).where(unconfirmed).returning();
     getFirstOrThrow(corrected, 'email_already_confirmed');
     await refuseIfTaken(tx, email);
+    publishChanges(tx, ['account'], { userIds: [user.id] });
     await queueCodeEmail(tx, { userId: user.id, purpose: 'confirm' });
     return getUser(tx, user.id);
   });

@@ -1,5 +1,6 @@
 import { and, eq, or } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { publishChanges } from '../../db/changes';
 import type { Transaction } from '../../db/connection';
 import { addJobs } from '../../db/queue';
 import { accountDeletions, users, type UserRow } from '../../db/schema/accounts';
@@ -58,6 +59,7 @@ async function eraseAccount(context: Context, write: RegisterWrite, account: Use
   await eraseMedia(context, tx, and(eq(media.uploaderId, account.id), eq(media.purpose, 'card')));
   // Cascades to sessions, e-mail codes, notes, notifications and registrations.
   await tx.delete(users).where(eq(users.id, account.id));
+  publishChanges(tx, ['account'], { userIds: [account.id] });
 }
 
 export function deleteAccount(context: Context, { user, token }: Caller): Promise<void> {

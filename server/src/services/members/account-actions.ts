@@ -3,6 +3,7 @@ import { ApiError } from '@tanawub/shared/api-errors';
 import type { NotificationContent } from '@tanawub/shared/notifications';
 import type { AccountAction, AccountSummary } from '@tanawub/shared/register';
 import type { Context } from '../../context';
+import { publishChanges } from '../../db/changes';
 import { getFirstOrThrow } from '../../db/rows';
 import { users, type UserRow } from '../../db/schema/accounts';
 import { registrations } from '../../db/schema/activities';
@@ -37,6 +38,7 @@ async function updateAccess(
       status: isSuspended ? 'suspended' : baseStatus,
     })
     .where(eq(users.id, account.id));
+  publishChanges(tx, ['account'], { userIds: [account.id] });
 }
 
 const notifyAccount = (

@@ -2,6 +2,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import { ApiError } from '@tanawub/shared/api-errors';
 import { accountSummary, type AccountSummary } from '@tanawub/shared/register';
 import type { Context } from '../../context';
+import { publishChanges } from '../../db/changes';
 import type { Transaction } from '../../db/connection';
 import { users } from '../../db/schema/accounts';
 import { findOrCreateConfirmedAccount } from '../accounts/address';
@@ -32,5 +33,6 @@ export function createOfficer(context: Context, email: string, fullName: string)
       .where(eq(users.id, id))
       .returning();
     if (account?.memberId) touchedMemberIds.add(account.memberId);
+    publishChanges(tx, ['account'], { userIds: [id] });
   });
 }

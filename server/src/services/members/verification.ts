@@ -3,6 +3,7 @@ import { ApiError } from '@tanawub/shared/api-errors';
 import { byId } from '@tanawub/shared/collections';
 import type { AccountLink, AccountSummary, LinkInput } from '@tanawub/shared/register';
 import type { Context } from '../../context';
+import { publishChanges } from '../../db/changes';
 import { matchAny } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { getAccountSummary } from '../accounts/users';
@@ -44,6 +45,7 @@ async function applyLinks(write: RegisterWrite, links: AccountLink[]): Promise<v
     newLinks.map(({ userId }) => ({ userId, content: { type: 'account', event: 'verified' } })),
   );
   for (const link of newLinks) write.touchedMemberIds.add(link.memberId);
+  publishChanges(write.tx, ['account'], { userIds: newLinks.map((link) => link.userId) });
 }
 
 /** Applies all of `links`, or none. */

@@ -3,6 +3,7 @@ import type { ActiveMember } from '@tanawub/shared/accounts';
 import { ApiError } from '@tanawub/shared/api-errors';
 import type { Note, NoteInput } from '@tanawub/shared/roster';
 import type { Context } from '../../context';
+import { publishChanges } from '../../db/changes';
 import { getFirstOrThrow } from '../../db/rows';
 import { notes, releasedShifts, shifts } from '../../db/schema/roster';
 
@@ -35,18 +36,22 @@ export async function saveNote(
 ): Promise<Note> {
   await refuseIfUnseen(context, user, shiftId);
   const updatedAt = context.clock().toISOString();
-  const [saved] = await context.db
-    .insert(notes)
-    .values({ userId: user.id, shiftId, text, version: 1, updatedAt })
-    .onConflictDoUpdate({
-      target: [notes.userId, notes.shiftId],
-      set: { text, version: sql`${notes.version} + 1`, updatedAt },
-      setWhere: and(
-        ne(notes.text, text),
-        baseVersion === undefined ? undefined : eq(notes.version, baseVersion),
-      ),
-    })
-    .returning();
+  const saved = await context.db.transaction(async (tx) => {
+    const [row] = await tx
+      .insert(notes)
+      .values({ userId: user.id, shiftId, text, version: 1, updatedAt })
+      .onConflictDoUpdate({
+        target: [notes.userId, notes.shiftId],
+        set: { text, version: sql`${notes.version} + 1`, updatedAt },
+        setWhere: and(
+          ne(notes.text, text),
+          baseVersion === undefined ? undefined : eq(notes.version, baseVersion),
+        ),
+      })
+      .returning();
+    if (row) publishChanges(tx, ['notes'], { userIds: [user.id] });
+    return row;
+  });
   if (saved) return saved;
 
   const { note, repeated } = getFirstOrThrow(
