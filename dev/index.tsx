@@ -1,18 +1,18 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { Root } from '@/app/root';
-import { refreshInBackground } from '@/lib/background';
+import { runBackgroundTask } from './background-task';
 import { mountPanel } from './panel/panel';
-import { phonePorts } from './phone';
+import { createPhonePorts } from './phone';
 import { createBrowserPhone } from './stand-ins/browser-phone';
 
-function browserPorts() {
+function createBrowserPorts() {
   const phone = createBrowserPhone();
   mountPanel(phone);
   return phone.ports;
 }
 
-const ports = Platform.OS === 'web' ? browserPorts() : phonePorts();
+const ports = Platform.OS === 'web' ? createBrowserPorts() : createPhonePorts();
 
-ports.backgroundTask.define(() => refreshInBackground(ports));
+ports.backgroundTask.define(() => runBackgroundTask(ports));
 registerRootComponent(() => <Root ports={ports} />);

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { refreshInBackground } from '@/lib/background';
+import { runBackgroundTask } from '../background-task';
 import type { BrowserPhone } from '../stand-ins/browser-phone';
 import { deleteEvent } from '../stand-ins/calendar/device';
 
@@ -16,7 +16,7 @@ export function Calendar({ phone: { calendar, ports } }: { phone: BrowserPhone }
           <input type="checkbox" checked={denied} onChange={() => calendar.permit(denied)} />
           Deny permission
         </label>
-        <button onClick={() => void refreshInBackground(ports)}>Run the background task</button>
+        <button onClick={() => void runBackgroundTask(ports)}>Run the background task</button>
       </div>
       {events.length === 0 && <small>No event. Turn sync on under Settings, Calendar.</small>}
       <ul>

@@ -7,7 +7,7 @@ import { createFakeAppleModule } from './apple-authentication';
 import { createTabCalendar } from './calendar/tab-calendar';
 import { prepareCamera } from './camera';
 import { downloadsThrough, fileSystemOver } from './file-system';
-import { createPollingPush, type Notice } from './polling-push';
+import { createPollingPush, type DevPorts, type LocalNotification } from './polling-push';
 import { openTabDatabase, tabDisk, tabSecureStore, tabStore } from './tab-storage';
 import { FrameViewer } from './web-view';
 
@@ -18,7 +18,7 @@ export function createBrowserPhone() {
   const calendar = createTabCalendar(options.get('os') === 'android' ? 'android' : 'ios');
   const screen = tabStore('screen', { brightness: 0.4 });
   const network = tabStore('network', { cut: false });
-  const tray = tabStore('tray', { notices: [] as Notice[] });
+  const tray = tabStore('tray', { notices: [] as LocalNotification[] });
 
   const server: Ports['server'] = {
     baseURL: port ? `http://${location.hostname}:${port}` : location.origin,
@@ -29,16 +29,16 @@ export function createBrowserPhone() {
   };
 
   const push = createPollingPush(server, {
-    recall: (key) => sessionStorage.getItem(key),
-    remember: (key, value) => sessionStorage.setItem(key, value),
-    raise(notice) {
-      tray.setState(({ notices }) => ({ notices: [notice, ...notices] }));
+    storage: sessionStorage,
+    showNotification(notification) {
+      tray.setState(({ notices }) => ({ notices: [notification, ...notices] }));
       if (window.Notification?.permission !== 'granted') return;
-      new Notification(notice.title, { body: notice.body }).onclick = () => push.tap(notice);
+      new Notification(notification.title, { body: notification.body }).onclick = () =>
+        push.handleTap(notification);
     },
   });
 
-  const ports: Ports = {
+  const ports: DevPorts = {
     server,
     openDatabase: openTabDatabase,
     secureStore: tabSecureStore,
@@ -71,7 +71,7 @@ export function createBrowserPhone() {
     push: options.get('push') === 'off' ? undefined : push,
   };
 
-  return { ports, screen, camera: prepareCamera(), network, calendar, tray, tap: push.tap };
+  return { ports, screen, camera: prepareCamera(), network, calendar, tray, tap: push.handleTap };
 }
 
 export type BrowserPhone = ReturnType<typeof createBrowserPhone>;

@@ -11,23 +11,25 @@ import { oneAtATime } from '@/lib/one-at-a-time';
 import type { Ports } from '@/lib/ports';
 import type { PushChannel, PushMessage } from '@/lib/ports/push-channel';
 
-const POLL_EVERY = 2 * SECOND;
+const POLL_INTERVAL = 2 * SECOND;
+const STORAGE_KEY = 'push-handled-ids';
+/** Stored by `unregister`. The next poll then raises nothing, so no earlier step is replayed. */
+const SKIP_EXISTING = 'skip-existing';
 
-export interface Notice extends Omit<PushMessage, 'tapped'> {
+export interface LocalNotification extends Omit<PushMessage, 'tapped'> {
   id: string;
   title: string;
   body: string;
 }
 
 interface Device {
-  recall(key: string): string | null;
-  remember(key: string, value: string): void;
-  prepare?(): Promise<void>;
-  raise(notice: Notice): unknown;
+  storage: Pick<Storage, 'getItem' | 'setItem'>;
+  requestPermission?(): Promise<void>;
+  showNotification(notification: LocalNotification): unknown;
 }
 
-/** Every step of a request so far that this user should hear of. */
-function noticesOf(swap: Swap, { user }: Session): Notice[] {
+/** Returns one notification per step of `swap` that has the session's user as a recipient. */
+function getNotifications(swap: Swap, { user }: Session): LocalNotification[] {
   const { date, location } = swap.fromShift;
   const body = joinWithDots(
     formatDay(date, 'heading', user.locale),
@@ -45,59 +47,73 @@ function noticesOf(swap: Swap, { user }: Session): Notice[] {
     }));
 }
 
-/** A push channel that polls `GET /swaps`, and raises each step once on this device. */
+/** A push channel that polls `GET /swaps`, and shows each step once on this device. */
 export function createPollingPush(server: Ports['server'], device: Device) {
   const http = create({ ...server, timeout: 10 * SECOND });
   const handlers = new Set<(message: PushMessage) => void>();
   let session: Session | undefined;
   let timer: ReturnType<typeof setInterval> | undefined;
+  let launchTap: LocalNotification | undefined;
 
-  const deliver = ({ swapId, step }: Notice, tapped: boolean) =>
-    handlers.forEach((handler) => handler({ swapId, step, tapped }));
-  const keyOf = ({ user }: Session) => `raised:${user.id}`;
+  function deliverMessage({ swapId, step }: LocalNotification, tapped: boolean): void {
+    for (const handler of handlers) handler({ swapId, step, tapped });
+  }
+
+  function getHandledIds(swaps: Swap[], recipient: Session): string[] {
+    const stored = device.storage.getItem(STORAGE_KEY);
+    if (stored && stored !== SKIP_EXISTING) return JSON.parse(stored) as string[];
+    // A new device is notified of pending requests only.
+    const skipped = stored ? swaps : swaps.filter(({ status }) => status !== 'pending');
+    return skipped.flatMap((swap) => getNotifications(swap, recipient)).map(({ id }) => id);
+  }
 
   const poll = oneAtATime(async () => {
-    const listener = session;
-    if (!listener) return;
-    const answer = await http
-      .get('/swaps', { headers: { Authorization: `Bearer ${listener.token}` } })
+    const recipient = session;
+    if (!recipient) return;
+    // The next poll makes up for a failed one.
+    const response = await http
+      .get('/swaps', { headers: { Authorization: `Bearer ${recipient.token}` } })
       .catch(() => undefined);
-    const swaps = swapList.safeParse(answer?.data).data?.swaps;
-    if (!swaps || listener !== session) return;
+    const swaps = swapList.safeParse(response?.data).data?.swaps;
+    if (!swaps || recipient !== session) return;
 
-    const noticesIn = (list: Swap[]) => list.flatMap((swap) => noticesOf(swap, listener));
-    const remembered = device.recall(keyOf(listener));
-    // A device that starts listening is not told of requests that were over before then.
-    const raised = new Set<string>(
-      remembered
-        ? JSON.parse(remembered)
-        : noticesIn(swaps.filter(({ status }) => status !== 'pending')).map(({ id }) => id),
-    );
-    const notices = noticesIn(swaps.reverse());
-    device.remember(keyOf(listener), JSON.stringify(notices.map(({ id }) => id)));
-    for (const notice of notices.filter(({ id }) => !raised.has(id))) {
-      await device.raise(notice);
-      deliver(notice, false);
+    const handledIds = new Set(getHandledIds(swaps, recipient));
+    const notifications = swaps.reverse().flatMap((swap) => getNotifications(swap, recipient));
+    device.storage.setItem(STORAGE_KEY, JSON.stringify(notifications.map(({ id }) => id)));
+    for (const notification of notifications.filter(({ id }) => !handledIds.has(id))) {
+      await device.showNotification(notification);
+      deliverMessage(notification, false);
     }
   });
 
   const channel: PushChannel = {
-    async register(next) {
+    async register(nextSession) {
       clearInterval(timer);
-      session = next;
-      timer = setInterval(() => void poll(), POLL_EVERY);
-      await device.prepare?.();
+      session = nextSession;
+      timer = setInterval(() => void poll(), POLL_INTERVAL);
+      await device.requestPermission?.();
       await poll();
     },
     async unregister() {
       clearInterval(timer);
       session = undefined;
+      device.storage.setItem(STORAGE_KEY, SKIP_EXISTING);
     },
     onMessage(handler) {
       handlers.add(handler);
+      if (launchTap) deliverMessage(launchTap, true);
+      launchTap = undefined;
       return () => handlers.delete(handler);
     },
   };
 
-  return { ...channel, tap: (notice: Notice) => deliver(notice, true) };
+  /** A tap that launches the app arrives before any handler, so it is kept for the first one. */
+  function handleTap(notification: LocalNotification): void {
+    if (handlers.size > 0) deliverMessage(notification, true);
+    else launchTap = notification;
+  }
+
+  return { ...channel, poll, handleTap };
 }
+
+export type DevPorts = Ports & { push?: ReturnType<typeof createPollingPush> };

@@ -2,9 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAssociation } from '@/hooks/association';
+import { useAutoRefresh } from '@/hooks/auto-refresh';
 import { useCalendarFollowing } from '@/hooks/calendar';
 import { useOwnCard } from '@/hooks/cards';
-import { useFreshness } from '@/hooks/freshness';
+import { useDocuments } from '@/hooks/documents';
 import { useGroups } from '@/hooks/members';
 import { usePushChannel } from '@/hooks/push';
 import { useRuntime } from '@/hooks/runtime';
@@ -21,13 +22,15 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 /** What runs for as long as the app is open, whichever screen shows. */
 function Upkeep({ navigation }: Pick<ScreenProps<'Tabs'>, 'navigation'>) {
   const interrupted = useStore(useRuntime().session, (session) => session.interrupted !== null);
-  useFreshness();
+  useAutoRefresh();
   usePushChannel();
   useCalendarFollowing();
   // Fetched ahead, so that the card shows at a door with no network.
   useOwnCard();
   useAssociation();
   useGroups();
+  // Kept current, so that a replaced download is marked even if Community is next opened offline.
+  useDocuments();
   useEffect(() => {
     if (interrupted) navigation.navigate('Access');
   }, [interrupted, navigation]);

@@ -28,7 +28,6 @@ export function useOwnCard() {
   const query = useQuery({
     ...createPersistedQuery(runtime, { key: ['cards', 'mine'], fetch: () => getOwnCard(api) }),
     enabled: member !== undefined,
-    refetchInterval: ({ state }) => state.data?.card?.status === 'requested' && CODE_LIFE,
   });
   const card = query.data?.card;
   const photoKey = card?.photoKey ?? '';

@@ -10,13 +10,17 @@ import type { ViewerCommand, ViewerState } from '@/viewer/messages';
 import { useLook } from './look';
 import { usePagedQuery } from './paging';
 import { usePublication } from './publishing';
-import { useRuntime } from './runtime';
+import { useMember, useRuntime } from './runtime';
 
 export function useDocuments() {
   const runtime = useRuntime();
-  const query = useQuery(
-    createPersistedQuery(runtime, { key: ['documents'], fetch: () => getDocuments(runtime.api) }),
-  );
+  const query = useQuery({
+    ...createPersistedQuery(runtime, {
+      key: ['documents'],
+      fetch: () => getDocuments(runtime.api),
+    }),
+    enabled: useMember() !== undefined,
+  });
   useEffect(() => query.data && runtime.downloads.keepOnly(query.data), [runtime, query.data]);
   return query;
 }

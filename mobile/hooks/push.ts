@@ -1,31 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useMember, useRuntime } from './runtime';
+import type { Topic } from '@/lib/offline/persisted-query';
+import { useRuntime } from './runtime';
 
-/** Connects the push channel, when the build has one, for as long as the member wants it. */
+const REFRESHED_TOPICS: Topic[] = ['swaps', 'roster', 'notifications'];
+
+/** Handles the messages of the push channel, if the build has one. */
 export function usePushChannel(): void {
-  const { ports, queries, session, credentials } = useRuntime();
-  const { push } = ports;
+  const { ports, queries } = useRuntime();
   const navigation = useNavigation();
-  const member = useMember();
-  const listener = member?.pushEnabled ? `${member.id} ${member.locale}` : undefined;
 
-  useEffect(() => {
-    const { user } = session.getState();
-    const { token } = credentials.getState();
-    if (!push || !listener || !user || !token) return;
-
-    const stop = push.onMessage(({ step, tapped }) => {
-      for (const topic of ['swaps', 'roster'])
-        void queries.invalidateQueries({ queryKey: [topic] });
-      const box = step === 'accepted' || step === 'declined' ? 'outgoing' : 'incoming';
-      if (tapped) navigation.navigate('Tabs', { screen: 'Swaps', params: { box } }, { pop: true });
-    });
-    // E-mail and polling carry on without the channel.
-    push.register({ token, user }).catch(() => undefined);
-    return () => {
-      stop();
-      push.unregister().catch(() => undefined);
-    };
-  }, [push, listener, queries, session, credentials, navigation]);
+  useEffect(
+    () =>
+      ports.push?.onMessage(({ swapId, tapped }) => {
+        for (const topic of REFRESHED_TOPICS) void queries.invalidateQueries({ queryKey: [topic] });
+        if (tapped)
+          navigation.navigate('Tabs', { screen: 'Swaps', params: { swapId } }, { pop: true });
+      }),
+    [ports, queries, navigation],
+  );
 }

@@ -25,7 +25,7 @@ const runAll = (steps: Eraser[], userId: string) =>
   );
 
 /** Who is signed in on this phone, and what becomes of their data when that changes. */
-export function createAccount(core: Core, erasers: Eraser[]) {
+export function createAccount(core: Core, erasers: Eraser[], unregisterPush: () => Promise<void>) {
   const { api, db, ports, queries, session, credentials } = core;
   const signOutQueue = createSignOutQueue(core);
 
@@ -52,20 +52,22 @@ export function createAccount(core: Core, erasers: Eraser[]) {
     if (getCacheScope(known) !== getCacheScope(user)) void dropCopy(known);
   }
 
-  const refresh = oneAtATime(async () => {
+  /** Sends the unsent preferences and reads the account. Rejects if the request fails. */
+  const reload = oneAtATime(async () => {
     const { user, unsentPreferences: sent } = session.getState();
     if (!user) return;
-    const fresh = await (sent ? savePreferences(api, sent) : getAccount(api)).catch((error) =>
-      logError('refresh the account', error),
-    );
+    const fresh = await (sent ? savePreferences(api, sent) : getAccount(api));
     // A newer answer or choice has arrived meanwhile; the next refresh follows it.
-    if (!fresh || session.getState().user !== user) return;
+    if (session.getState().user !== user) return;
     if (sent) session.setState({ unsentPreferences: null });
     update(fresh);
   });
 
+  const refresh = () => reload().catch((error) => logError('refresh the account', error));
+
   function interrupt(): void {
     const { user } = session.getState();
+    if (user) void unregisterPush();
     credentials.setState({ token: null });
     if (user) session.setState({ ...signedOut, interrupted: user });
   }
@@ -86,6 +88,7 @@ export function createAccount(core: Core, erasers: Eraser[]) {
 
   /** Removes the session and all data of `user` from the phone. It needs no network. */
   async function clearLocalData(user: User): Promise<void> {
+    void unregisterPush();
     credentials.setState({ token: null });
     session.setState(signedOut);
     await dropCopy(user);
@@ -97,6 +100,7 @@ export function createAccount(core: Core, erasers: Eraser[]) {
 
   return {
     update,
+    reload,
     refresh,
     clearLocalData,
 
@@ -105,6 +109,7 @@ export function createAccount(core: Core, erasers: Eraser[]) {
       const user = selectDataOwner(session.getState());
       const { token } = credentials.getState();
       if (!user) return;
+      await unregisterPush();
       if (token)
         await signOutQueue.add(token).catch((error) => logError('queue a sign-out', error));
       await clearLocalData(user);

@@ -15,7 +15,13 @@ const createQueries = () =>
   new QueryClient({
     defaultOptions: {
       // Reads are not retried: they are all made again as soon as the server answers.
-      queries: { networkMode: 'always', retry: false, staleTime: 2 * SECOND },
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: 2 * SECOND,
+        refetchOnWindowFocus: 'always',
+        refetchOnReconnect: 'always',
+      },
       // Every write is safe to repeat, so a lost answer is simply asked for again.
       mutations: {
         networkMode: 'always',

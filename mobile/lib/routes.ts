@@ -13,7 +13,7 @@ export type SwapBox = 'incoming' | 'outgoing';
 export type TabRoutes = {
   Home: undefined;
   Roster: undefined;
-  Swaps: { box: SwapBox } | undefined;
+  Swaps: { box?: SwapBox; swapId?: string } | undefined;
   Community: undefined;
   Card: undefined;
 };

@@ -6,17 +6,23 @@ import { createDownloads } from './offline/downloads';
 import { createNoteQueue } from './offline/note-queue';
 import type { Ports } from './ports';
 import { secretNames } from './ports/secure-store';
+import { startPushRegistration } from './push';
 
 async function start(ports: Ports) {
   const core = await openCore(ports);
   // The keychain outlives a reinstall on iOS; the database does not.
   if (!core.session.getState().user) await Promise.all(secretNames.map(ports.secureStore.erase));
   const downloads = createDownloads(core);
-  const account = createAccount(core, [
-    downloads.erase,
-    (userId) => eraseLinks(core.db, userId),
-    () => ports.secureStore.erase('card-secret'),
-  ]);
+  const push = startPushRegistration(core);
+  const account = createAccount(
+    core,
+    [
+      downloads.erase,
+      (userId) => eraseLinks(core.db, userId),
+      () => ports.secureStore.erase('card-secret'),
+    ],
+    push.unregister,
+  );
   return {
     ...core,
     account,

@@ -11,7 +11,9 @@ import { createFakeCalendarModule } from '../../dev/stand-ins/calendar/module';
 async function sendWithNodeHttp(config) {
   const options = { method: config.method, headers: config.headers.toJSON() };
   const response = await new Promise((resolve, reject) => {
-    request(axios.getUri(config), options, resolve).on('error', reject).end(config.data);
+    const clientRequest = request(axios.getUri(config), options, resolve).on('error', reject);
+    config.signal?.addEventListener('abort', () => clientRequest.destroy());
+    clientRequest.end(config.data);
   });
   const body = await buffer(response);
   const data = config.responseType === 'arraybuffer' ? body : body.toString();

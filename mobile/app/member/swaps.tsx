@@ -22,7 +22,8 @@ function Swaps({ navigation, route, userId }: Props & { userId: string }) {
   const offline = useOffline();
   const query = useSwaps();
   const pending = usePendingSwaps();
-  const box = route.params?.box ?? 'incoming';
+  const linkedSwap = query.data?.find((swap) => swap.id === route.params?.swapId);
+  const box = route.params?.box ?? (linkedSwap?.fromUserId === userId ? 'outgoing' : 'incoming');
   useRefreshOnFocus('swaps');
   useRefreshOnFocus('roster');
 

@@ -35,7 +35,10 @@ export function createClient(server: Ports['server'], listeners: Listeners) {
   const bearer = (token: string | null): Record<string, string> =>
     token ? { Authorization: `Bearer ${token}` } : {};
 
-  async function exchange(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+  async function exchange(
+    request: AxiosRequestConfig,
+    { reportsNetworkError = true } = {},
+  ): Promise<AxiosResponse<unknown>> {
     const token = listeners.token();
     const sentAt = Date.now();
     // A request that sets its own time-out is expected to take long.
@@ -49,7 +52,7 @@ export function createClient(server: Ports['server'], listeners: Listeners) {
 
     const serverTime = Number(response?.headers[SERVER_TIME_HEADER]);
     if (!response || !serverTime || response.status >= 500) {
-      listeners.onNetworkError(sentAt);
+      if (reportsNetworkError) listeners.onNetworkError(sentAt);
       throw new NetworkError();
     }
     listeners.onResponse({
@@ -79,6 +82,10 @@ export function createClient(server: Ports['server'], listeners: Listeners) {
     put: write('put'),
     patch: write('patch'),
     delete: write('delete'),
+
+    /** A long poll can be aborted or cut while the server is reachable, so it never means offline. */
+    longPoll: async <Data>(shape: z.ZodType<Data>, request: AxiosRequestConfig) =>
+      shape.parse((await exchange(request, { reportsNetworkError: false })).data),
 
     getBytes: async (url: string) =>
       new Uint8Array((await exchange({ url, responseType: 'arraybuffer' })).data as ArrayBuffer),

@@ -7,6 +7,7 @@ import { createKeyValueStore } from './key-value-store';
 export type Topic =
   | 'roster'
   | 'swaps'
+  | 'notifications'
   | 'groups'
   | 'members'
   | 'imports'

@@ -12,8 +12,8 @@ export interface PushMessage {
 export interface PushChannel {
   /** Starts notifying this member. Called at each start, and again when their language changes. */
   register(session: Session): Promise<void>;
-  /** Called on sign-out, and when the member turns notifications off. */
+  /** Called on sign-out while the session is still valid, and when notifications are off. */
   unregister(): Promise<void>;
-  /** Returns the way to stop listening. */
+  /** The first handler also receives the tap that launched the app. Returns an unsubscriber. */
   onMessage(handler: (message: PushMessage) => void): () => void;
 }
