@@ -5,7 +5,7 @@ import type { Express } from 'express';
 import { buildApp } from './app';
 import { createAppleClient, readAppleCredentials } from './config/apple';
 import { createLog } from './config/log';
-import { openMediaStore } from './config/media-store';
+import { createMediaStore } from './config/media-store';
 import type { Settings } from './config/settings';
 import { createZone } from './config/zone';
 import type { Context } from './context';
@@ -14,6 +14,7 @@ import { connectDatabase } from './db/connection';
 import { migrateDatabase } from './db/migrate';
 import { startWorker } from './jobs/worker';
 import { createSmtpMailer } from './mail/mailer';
+import { prepareMediaDirectory } from './services/media/store';
 import { realignShifts } from './services/roster/realign';
 
 const IDLE_CHECK_INTERVAL = 50;
@@ -30,11 +31,12 @@ export async function openContext(settings: Settings, overrides: Partial<Context
     clock: () => new Date(),
     zone: createZone(settings.TIME_ZONE),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    media: await openMediaStore(settings.MEDIA_DIR),
+    media: createMediaStore(settings.MEDIA_DIR),
     apple: appleCredentials && createAppleClient(appleCredentials),
     ...overrides,
   };
   await migrateDatabase(context.db);
+  await prepareMediaDirectory(context);
   await realignShifts(context);
   return context;
 }

@@ -21,9 +21,3 @@ export function createMediaStore(location: string): MediaStore {
     checkAccess: () => access(directory + path.sep, constants.R_OK | constants.W_OK),
   };
 }
-
-export async function openMediaStore(location: string): Promise<MediaStore> {
-  const store = createMediaStore(location);
-  await store.createDirectory();
-  return store;
-}
