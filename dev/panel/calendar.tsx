@@ -1,7 +1,22 @@
 import { useStore } from 'zustand';
 import { runBackgroundTask } from '../background-task';
 import type { BrowserPhone } from '../stand-ins/browser-phone';
-import { deleteEvent } from '../stand-ins/calendar/device';
+import { deleteEvent, type StoredCalendar } from '../stand-ins/calendar/device';
+
+const usable = { writable: true, visible: true, unreadable: false };
+const calendarStates = {
+  usable,
+  'hidden (Android)': { ...usable, visible: false },
+  'read-only': { ...usable, writable: false },
+  unreadable: { ...usable, unreadable: true },
+};
+type StateName = keyof typeof calendarStates;
+
+function getStateName({ writable, visible, unreadable }: StoredCalendar): StateName {
+  if (unreadable) return 'unreadable';
+  if (!visible) return 'hidden (Android)';
+  return writable ? 'usable' : 'read-only';
+}
 
 export function Calendar({ phone: { calendar, ports } }: { phone: BrowserPhone }) {
   const { device } = useStore(calendar.store);
@@ -18,6 +33,26 @@ export function Calendar({ phone: { calendar, ports } }: { phone: BrowserPhone }
         </label>
         <button onClick={() => void runBackgroundTask(ports)}>Run the background task</button>
       </div>
+      <details>
+        <summary>Calendars</summary>
+        {device.calendars.map((stored) => (
+          <label key={stored.id} className="tools">
+            <select
+              value={getStateName(stored)}
+              onChange={({ target }) =>
+                calendar.changeExternally(() =>
+                  Object.assign(stored, calendarStates[target.value as StateName]),
+                )
+              }
+            >
+              {Object.keys(calendarStates).map((name) => (
+                <option key={name}>{name}</option>
+              ))}
+            </select>
+            {stored.title}
+          </label>
+        ))}
+      </details>
       {events.length === 0 && <small>No event. Turn sync on under Settings, Calendar.</small>}
       <ul>
         {events.map(([id, { title, start, location, calendarId, alarms }]) => (

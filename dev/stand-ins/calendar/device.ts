@@ -5,6 +5,8 @@ export interface StoredCalendar {
   provider: 'google' | 'icloud' | 'local';
   writable: boolean;
   visible: boolean;
+  /** Listing its events throws, as on Android when one has an unsupported recurrence rule. */
+  unreadable?: boolean;
 }
 
 export interface EventContent {

@@ -93,6 +93,7 @@ export function createFakeCalendarModule(device: CalendarDevice, around: Around)
 
   function eventsIn(calendar: StoredCalendar, from: Date, to: Date): NativeEvent[] {
     if (!onIos() && !calendar.visible) return [];
+    if (calendar.unreadable) throw new Error('Could not parse a recurrence rule');
     const until = onIos()
       ? Math.min(to.getTime(), from.getTime() + LONGEST_IOS_LISTING)
       : to.getTime();

@@ -18,7 +18,14 @@ export function createTabCalendar(platform: CalendarDevice['platform']) {
     createFakeCalendarModule(device, (_call, effect) => change(effect)),
     device.platform,
   );
+
+  /** Applies a change made in another app, after which the user returns to this one. */
+  function changeExternally(effect: () => unknown): void {
+    change(effect);
+    document.dispatchEvent(new Event('visibilitychange'));
+  }
+
   const permit = (granted: boolean) =>
-    change(() => (device.permission = granted ? 'granted' : 'denied'));
-  return { store, change, permit, port };
+    changeExternally(() => (device.permission = granted ? 'granted' : 'denied'));
+  return { store, change, changeExternally, permit, port };
 }
