@@ -19,13 +19,17 @@ export const networks = {
 };
 
 /** The app without its screens. Its storage outlives `start`, which is a cold start each time. */
-export function nodePhone(baseURL, morePorts = (_isAlive) => ({}), transport = getAdapter('http')) {
-  const sqlite = new engine.Database();
+export function nodePhone(
+  baseURL,
+  morePorts = (_isAlive) => ({}),
+  transport = getAdapter('http'),
+  { sqlite = new engine.Database(), secrets = {} } = {},
+) {
   let life = 0;
 
   const phone = {
     sqlite,
-    secrets: new Map(),
+    secrets: new Map(Object.entries(secrets)),
     network: networks.good,
     keychainLocked: false,
 
