@@ -1,8 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { hasEnded } from '@tanawub/shared/shift-rules';
+import { logError } from '@/lib/log';
 import { useRoster } from './roster';
 import { useMember, useRuntime } from './runtime';
+import { useNow } from './time';
 
 export const useCalendarState = () => useStore(useRuntime().calendar.store);
 
@@ -11,9 +14,28 @@ export function usePhoneCalendars() {
   const { ports } = useRuntime();
   return useQuery({
     queryKey: ['calendars'],
-    queryFn: () => ports.calendar.calendars(),
+    queryFn: () => ports.calendar.getCalendars(),
     gcTime: 0,
   });
+}
+
+/** Undefined until the permission has been read. */
+export function useHasCalendarAccess(): boolean | undefined {
+  const { ports } = useRuntime();
+  return useQuery({
+    queryKey: ['calendars', 'access'],
+    queryFn: () => ports.calendar.hasAccess(),
+    gcTime: 0,
+  }).data;
+}
+
+/** The member's unended shifts, from the cached roster. */
+export function useUpcomingShifts() {
+  const member = useMember();
+  const { data: roster } = useRoster();
+  const now = useNow();
+  if (!member || !roster) return [];
+  return roster.shiftsOf(member.memberId).filter((shift) => !hasEnded(shift, now));
 }
 
 /** Runs a pass on each new roster, and keeps the background task scheduled for a member. */
@@ -28,6 +50,8 @@ export function useCalendarFollowing(): void {
 
   useEffect(() => {
     // The system may forbid background work. The app then syncs whenever it is opened.
-    ports.backgroundTask.setScheduled(isMember).catch(() => undefined);
+    ports.backgroundTask
+      .setScheduled(isMember)
+      .catch((error: unknown) => logError('schedule the background task', error));
   }, [ports, isMember]);
 }

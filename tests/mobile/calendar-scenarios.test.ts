@@ -1,4 +1,4 @@
-import { describe, expect, vi } from 'vitest';
+import { expect, vi } from 'vitest';
 import { createZone } from '@tanawub/server/config/zone';
 import { DAY, HOUR } from '@tanawub/shared/time';
 import { refreshInBackground } from '@/lib/background';
@@ -6,50 +6,21 @@ import { rosterQuery } from '@/lib/roster';
 import { addEvent, deleteEvent, editEvent } from '../../dev/stand-ins/calendar/device';
 import { createGoogle } from '../../dev/stand-ins/calendar/google';
 import { askSwap, swapShifts } from '../support/builders';
-import { calendarPhone, GARDES, MAIN } from '../support/calendar-phone';
+import { GARDES, MAIN } from '../support/calendar-phone';
+import {
+  describeEachPlatform,
+  getEventStarts,
+  rewriteOwnShifts,
+  syncWithGoogle,
+} from '../support/calendar-test';
 import { csv, importerFor } from '../support/imports';
 import { networks } from '../support/node-phone';
-import { test as base } from '../support/server-test';
 
-const startsOf = (phone, calendarId?) =>
-  phone.events(calendarId).map(({ start }) => new Date(start).toISOString());
-
-const rewriting = (rewrite) => async (request, send) => {
-  const response = await send(request);
-  return request.url === '/shifts/mine'
-    ? { ...response, data: rewrite(JSON.parse(response.data)) }
-    : response;
-};
-
-function share(google, ...phones) {
-  for (const { device } of [...phones, ...phones]) google.sync(device);
-}
-
-describe.each(['ios', 'android'])('on %s', (platform) => {
-  const test = base.extend({
-    idle: ({ testServer }, provide) =>
-      provide((user) => calendarPhone(testServer.url, platform, user)),
-    syncing: ({ idle }, provide) =>
-      provide(async (user) => {
-        const phone = await idle(user);
-        await phone.app.calendar.turnOn();
-        return phone;
-      }),
-    /** Amina's shifts, once she has three. */
-    three: async ({ testServer, groupFixture: { amina, aminaShift } }, provide) =>
-      provide(
-        [
-          aminaShift,
-          await testServer.shift(amina, '2027-02-23'),
-          await testServer.shift(amina, '2027-02-26'),
-        ].map(({ startsAt }) => startsAt),
-      ),
-  });
-
-  test('1. a first sync makes an event for each own shift, without private notes', async ({
+describeEachPlatform((test, platform) => {
+  test('a first sync makes an event for each own shift, without private notes', async ({
     testServer,
-    three,
-    syncing,
+    threeShiftStarts,
+    createSyncedPhone,
     groupFixture: { group, amina, aminaShift, bilal },
   }) => {
     await testServer.shifts(
@@ -57,8 +28,8 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
       Array(35).fill({ assigneeId: bilal.memberId, date: '2027-03-01' }),
     );
     await amina.put(`/shifts/${aminaShift.id}/note`, { text: 'Private' });
-    const phone = await syncing(amina);
-    expect(startsOf(phone)).toEqual(three);
+    const phone = await createSyncedPhone(amina);
+    expect(getEventStarts(phone)).toEqual(threeShiftStarts);
     expect(phone.events()[0]).toMatchObject({
       title: 'Shift 08:00–20:00',
       location: 'Emergency',
@@ -71,25 +42,27 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
       .toMatchObject({ calendarSync: true, calendarId: MAIN });
   });
 
-  test('2. no change, or the same import again, writes nothing', async ({
-    syncing,
+  test('no change, or the same import again, writes nothing', async ({
+    createSyncedPhone,
     groupFixture: { group, amina, officer },
   }) => {
     const importAgain = () =>
       importerFor(officer, group).importFile(csv('2027-03-01,8,20,Ward,Amina Benali'));
     await importAgain();
-    const phone = await syncing(amina);
+    const phone = await createSyncedPhone(amina);
     await importAgain();
     expect(await phone.sync()).toEqual([]);
-    expect(phone.calls.filter((call) => call === 'list')).toHaveLength(1);
+    expect(phone.calls.filter((call) => call === 'list')).toHaveLength(
+      phone.device.calendars.length,
+    );
   });
 
-  test('3. an edit, also after a swap, updates in place and keeps the user’s alarms and notes', async ({
-    syncing,
+  test('an edit, also after a swap, updates in place and keeps the user’s alarms and notes', async ({
+    createSyncedPhone,
     groupFixture: { amina, aminaShift, bilal, bilalShift, officer },
   }) => {
     await swapShifts(amina, aminaShift, bilal, bilalShift);
-    const phone = await syncing(amina);
+    const phone = await createSyncedPhone(amina);
     const [{ id, notes }] = phone.events();
     const theirs = { alarms: [-45], notes: `Park behind\n${notes}` };
     editEvent(phone.device, id, theirs);
@@ -100,11 +73,11 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     ]);
   });
 
-  test('4. only an accepted swap moves events, on both phones', async ({
-    syncing,
+  test('only an accepted swap moves events, on both phones', async ({
+    createSyncedPhone,
     groupFixture: { amina, aminaShift, bilal, bilalShift },
   }) => {
-    const phones = [await syncing(amina), await syncing(bilal)];
+    const phones = [await createSyncedPhone(amina), await createSyncedPhone(bilal)];
     const syncBoth = () => Promise.all(phones.map((phone) => phone.sync()));
     const { id } = (await askSwap(amina, aminaShift, bilal, bilalShift)).body;
     expect(await syncBoth()).toEqual([[], []]);
@@ -112,34 +85,34 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect(await syncBoth()).toEqual([[], []]);
     await swapShifts(amina, aminaShift, bilal, bilalShift);
     expect(await syncBoth()).toEqual(Array(2).fill(['create', 'delete']));
-    expect(phones.map((phone) => startsOf(phone))).toEqual([
+    expect(phones.map((phone) => getEventStarts(phone))).toEqual([
       [bilalShift.startsAt],
       [aminaShift.startsAt],
     ]);
   });
 
-  test('5. the only shift’s event goes when it is swapped away or cancelled', async ({
-    syncing,
+  test('the only shift’s event goes when it is swapped away or cancelled', async ({
+    createSyncedPhone,
     groupFixture: { amina, aminaShift, bilal, chaima, chaimaShift, officer },
   }) => {
-    const phones = [await syncing(amina), await syncing(chaima)];
+    const phones = [await createSyncedPhone(amina), await createSyncedPhone(chaima)];
     await swapShifts(amina, aminaShift, bilal);
     await officer.delete(`/shifts/${chaimaShift.id}`);
     for (const phone of phones)
       expect([await phone.sync(), phone.events()]).toEqual([['delete'], []]);
   });
 
-  test('6. a failed, malformed or foreign answer writes nothing', async ({
-    syncing,
+  test('a failed, malformed or foreign answer writes nothing', async ({
+    createSyncedPhone,
     groupFixture: { amina, aminaShift, bilal },
   }) => {
-    const phone = await syncing(amina);
+    const phone = await createSyncedPhone(amina);
     await swapShifts(amina, aminaShift, bilal);
     const faults = [
       networks.cut,
       networks.captivePortal,
-      rewriting((own) => ({ ...own, shifts: null })),
-      rewriting((own) => ({ ...own, userId: bilal.id })),
+      rewriteOwnShifts((own) => ({ ...own, shifts: null })),
+      rewriteOwnShifts((own) => ({ ...own, userId: bilal.id })),
     ];
     for (phone.network of faults)
       expect([await phone.sync(), phone.state().pause]).toEqual([[], 'offline']);
@@ -149,19 +122,22 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     ['remove', 0],
     ['keep', 1],
   ])(
-    '7. an unexplained empty roster is held until the user says %s',
-    async ([verdict, left], { syncing, groupFixture: { amina, aminaShift } }) => {
-      const phone = await syncing(amina);
-      phone.network = rewriting((own) => ({ ...own, shifts: [] }));
-      expect([await phone.sync(), phone.state().unexplainedIds]).toEqual([[], [aminaShift.id]]);
-      await phone.app.calendar.settleUnexplained(verdict);
-      expect([phone.events().length, phone.state().unexplainedIds]).toEqual([left, []]);
+    'an unexplained empty roster is held until the user says %s',
+    async ([verdict, left], { createSyncedPhone, groupFixture: { amina, aminaShift } }) => {
+      const phone = await createSyncedPhone(amina);
+      phone.network = rewriteOwnShifts((own) => ({ ...own, shifts: [] }));
+      expect([await phone.sync(), phone.state().orphans]).toEqual([
+        [],
+        [{ shiftId: aminaShift.id, title: 'Shift 08:00–20:00', startsAt: aminaShift.startsAt }],
+      ]);
+      await phone.app.calendar.resolveOrphans(verdict);
+      expect([phone.events().length, phone.state().orphans]).toEqual([left, []]);
     },
   );
 
-  test('8. events last what their shifts really last, whatever the phone’s zone', async ({
+  test('events last what their shifts really last, whatever the phone’s zone', async ({
     testServer,
-    syncing,
+    createSyncedPhone,
   }) => {
     testServer.context.zone = createZone('Europe/Paris');
     const nadia = await testServer.member(await testServer.group(), 'Nadia Mernissi');
@@ -172,37 +148,33 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
       ['2027-10-30', '20:00', '08:00'],
     ];
     for (const [date, start, end] of shifts) await testServer.shift(nadia, date, { start, end });
-    const phone = await syncing(nadia);
+    const phone = await createSyncedPhone(nadia);
     expect(phone.events().map(({ start, end, allDay }) => allDay || (end - start) / HOUR)).toEqual([
       11, 24, 12, 13,
     ]);
-    expect(startsOf(phone)[0]).toBe('2027-03-27T19:00:00.000Z');
+    expect(getEventStarts(phone)[0]).toBe('2027-03-27T19:00:00.000Z');
 
     vi.stubEnv('TZ', 'America/Montreal');
     expect(await phone.sync()).toEqual([]);
     vi.unstubAllEnvs();
   });
 
-  test('9. a running shift is not doubled, and an ended one is left alone', async ({
+  test('a running shift is not doubled, and an ended one is left alone', async ({
     testServer,
-    syncing,
+    createSyncedPhone,
     groupFixture: { amina, aminaShift, officer },
   }) => {
-    const phone = await syncing(amina);
+    const phone = await createSyncedPhone(amina);
     testServer.setTime(Date.parse(aminaShift.startsAt) + HOUR);
     expect(await phone.sync()).toEqual([]);
     testServer.advance(DAY);
     await officer.delete(`/shifts/${aminaShift.id}`);
-    expect([await phone.sync(), phone.events().length, phone.state().unexplainedIds]).toEqual([
-      [],
-      1,
-      [],
-    ]);
+    expect([await phone.sync(), phone.events().length, phone.state().orphans]).toEqual([[], 1, []]);
   });
 
-  test('10. a crash after any write, or a create that saves and throws, doubles nothing', async ({
-    three,
-    idle,
+  test('a crash after any write, or a create that saves and throws, doubles nothing', async ({
+    threeShiftStarts,
+    createPhone,
     groupFixture: { amina },
   }) => {
     const mishaps = [1, 2, 3].map((nth) => (phone) => phone.crashAfterWrite(nth));
@@ -211,29 +183,29 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
         phone.afterWrite(2, () => Promise.reject(new Error('Saved, then failed'))),
       );
     for (const arrange of mishaps) {
-      const phone = await idle(amina);
+      const phone = await createPhone(amina);
       arrange(phone);
       await phone.app.calendar.turnOn();
       await phone.restart();
       await phone.sync();
-      expect(startsOf(phone)).toEqual(three);
+      expect(getEventStarts(phone)).toEqual(threeShiftStarts);
     }
   });
 
-  test('11. triggers at the same moment give one pass and one rerun', async ({
-    syncing,
+  test('triggers at the same moment give one pass and one rerun', async ({
+    createSyncedPhone,
     groupFixture: { amina },
   }) => {
-    const phone = await syncing(amina);
+    const phone = await createSyncedPhone(amina);
     await Promise.all([1, 2, 3, 4, 5].map(phone.sync));
-    expect(phone.calls.filter((call) => call === 'list')).toHaveLength(2);
+    expect(phone.calls.filter((call) => call === 'calendars')).toHaveLength(2);
   });
 
-  test('12. a reinstall finds its calendar again and adopts the events', async ({
-    syncing,
+  test('a reinstall finds its calendar again and adopts the events', async ({
+    createSyncedPhone,
     groupFixture: { amina, aminaShift },
   }) => {
-    const phone = await syncing(amina);
+    const phone = await createSyncedPhone(amina);
     await phone.target(GARDES);
     const before = structuredClone(phone.device.events);
     await phone.reinstall();
@@ -242,11 +214,11 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect(phone.state()).toMatchObject({ target: { id: GARDES }, syncedIds: [aminaShift.id] });
   });
 
-  test('13. when an old id names a private event, that one is left and ours is found', async ({
-    syncing,
+  test('when an old id names a private event, that one is left and ours is found', async ({
+    createSyncedPhone,
     groupFixture: { amina, aminaShift, officer },
   }) => {
-    const phone = await syncing(amina);
+    const phone = await createSyncedPhone(amina);
     const [{ id, ...ours }] = phone.events();
     const dentist = { ...ours, uid: 'dentist', title: 'Dentist', notes: '' };
     phone.device.events = { [id]: { ...dentist }, 77: ours };
@@ -255,43 +227,43 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect(phone.device.events).toMatchObject({ [id]: dentist, 77: { location: 'Theatre' } });
   });
 
-  test('14. two phones that both created keep the same copy, then stop', async ({
+  test('two phones that both created keep the same copy, then stop', async ({
     testServer,
-    syncing,
+    createSyncedPhone,
     groupFixture: { amina },
   }) => {
-    const first = await syncing(amina);
+    const first = await createSyncedPhone(amina);
     testServer.advance(1000);
-    const phones = [first, await syncing(amina)];
+    const phones = [first, await createSyncedPhone(amina)];
     const [{ uid }] = first.events();
     const google = createGoogle();
-    share(google, ...phones);
+    syncWithGoogle(google, ...phones);
     for (const phone of phones) expect(await phone.sync()).toEqual(['delete']);
-    share(google, ...phones);
+    syncWithGoogle(google, ...phones);
     for (const phone of phones)
       expect([await phone.sync(), phone.events()]).toMatchObject([[], [{ uid }]]);
   });
 
-  test('15. a second phone with an old copy undoes nothing', async ({
-    syncing,
+  test('a second phone with an old copy undoes nothing', async ({
+    createSyncedPhone,
     groupFixture: { amina, aminaShift, bilal, bilalShift },
   }) => {
-    const [fresh, stale] = [await syncing(amina), await syncing(amina)];
+    const [fresh, stale] = [await createSyncedPhone(amina), await createSyncedPhone(amina)];
     const google = createGoogle();
     await stale.app.queries.fetchQuery(rosterQuery(stale.app));
-    share(google, fresh, stale);
+    syncWithGoogle(google, fresh, stale);
     await swapShifts(amina, aminaShift, bilal, bilalShift);
     await fresh.sync();
-    share(google, fresh, stale);
+    syncWithGoogle(google, fresh, stale);
     for (stale.network of [networks.cut, networks.good])
-      expect([await stale.sync(), startsOf(stale)]).toEqual([[], [bilalShift.startsAt]]);
+      expect([await stale.sync(), getEventStarts(stale)]).toEqual([[], [bilalShift.startsAt]]);
   });
 
-  test('16. HTML notes, an added reminder, a renamed zone and Arabic digits write nothing', async ({
-    syncing,
+  test('HTML notes, an added reminder, a renamed zone and Arabic digits write nothing', async ({
+    createSyncedPhone,
     groupFixture: { amina },
   }) => {
-    const phone = await syncing(amina);
+    const phone = await createSyncedPhone(amina);
     const google = createGoogle();
     google.sync(phone.device);
     google.editOnWebsite();
@@ -304,18 +276,21 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     ]);
   });
 
-  test('17. an event that is deleted, moved or unmarked is restored; moved and unmarked, it is theirs', async ({
-    syncing,
+  test('an event that is deleted, moved or unmarked is restored; moved and unmarked, it is theirs', async ({
+    createSyncedPhone,
     groupFixture: { amina, aminaShift },
   }) => {
-    const phone = await syncing(amina);
+    const phone = await createSyncedPhone(amina);
     const current = () => phone.events()[0];
     const moved = { start: current().start + DAY, end: current().end + DAY };
     deleteEvent(phone.device, current().id);
     expect(await phone.sync()).toEqual(['create']);
     for (const edit of [moved, { notes: 'Mine' }, { allDay: true }]) {
       editEvent(phone.device, current().id, edit);
-      expect([await phone.sync(), startsOf(phone)]).toEqual([['update'], [aminaShift.startsAt]]);
+      expect([await phone.sync(), getEventStarts(phone)]).toEqual([
+        ['update'],
+        [aminaShift.startsAt],
+      ]);
     }
     expect(current().notes).toMatch(/^Mine\n\ntanawub-/);
 
@@ -324,14 +299,14 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect(phone.events()[1]).toMatchObject({ ...moved, notes: '' });
   });
 
-  test('18. look-alikes, and a colleague’s events in a shared calendar, are untouched', async ({
-    syncing,
+  test('look-alikes, and a colleague’s events in a shared calendar, are untouched', async ({
+    createSyncedPhone,
     groupFixture: { amina, bilal, bilalShift },
   }) => {
-    const [hers, his] = [await syncing(amina), await syncing(bilal)];
+    const [hers, his] = [await createSyncedPhone(amina), await createSyncedPhone(bilal)];
     const { title, start, end, location } = hers.events()[0];
     addEvent(hers.device, MAIN, { title, start, end, location });
-    share(createGoogle(), hers, his);
+    syncWithGoogle(createGoogle(), hers, his);
     const foreign = hers.events().slice(1);
     await swapShifts(bilal, bilalShift, amina);
     expect(await hers.sync()).toEqual(['create']);
@@ -340,121 +315,122 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect(foreign).toHaveLength(2);
   });
 
-  test('19. a hidden, read-only or missing target pauses sync with its reason', async ({
-    syncing,
+  test('a hidden, read-only or missing target pauses sync with its reason', async ({
+    createSyncedPhone,
     groupFixture: { amina, aminaShift },
   }) => {
-    const phone = await syncing(amina);
+    const phone = await createSyncedPhone(amina);
     const target = phone.device.calendars.find(({ id }) => id === MAIN);
     const troubles = [
       [{ visible: false }, platform === 'ios' ? null : 'hidden'],
       [{ writable: false }, 'read_only'],
-      [{ provider: 'local' }, 'gone'],
+      [{ id: '99' }, 'gone'],
     ];
     for (const [trouble, pause] of troubles) {
       Object.assign(target, trouble);
       expect([await phone.sync(), phone.state().pause]).toEqual([[], pause]);
     }
     await phone.target(GARDES);
-    expect([phone.state().pause, startsOf(phone, GARDES)]).toEqual([null, [aminaShift.startsAt]]);
+    expect([phone.state().pause, getEventStarts(phone, GARDES)]).toEqual([
+      null,
+      [aminaShift.startsAt],
+    ]);
   });
 
-  test('20. a change of target resumes, and fills the new one before it clears the old', async ({
-    three,
-    syncing,
+  test('a change of target resumes, and fills the new one before it clears the old', async ({
+    threeShiftStarts,
+    createSyncedPhone,
     groupFixture: { amina },
   }) => {
     for (const [nth, halfway] of [
       [2, [3, 2]],
       [4, [2, 3]],
     ]) {
-      const phone = await syncing(amina);
+      const phone = await createSyncedPhone(amina);
       phone.crashAfterWrite(nth);
       await phone.target(GARDES);
       expect([phone.events().length, phone.events(GARDES).length]).toEqual(halfway);
       await phone.restart();
       await phone.sync();
-      expect([startsOf(phone), startsOf(phone, GARDES), phone.state().leaving]).toEqual([
-        [],
-        three,
-        [],
-      ]);
+      expect([getEventStarts(phone), getEventStarts(phone, GARDES), phone.state().leaving]).toEqual(
+        [[], threeShiftStarts, []],
+      );
     }
   });
 
   test.for(['denied', 'write-only'])(
-    '21. permission %s or withdrawn turns sync off, and a new grant doubles nothing',
-    async (apiError, { three, idle, groupFixture: { amina } }) => {
-      const phone = await idle(amina);
+    'permission %s or withdrawn turns sync off, and a new grant doubles nothing',
+    async (deniedPermission, { threeShiftStarts, createPhone, groupFixture: { amina } }) => {
+      const phone = await createPhone(amina);
       const turnOnWith = (permission) => {
         phone.device.permission = permission;
         return phone.app.calendar.turnOn().then(phone.state);
       };
-      expect(await turnOnWith(apiError)).toMatchObject({ enabled: false, pause: 'denied' });
-      phone.afterWrite(2, () => (phone.device.permission = apiError));
+      expect(await turnOnWith(deniedPermission)).toMatchObject({ enabled: false, pause: 'denied' });
+      phone.afterWrite(2, () => (phone.device.permission = deniedPermission));
       expect(await turnOnWith('granted')).toMatchObject({ enabled: false, pause: 'denied' });
       expect(await turnOnWith('granted')).toMatchObject({ enabled: true, pause: null });
-      expect(startsOf(phone)).toEqual(three);
+      expect(getEventStarts(phone)).toEqual(threeShiftStarts);
     },
   );
 
-  test('22. signing out stops a pass, and the next user inherits nothing', async ({
-    three,
-    idle,
+  test('signing out stops a pass, and the next user inherits nothing', async ({
+    threeShiftStarts,
+    createPhone,
     groupFixture: { amina, bilal },
   }) => {
-    const phone = await idle(amina);
+    const phone = await createPhone(amina);
     phone.afterWrite(1, () =>
       phone.app.account.signOut().then(() => phone.app.account.enter(bilal.session)),
     );
     await phone.app.calendar.turnOn();
-    expect([await phone.sync(), startsOf(phone)]).toEqual([[], three.slice(0, 1)]);
+    expect([await phone.sync(), getEventStarts(phone)]).toEqual([[], threeShiftStarts.slice(0, 1)]);
     expect(phone.state()).toMatchObject({ enabled: null, target: null });
     expect(phone.dump()).not.toContain(amina.id);
   });
 
-  test('23. a background run follows a swap; a locked keychain or a 401 touches nothing', async ({
-    syncing,
+  test('a background run follows a swap; a locked keychain or a 401 touches nothing', async ({
+    createSyncedPhone,
     groupFixture: { amina, aminaShift, bilal, bilalShift, officer },
   }) => {
-    const phone = await syncing(amina);
+    const phone = await createSyncedPhone(amina);
     await swapShifts(amina, aminaShift, bilal, bilalShift);
     phone.keychainLocked = true;
     const ports = phone.ports();
     await expect(refreshInBackground(ports)).rejects.toThrow('Locked');
-    expect(startsOf(phone)).toEqual([aminaShift.startsAt]);
+    expect(getEventStarts(phone)).toEqual([aminaShift.startsAt]);
 
     phone.keychainLocked = false;
     await refreshInBackground(ports);
-    expect(startsOf(phone)).toEqual([bilalShift.startsAt]);
+    expect(getEventStarts(phone)).toEqual([bilalShift.startsAt]);
     expect(phone.dump()).toContain('Chaïma Ferhat');
 
     await officer.delete(`/shifts/${bilalShift.id}`);
     await amina.post('/auth/signout');
     await refreshInBackground(phone.ports());
-    expect(startsOf(phone)).toEqual([bilalShift.startsAt]);
+    expect(getEventStarts(phone)).toEqual([bilalShift.startsAt]);
   });
 
-  test('24. a shift added twice by hand has one event, is followed alone, and sync adopts it', async ({
-    three,
-    idle,
+  test('a shift added twice by hand has one event, is followed alone, and sync adopts it', async ({
+    threeShiftStarts,
+    createPhone,
     groupFixture: { amina, aminaShift, officer },
   }) => {
-    const phone = await idle(amina);
-    await Promise.all([1, 2].map(() => phone.app.calendar.add(aminaShift.id)));
+    const phone = await createPhone(amina);
+    await Promise.all([1, 2].map(() => phone.app.calendar.addShift(aminaShift.id)));
     await officer.patch(`/shifts/${aminaShift.id}`, { location: 'Theatre' });
     await phone.sync();
     expect(phone.events()).toMatchObject([{ location: 'Theatre' }]);
     await phone.app.calendar.turnOn();
-    expect(startsOf(phone)).toEqual(three);
+    expect(getEventStarts(phone)).toEqual(threeShiftStarts);
   });
 
   test('a new reminder reaches future events once, and later ones as they are made', async ({
     testServer,
-    syncing,
+    createSyncedPhone,
     groupFixture: { amina },
   }) => {
-    const phone = await syncing(amina);
+    const phone = await createSyncedPhone(amina);
     await phone.app.calendar.chooseReminder(120);
     expect(phone.events()).toMatchObject([{ alarms: [-120] }]);
     editEvent(phone.device, phone.events()[0].id, { alarms: [-5] });
@@ -465,13 +441,13 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test('a zone unknown to the phone, and a shift typed decades ahead, double nothing', async ({
     testServer,
-    idle,
+    createPhone,
     groupFixture: { amina, aminaShift },
   }) => {
     await testServer.shift(amina, '2072-02-15');
-    const phone = await idle(amina);
-    phone.network = rewriting((own) => ({ ...own, timeZone: 'Africa/Newly_Named' }));
+    const phone = await createPhone(amina);
+    phone.network = rewriteOwnShifts((own) => ({ ...own, timeZone: 'Africa/Newly_Named' }));
     await phone.app.calendar.turnOn();
-    expect([await phone.sync(), startsOf(phone)]).toEqual([[], [aminaShift.startsAt]]);
+    expect([await phone.sync(), getEventStarts(phone)]).toEqual([[], [aminaShift.startsAt]]);
   });
 });

@@ -7,9 +7,13 @@ export const [LOCAL, MAIN, GARDES] = ['1', '2', '3'];
 const WRITES = ['create', 'update', 'delete'];
 
 /** A phone whose real calendar adapter runs over the stand-in. `app` is its running process. */
-export async function calendarPhone(url, platform, user, transport?) {
-  const device = createCalendarDevice(platform);
-
+export async function calendarPhone(
+  url,
+  platform,
+  user,
+  transport?,
+  { calendarDevice: device = createCalendarDevice(platform), ...storage } = {},
+) {
   const calendarFor = (isAlive) =>
     createFakeCalendarModule(device, (call, effect) => {
       if (!isAlive()) throw new Error('The process is dead');
@@ -22,6 +26,7 @@ export async function calendarPhone(url, platform, user, transport?) {
       url,
       (isAlive) => ({ calendar: createCalendarAdapter(calendarFor(isAlive), platform) }),
       transport,
+      storage,
     ),
     {
       device,
@@ -44,8 +49,14 @@ export async function calendarPhone(url, platform, user, transport?) {
         return phone.calls.filter((call) => WRITES.includes(call));
       },
 
+      editCalendar: (calendarId, changes) =>
+        Object.assign(
+          device.calendars.find(({ id }) => id === calendarId),
+          changes,
+        ),
+
       async target(calendarId) {
-        const calendars = await phone.app.ports.calendar.calendars();
+        const calendars = await phone.app.ports.calendar.getCalendars();
         await phone.app.calendar.chooseTarget(calendars.find(({ id }) => id === calendarId));
       },
 
@@ -55,7 +66,9 @@ export async function calendarPhone(url, platform, user, transport?) {
       },
 
       async reinstall() {
-        phone.sqlite.run('drop table shelves; drop table calendar_links; pragma user_version = 0');
+        const [tables] = phone.sqlite.exec("select name from sqlite_master where type = 'table'");
+        for (const [name] of tables.values) phone.sqlite.run(`drop table ${name}`);
+        phone.sqlite.run('pragma user_version = 0');
         device.permission = 'undetermined';
         await phone.restart(user);
       },

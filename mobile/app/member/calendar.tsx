@@ -1,101 +1,66 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DAY, MINUTE } from '@tanawub/shared/time';
-import { useRemovalOffer } from '@/components/calendar/removal-offer';
-import { SyncStatus } from '@/components/calendar/sync-status';
+import { ScrollView, View } from 'react-native';
+import { CopiesCard, OrphansCard } from '@/components/calendar/problem-cards';
+import { ReminderChoice } from '@/components/calendar/reminder-choice';
+import { SyncIntro } from '@/components/calendar/sync-intro';
+import { SyncSwitch } from '@/components/calendar/sync-switch';
 import { TargetChoice } from '@/components/calendar/target-choice';
-import { Button } from '@/components/ui/button';
-import { RowCard } from '@/components/ui/card';
 import { Hint } from '@/components/ui/notice';
 import { Scroll, StackPage } from '@/components/ui/page';
-import { SwitchRow } from '@/components/ui/row';
-import { Section } from '@/components/ui/section';
-import { Segmented } from '@/components/ui/segmented';
-import { ConfirmSheet } from '@/components/ui/sheet';
 import { useCalendarState } from '@/hooks/calendar';
 import { useRuntime } from '@/hooks/runtime';
-import { isActive, reminders } from '@/lib/calendar/state';
+import { isActive } from '@/lib/calendar/state';
 
-function ReminderChoice() {
+function PrivacyHint() {
   const { t } = useTranslation();
-  const { calendar } = useRuntime();
-  const { reminder } = useCalendarState();
+  return <Hint icon="lock-closed-outline" text={t('calendar.whatIsCopied')} className="pt-3" />;
+}
 
-  function labelOf(minutes: number | null) {
-    if (minutes === null) return t('calendar.noReminder');
-    return minutes * MINUTE === DAY
-      ? t('calendar.dayBefore')
-      : t('calendar.hoursBefore', { hours: String(minutes / 60) });
-  }
-
+/** Only the introduction scrolls, so that the switch is visible on a small screen. */
+function InactiveContent() {
   return (
-    <Section title={t('calendar.reminder')}>
-      <Segmented
-        label={t('calendar.reminder')}
-        options={reminders.map((value) => ({ value, label: labelOf(value) }))}
-        value={reminder}
-        onChange={(chosen) => chosen !== reminder && void calendar.chooseReminder(chosen)}
-      />
-      <Hint icon="alarm-outline" text={t('calendar.reminderText')} className="pt-3" />
-    </Section>
+    <>
+      <ScrollView tabIndex={0} className="grow-0" contentContainerClassName="px-4 pt-1">
+        <SyncIntro />
+      </ScrollView>
+      <View className="px-4 py-3">
+        <SyncSwitch />
+        <PrivacyHint />
+      </View>
+    </>
+  );
+}
+
+function ActiveContent() {
+  const { enabled, pause, orphans, copies } = useCalendarState();
+  return (
+    <Scroll>
+      <SyncSwitch />
+      {orphans.length > 0 && <OrphansCard orphans={orphans} />}
+      {copies.map((report) => (
+        <CopiesCard key={report.calendar.id} report={report} />
+      ))}
+      {pause !== 'denied' && <TargetChoice />}
+      {enabled ? <ReminderChoice /> : <SyncIntro className="mt-3" />}
+      <PrivacyHint />
+    </Scroll>
   );
 }
 
 export function CalendarScreen() {
   const { t } = useTranslation();
-  const { calendar, queries } = useRuntime();
+  const { calendar } = useRuntime();
   const state = useCalendarState();
-  const { offer, removeIfAsked } = useRemovalOffer();
-  const [turningOff, setTurningOff] = useState(false);
-  const syncNow = useMutation({
-    mutationFn: () =>
-      Promise.all([calendar.sync(), queries.invalidateQueries({ queryKey: ['calendars'] })]),
-  });
-  const active = isActive(state);
-  useEffect(() => calendar.acknowledge(), [calendar]);
+
+  useEffect(() => {
+    calendar.dismissInvitation();
+    void calendar.sync();
+  }, [calendar]);
 
   return (
-    <StackPage
-      title={t('calendar.title')}
-      footer={
-        active && (
-          <Button
-            icon="sync-outline"
-            label={t('calendar.syncNow')}
-            busy={syncNow.isPending}
-            onPress={syncNow.mutate}
-          />
-        )
-      }
-    >
-      <Scroll>
-        <RowCard>
-          <SwitchRow
-            title={t('calendar.sync')}
-            detail={t('calendar.syncText')}
-            on={state.enabled === true}
-            onChange={(on) => (on ? calendar.turnOn() : setTurningOff(true))}
-            className="my-1"
-          />
-          {(active || state.pause) && <SyncStatus />}
-        </RowCard>
-        {active && <TargetChoice />}
-        {state.enabled && <ReminderChoice />}
-        <Hint icon="lock-closed-outline" text={t('calendar.whatIsCopied')} className="pt-4" />
-      </Scroll>
-      {turningOff && (
-        <ConfirmSheet
-          title={t('calendar.turnOff')}
-          text={t('calendar.turnOffText')}
-          actions={[
-            { label: t('calendar.turnOff'), onPress: () => removeIfAsked().then(calendar.turnOff) },
-          ]}
-          onClose={() => setTurningOff(false)}
-        >
-          {offer}
-        </ConfirmSheet>
-      )}
+    <StackPage title={t('calendar.title')}>
+      {isActive(state) ? <ActiveContent /> : <InactiveContent />}
     </StackPage>
   );
 }

@@ -1,122 +1,132 @@
-import type { PreferencesInput } from '@tanawub/shared/accounts';
+import type { CalendarReminder } from '@tanawub/shared/accounts';
+import { hasEnded, hasStarted } from '@tanawub/shared/shift-rules';
 import type { Core } from '../core';
+import { logError } from '../log';
 import type { EventFields } from '../ports/calendar';
 import { serverNow } from '../stores/connection';
-import { futureEventsIn, type SyncContext } from './pass';
-import { createRunner, denied } from './runner';
+import { removeEvents } from './removal';
+import { createRunner, type SavePreferences } from './runner';
 import {
   isSameCalendar,
-  unsynced,
+  turnedOffState,
   type CalendarRef,
   type CalendarState,
   type Pause,
 } from './state';
 
-/** What the user can ask of calendar sync. `remember` notes their choice on their account. */
-export function createCalendarSync(core: Core, remember: (choice: PreferencesInput) => void) {
-  const { store, sync, change, getSyncContext } = createRunner(core);
+/** The user's calendar actions. Each resolves after the pass that applies it. */
+export function createCalendarSync(core: Core, savePreferences: SavePreferences) {
+  const { store, sync, changeSettings, runExclusive } = createRunner(core, savePreferences);
   const port = core.ports.calendar;
-  const now = () => serverNow(core.clock.getState());
-  const usableCalendars = async () =>
-    (await port.calendars()).filter(({ state }) => state === 'usable');
+  const getNow = () => serverNow(core.clock.getState());
+  const getUserId = () => core.session.getState().user?.id;
 
-  /**
-   * The calendar that already holds the user's events, as after a reinstall, or else their only
-   * main Google calendar. Any other could be shared with someone, so it is theirs to choose.
-   */
-  async function evidentTarget(place: SyncContext): Promise<CalendarRef | null> {
-    const calendars = await usableCalendars();
-    for (const calendar of calendars) {
-      if ((await futureEventsIn(place, calendar.id, now())).events.length > 0) return calendar;
-    }
-    const [main, rival] = calendars.filter(
-      ({ provider, primary }) => provider === 'google' && primary,
-    );
-    return main && !rival ? main : null;
-  }
-
-  /** Asks for permission, finds a target if there is none, and applies `changes`. */
-  async function begin(changes: (state: CalendarState) => Partial<CalendarState>): Promise<void> {
-    const place = getSyncContext();
-    if (!place) return;
-    const granted = await port.requestAccess().catch(() => false);
-    const found =
-      granted && !store.getState().target ? await evidentTarget(place).catch(() => null) : null;
-    if (getSyncContext()?.userId !== place.userId) return;
-    const state = store.getState();
-    await change(
-      granted ? { target: state.target ?? found, pause: null, ...changes(state) } : denied,
-    );
+  /** Shows the permission prompt, then changes the settings unless the user has signed out. */
+  async function requestAccessAndChange(
+    getChanges: (isGranted: boolean) => Partial<CalendarState>,
+  ): Promise<void> {
+    const userId = getUserId();
+    const isGranted = await port.requestAccess().catch((error: unknown) => {
+      logError('request calendar permission', error);
+      return false;
+    });
+    if (getUserId() === userId) await changeSettings(getChanges(isGranted));
   }
 
   return {
     store,
     sync,
 
-    async turnOn(): Promise<void> {
-      await begin(() => ({ enabled: true, addedIds: [] }));
-      const { enabled, target } = store.getState();
-      if (enabled) remember({ calendarSync: true, calendarId: target?.id ?? null });
+    turnOn: () =>
+      requestAccessAndChange((isGranted) => ({
+        enabled: isGranted,
+        resumesOnAccess: !isGranted,
+        pause: isGranted ? null : 'denied',
+        syncedAt: null,
+      })),
+
+    turnOff(): Promise<void> {
+      savePreferences({ calendarSync: false });
+      return changeSettings(turnedOffState);
     },
 
-    async turnOff(): Promise<void> {
-      remember({ calendarSync: false });
-      await change({ ...unsynced, enabled: false });
+    /** Stops syncing on this phone and deletes the user's future events. Throws if any remain. */
+    removeFutureEvents(): Promise<void> {
+      void changeSettings(turnedOffState);
+      const now = getNow();
+      return runExclusive((context) =>
+        removeEvents(context, now, (event) => !hasStarted(event, now)),
+      );
     },
 
-    /** Stops syncing and deletes the user's future events. It needs no network. */
-    async removeFutureEvents(): Promise<void> {
-      void change({ ...unsynced, enabled: false });
+    async chooseTarget(next: CalendarRef): Promise<void> {
       const { target, leaving } = store.getState();
-      const place = getSyncContext();
-      if (!place) return;
-      for (const calendar of await port.calendars()) {
-        if (![target, ...leaving].some((ref) => isSameCalendar(calendar, ref))) continue;
-        if (calendar.state !== 'usable') throw new Error(`The calendar is ${calendar.state}`);
-        const { listing, events } = await futureEventsIn(place, calendar.id, now());
-        for (const event of events) await listing.remove(event.id);
-      }
-    },
-
-    chooseTarget(next: CalendarRef): Promise<void> {
-      const { target, leaving } = store.getState();
-      remember({ calendarId: next.id });
-      return change({
+      if (isSameCalendar(next, target)) return;
+      const previousTargets = target ? [...leaving, target] : leaving;
+      await changeSettings({
         target: next,
-        leaving: [...leaving, ...(target ? [target] : [])].filter(
-          (ref) => !isSameCalendar(ref, next),
-        ),
+        isTargetNew: true,
+        leaving: previousTargets.filter((ref) => !isSameCalendar(ref, next)),
+        pause: null,
+        syncedAt: null,
+        copies: [],
       });
     },
 
-    chooseReminder: (reminder: number | null) => change({ reminder, reminderDue: true }),
+    chooseReminder(calendarReminder: CalendarReminder): Promise<void> {
+      savePreferences({ calendarReminder });
+      return changeSettings({ reminder: null, reminderDue: true });
+    },
 
-    settleUnexplained(verdict: 'remove' | 'keep'): Promise<void> {
-      const { verdicts, unexplainedIds } = store.getState();
-      return change({
-        verdicts: { ...verdicts, ...Object.fromEntries(unexplainedIds.map((id) => [id, verdict])) },
-        unexplainedIds: [],
+    /** Deletes the events in `calendar` of the shifts that are also in the target. */
+    removeCopies: (calendar: CalendarRef) =>
+      changeSettings({ leaving: [...store.getState().leaving, calendar] }),
+
+    resolveOrphans(verdict: 'remove' | 'keep'): Promise<void> {
+      const { verdicts, orphans } = store.getState();
+      const newVerdicts = Object.fromEntries(orphans.map(({ shiftId }) => [shiftId, verdict]));
+      return changeSettings({ verdicts: { ...verdicts, ...newVerdicts }, orphans: [] });
+    },
+
+    dismissInvitation(): void {
+      if (store.getState().enabled === null) void changeSettings({ enabled: false });
+    },
+
+    dismissCopies: () => changeSettings({ areCopiesDismissed: true }),
+
+    /** Creates the event of one own shift and tracks it. Returns why not, if it is not there yet. */
+    async addShift(shiftId: string): Promise<Pause | null> {
+      await requestAccessAndChange(() => {
+        const { addedIds, syncedIds } = store.getState();
+        return {
+          addedIds: [...new Set([...addedIds, shiftId])],
+          // A synced shift with no event counts as deleted by the user.
+          syncedIds: syncedIds.filter((id) => id !== shiftId),
+        };
       });
-    },
-
-    /** The user has seen the settings, so the offer to sync, or the news that it stopped, can go. */
-    acknowledge(): void {
-      const { enabled, pause } = store.getState();
-      if (enabled === null) void change({ enabled: false });
-      if (pause === 'denied') remember({ calendarSync: false });
-    },
-
-    /** Puts one own shift in the calendar and follows it. Returns why not, if it is not there yet. */
-    async add(shiftId: string): Promise<Pause | null> {
-      await begin(({ addedIds }) => ({ addedIds: [...new Set([...addedIds, shiftId])] }));
       const { syncedIds, pause } = store.getState();
       return syncedIds.includes(shiftId) ? null : (pause ?? 'failed');
     },
 
-    /** For a colleague's shift, which is not followed. */
+    /** Reverts `addShift`. Throws, and keeps tracking the shift, if its event remains. */
+    removeShift: (shiftId: string) =>
+      runExclusive(async (context) => {
+        const now = getNow();
+        await removeEvents(
+          context,
+          now,
+          (event) => event.shiftId === shiftId && !hasEnded(event, now),
+        );
+        const state = store.getState();
+        const addedIds = state.addedIds.filter((id) => id !== shiftId);
+        const syncedIds = state.syncedIds.filter((id) => id !== shiftId);
+        void changeSettings({ addedIds, syncedIds });
+      }),
+
+    /** For a colleague's shift, which is not tracked. */
     async showForm(fields: EventFields): Promise<Pause | null> {
       if (!(await port.requestAccess())) return 'denied';
-      const calendars = await usableCalendars();
+      const calendars = (await port.getCalendars()).filter(({ state }) => state === 'usable');
       const calendar =
         calendars.find((usable) => isSameCalendar(usable, store.getState().target)) ?? calendars[0];
       if (!calendar) return 'no_target';

@@ -1,16 +1,16 @@
 import { inTransaction } from '../offline/migrations';
 import type { Database } from '../ports/database';
+import type { TitleAndTimes } from './event-fields';
 import type { Marker } from './marker';
 
-/** Which event stands for a shift, and how it was last written. A cache over the markers. */
-export interface CalendarLink extends Marker {
+/** The event of one shift in one calendar, as the app last wrote it. A cache over the markers. */
+export interface CalendarLink extends Marker, TitleAndTimes {
+  calendarId: string;
   eventId: string;
-  title: string;
-  startsAt: string;
-  endsAt: string;
 }
 
-const rowOf = (link: CalendarLink) => [
+const toRow = (link: CalendarLink) => [
+  link.calendarId,
   link.shiftId,
   link.eventId,
   link.copy,
@@ -19,33 +19,37 @@ const rowOf = (link: CalendarLink) => [
   link.endsAt,
 ];
 
-export function linksOf(db: Database, userId: string, calendarId: string) {
-  const scope = [userId, calendarId];
-  const inScope = 'userId = ? and calendarId = ?';
-  const known = db.all<CalendarLink>(`select * from calendar_links where ${inScope}`, scope);
+function subtractLinks(links: CalendarLink[], excluded: CalendarLink[]): CalendarLink[] {
+  const excludedRows = new Set(excluded.map((link) => toRow(link).join()));
+  return links.filter((link) => !excludedRows.has(toRow(link).join()));
+}
 
-  return {
-    known,
-    /** Writes only what differs. */
-    replace(links: CalendarLink[]): void {
-      const stale = new Map(known.map((link) => [link.shiftId, rowOf(link).join()]));
-      const fresh = links.filter((link) => stale.get(link.shiftId) !== rowOf(link).join());
-      for (const { shiftId } of links) stale.delete(shiftId);
-      if (fresh.length + stale.size === 0) return;
-      inTransaction(db, () => {
-        for (const shiftId of stale.keys())
-          db.run(`delete from calendar_links where ${inScope} and shiftId = ?`, [
-            ...scope,
-            shiftId,
-          ]);
-        for (const link of fresh)
-          db.run('insert or replace into calendar_links values (?, ?, ?, ?, ?, ?, ?, ?)', [
-            ...scope,
-            ...rowOf(link),
-          ]);
-      });
-    },
-  };
+export const readLinks = (db: Database, userId: string) =>
+  db.all<CalendarLink>('select * from calendar_links where userId = ?', [userId]);
+
+/** Replaces the `previous` rows with `next`, writing only the difference. */
+export function replaceLinks(
+  db: Database,
+  userId: string,
+  previous: CalendarLink[],
+  next: CalendarLink[],
+): void {
+  const removed = subtractLinks(previous, next);
+  const added = subtractLinks(next, previous);
+  if (removed.length + added.length === 0) return;
+  inTransaction(db, () => {
+    for (const { calendarId, shiftId } of removed)
+      db.run('delete from calendar_links where userId = ? and calendarId = ? and shiftId = ?', [
+        userId,
+        calendarId,
+        shiftId,
+      ]);
+    for (const link of added)
+      db.run('insert or replace into calendar_links values (?, ?, ?, ?, ?, ?, ?, ?)', [
+        userId,
+        ...toRow(link),
+      ]);
+  });
 }
 
 export const eraseLinks = (db: Database, userId: string) =>

@@ -1,39 +1,45 @@
 /**
- * Each event that the app makes carries `tanawub-<owner>-<shift>-<copy>` in its notes. It survives
- * a reinstall and reaches the user's other phones, which an event's id does not.
+ * Each event that the app creates has `tanawub-<owner>-<shift>-<copy>` in its notes. Unlike an
+ * event id, it survives a reinstall and reaches the user's other phones.
  */
 const MARKER = /tanawub-([0-9a-f]{8})-([0-9a-f-]{36})-([0-9a-z]{13})/g;
 
 export interface Marker {
   shiftId: string;
-  /** Starts with the creation time, so that every phone agrees on which copy is the oldest. */
+  /** The copy token. It starts with the creation time, so the lowest token is the oldest event. */
   copy: string;
 }
 
-/** Tells colleagues apart in a shared calendar, without putting their ids there. */
-function ownerHash(userId: string): string {
+/** Distinguishes colleagues in a shared calendar without disclosing their ids. */
+function hashUserId(userId: string): string {
   const words = userId.replaceAll('-', '').match(/.{8}/g) ?? [];
   const folded = [...words].reduce((hash, word) => hash ^ parseInt(word, 16), 0);
   return (folded >>> 0).toString(16).padStart(8, '0');
 }
 
-export function newCopyToken(now: string): string {
-  const base36 = (value: number, length: number) => value.toString(36).padStart(length, '0');
-  return base36(Date.parse(now), 9) + base36(Math.floor(Math.random() * 36 ** 4), 4);
+export function createCopyToken(now: string): string {
+  const toBase36 = (value: number, length: number) => value.toString(36).padStart(length, '0');
+  return toBase36(Date.parse(now), 9) + toBase36(Math.floor(Math.random() * 36 ** 4), 4);
 }
 
-// Google's website turns notes into HTML, and breaks long words.
-const markersIn = (notes: string) => [...notes.replace(/<wbr\s*\/?>/g, '').matchAll(MARKER)];
+/** Google's website converts notes to HTML, and inserts `<wbr>` into long words. */
+const removeWordBreaks = (notes: string) => notes.replace(/<wbr\s*\/?>/g, '');
 
-export const hasAnyMarker = (notes: string) => markersIn(notes).length > 0;
+export const hasAnyMarker = (notes: string) => removeWordBreaks(notes).search(MARKER) >= 0;
 
-export function markersOf(userId: string) {
-  const owner = ownerHash(userId);
+export const removeMarkers = (notes: string) => removeWordBreaks(notes).replace(MARKER, '').trim();
+
+/** Formats and parses the markers of one user. */
+export function createMarkerCodec(userId: string) {
+  const ownerHash = hashUserId(userId);
   return {
-    write: ({ shiftId, copy }: Marker) => `tanawub-${owner}-${shiftId}-${copy}`,
-    read(notes: string): Marker | undefined {
-      for (const [, hash, shiftId, copy] of markersIn(notes)) {
-        if (hash === owner && shiftId && copy) return { shiftId, copy };
+    append(notes: string, { shiftId, copy }: Marker): string {
+      const marker = `tanawub-${ownerHash}-${shiftId}-${copy}`;
+      return notes ? `${notes}\n\n${marker}` : marker;
+    },
+    parse(notes: string): Marker | undefined {
+      for (const [, hash, shiftId, copy] of removeWordBreaks(notes).matchAll(MARKER)) {
+        if (hash === ownerHash && shiftId && copy) return { shiftId, copy };
       }
       return undefined;
     },

@@ -1,130 +1,115 @@
 import type { OwnShifts } from '@tanawub/shared/roster';
-import { DAY } from '@tanawub/shared/time';
-import type { CalendarPort, Listing } from '../ports/calendar';
-import type { Database } from '../ports/database';
-import { linksOf, type CalendarLink } from './links';
-import { newCopyToken } from './marker';
-import { ownEventsAmong, plan, type Placement } from './planner';
-import { isSameCalendar, type CalendarRef, type CalendarState } from './state';
+import { replaceLinks, type CalendarLink } from './links';
+import { createCopyToken } from './marker';
+import { createPlan } from './planner';
+import { scanCalendars, SYNC_HORIZON, type Scan, type ShiftEvent, type SyncContext } from './scan';
+import { isSameCalendar, isTracked, type CalendarState, type CopyReport } from './state';
+import { getTargetPause, resolveTarget } from './target';
+import { applyWrites } from './writer';
 
-const YEAR = 366 * DAY;
-/** iOS lists four years at most, and an event that is not listed would be made again each pass. */
-const HORIZON = 2 * YEAR;
-
-export interface SyncContext {
-  port: CalendarPort;
-  db: Database;
-  userId: string;
-  /** Turns false when the user signs out or changes the settings. Nothing is written after that. */
-  isCurrent: () => boolean;
+/** Treats shifts beyond the horizon as released, so that one moved there loses its old event. */
+function limitToHorizon(roster: OwnShifts): OwnShifts {
+  const horizon = new Date(Date.parse(roster.now) + SYNC_HORIZON).toISOString();
+  const distantIds = roster.shifts.flatMap(({ id, startsAt }) => (startsAt < horizon ? [] : id));
+  return {
+    ...roster,
+    shifts: roster.shifts.filter(({ startsAt }) => startsAt < horizon),
+    releasedIds: [...roster.releasedIds, ...distantIds],
+  };
 }
 
-/** Lists from a month ago to a year past the last known shift, to find events that were moved. */
-async function survey(
-  { port, db, userId }: SyncContext,
-  calendarId: string,
-  now: number,
-  shifts: OwnShifts['shifts'] = [],
-) {
-  const links = linksOf(db, userId, calendarId);
-  const last = [...shifts, ...links.known].reduce(
-    (latest, { endsAt }) => Math.max(latest, Date.parse(endsAt)),
+/** Updates `state` with what the user or another phone did to the calendars since the last pass. */
+function applyExternalChanges(state: CalendarState, scan: Scan, roster: OwnShifts): CalendarState {
+  const shiftIds = roster.shifts.map(({ id }) => id).filter((id) => isTracked(state, id));
+  const target = resolveTarget(state, scan, shiftIds, roster.now);
+  const previousTarget =
+    state.target && !isSameCalendar(state.target, target) ? [state.target] : [];
+
+  const canDetectDeletion = !state.isTargetNew && !getTargetPause(scan.calendars, target);
+  const wasDeleted = (shiftId: string) =>
+    canDetectDeletion &&
+    state.syncedIds.includes(shiftId) &&
+    !scan.events.some((event) => event.shiftId === shiftId);
+
+  return {
+    ...state,
+    target,
+    leaving: [...state.leaving, ...previousTarget],
+    addedIds: state.addedIds.filter((shiftId) => !wasDeleted(shiftId)),
+  };
+}
+
+/** Counts the tracked shifts that are also in each calendar other than the target. */
+function reportCopies(state: CalendarState, scan: Scan, events: ShiftEvent[]): CopyReport[] {
+  return scan.calendars
+    .filter((calendar) => !isSameCalendar(calendar, state.target))
+    .flatMap((calendar) => {
+      const shiftIds = [
+        ...events.filter((event) => event.calendar === calendar),
+        ...scan.unlistedLinks.filter((link) => link.calendarId === calendar.id),
+      ].map(({ shiftId }) => shiftId);
+      const shiftCount = new Set(shiftIds.filter((id) => isTracked(state, id))).size;
+      return shiftCount > 0 ? { calendar, shiftCount } : [];
+    });
+}
+
+/** Reconciles every calendar with `response`, and returns the changes to the sync state. */
+export async function runPass(
+  context: SyncContext,
+  response: OwnShifts,
+  storedState: CalendarState,
+  isCancelled: () => boolean,
+): Promise<Partial<CalendarState>> {
+  const roster = limitToHorizon(response);
+  const now = Date.parse(roster.now);
+  const lastEnd = roster.shifts.reduce(
+    (end, shift) => Math.max(end, Date.parse(shift.endsAt)),
     now,
   );
-  const listing = await port.list(calendarId, new Date(now - 31 * DAY), new Date(last + YEAR));
-  return { links, listing };
-}
+  const scan = await scanCalendars(context, now, lastEnd);
+  const state = applyExternalChanges(storedState, scan, roster);
+  const targetPause = getTargetPause(scan.calendars, state.target);
 
-export async function futureEventsIn(place: SyncContext, calendarId: string, now: number) {
-  const { links, listing } = await survey(place, calendarId, now);
-  const events = ownEventsAmong(listing.events, links.known, place.userId).filter(
-    ({ startsAt }) => Date.parse(startsAt) > now,
+  const target = targetPause ? null : state.target;
+  const plan = createPlan({ roster, scan, state, target, copy: createCopyToken(roster.now) });
+  const { failedIds, createdLinks } = await applyWrites(context.port, plan, isCancelled);
+  if (isCancelled()) return {};
+  if (targetPause) return { target: state.target, pause: targetPause, orphans: [], copies: [] };
+
+  const hasSucceeded = ({ shiftId }: CalendarLink | ShiftEvent) => !failedIds.has(shiftId);
+  const links = [...plan.keptLinks, ...createdLinks].filter(hasSucceeded);
+  const unlistedLinks = new Set(scan.unlistedLinks);
+  const previousLinks = scan.links.filter((link) => hasSucceeded(link) && !unlistedLinks.has(link));
+  replaceLinks(context.db, context.userId, previousLinks, links);
+
+  const currentIds = new Set(roster.shifts.map(({ id }) => id));
+  const deleted = new Set(plan.deletes.filter(hasSucceeded));
+  const remaining = scan.events.filter(
+    (event) => currentIds.has(event.shiftId) && !deleted.has(event),
   );
-  return { listing, events };
-}
-
-async function carryOut(listing: Listing, placement: Placement, timeZone: string): Promise<string> {
-  if ('create' in placement) return listing.create(placement.create, timeZone);
-  if (placement.update) await listing.update(placement.eventId, placement.update);
-  return placement.eventId;
-}
-
-/** Brings one calendar in line. A write that fails does not hold back the others. */
-async function reconcile(
-  place: SyncContext,
-  calendar: CalendarRef,
-  roster: OwnShifts,
-  state: CalendarState,
-) {
-  const { links, listing } = await survey(
-    place,
-    calendar.id,
-    Date.parse(roster.now),
-    roster.shifts,
-  );
-  const { placements, removals, unexplained } = plan({
-    ...state,
-    roster,
-    events: listing.events,
-    links: links.known,
-    follows: (shiftId) => state.enabled === true || state.addedIds.includes(shiftId),
-    leaving: !isSameCalendar(calendar, state.target),
-    copy: newCopyToken(roster.now),
-  });
-
-  const placed: CalendarLink[] = [];
-  const steps = [
-    ...placements.map((placement) => async () => {
-      const eventId = await carryOut(listing, placement, roster.timeZone);
-      placed.push({ ...placement, ...placement.fields, eventId });
-    }),
-    ...removals.map((eventId) => () => listing.remove(eventId)),
-  ];
-  let complete = true;
-  for (const step of steps) if (place.isCurrent()) await step().catch(() => (complete = false));
-  if (place.isCurrent()) links.replace(placed);
-  return { complete, unexplained, placedIds: placed.map(({ shiftId }) => shiftId) };
-}
-
-/** One pass over the target and then any earlier ones. Returns what to record of it. */
-export async function runPass(
-  place: SyncContext,
-  answer: OwnShifts,
-  state: CalendarState,
-): Promise<Partial<CalendarState>> {
-  const horizon = Date.parse(answer.now) + HORIZON;
-  const roster = {
-    ...answer,
-    shifts: answer.shifts.filter(({ startsAt }) => Date.parse(startsAt) < horizon),
+  const mayHaveEvent = (id: string) =>
+    currentIds.has(id) ||
+    failedIds.has(id) ||
+    [...plan.orphans, ...unlistedLinks].some(({ shiftId }) => shiftId === id);
+  const changes = {
+    target,
+    leaving: state.leaving.filter((ref) =>
+      plan.deletes.some((event) => !deleted.has(event) && isSameCalendar(event.calendar, ref)),
+    ),
+    addedIds: state.addedIds.filter(mayHaveEvent),
+    syncedIds: links.map(({ shiftId }) => shiftId),
+    orphans: plan.orphans.sort((a, b) => a.startsAt.localeCompare(b.startsAt)),
   };
-  const calendars = await place.port.calendars();
-  const stateOf = (ref: CalendarRef) =>
-    calendars.find((calendar) => isSameCalendar(calendar, ref))?.state ?? 'gone';
-  if (!state.target) return { pause: 'no_target' };
-  const condition = stateOf(state.target);
-  if (condition !== 'usable') return { pause: condition };
+  if (failedIds.size > 0) return { ...changes, pause: 'failed', copies: [] };
 
-  const filled = await reconcile(place, state.target, roster, state);
-  if (!filled.complete) return { pause: 'failed', syncedIds: filled.placedIds };
-
-  const unexplained = new Set(filled.unexplained);
-  const leaving = state.leaving.filter((ref) => ['hidden', 'read_only'].includes(stateOf(ref)));
-  for (const ref of state.leaving.filter((earlier) => stateOf(earlier) === 'usable')) {
-    const emptied = await reconcile(place, ref, roster, state);
-    for (const shiftId of emptied.unexplained) unexplained.add(shiftId);
-    // With sync off, only the shifts added by hand have moved out.
-    if (!emptied.complete || emptied.unexplained.length > 0 || !state.enabled) leaving.push(ref);
-  }
-
-  const stillMatters = (shiftId: string) =>
-    filled.placedIds.includes(shiftId) || unexplained.has(shiftId);
+  const copies = reportCopies(state, scan, remaining);
   return {
-    leaving,
+    ...changes,
     pause: null,
-    reminderDue: false,
-    addedIds: state.addedIds.filter(stillMatters),
-    syncedIds: filled.placedIds,
-    unexplainedIds: [...unexplained],
     syncedAt: roster.now,
+    isTargetNew: false,
+    reminderDue: false,
+    copies,
+    areCopiesDismissed: state.areCopiesDismissed && copies.length > 0,
   };
 }

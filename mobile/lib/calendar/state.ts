@@ -1,52 +1,102 @@
+import type { CalendarReminder, User } from '@tanawub/shared/accounts';
 import type { PhoneCalendar } from '../ports/calendar';
-
-export const reminders = [null, 60, 120, 720, 1440] as const;
 
 export type CalendarRef = Pick<PhoneCalendar, 'id' | 'account' | 'provider' | 'title'>;
 
-/** Why the last pass could not do its work. */
-export type Pause = 'denied' | 'no_target' | 'gone' | 'hidden' | 'read_only' | 'offline' | 'failed';
+/** `unreadable`: listing the calendar's events threw. */
+export type CalendarAccess = PhoneCalendar['state'] | 'unreadable';
 
-/** One user's sync on this phone. A calendar's id means nothing on another. */
-export interface CalendarState {
-  /** Null until the user has been to the calendar's settings on this phone. */
-  enabled: boolean | null;
-  /** The shifts added by hand, which are followed while sync is off. */
-  addedIds: string[];
-  target: CalendarRef | null;
-  /** Earlier targets that may still hold events. */
-  leaving: CalendarRef[];
-  reminder: number | null;
-  reminderDue: boolean;
-  verdicts: Record<string, 'remove' | 'keep'>;
-  pause: Pause | null;
-  /** What the last pass that reached the calendar found. */
-  syncedIds: string[];
-  unexplainedIds: string[];
-  syncedAt: string | null;
+/** Why the last pass did not complete. */
+export type Pause =
+  Exclude<CalendarAccess, 'usable'> | 'denied' | 'no_target' | 'gone' | 'offline' | 'failed';
+
+/** A calendar other than the target that has events of `shiftCount` of the user's shifts. */
+export interface CopyReport {
+  calendar: CalendarRef & { state: CalendarAccess };
+  shiftCount: number;
 }
 
-export const unsynced = {
+/** The future event of a shift that is neither on the roster nor released. */
+export interface OrphanedEvent {
+  shiftId: string;
+  title: string;
+  startsAt: string;
+}
+
+/** One user's sync state on this phone. Calendar ids are not valid on other phones. */
+export interface CalendarState {
+  /** The switch. Null until the user opens the calendar settings or dismisses the invitation. */
+  enabled: boolean | null;
+  /** The switch is off only for lack of permission, and turns on when permission is granted. */
+  resumesOnAccess: boolean;
+  /** The shifts added one by one, which are tracked while the switch is off. */
+  addedIds: string[];
+  target: CalendarRef | null;
+  /** The user chose `target`, and no pass has filled it yet. */
+  isTargetNew: boolean;
+  /** Calendars to empty once: previous targets, and those whose copies the user asked to remove. */
+  leaving: CalendarRef[];
+  /** A reminder that release 1.0 stored on the phone. The next pass moves it to the account. */
+  reminder: CalendarReminder;
+  /** The reminder was changed on this phone, and future events do not have it yet. */
+  reminderDue: boolean;
+  /** The user's decision on each orphaned event, by shift id. */
+  verdicts: Record<string, 'remove' | 'keep'>;
+  pause: Pause | null;
+  /** The shifts whose event in the target was correct after the last pass. */
+  syncedIds: string[];
+  syncedAt: string | null;
+  orphans: OrphanedEvent[];
+  copies: CopyReport[];
+  /** The user dismissed the Roster tab's alert about `copies`. */
+  areCopiesDismissed: boolean;
+}
+
+export const turnedOffState = {
+  enabled: false,
+  resumesOnAccess: false,
   addedIds: [],
-  syncedIds: [],
-  unexplainedIds: [],
-  syncedAt: null,
   pause: null,
+  syncedIds: [],
+  syncedAt: null,
+  orphans: [],
+  copies: [],
+  areCopiesDismissed: false,
 } satisfies Partial<CalendarState>;
 
 export const initialCalendarState: CalendarState = {
-  ...unsynced,
+  ...turnedOffState,
   enabled: null,
   target: null,
+  isTargetNew: false,
   leaving: [],
   reminder: null,
   reminderDue: false,
   verdicts: {},
 };
 
-export const isActive = (state: CalendarState) =>
-  state.enabled === true || state.addedIds.length > 0;
+/** Fills in the fields that the release which wrote `stored` did not have. */
+export function restoreState(stored: Partial<CalendarState>, user: User): CalendarState {
+  // Release 1.0 recorded a revoked permission as a `denied` pause with `calendarSync` still true.
+  const resumesOnAccess = stored.pause === 'denied' && Boolean(stored.target) && user.calendarSync;
+  return { ...initialCalendarState, resumesOnAccess, ...stored };
+}
 
-/** Android reuses row numbers, so an id that now belongs to another account is another calendar. */
-export const isSameCalendar = (a: CalendarRef, b: CalendarRef | null) =>
+/** Returns true if a pass has events to maintain, or a denied permission to read again. */
+export const isActive = (state: CalendarState) =>
+  state.enabled === true || state.addedIds.length > 0 || state.pause === 'denied';
+
+/** Returns true if sync has stopped until the user acts. A network error resolves by itself. */
+export const isPaused = (state: CalendarState) =>
+  isActive(state) && state.pause !== null && state.pause !== 'offline';
+
+/** Returns true if the app maintains the events of `shiftId`. */
+export const isTracked = (state: CalendarState, shiftId: string) =>
+  state.enabled === true || state.addedIds.includes(shiftId);
+
+/** Android reuses row ids, so the same id under another account is another calendar. */
+export const isSameCalendar = (a: CalendarRef, b: CalendarRef | null | undefined) =>
   a.id === b?.id && a.account === b.account;
+
+export const isLeaving = (state: CalendarState, calendar: CalendarRef) =>
+  state.leaving.some((ref) => isSameCalendar(calendar, ref));

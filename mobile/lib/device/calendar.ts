@@ -1,7 +1,7 @@
 import type * as Expo from 'expo-calendar';
 import { byId } from '@tanawub/shared/collections';
 import { latinDigits } from '@tanawub/shared/spelling';
-import type { CalendarEvent, CalendarPort, EventChanges, PhoneCalendar } from '../ports/calendar';
+import type { CalendarPort, EventChanges, ListedEvent, PhoneCalendar } from '../ports/calendar';
 
 /** Android's calendar provider schedules a notification only for reminders with this method. */
 const ALERT_METHOD = 'alert' as Expo.AlarmMethod;
@@ -47,13 +47,13 @@ export interface CalendarModule extends Pick<
 }
 
 /** iOS calls Google and iCloud both `caldav`, so there the account's name is the only hint. */
-function providerOf({ type, name, isLocalAccount }: Expo.Source): PhoneCalendar['provider'] {
+function getProvider({ type, name, isLocalAccount }: Expo.Source): PhoneCalendar['provider'] {
   if (type === 'com.google' || (type === 'caldav' && /google|gmail/i.test(name))) return 'google';
   if (isLocalAccount || type.toLowerCase() === 'local') return 'local';
   return /icloud/i.test(name) ? 'icloud' : 'other';
 }
 
-function describeCalendar(calendar: NativeCalendar): PhoneCalendar {
+function toPhoneCalendar(calendar: NativeCalendar): PhoneCalendar {
   // A hidden Android calendar lists no event, yet accepts new ones.
   const shown = calendar.isVisible === false || calendar.isSynced === false ? 'hidden' : 'usable';
   return {
@@ -61,28 +61,18 @@ function describeCalendar(calendar: NativeCalendar): PhoneCalendar {
     title: calendar.title,
     color: calendar.color,
     account: calendar.source.name,
-    provider: providerOf(calendar.source),
+    provider: getProvider(calendar.source),
     primary: calendar.isPrimary ?? calendar.title.includes('@'),
     state: calendar.allowsModifications ? shown : 'read_only',
   };
 }
 
 /** Android writes dates in the phone's own digits. */
-const instantOf = (date: string | Date) =>
+const toInstant = (date: string | Date) =>
   new Date(typeof date === 'string' ? latinDigits(date) : date).toISOString();
 
-const describeEvent = (event: NativeEvent): CalendarEvent => ({
-  id: event.id,
-  title: event.title ?? '',
-  startsAt: instantOf(event.startDate),
-  endsAt: instantOf(event.endDate),
-  allDay: event.allDay,
-  location: event.location ?? '',
-  notes: event.notes ?? '',
-});
-
 /** A key is absent, never undefined, where nothing is to change. */
-const detailsOf = ({ fields, notes, reminder }: EventChanges) => ({
+const toNativeDetails = ({ fields, notes, reminder }: EventChanges) => ({
   ...(fields && {
     title: fields.title,
     startDate: new Date(fields.startsAt),
@@ -96,16 +86,27 @@ const detailsOf = ({ fields, notes, reminder }: EventChanges) => ({
   }),
 });
 
+const toListedEvent = (event: NativeEvent): ListedEvent => ({
+  id: event.id,
+  title: event.title ?? '',
+  startsAt: toInstant(event.startDate),
+  endsAt: toInstant(event.endDate),
+  allDay: event.allDay,
+  location: event.location ?? '',
+  notes: event.notes ?? '',
+  update: (changes) => event.update(toNativeDetails(changes)),
+  delete: () => event.delete(),
+});
+
 export function createCalendarAdapter(
   expo: CalendarModule,
   platform: CalendarPort['platform'],
 ): CalendarPort {
-  // Without the type, iOS also demands access to Reminders.
-  const nativeCalendars = () => expo.getCalendars(expo.EntityTypes.EVENT);
+  let nativeCalendars: NativeCalendar[] = [];
 
-  async function find(calendarId: string): Promise<NativeCalendar> {
-    const calendar = byId(await nativeCalendars()).get(calendarId);
-    if (!calendar) throw new Error('The calendar is gone');
+  function requireCalendar(calendarId: string): NativeCalendar {
+    const calendar = nativeCalendars.find(({ id }) => id === calendarId);
+    if (!calendar) throw new Error(`No calendar has calendarId ${calendarId}`);
     return calendar;
   }
 
@@ -113,32 +114,35 @@ export function createCalendarAdapter(
     platform,
     hasAccess: async () => (await expo.getCalendarPermissions()).granted,
     requestAccess: async () => (await expo.requestCalendarPermissions()).granted,
-    calendars: async () => (await nativeCalendars()).map(describeCalendar),
 
-    async list(calendarId, from, to) {
-      const calendar = await find(calendarId);
-      // An event that the user made repeat is listed once per day under one id: the first counts.
-      const listed = byId((await calendar.listEvents(from, to)).reverse());
-      return {
-        events: [...listed.values()].map(describeEvent),
-        update: async (eventId, changes) => listed.get(eventId)?.update(detailsOf(changes)),
-        remove: async (eventId) => listed.get(eventId)?.delete(),
-        async create(event, timeZone) {
-          const details = detailsOf(event);
-          const saved =
-            platform === 'android'
-              ? calendar.createEvent({ ...details, timeZone, endTimeZone: timeZone })
-              : // iOS refuses a zone that it does not know before it saves anything.
-                calendar
-                  .createEvent({ ...details, timeZone })
-                  .catch(() => calendar.createEvent(details));
-          return (await saved).id;
-        },
-      };
+    async getCalendars() {
+      // Without the type, iOS also demands access to Reminders.
+      nativeCalendars = await expo.getCalendars(expo.EntityTypes.EVENT);
+      return nativeCalendars.map(toPhoneCalendar);
+    },
+
+    async listEvents(calendarId, { from, to, filter }) {
+      const instances = await requireCalendar(calendarId).listEvents(from, to);
+      const matches = instances.filter(({ id, notes }) => filter({ id, notes: notes ?? '' }));
+      // A recurring event is listed once per occurrence under one id: the first one is kept.
+      return [...byId(matches.reverse()).values()].map(toListedEvent);
+    },
+
+    async createEvent(calendarId, event, timeZone) {
+      const calendar = requireCalendar(calendarId);
+      const details = toNativeDetails(event);
+      const saved =
+        platform === 'android'
+          ? calendar.createEvent({ ...details, timeZone, endTimeZone: timeZone })
+          : // iOS rejects an unknown timeZone before it saves anything.
+            calendar
+              .createEvent({ ...details, timeZone })
+              .catch(() => calendar.createEvent(details));
+      return (await saved).id;
     },
 
     async showForm(calendarId, fields) {
-      await (await find(calendarId)).addEventWithForm(detailsOf({ fields }));
+      await requireCalendar(calendarId).addEventWithForm(toNativeDetails({ fields }));
     },
   };
 }

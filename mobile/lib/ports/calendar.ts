@@ -23,7 +23,7 @@ export interface CalendarEvent extends EventFields {
   notes: string;
 }
 
-/** What is left out stays as it is. */
+/** An omitted property is left unchanged. */
 export interface EventChanges {
   fields?: EventFields;
   notes?: string;
@@ -31,21 +31,28 @@ export interface EventChanges {
   reminder?: number | null;
 }
 
-/** One listing of a calendar. Events can only be changed through the listing that found them. */
-export interface Listing {
-  events: CalendarEvent[];
-  /** Returns the new event's id. It may throw although the event was saved. */
-  create(event: Required<EventChanges>, timeZone: string): Promise<string>;
-  update(eventId: string, changes: EventChanges): Promise<void>;
-  remove(eventId: string): Promise<void>;
+/** An event with its write methods. iOS cannot look an event up again by its `id`. */
+export interface ListedEvent extends CalendarEvent {
+  update(changes: EventChanges): Promise<void>;
+  delete(): Promise<void>;
+}
+
+export interface EventQuery {
+  from: Date;
+  to: Date;
+  /** Runs before the other properties are read, because each read is a native call. */
+  filter(event: Pick<CalendarEvent, 'id' | 'notes'>): boolean;
 }
 
 export interface CalendarPort {
   platform: 'ios' | 'android';
   hasAccess(): Promise<boolean>;
   requestAccess(): Promise<boolean>;
-  calendars(): Promise<PhoneCalendar[]>;
-  list(calendarId: string, from: Date, to: Date): Promise<Listing>;
+  /** The methods below take the id of a calendar from the latest result. */
+  getCalendars(): Promise<PhoneCalendar[]>;
+  listEvents(calendarId: string, query: EventQuery): Promise<ListedEvent[]>;
+  /** Returns the new event's id. It may throw although the event was saved. */
+  createEvent(calendarId: string, event: Required<EventChanges>, timeZone: string): Promise<string>;
   /** Opens the system's own form for a new event, filled in. */
   showForm(calendarId: string, fields: EventFields): Promise<void>;
 }
