@@ -1,6 +1,12 @@
 import { catalog } from '@/lib/i18n/catalog';
 import { PASSWORD } from './builders';
 
+/** Runs in the page. */
+function setVisibilityState(state) {
+  Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 /** A browser tab at phone size, with the gestures that tests share. */
 export async function openBrowserPhone(
   browser,
@@ -91,14 +97,11 @@ export async function openBrowserPhone(
       await page.evaluate(() => dispatchEvent(new Event('online')));
     },
 
-    setVisible: (visible) =>
-      page.evaluate(
-        (state) => {
-          Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
-          document.dispatchEvent(new Event('visibilitychange'));
-        },
-        visible ? 'visible' : 'hidden',
-      ),
+    /** Sends the app to the background and, if `visible`, brings it back to the foreground. */
+    async setVisible(visible) {
+      await page.evaluate(setVisibilityState, 'hidden');
+      if (visible) await page.evaluate(setVisibilityState, 'visible');
+    },
 
     /** The state of one of the stand-ins. */
     standIn: (name) => page.evaluate((key) => JSON.parse(sessionStorage.getItem(key))?.state, name),
