@@ -16,6 +16,11 @@ const zones = [
   { target: phoneLayers.slice(0, 3), from: './mobile/lib/device' },
   { target: server('services', 'db', 'mail'), from: server('routes', 'middleware', 'jobs') },
   { target: server('db'), from: server('services') },
+  { target: './server/src/services/!(membership)/**', from: server('services/membership') },
+  {
+    target: server('services/accounts'),
+    from: server('services/members', 'services/cards', 'services/swaps'),
+  },
   { target: './mobile', from: ['./server', './dev', './tests'] },
   { target: './server', from: ['./mobile', './dev', './tests'] },
   { target: './shared', from: ['./mobile', './server', './dev', './tests'] },

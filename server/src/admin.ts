@@ -5,8 +5,8 @@ import { emailInput, profileInput } from '@tanawub/shared/accounts';
 import { readSettings } from './config/settings';
 import type { Context } from './context';
 import { openContext } from './launch';
-import { deleteAccountByEmail } from './services/accounts/deletion';
 import { createOfficer } from './services/members/officers';
+import { deleteAccountByEmail } from './services/membership/account-deletion';
 
 const USAGE = `Usage:
   npm run admin -- create-officer <email> "<full name>"

@@ -67,6 +67,11 @@ export const signUpInput = z.object({
 export type SignUpInput = z.infer<typeof signUpInput>;
 
 export const emailInput = z.object({ email });
+
+/** `locale` is the language of the e-mail. The default is that of the account. */
+export const resetRequestInput = emailInput.extend({ locale: locale.optional() });
+export type ResetRequestInput = z.infer<typeof resetRequestInput>;
+
 export const codeInput = z.object({ code });
 
 export const passwordResetInput = signUpInput.omit({ locale: true }).extend({ code });

@@ -11,6 +11,7 @@ export type CardStatus = (typeof cardStatuses)[number];
 export const card = z.object({
   id,
   userId: id.nullable(),
+  /** Of a request, the number that the member gave. Once approved, the register's number. */
   memberNumber: z.string(),
   photoKey: id.nullable(),
   status: z.enum(cardStatuses),
@@ -20,6 +21,8 @@ export const card = z.object({
   approvedBy: id.nullable(),
   requestedAt: instant,
   approvedAt: instant.nullable(),
+  /** The expired card whose photo and number this one keeps. */
+  renewedCardId: id.nullable(),
 });
 export type MemberCard = z.infer<typeof card>;
 
@@ -32,10 +35,23 @@ export const heldCard = card.extend({
   group,
 });
 export type HeldCard = z.infer<typeof heldCard>;
-export const cardList = z.object({ cards: z.array(heldCard) });
+
+export const reviewedCard = heldCard.extend({
+  memberId: id,
+  /** Another member who has the card's number. Set only if the holder's record has no number. */
+  numberOwnerName: z.string().nullable(),
+});
+export type ReviewedCard = z.infer<typeof reviewedCard>;
+export const cardList = z.object({ cards: z.array(reviewedCard) });
+
+export const MAX_RENEWAL_BATCH_SIZE = 5000;
+export const cardIdList = z.object({ cardIds: z.array(id).max(MAX_RENEWAL_BATCH_SIZE) });
+
+/** `duplicate` selects the active cards that release 1.0 issued with another member's number. */
+export const cardFilterStatuses = ['requested', 'active', 'duplicate'] as const;
 
 export const cardFilter = searchFilter.extend({
-  status: z.enum(['requested', 'active']).default('requested'),
+  status: z.enum(cardFilterStatuses).default('requested'),
 });
 export type CardFilter = z.infer<typeof cardFilter>;
 

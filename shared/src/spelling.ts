@@ -27,3 +27,9 @@ export function plainWords(text: string): string[] {
 }
 
 export const plainText = (text: string) => plainWords(text).join(' ');
+
+/**
+ * Returns a regular expression, valid in JavaScript and PostgreSQL, that finds one of `plainWords`
+ * in a `plainText`: inside a word, or across several from the start of one ("elfassi", "el fassi").
+ */
+export const getSearchPattern = (word: string) => `${word}|(^| )${[...word].join(' ?')}`;

@@ -1,5 +1,7 @@
 import { describe, expect } from 'vitest';
-import { getAccount } from '@/lib/api/accounts';
+import { DAY } from '@tanawub/shared/time';
+import { getAccount, signIn } from '@/lib/api/accounts';
+import { PASSWORD } from '../support/builders';
 import { networks, nodePhone } from '../support/node-phone';
 import { outcome, test } from '../support/server-test';
 
@@ -45,5 +47,47 @@ describe('an offline sign-out', () => {
     await waitForEmptyQueue(phone);
     expect(outcome(await user.get('/account'))).toBe('401 signed_out');
     expect(outcome(await nextUser.get('/account'))).toBe('200');
+  });
+});
+
+describe('a phone with an unsent note', () => {
+  async function writeUnsentNote(testServer, { amina, aminaShift }) {
+    const phone = nodePhone(testServer.url);
+    const app = await phone.start();
+    await app.account.enter(await signIn(app.api, { email: amina.email, password: PASSWORD }));
+    phone.network = networks.cut;
+    app.notes.edit(aminaShift.id, 'Unsent note');
+    await app.notes.flush();
+    return { phone, app };
+  }
+
+  test('erases it with the account when that was deleted elsewhere', async ({
+    testServer,
+    groupFixture,
+  }) => {
+    const { amina } = groupFixture;
+    const { phone, app } = await writeUnsentNote(testServer, groupFixture);
+    await amina.delete('/account').expect(204);
+    phone.network = networks.good;
+    await app.account.refresh();
+    await expect
+      .poll(phone.dump, POLL_OPTIONS)
+      .not.toMatch(new RegExp(`Unsent note|${amina.email}|${amina.id}|session-token`));
+  });
+
+  test('sends it after the session has expired and the user has signed in again', async ({
+    testServer,
+    groupFixture,
+  }) => {
+    const { amina } = groupFixture;
+    const { phone, app } = await writeUnsentNote(testServer, groupFixture);
+    testServer.advance(5 * 365 * DAY);
+    phone.network = networks.good;
+    await app.account.refresh();
+    await expect.poll(() => app.session.getState().user, POLL_OPTIONS).toBeNull();
+
+    await app.account.enter(await signIn(app.api, { email: amina.email, password: PASSWORD }));
+    await app.notes.flush();
+    expect((await amina.get('/notes')).body.notes).toMatchObject([{ text: 'Unsent note' }]);
   });
 });

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { askSwap } from '../support/builders';
-import { issueCard } from '../support/cards';
+import { askForCard, issueCard } from '../support/cards';
 import { publishActivity } from '../support/publishing';
 import { outcome, test } from '../support/server-test';
 
@@ -33,6 +33,29 @@ describe('unlinking', () => {
   test('returns the account to pending', async ({ groupFixture: { amina, officer } }) => {
     const { body } = await applyAction(officer, amina, 'unlink');
     expect(body).toMatchObject({ status: 'pending', role: 'guest', memberId: null });
+  });
+
+  test('returns a suspended account to pending', async ({ groupFixture: { amina, officer } }) => {
+    await applyAction(officer, amina, 'suspend').expect(200);
+    const { body } = await applyAction(officer, amina, 'unlink');
+    expect(body).toMatchObject({ status: 'pending', role: 'guest' });
+  });
+
+  test('does not restore the rights of a suspended officer', async ({
+    groupFixture: { amina, officer },
+  }) => {
+    for (const action of ['promote', 'suspend', 'unlink'])
+      await applyAction(officer, amina, action).expect(200);
+    expect(outcome(await amina.get('/members'))).toBe('403 officers_only');
+  });
+
+  test('removes a card request, which does not read as revoked later', async ({
+    groupFixture: { amina, officer },
+  }) => {
+    await askForCard(amina);
+    await applyAction(officer, amina, 'unlink').expect(200);
+    await officer.post(`/users/${amina.id}/link`, { memberId: amina.memberId }).expect(200);
+    expect((await amina.get('/cards/mine')).body.card).toBeNull();
   });
 
   test('revokes the card', async ({ testServer, groupFixture: { amina, officer } }) => {

@@ -32,6 +32,20 @@ test('the card photo is removed from the media directory', async ({
   expect(await readdir(testServer.environment.MEDIA_DIR)).toEqual([]);
 });
 
+test('a deletion that rolls back keeps the card photo', async ({
+  testServer,
+  groupFixture: { amina, officer },
+}) => {
+  const { photoKey } = await issueCard(amina, officer);
+  await testServer.sql(
+    'create table blocker (user_id uuid references users deferrable initially deferred)',
+  );
+  await testServer.sql('insert into blocker values ($1)', [amina.id]);
+  await amina.delete('/account').expect(500);
+  testServer.takeLogs();
+  expect(outcome(await amina.get(`/media/${photoKey}`))).toBe('200');
+});
+
 test('the QR code of the card scans as revoked', async ({
   testServer,
   groupFixture: { amina, officer },

@@ -39,6 +39,44 @@ test('a code cannot set a second password', async ({ testServer }) => {
   );
 });
 
+test('a wrong code is refused with the current password', async ({ testServer }) => {
+  const account = await testServer.account();
+  await requestCode(testServer, account);
+  expect(outcome(await submitReset(testServer, account, 'abcdef', PASSWORD))).toBe(
+    '400 wrong_code',
+  );
+});
+
+test('a retried reset also ends the sessions opened since the first', async ({ testServer }) => {
+  const account = await testServer.account();
+  const code = await requestCode(testServer, account);
+  await submitReset(testServer, account, code).expect(200);
+  const { body } = await signIn(testServer, account, NEW_PASSWORD);
+  await submitReset(testServer, account, code).expect(200);
+  expect(outcome(await testServer.as(body.token).get('/account'))).toBe('401 signed_out');
+});
+
+test('a used code is not accepted as a retry after 15 minutes', async ({ testServer }) => {
+  const account = await testServer.account();
+  const code = await requestCode(testServer, account);
+  await submitReset(testServer, account, code).expect(200);
+  testServer.advance(15 * 60_000);
+  expect(outcome(await submitReset(testServer, account, code))).toBe('400 wrong_code');
+});
+
+test('a reset clears the limit on wrong passwords', async ({ testServer }) => {
+  const account = await testServer.account();
+  for (let attempt = 0; attempt < 10; attempt++) await signIn(testServer, account, 'wrong');
+  await submitReset(testServer, account, await requestCode(testServer, account)).expect(200);
+  expect(outcome(await signIn(testServer, account, NEW_PASSWORD))).toBe('200');
+});
+
+test('the code is mailed in the language of the app that asks for it', async ({ testServer }) => {
+  const { email } = await testServer.account({ locale: 'fr' });
+  await testServer.guest.post('/auth/forgot', { email, locale: 'en' }).expect(204);
+  expect(await testServer.takeMail()).toMatchObject([{ subject: 'Your Tanawub code' }]);
+});
+
 test('a code does not reset another account', async ({ testServer }) => {
   const [account, otherAccount] = [await testServer.account(), await testServer.account()];
   const code = await requestCode(testServer, account);

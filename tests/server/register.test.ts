@@ -21,6 +21,38 @@ describe('groups', () => {
     );
   });
 
+  test.for(['GROUP a', 'Group-A', 'Gróup  A'])(
+    'the name "%s" duplicates "Group A"',
+    async (name, { groupFixture: { group, officer } }) => {
+      expect(outcome(await officer.post('/groups', { ...group, id: undefined, name }))).toBe(
+        '409 group_exists',
+      );
+    },
+  );
+
+  test('concurrent requests create one group', async ({ groupFixture: { officer } }) => {
+    const responses = await Promise.all(
+      ['n1', 'N1', 'ñ1', 'n1'].map((name) =>
+        officer.post('/groups', { hospital: 'CHU', service: 'Surgery', name }),
+      ),
+    );
+    expect(responses.map(outcome).sort()).toEqual(['201', ...Array(3).fill('409 group_exists')]);
+  });
+
+  test('the database refuses a name that differs only in case', async ({ testServer }) => {
+    const insertion = testServer.sql(
+      "insert into groups (hospital, service, name) values ('H', 'S', 'n1'), ('H', 'S', 'N1')",
+    );
+    await expect(insertion).rejects.toMatchObject({ constraint: 'groups_name_unique' });
+  });
+
+  test('an edit of an older version is refused', async ({ groupFixture: { group, officer } }) => {
+    await officer.put(`/groups/${group.id}`, { ...group, service: 'Neurology' }).expect(200);
+    expect(outcome(await officer.put(`/groups/${group.id}`, { ...group, name: 'B' }))).toBe(
+      '409 edit_outdated',
+    );
+  });
+
   test('an edit shows in the accounts of its members', async ({
     groupFixture: { group, amina, officer },
   }) => {
@@ -38,6 +70,21 @@ describe('member search', () => {
   ])('%s', async ([, query, expectedNames], { testServer, groupFixture: { group, officer } }) => {
     await testServer.record(group, 'Tarek Ziani', { memberNumber: '26-04817' });
     expect(await searchNames(officer, query)).toEqual(expectedNames);
+  });
+
+  test.for([
+    ['Elfassi', 'Omar El Fassi'],
+    ['El Fassi', 'Omar Elfassi'],
+    ['عبدالرحمن', 'عبد الرحمن العلوي'],
+  ])('"%s" finds "%s"', async ([q, fullName], { testServer, groupFixture: { group, officer } }) => {
+    await testServer.record(group, fullName);
+    expect(await searchNames(officer, { q })).toEqual([fullName]);
+  });
+
+  test('does not join the end of one word to the start of the next', async ({
+    groupFixture: { officer },
+  }) => {
+    expect(await searchNames(officer, { q: 'nabe' })).toEqual([]);
   });
 
   test('returns every record once across pages', async ({ testServer }) => {
@@ -64,6 +111,57 @@ test('a member number is unique', async ({ testServer, groupFixture: { group, of
   expect(outcome(await officer.post('/members', { ...record, id: undefined }))).toBe(
     '409 number_taken',
   );
+});
+
+test('a namesake is found in any group and spelling', async ({
+  groupFixture: { chaima, officer },
+}) => {
+  const { body } = await officer.get('/members/similar').query({ fullName: 'Dr FERHAT Chaima' });
+  expect(body.members).toMatchObject([{ id: chaima.memberId }]);
+});
+
+test('the overview gives the next shifts and the month’s total', async ({
+  testServer,
+  groupFixture: { amina, aminaShift, officer },
+}) => {
+  await testServer.shift(amina, '2027-02-01');
+  const marchShift = await testServer.shift(amina, '2027-03-01');
+  expect((await officer.get(`/members/${amina.memberId}/overview`)).body).toMatchObject({
+    nextShifts: [{ id: aminaShift.id }, { id: marchShift.id }],
+    monthTotal: { shiftCount: 2, minutes: 24 * 60 },
+  });
+});
+
+describe('a form opened before another officer’s move', () => {
+  async function loadThenMove(testServer, { amina, officer }) {
+    const record = (await officer.get(`/members/${amina.memberId}`)).body;
+    const targetGroup = await testServer.group('Group B');
+    await moveMembers(officer, [amina], targetGroup).expect(204);
+    return { record, targetGroup };
+  }
+
+  test('is refused with the current record', async ({ testServer, groupFixture }) => {
+    const { record, targetGroup } = await loadThenMove(testServer, groupFixture);
+    const { body } = await groupFixture.officer.put(`/members/${record.id}`, record).expect(409);
+    expect(body).toMatchObject({
+      code: 'edit_outdated',
+      details: { current: { groupId: targetGroup.id, version: 2 } },
+    });
+  });
+
+  test('applies if it has no version', async ({ testServer, groupFixture }) => {
+    const { record } = await loadThenMove(testServer, groupFixture);
+    const { body } = await groupFixture.officer.put(`/members/${record.id}`, {
+      ...record,
+      version: undefined,
+    });
+    expect(body.groupId).toBe(record.groupId);
+  });
+
+  test('cannot undo the move as a repeated create', async ({ testServer, groupFixture }) => {
+    const { record } = await loadThenMove(testServer, groupFixture);
+    expect(outcome(await groupFixture.officer.post('/members', record))).toBe('409 already_sent');
+  });
 });
 
 describe('moving members', () => {

@@ -71,6 +71,31 @@ describe('linking several accounts', () => {
     expect(subjects).toEqual(['Your account is verified', 'Your account is verified']);
   });
 
+  test.for([
+    ['assistant', 'assistant'],
+    [undefined, 'resident'],
+  ])(
+    'with memberStatus %s makes the member %s',
+    async ([memberStatus, expectedStatus], { testServer, groupFixture: { group, officer } }) => {
+      const link = await createLink(testServer, group, 'Tarek Ziani');
+      await officer.post('/users/link', { links: [{ ...link, memberStatus }] }).expect(204);
+      expect((await officer.get(`/members/${link.memberId}`)).body.memberStatus).toBe(
+        expectedStatus,
+      );
+    },
+  );
+
+  test('does not undo another officer’s refusal', async ({
+    testServer,
+    groupFixture: { group, officer },
+  }) => {
+    const link = await createLink(testServer, group, 'Tarek Ziani');
+    await officer.post(`/users/${link.userId}/refuse`).expect(200);
+    expect(outcome(await officer.post('/users/link', { links: [link] }))).toBe(
+      '409 link_needs_review',
+    );
+  });
+
   test('links none if one record is taken', async ({
     testServer,
     groupFixture: { group, amina, officer },
@@ -84,6 +109,45 @@ describe('linking several accounts', () => {
       '409 member_already_linked',
     );
     expect(await listApplicants(officer)).toHaveLength(2);
+  });
+});
+
+describe('a suspended member who deletes the account and signs up again', () => {
+  async function signUpAgain(testServer, { amina, group, officer }) {
+    await officer.post(`/users/${amina.id}/suspend`).expect(200);
+    await amina.delete('/account').expect(204);
+    const { id: userId } = await testServer.createApplicant(amina.fullName, group);
+    return { userId, memberId: amina.memberId };
+  }
+
+  test('has no exact match, and is flagged', async ({ testServer, groupFixture }) => {
+    await signUpAgain(testServer, groupFixture);
+    expect(await listApplicants(groupFixture.officer)).toMatchObject([
+      { exactMatch: null, hasSuspendedMatch: true },
+    ]);
+  });
+
+  test('is still listed among the suspended members', async ({ testServer, groupFixture }) => {
+    const { memberId } = await signUpAgain(testServer, groupFixture);
+    const { body } = await groupFixture.officer.get('/members?account=suspended');
+    expect(body.members).toMatchObject([{ id: memberId, suspended: true, account: null }]);
+  });
+
+  test('cannot be linked in bulk', async ({ testServer, groupFixture }) => {
+    const links = [await signUpAgain(testServer, groupFixture)];
+    expect(outcome(await groupFixture.officer.post('/users/link', { links }))).toBe(
+      '409 link_needs_review',
+    );
+  });
+
+  test('is no longer suspended once linked individually', async ({ testServer, groupFixture }) => {
+    const { officer } = groupFixture;
+    const { userId, memberId } = await signUpAgain(testServer, groupFixture);
+    await officer.post(`/users/${userId}/link`, { memberId }).expect(200);
+    expect((await officer.get(`/members/${memberId}`)).body).toMatchObject({
+      suspended: false,
+      account: { status: 'active' },
+    });
   });
 });
 
@@ -117,5 +181,7 @@ test('the review counts include complete applications and card requests', async 
   expect((await officer.get('/review-counts')).body).toEqual({
     applicantCount: 1,
     cardRequestCount: 1,
+    oldestCardRequestAt: expect.stringMatching(/^2027-02-10T.*Z$/),
+    duplicateNumberCount: 0,
   });
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
-import { users } from '@tanawub/server/db/schema/accounts';
+import { eq } from 'drizzle-orm';
+import { sessions, users } from '@tanawub/server/db/schema/accounts';
 import { groups, members } from '@tanawub/server/db/schema/members';
 import { openSession } from '@tanawub/server/services/accounts/sessions';
 import { addDerivedColumns } from '@tanawub/server/services/members/search';
@@ -17,9 +18,14 @@ export function createBuilders(context, clientFor) {
   const insert = async (table, values) =>
     (await context.db.insert(table).values(values).returning())[0];
   let accounts = 0;
+  const groupCountsByName = {};
 
-  const group = (name = 'Group A') =>
-    insert(groups, { name, service: 'Cardiology', hospital: 'CHU El Amel' });
+  /** Tests that share a server can repeat `name`. */
+  function group(name = 'Group A') {
+    const duplicateIndex = groupCountsByName[name] ?? 0;
+    groupCountsByName[name] = duplicateIndex + 1;
+    return insert(groups, { name, service: 'Cardiology', hospital: 'CHU El Amel', duplicateIndex });
+  }
 
   const record = (inGroup, fullName, more = {}) =>
     insert(
@@ -38,6 +44,11 @@ export function createBuilders(context, clientFor) {
       ...fields,
     });
     const session = await openSession(context, id);
+    // The session stays valid however far a test moves the clock.
+    await context.db
+      .update(sessions)
+      .set({ lastUsedAt: '2100-01-01T00:00:00Z' })
+      .where(eq(sessions.userId, id));
     return { ...session.user, session, ...clientFor(session.token) };
   }
 

@@ -18,8 +18,8 @@ export async function askForCard(user, more = {}) {
 }
 
 /** An approved card, with the payload that its owner's app shows at any time. */
-export async function issueCard(user, officer) {
-  const { id } = (await askForCard(user)).body;
+export async function issueCard(user, officer, memberNumber = user.id.slice(0, 8)) {
+  const { id } = (await askForCard(user, { memberNumber })).body;
   const card = (await officer.post(`/cards/${id}/approve`).expect(200)).body;
   const { secret } = (await user.get(`/cards/${id}/secret`).expect(200)).body;
   return {
@@ -27,6 +27,18 @@ export async function issueCard(user, officer) {
     secret,
     payloadAt: (time) => signCode(sha256, secret, { cardId: id, window: windowAt(Number(time)) }),
   };
+}
+
+/** A card that expired at the end of the previous academic year. */
+export async function issueExpiredCard(testServer, user, officer) {
+  const card = await issueCard(user, officer);
+  await testServer.sql("update cards set valid_until = '2026-08-31' where id = $1", [card.id]);
+  return card;
+}
+
+export async function requestRenewal(testServer, user, officer) {
+  const { id } = await issueExpiredCard(testServer, user, officer);
+  return (await user.post(`/cards/${id}/renew`).expect(201)).body;
 }
 
 export async function readQrCode(screenshot) {

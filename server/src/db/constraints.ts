@@ -3,6 +3,7 @@ import pg from 'pg';
 import { ApiError, type ApiErrorCode } from '@tanawub/shared/api-errors';
 
 const errorCodesByConstraint: Record<string, ApiErrorCode> = {
+  groups_name_unique: 'group_exists',
   members_number_unique: 'number_taken',
   members_group_id_groups_id_fk: 'unknown_group',
   users_member_unique: 'member_already_linked',
@@ -14,10 +15,19 @@ const errorCodesByConstraint: Record<string, ApiErrorCode> = {
   cards_one_open: 'card_open',
 };
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
+function getDatabaseError(error: unknown): pg.DatabaseError | undefined {
+  if (error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError)
+    return error.cause;
+}
+
+export const isForeignKeyViolation = (error: unknown) =>
+  getDatabaseError(error)?.code === FOREIGN_KEY_VIOLATION;
+
 /** Returns the API error for a violation of a known constraint, or undefined for any other error. */
 export function mapConstraintError(error: unknown): ApiError | undefined {
-  if (!(error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError)) return;
-  const constraint = error.cause.constraint ?? '';
+  const constraint = getDatabaseError(error)?.constraint ?? '';
   const code = errorCodesByConstraint[constraint];
   if (code) return new ApiError(code);
   // The caller's account was deleted while the request was running.

@@ -1,7 +1,7 @@
 import type { TaskList } from 'graphile-worker';
 import type { Context } from '../context';
+import { REVOKE_APPLE_TOKEN_TASK, type AppleRevocation } from '../services/accounts/apple';
 import { MAIL_CODE_TASK, sendCodeEmail, type CodeJob } from '../services/accounts/codes';
-import { REVOKE_APPLE_TOKEN_TASK, type AppleRevocation } from '../services/accounts/deletion';
 
 export function createAccountTasks(context: Context): TaskList {
   return {

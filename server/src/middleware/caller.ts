@@ -7,11 +7,17 @@ import {
 } from '@tanawub/shared/accounts';
 import { ApiError } from '@tanawub/shared/api-errors';
 import type { Context } from '../context';
-import { createCallerFinder, type Caller } from '../services/accounts/sessions';
+import {
+  createCallerFinder,
+  isDeletedAccountToken,
+  type Caller,
+} from '../services/accounts/sessions';
 
 declare module 'express-serve-static-core' {
   interface Request {
     caller?: Caller;
+    /** The bearer token belonged to an account that has been deleted. */
+    isAccountDeleted?: boolean;
   }
 }
 
@@ -24,13 +30,16 @@ export function identifyCaller(context: Context): RequestHandler {
   const findCaller = createCallerFinder(context);
   return async (req, _res, next) => {
     const token = getBearerToken(req);
-    if (token) req.caller = await findCaller(token);
+    if (token) {
+      req.caller = await findCaller(token);
+      req.isAccountDeleted = !req.caller && (await isDeletedAccountToken(context, token));
+    }
     next();
   };
 }
 
 export function requireCaller(req: Request): Caller {
-  if (!req.caller) throw new ApiError('signed_out');
+  if (!req.caller) throw new ApiError(req.isAccountDeleted ? 'account_deleted' : 'signed_out');
   return req.caller;
 }
 

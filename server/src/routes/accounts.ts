@@ -1,12 +1,12 @@
 import { Router } from 'express';
 import { codeInput, emailInput, preferencesInput, profileInput } from '@tanawub/shared/accounts';
 import type { Context } from '../context';
-import { requireAccount, requireCaller, getBearerToken } from '../middleware/caller';
+import { requireAccount } from '../middleware/caller';
 import { parseInput } from '../middleware/input';
 import { byAccount, throttle } from '../middleware/rate-limits';
 import { confirmAddress, correctAddress, resendCode } from '../services/accounts/address';
-import { deleteAccount, hasDeletedAccount } from '../services/accounts/deletion';
 import { savePreferences, saveProfile } from '../services/accounts/profile';
+import { deleteAccount } from '../services/membership/account-deletion';
 
 /** The routes on the caller's own account. */
 export function createAccountRouter(context: Context): Router {
@@ -45,9 +45,7 @@ export function createAccountRouter(context: Context): Router {
   });
 
   router.delete('/account', async (req, res) => {
-    const token = getBearerToken(req);
-    const isRetry = token !== undefined && (await hasDeletedAccount(context, token));
-    if (!isRetry) await deleteAccount(context, requireCaller(req));
+    if (!req.isAccountDeleted) await deleteAccount(context, requireAccount(req).id);
     res.status(204).end();
   });
 

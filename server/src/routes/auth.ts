@@ -1,8 +1,8 @@
 import { Router } from 'express';
 import {
   appleSignInInput,
-  emailInput,
   passwordResetInput,
+  resetRequestInput,
   signInInput,
   signUpInput,
 } from '@tanawub/shared/accounts';
@@ -43,12 +43,14 @@ export function createAuthRouter(context: Context): Router {
   });
 
   router.post('/auth/forgot', ...resetMailLimiters, async (req, res) => {
-    await requestPasswordReset(context, parseInput(emailInput, req.body).email);
+    await requestPasswordReset(context, parseInput(resetRequestInput, req.body));
     res.status(204).end();
   });
 
   router.post('/auth/reset', throttle(10, byEmail, failuresOnly), async (req, res) => {
-    res.json(await resetPassword(context, parseInput(passwordResetInput, req.body)));
+    const session = await resetPassword(context, parseInput(passwordResetInput, req.body));
+    passwordLimiter.resetKey(byEmail(req));
+    res.json(session);
   });
 
   router.post('/auth/signout', async (req, res) => {

@@ -5,6 +5,7 @@ import { requireAccount, requireOfficer, createGuard } from '../middleware/calle
 import { parseInput, requireId } from '../middleware/input';
 import { createGroup, listGroups, updateGroup } from '../services/members/groups';
 import { listGroupMembers } from '../services/members/read';
+import { deleteGroup } from '../services/membership/record-deletion';
 
 export function createGroupRouter(context: Context): Router {
   const router = Router();
@@ -23,6 +24,11 @@ export function createGroupRouter(context: Context): Router {
 
   router.put('/groups/:id', createGuard(requireOfficer), async (req, res) => {
     res.json(await updateGroup(context, requireId(req), parseInput(groupInput, req.body)));
+  });
+
+  router.delete('/groups/:id', createGuard(requireOfficer), async (req, res) => {
+    await deleteGroup(context, requireId(req));
+    res.status(204).end();
   });
 
   return router;

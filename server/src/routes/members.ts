@@ -1,17 +1,35 @@
 import { Router } from 'express';
 import { memberInput } from '@tanawub/shared/members';
-import { memberFilter, moveInput } from '@tanawub/shared/register';
+import {
+  memberEditInput,
+  memberFilter,
+  mergeInput,
+  moveInput,
+  nameFilter,
+} from '@tanawub/shared/register';
 import type { Context } from '../context';
 import { requireOfficer, createGuard } from '../middleware/caller';
 import { parseInput, requireId } from '../middleware/input';
 import { createMember, moveMembers, updateMember } from '../services/members/edit';
-import { getMember, searchMembers } from '../services/members/read';
+import { findSimilarMembers, getMember, searchMembers } from '../services/members/read';
+import { mergeMember } from '../services/membership/merge';
+import { getMemberOverview } from '../services/membership/overview';
+import { deleteMember } from '../services/membership/record-deletion';
 
 export function createMemberRouter(context: Context): Router {
   const router = Router();
 
   router.get('/members', createGuard(requireOfficer), async (req, res) => {
     res.json({ members: await searchMembers(context, parseInput(memberFilter, req.query)) });
+  });
+
+  router.get('/members/similar', createGuard(requireOfficer), async (req, res) => {
+    const { fullName } = parseInput(nameFilter, req.query);
+    res.json({ members: await findSimilarMembers(context, fullName) });
+  });
+
+  router.get('/members/:id/overview', createGuard(requireOfficer), async (req, res) => {
+    res.json(await getMemberOverview(context, requireId(req)));
   });
 
   router.get('/members/:id', createGuard(requireOfficer), async (req, res) => {
@@ -28,7 +46,16 @@ export function createMemberRouter(context: Context): Router {
   });
 
   router.put('/members/:id', createGuard(requireOfficer), async (req, res) => {
-    res.json(await updateMember(context, requireId(req), parseInput(memberInput, req.body)));
+    res.json(await updateMember(context, requireId(req), parseInput(memberEditInput, req.body)));
+  });
+
+  router.post('/members/:id/merge', createGuard(requireOfficer), async (req, res) => {
+    res.json(await mergeMember(context, requireId(req), parseInput(mergeInput, req.body).intoId));
+  });
+
+  router.delete('/members/:id', createGuard(requireOfficer), async (req, res) => {
+    await deleteMember(context, requireId(req));
+    res.status(204).end();
   });
 
   return router;

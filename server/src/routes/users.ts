@@ -8,11 +8,11 @@ import {
 import type { Context } from '../context';
 import { requireOfficer, createGuard } from '../middleware/caller';
 import { parseInput, requireId } from '../middleware/input';
-import { applyAccountAction } from '../services/members/account-actions';
 import { listApplicants, suggestMembers } from '../services/members/applicants';
 import { listOfficers } from '../services/members/officers';
-import { getReviewCounts } from '../services/members/review-counts';
 import { linkAccount, linkAccounts } from '../services/members/verification';
+import { applyAccountAction } from '../services/membership/account-actions';
+import { getReviewCounts } from '../services/membership/review-counts';
 
 /** The routes by which officers administer other people's accounts. */
 export function createUserRouter(context: Context): Router {

@@ -7,4 +7,10 @@ export const memberErrors = {
   member_already_linked: [409, 'This member record already has an account'],
   group_exists: [409, 'This service already has a group with this name'],
   last_officer: [409, 'The association needs an officer. Name another one first'],
+  edit_outdated: [409, 'Another officer has changed this since you opened it'],
+  link_needs_review: [409, 'Link a refused account or a suspended record by itself'],
+  member_in_use: [409, 'This record has an account, shifts or swaps. Merge it instead'],
+  group_in_use: [409, 'This group has members, applicants, shifts or documents'],
+  merge_has_account: [409, 'A record that has an account cannot be merged into another'],
+  merge_into_self: [422, 'Choose another record to merge into'],
 } as const;

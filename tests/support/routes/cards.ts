@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { portrait } from '../../../dev/seed/drawings';
-import { askForCard, issueCard, upload } from '../cards';
+import { askForCard, issueCard, issueExpiredCard, requestRenewal, upload } from '../cards';
 
 const photo = await portrait(0);
 
 const uploadPhoto = async (member) => (await upload(member, photo).expect(201)).body.key;
 
-const requestCard = async (member) => (await askForCard(member)).body.id;
+const requestCard = async (member) =>
+  (await askForCard(member, { memberNumber: member.id })).body.id;
 
 export const cardRoutes = [
   ['POST /media', 'active', () => ({ body: { id: randomUUID(), purpose: 'card' }, file: photo })],
@@ -26,6 +27,22 @@ export const cardRoutes = [
     'member',
     async ({ member }) => ({
       body: { id: randomUUID(), memberNumber: '26-04817', photoKey: await uploadPhoto(member) },
+    }),
+  ],
+  [
+    'POST /cards/:id/renew',
+    'owner',
+    async ({ testServer, member, officer }) => ({
+      id: (await issueExpiredCard(testServer, member, officer)).id,
+    }),
+  ],
+  ['DELETE /cards/:id', 'owner', async ({ member }) => ({ id: await requestCard(member) })],
+  ['GET /cards/renewals', 'officer'],
+  [
+    'POST /cards/renewals/approve',
+    'officer',
+    async ({ testServer, member, officer }) => ({
+      body: { cardIds: [(await requestRenewal(testServer, member, officer)).id] },
     }),
   ],
   ['GET /cards', 'officer', () => ({ query: { status: 'active', q: '', offset: 0 } })],

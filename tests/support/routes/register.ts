@@ -34,8 +34,15 @@ export const registerRoutes = [
   ['GET /groups/:id/members', 'officer', ({ group }) => ({ id: group.id })],
   ['POST /groups', 'officer', () => ({ body: createGroupBody() })],
   ['PUT /groups/:id', 'officer', ({ group }) => ({ id: group.id, body: createGroupBody() })],
+  [
+    'DELETE /groups/:id',
+    'officer',
+    async ({ testServer }) => ({ id: (await testServer.group()).id }),
+  ],
   ['GET /members', 'officer', ({ member }) => ({ query: { q: member.fullName, offset: 0 } })],
   ['GET /members/:id', 'officer', ({ member }) => ({ id: member.memberId })],
+  ['GET /members/:id/overview', 'officer', ({ member }) => ({ id: member.memberId })],
+  ['GET /members/similar', 'officer', ({ member }) => ({ query: { fullName: member.fullName } })],
   ['POST /members', 'officer', ({ group }) => ({ body: createMemberBody(group) })],
   [
     'PUT /members/:id',
@@ -49,6 +56,23 @@ export const registerRoutes = [
       const record = await testServer.record(group, 'Fares Ayari');
       return { body: { memberIds: [record.id], groupId: otherMember.groupId } };
     },
+  ],
+  [
+    'POST /members/:id/merge',
+    'officer',
+    async ({ testServer, group }) => {
+      const source = await testServer.record(group, 'F. Ayari');
+      await testServer.shift(source, '2045-03-14');
+      return {
+        id: source.id,
+        body: { intoId: (await testServer.record(group, 'Fares Ayari')).id },
+      };
+    },
+  ],
+  [
+    'DELETE /members/:id',
+    'officer',
+    async ({ testServer, group }) => ({ id: (await testServer.record(group, 'Vacant')).id }),
   ],
   ['GET /review-counts', 'officer'],
   ['GET /users/applicants', 'officer', () => ({ query: { status: 'pending', offset: 0 } })],

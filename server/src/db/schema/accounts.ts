@@ -56,6 +56,7 @@ export const users = pgTable(
     uniqueIndex('users_confirmed_email_unique')
       .on(table.email)
       .where(sql`email_confirmed`),
+    index('users_group').on(table.groupId),
     index('users_status').on(table.status, table.createdAt),
     index('users_officers')
       .on(table.createdAt)
@@ -76,11 +77,22 @@ export const formerUserId = () => uuid().references(() => users.id, { onDelete: 
 
 export const sessions = pgTable(
   'sessions',
-  { tokenHash: text().primaryKey(), userId: ownerId(), createdAt: instant().notNull() },
+  {
+    tokenHash: text().primaryKey(),
+    userId: ownerId(),
+    createdAt: instant().notNull(),
+    /**
+     * Null once a password reset has ended the session. An ended or expired session keeps its row,
+     * so that its phone can still learn that the account was deleted.
+     */
+    lastUsedAt: instant().default(sql`now()`),
+    /** The hash of the reset code that opened the session. It identifies a retry of that reset. */
+    resetCodeHash: text(),
+  },
   (table) => [index('sessions_user').on(table.userId)],
 );
 
-/** The token hash of each session that deleted its account, so that a retry reports success. */
+/** The token hash of each session of a deleted account. */
 export const accountDeletions = pgTable('account_deletions', { tokenHash: text().primaryKey() });
 
 export const emailCodes = pgTable(

@@ -1,15 +1,39 @@
-import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { memberStatuses } from '@tanawub/shared/members';
 import { primaryId } from '../columns';
 
 export const memberStatus = pgEnum('member_status', memberStatuses);
 
-export const groups = pgTable('groups', {
-  id: primaryId(),
-  name: text().notNull(),
-  service: text().notNull(),
-  hospital: text().notNull(),
-});
+export const groups = pgTable(
+  'groups',
+  {
+    id: primaryId(),
+    name: text().notNull(),
+    service: text().notNull(),
+    hospital: text().notNull(),
+    version: integer().notNull().default(1),
+    /** Above 0 only for a duplicate that release 1.0 allowed, until it is renamed. */
+    duplicateIndex: integer().notNull().default(0),
+  },
+  (table) => [
+    uniqueIndex('groups_name_unique').on(
+      sql`lower(hospital)`,
+      sql`lower(service)`,
+      sql`lower(name)`,
+      table.duplicateIndex,
+    ),
+  ],
+);
 
 /**
  * Changes whenever something that a group's members read in their roster or swaps changes.
@@ -37,6 +61,14 @@ export const members = pgTable(
     // Derived from `fullName`. A change to their derivation needs a migration that recomputes them.
     nameKey: text().notNull(),
     nameAffixes: text().array().notNull(),
+    version: integer().notNull().default(1),
+    /** Set when a suspended account is deleted or unlinked, until another account is linked. */
+    suspended: boolean().notNull().default(false),
+    /** The records that were merged into this one, so that a retried merge reports success. */
+    mergedIds: uuid()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
   },
   (table) => [
     index('members_group').on(table.groupId),
@@ -45,3 +77,5 @@ export const members = pgTable(
     index('members_order').on(table.searchText, table.id),
   ],
 );
+
+export type MemberRow = typeof members.$inferSelect;

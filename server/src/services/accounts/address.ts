@@ -3,16 +3,11 @@ import type { User } from '@tanawub/shared/accounts';
 import { ApiError } from '@tanawub/shared/api-errors';
 import type { Context } from '../../context';
 import { publishChanges } from '../../db/changes';
-import type { Executor, Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/connection';
 import { getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { queueCodeEmail, spendCode } from './codes';
 import { getUser } from './users';
-
-export async function refuseIfTaken(executor: Executor, email: string): Promise<void> {
-  const owners = await executor.$count(users, and(eq(users.email, email), users.emailConfirmed));
-  if (owners > 0) throw new ApiError('email_taken');
-}
 
 /** Confirms `email` for the account `id`, and deletes the other unconfirmed accounts that have it. */
 export async function markEmailConfirmed(
@@ -68,7 +63,6 @@ export async function correctAddress({ db }: Context, user: User, email: string)
     const unconfirmed = and(eq(users.id, user.id), not(users.emailConfirmed));
     const corrected = await tx.update(users).set({ email }).where(unconfirmed).returning();
     getFirstOrThrow(corrected, 'email_already_confirmed');
-    await refuseIfTaken(tx, email);
     publishChanges(tx, ['account'], { userIds: [user.id] });
     await queueCodeEmail(tx, { userId: user.id, purpose: 'confirm' });
     return getUser(tx, user.id);

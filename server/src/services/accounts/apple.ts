@@ -8,6 +8,12 @@ import { users } from '../../db/schema/accounts';
 import { findOrCreateConfirmedAccount } from './address';
 import { openSession } from './sessions';
 
+export const REVOKE_APPLE_TOKEN_TASK = 'revoke_apple_token';
+
+export interface AppleRevocation {
+  refreshToken: string;
+}
+
 /** Returns the id of the account that has the address of `identity`, creating it if necessary. */
 async function resolveAccountByEmail(
   tx: Transaction,

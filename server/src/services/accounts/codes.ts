@@ -1,12 +1,14 @@
 import { randomInt } from 'node:crypto';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
 import { CODE_LENGTH, CODE_MINUTES, type User } from '@tanawub/shared/accounts';
+import type { Locale } from '@tanawub/shared/fields';
 import { MINUTE } from '@tanawub/shared/time';
 import type { Context } from '../../context';
 import type { Executor, Transaction } from '../../db/connection';
 import { addJobs, removeJob } from '../../db/queue';
 import { getFirstOrThrow } from '../../db/rows';
-import { emailCodes } from '../../db/schema/accounts';
+import { emailCodes, users } from '../../db/schema/accounts';
+import { buildAddressTakenEmail } from '../../mail/address-taken-email';
 import { buildCodeEmail, type CodePurpose } from '../../mail/code-email';
 import { digest } from '../digest';
 import { findUser } from './users';
@@ -22,9 +24,12 @@ type Addressee = Pick<User, 'id' | 'email'>;
 export interface CodeJob {
   userId: string;
   purpose: CodePurpose;
+  /** Replaces the account's language. */
+  locale?: Locale;
 }
 
-const hashCode = (user: Addressee, code: string) => digest(`${user.id} ${user.email} ${code}`);
+export const hashCode = (user: Addressee, code: string) =>
+  digest(`${user.id} ${user.email} ${code}`);
 
 const getJobKey = ({ userId, purpose }: CodeJob) => `${MAIL_CODE_TASK}:${userId}:${purpose}`;
 
@@ -34,12 +39,18 @@ export function queueCodeEmail(executor: Executor, job: CodeJob): Promise<void> 
 }
 
 /** Generates the code at send time, so the queue never stores it and retries do not age it. */
-export async function sendCodeEmail({ db, clock, mailer }: Context, { userId, purpose }: CodeJob) {
+export async function sendCodeEmail({ db, clock, mailer }: Context, job: CodeJob) {
+  const { userId, purpose } = job;
   const user = await findUser(db, userId);
   if (!user || (purpose === 'confirm' && user.emailConfirmed)) return;
 
+  const isOtherOwner = and(eq(users.email, user.email), users.emailConfirmed, ne(users.id, userId));
+  const [owner] = await db.select().from(users).where(isOtherOwner);
+  if (owner) return mailer.send(owner, buildAddressTakenEmail(owner.locale));
+
+  const locale = job.locale ?? user.locale;
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  await mailer.send(user, buildCodeEmail(code, purpose, user.locale));
+  await mailer.send({ ...user, locale }, buildCodeEmail(code, purpose, locale));
   // Stored after the send, so that a failed send leaves the previous code valid.
   const values = {
     codeHash: hashCode(user, code),
@@ -53,11 +64,11 @@ export async function sendCodeEmail({ db, clock, mailer }: Context, { userId, pu
 }
 
 /** Counts a try and, if the code is right, uses it up in one transaction with `work`. */
-export async function spendCode(
+export async function spendCode<Result>(
   { db, clock }: Context,
   { user, purpose, code }: { user: Addressee; purpose: CodePurpose; code: string },
-  work: (tx: Transaction) => Promise<void>,
-): Promise<void> {
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
   const theirs = and(eq(emailCodes.userId, user.id), eq(emailCodes.purpose, purpose));
   const live = and(lt(emailCodes.tries, TRIES), gt(emailCodes.expiresAt, clock().toISOString()));
   const counted = await db
@@ -67,13 +78,13 @@ export async function spendCode(
     .returning();
   getFirstOrThrow(counted, 'wrong_code');
 
-  await db.transaction(async (tx) => {
+  return db.transaction(async (tx) => {
     const right = eq(emailCodes.codeHash, hashCode(user, code));
     getFirstOrThrow(
       await tx.delete(emailCodes).where(and(theirs, right)).returning(),
       'wrong_code',
     );
     await removeJob(tx, getJobKey({ userId: user.id, purpose }));
-    await work(tx);
+    return work(tx);
   });
 }

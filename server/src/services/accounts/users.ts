@@ -5,12 +5,13 @@ import { accountSummary, type AccountSummary } from '@tanawub/shared/register';
 import type { Executor } from '../../db/connection';
 import { getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
-import { groupRevisions, groups, members } from '../../db/schema/members';
+import { groups, members } from '../../db/schema/members';
 
 const recorded = <Value>(inRegister: Column, typed: Column) =>
   sql<Value>`coalesce(${inRegister}, ${typed})`;
 
-const userColumns = {
+/** Requires joins to the user's member record and its group. */
+export const userColumns = {
   id: users.id,
   authId: sql<string>`coalesce(${users.appleSubject}, ${users.email})`,
   email: users.email,
@@ -31,14 +32,13 @@ const userColumns = {
   createdAt: users.createdAt,
 };
 
-/** Users as the API shows them, each with the revision of their group. */
+/** Users as the API shows them. */
 export const selectUsers = (executor: Executor) =>
   executor
-    .select({ user: userColumns, revision: groupRevisions.revision })
+    .select({ user: userColumns })
     .from(users)
     .leftJoin(members, eq(members.id, users.memberId))
-    .leftJoin(groups, eq(groups.id, members.groupId))
-    .leftJoin(groupRevisions, eq(groupRevisions.groupId, members.groupId));
+    .leftJoin(groups, eq(groups.id, members.groupId));
 
 export async function findUser(executor: Executor, id: string): Promise<User | undefined> {
   const [row] = await selectUsers(executor).where(eq(users.id, id));

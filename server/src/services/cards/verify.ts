@@ -1,5 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import {
   messageOf,
   payloadOf,
@@ -11,7 +11,7 @@ import type { Verdict } from '@tanawub/shared/cards';
 import type { Context } from '../../context';
 import { cards } from '../../db/schema/cards';
 import { listTodaysSeats } from '../activities/read';
-import { present, selectHeldCards } from './read';
+import { hasActiveHolder, selectHeldCards, toResponse } from './read';
 
 function isSignedBy(secret: string, code: CardCode, payload: string): boolean {
   const digest = createHmac('sha256', Buffer.from(secret, 'hex'))
@@ -31,8 +31,10 @@ export async function verifyCard(context: Context, payload: string): Promise<Ver
   if (!code || !issued?.secret || !isSignedBy(issued.secret, code, payload))
     return { ...invalid, reason: 'unknown_card' };
 
-  const [held] = await selectHeldCards(context).where(eq(cards.id, code.cardId));
-  const card = present(context, issued);
+  const [held] = await selectHeldCards(context.db).where(
+    and(eq(cards.id, code.cardId), hasActiveHolder),
+  );
+  const card = toResponse(context, issued);
   if (!held || !card.userId || card.status === 'revoked') return { ...invalid, reason: 'revoked' };
   if (card.status !== 'active') return { ...invalid, reason: 'expired' };
 

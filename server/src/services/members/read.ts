@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Member } from '@tanawub/shared/members';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import type { MemberFilter, MemberWithAccount } from '@tanawub/shared/register';
@@ -7,7 +7,8 @@ import type { Executor } from '../../db/connection';
 import { getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { members } from '../../db/schema/members';
-import { matching } from './search';
+import { createNameSearch, getNameAffixes } from './names';
+import { buildSearchCondition } from './search';
 
 const memberColumns = {
   id: members.id,
@@ -22,16 +23,27 @@ const accountColumns = { id: users.id, email: users.email, role: users.role, sta
 export const selectMembers = (executor: Executor) =>
   executor.select(memberColumns).from(members).leftJoin(users, eq(users.memberId, members.id));
 
-const selectMembersWithAccount = (executor: Executor) =>
+export const selectMembersWithAccount = (executor: Executor) =>
   executor
-    .select({ ...memberColumns, account: accountColumns })
+    .select({
+      ...memberColumns,
+      version: members.version,
+      suspended: members.suspended,
+      account: accountColumns,
+    })
     .from(members)
     .leftJoin(users, eq(users.memberId, members.id));
 
+const accountConditions = {
+  active: eq(users.status, 'active'),
+  none: isNull(users.id),
+  suspended: or(eq(users.status, 'suspended'), members.suspended),
+};
+
 function buildFilterCondition({ q, groupId, account }: MemberFilter): SQL | undefined {
-  const conditions = [matching(q)];
+  const conditions = [buildSearchCondition(q)];
   if (groupId) conditions.push(eq(members.groupId, groupId));
-  if (account) conditions.push(account === 'none' ? isNull(users.id) : eq(users.status, account));
+  if (account) conditions.push(accountConditions[account]);
   return and(...conditions);
 }
 
@@ -52,4 +64,15 @@ export function listGroupMembers({ db }: Context, groupId: string): Promise<Memb
 export async function getMember(executor: Executor, id: string): Promise<MemberWithAccount> {
   const rows = await selectMembersWithAccount(executor).where(eq(members.id, id));
   return getFirstOrThrow(rows, 'unknown_member');
+}
+
+/** Returns the records matching `condition` whose name is most similar to `fullName`, best first. */
+export async function findSimilarMembers(
+  { db }: Context,
+  fullName: string,
+  condition?: SQL,
+): Promise<MemberWithAccount[]> {
+  const sharesAffix = sql`${members.nameAffixes} && ${sql.param(getNameAffixes(fullName))}`;
+  const candidates = await selectMembersWithAccount(db).where(and(sharesAffix, condition));
+  return createNameSearch(candidates)(fullName);
 }

@@ -1,5 +1,5 @@
-import { and, like, type SQL } from 'drizzle-orm';
-import { plainText, plainWords } from '@tanawub/shared/spelling';
+import { and, like, or, sql, type SQL } from 'drizzle-orm';
+import { getSearchPattern, plainText, plainWords } from '@tanawub/shared/spelling';
 import { members } from '../../db/schema/members';
 import { getNameAffixes, nameKey } from './names';
 
@@ -15,6 +15,22 @@ export function addDerivedColumns<Values extends { fullName: string; memberNumbe
   };
 }
 
-/** The words are letters and digits only, so none of them is a wildcard. */
-export const matching = (typed: string): SQL | undefined =>
-  and(...plainWords(typed).map((word) => like(members.searchText, `%${word}%`)));
+/** `word` has only letters and digits, so it contains no wildcard and no regular expression. */
+function buildWordCondition(word: string): SQL | undefined {
+  const letters = [...word];
+  return and(
+    // Implied by the next condition, and far cheaper, so it discards most rows first.
+    like(members.searchText, `%${letters.join('%')}%`),
+    sql`${members.searchText} ~ ${getSearchPattern(word)}`,
+  );
+}
+
+/** Each word of `query` must be in the record's name or number, or satisfy `buildAlternative`. */
+export function buildSearchCondition(
+  query: string,
+  buildAlternative?: (word: string) => SQL | undefined,
+): SQL | undefined {
+  return and(
+    ...plainWords(query).map((word) => or(buildWordCondition(word), buildAlternative?.(word))),
+  );
+}

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { ApiError } from '@tanawub/shared/api-errors';
 import { byId } from '@tanawub/shared/collections';
 import type { AccountLink, AccountSummary, LinkInput } from '@tanawub/shared/register';
@@ -6,9 +6,11 @@ import type { Context } from '../../context';
 import { publishChanges } from '../../db/changes';
 import { matchAny } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
+import { members } from '../../db/schema/members';
 import { getAccountSummary } from '../accounts/users';
 import { storeNotifications } from '../notifications/store';
 import { insertMember } from './edit';
+import { updateRecords } from './store';
 import { writeRegister, type RegisterWrite } from './write';
 
 /** Refuses if any of `links` is invalid. Returns those that do not exist yet. */
@@ -44,13 +46,39 @@ async function applyLinks(write: RegisterWrite, links: AccountLink[]): Promise<v
     write,
     newLinks.map(({ userId }) => ({ userId, content: { type: 'account', event: 'verified' } })),
   );
-  for (const link of newLinks) write.touchedMemberIds.add(link.memberId);
+
+  const memberIds = newLinks.map((link) => link.memberId);
+  await write.tx
+    .update(members)
+    .set({ suspended: false })
+    .where(and(matchAny(members.id, memberIds), members.suspended));
+  await updateRecords(
+    write,
+    links.flatMap(({ memberId: id, memberStatus }) => (memberStatus ? { id, memberStatus } : [])),
+  );
+  for (const memberId of memberIds) write.touchedMemberIds.add(memberId);
   publishChanges(write.tx, ['account'], { userIds: newLinks.map((link) => link.userId) });
+}
+
+/** Linking lifts a refusal or a suspension, which an officer must decide for each person. */
+async function assertNoSuspension({ tx }: RegisterWrite, links: AccountLink[]): Promise<void> {
+  const userIds = links.map((link) => link.userId);
+  const memberIds = links.map((link) => link.memberId);
+  const isRefused = and(eq(users.status, 'suspended'), isNull(users.memberId));
+  const refusedCount = await tx.$count(users, and(matchAny(users.id, userIds), isRefused));
+  const suspendedCount = await tx.$count(
+    members,
+    and(matchAny(members.id, memberIds), members.suspended),
+  );
+  if (refusedCount + suspendedCount > 0) throw new ApiError('link_needs_review');
 }
 
 /** Applies all of `links`, or none. */
 export function linkAccounts(context: Context, links: AccountLink[]): Promise<void> {
-  return writeRegister(context, (write) => applyLinks(write, links));
+  return writeRegister(context, async (write) => {
+    await assertNoSuspension(write, links);
+    await applyLinks(write, links);
+  });
 }
 
 /** Links an account to an existing member record, or to a new one. */

@@ -11,4 +11,14 @@ export const cardErrors = {
     fr: 'Cette demande a déjà été traitée',
     ar: 'سبق البتّ في هذا الطلب',
   },
+  unknown_card: {
+    en: 'This request was withdrawn',
+    fr: 'Cette demande a été retirée',
+    ar: 'تم سحب هذا الطلب',
+  },
+  card_not_renewable: {
+    en: 'This card cannot be renewed',
+    fr: 'Cette carte ne peut pas être renouvelée',
+    ar: 'لا يمكن تجديد هذه البطاقة',
+  },
 } satisfies Phrases;

@@ -41,4 +41,34 @@ export const memberErrors = {
     fr: 'Il faut au moins un membre du bureau. Nommez d’abord quelqu’un d’autre.',
     ar: 'لا بد من عضو واحد في المكتب على الأقل. عيّن عضوًا آخر أولًا.',
   },
+  edit_outdated: {
+    en: 'Not saved: another officer has changed this meanwhile.',
+    fr: 'Non enregistré : quelqu’un du bureau l’a modifié entre-temps.',
+    ar: 'لم يتم الحفظ: عدّله عضو آخر في المكتب قبلك.',
+  },
+  link_needs_review: {
+    en: 'A refused account or a suspended record must be linked by itself.',
+    fr: 'Un compte refusé ou une fiche suspendue se relie séparément.',
+    ar: 'الحساب المرفوض أو السجل الموقوف يُربط على حدة.',
+  },
+  member_in_use: {
+    en: 'This record has an account, shifts or swaps. Merge it instead.',
+    fr: 'Cette fiche a un compte, des gardes ou des échanges. Fusionnez-la plutôt.',
+    ar: 'لهذا السجل حساب أو مناوبات أو تبادلات. ادمجه بدل حذفه.',
+  },
+  group_in_use: {
+    en: 'This group still has members, accounts to verify, shifts or documents.',
+    fr: 'Ce groupe a encore des membres, des comptes à vérifier, des gardes ou des documents.',
+    ar: 'ما زال لهذه المجموعة أعضاء أو حسابات للتحقّق أو مناوبات أو وثائق.',
+  },
+  merge_has_account: {
+    en: 'This record has an account. Unlink it before merging.',
+    fr: 'Cette fiche a un compte. Détachez-le avant de fusionner.',
+    ar: 'لهذا السجل حساب. فكّ ربطه قبل الدمج.',
+  },
+  merge_into_self: {
+    en: 'Choose another record',
+    fr: 'Choisissez une autre fiche',
+    ar: 'اختر سجلًا آخر',
+  },
 } satisfies Phrases;

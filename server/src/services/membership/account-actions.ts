@@ -6,13 +6,13 @@ import type { Context } from '../../context';
 import { publishChanges } from '../../db/changes';
 import { getFirstOrThrow } from '../../db/rows';
 import { users, type UserRow } from '../../db/schema/accounts';
-import { registrations } from '../../db/schema/activities';
 import { getAccountSummary } from '../accounts/users';
-import { revokeCardsOf } from '../cards/decide';
+import { releaseSeats } from '../activities/seats';
+import { assertOfficerRemains } from '../members/officers';
+import { writeRegister, type RegisterWrite } from '../members/write';
 import { deleteMemberNotifications, storeNotifications } from '../notifications/store';
 import { expireSwapsOf } from '../swaps/expiry';
-import { assertOfficerRemains } from './officers';
-import { writeRegister, type RegisterWrite } from './write';
+import { detachAccount } from './detach';
 
 /** Every handler is idempotent: it changes nothing if `account` is already in the target state. */
 type ActionHandler = (write: RegisterWrite, account: UserRow) => Promise<void>;
@@ -56,11 +56,13 @@ const refuseAccount: ActionHandler = async (write, account) => {
 
 const unlinkAccount: ActionHandler = async (write, account) => {
   if (!account.memberId) return;
-  await updateAccess(write, account, { memberId: null });
+  // Ending the suspension must not give a suspended officer their rights back.
+  const isOfficer = account.role === 'officer' && account.status === 'active';
+  await updateAccess(write, account, { memberId: null, isOfficer, isSuspended: false });
   await deleteMemberNotifications(write.tx, account.id);
   await expireSwapsOf(write, [account.memberId]);
-  await revokeCardsOf(write.tx, account.id);
-  await write.tx.delete(registrations).where(eq(registrations.userId, account.id));
+  await detachAccount(write, account);
+  await releaseSeats(write, account.id);
 };
 
 const suspendAccount: ActionHandler = async (write, account) => {
@@ -68,6 +70,7 @@ const suspendAccount: ActionHandler = async (write, account) => {
   if (account.role === 'officer') await assertOfficerRemains(write.tx, account.id);
   await updateAccess(write, account, { isSuspended: true });
   if (account.memberId) await expireSwapsOf(write, [account.memberId]);
+  await releaseSeats(write, account.id);
   await notifyAccount(write, account, 'suspended');
 };
 

@@ -1,0 +1,108 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { ApiError } from '@tanawub/shared/api-errors';
+import { byId } from '@tanawub/shared/collections';
+import type { MemberWithAccount } from '@tanawub/shared/register';
+import type { Context } from '../../context';
+import { matchAny } from '../../db/rows';
+import { users } from '../../db/schema/accounts';
+import { members, type MemberRow } from '../../db/schema/members';
+import { releasedShifts, shifts } from '../../db/schema/roster';
+import { swaps } from '../../db/schema/swaps';
+import { getMember } from '../members/read';
+import { updateRecords } from '../members/store';
+import { writeRegister, type RegisterWrite } from '../members/write';
+import { publishShifts } from '../roster/edit';
+
+interface Merge {
+  /** The record that is deleted. */
+  source: MemberRow;
+  target: MemberRow;
+}
+
+const hasAccount = async ({ tx }: RegisterWrite, memberId: string) =>
+  (await tx.$count(users, eq(users.memberId, memberId))) > 0;
+
+async function moveShifts(write: RegisterWrite, { source, target }: Merge): Promise<void> {
+  const { tx } = write;
+  const heldShifts = await tx.select().from(shifts).where(eq(shifts.assigneeId, source.id));
+  await publishShifts(
+    write,
+    heldShifts.map((before) => ({ before, after: { ...before, assigneeId: target.id } })),
+  );
+
+  const releases = await tx
+    .delete(releasedShifts)
+    .where(eq(releasedShifts.memberId, source.id))
+    .returning();
+  if (releases.length === 0) return;
+  await tx
+    .insert(releasedShifts)
+    .values(releases.map((release) => ({ ...release, memberId: target.id })))
+    .onConflictDoNothing();
+  await tx
+    .update(shifts)
+    .set({
+      imported: sql`${shifts.imported} || jsonb_build_object('assigneeId', ${target.id}::text)`,
+    })
+    .where(
+      and(
+        matchAny(
+          shifts.id,
+          releases.map((release) => release.shiftId),
+        ),
+        eq(sql`${shifts.imported} ->> 'assigneeId'`, source.id),
+      ),
+    );
+}
+
+/** None of them is pending, because the source has no account. */
+async function moveSwaps({ tx }: RegisterWrite, { source, target }: Merge): Promise<void> {
+  await tx.update(swaps).set({ fromMemberId: target.id }).where(eq(swaps.fromMemberId, source.id));
+  await tx.update(swaps).set({ toMemberId: target.id }).where(eq(swaps.toMemberId, source.id));
+}
+
+/** Deletes the source. The target keeps its own values, and takes what it lacks. */
+async function replaceRecord(write: RegisterWrite, { source, target }: Merge): Promise<void> {
+  const { tx } = write;
+  const inheritsSuspension = source.suspended && !(await hasAccount(write, target.id));
+  await tx.delete(members).where(eq(members.id, source.id));
+  await tx
+    .update(members)
+    .set({
+      suspended: target.suspended || inheritsSuspension,
+      mergedIds: [...target.mergedIds, ...source.mergedIds, source.id],
+    })
+    .where(eq(members.id, target.id));
+  await updateRecords(write, [
+    { id: target.id, memberNumber: target.memberNumber ?? source.memberNumber },
+  ]);
+  write.touchedMemberIds.add(target.id);
+  write.previousGroupIds.add(source.groupId);
+}
+
+/** Moves everything that refers to the record `sourceId` to `targetId`, and deletes the former. */
+export function mergeMember(
+  context: Context,
+  sourceId: string,
+  targetId: string,
+): Promise<MemberWithAccount> {
+  return writeRegister(context, async (write) => {
+    if (sourceId === targetId) throw new ApiError('merge_into_self');
+    const records = byId(
+      await write.tx
+        .select()
+        .from(members)
+        .where(matchAny(members.id, [sourceId, targetId])),
+    );
+    const [source, target] = [records.get(sourceId), records.get(targetId)];
+    if (target?.mergedIds.includes(sourceId)) return getMember(write.tx, targetId);
+    if (!source || !target) throw new ApiError('unknown_member');
+    if (await hasAccount(write, sourceId)) throw new ApiError('merge_has_account');
+
+    const merge = { source, target };
+    await moveShifts(write, merge);
+    await moveSwaps(write, merge);
+    await replaceRecord(write, merge);
+    return getMember(write.tx, targetId);
+  });
+}
