@@ -40,7 +40,7 @@ export const useConfirmEmail = () =>
   useAccountChange(confirmEmail, useTranslation().t('account.confirmed'));
 
 export const useCorrectEmail = () =>
-  useAccountChange(correctEmail, useTranslation().t('account.codeSent'));
+  useAccountChange(correctEmail, useTranslation().t('account.checkInbox'));
 
 export const useSaveProfile = () =>
   useAccountChange(saveProfile, useTranslation().t('account.profileSent'));
@@ -49,13 +49,22 @@ export const useSaveProfile = () =>
 const withoutRetry = { mutationOptions: { retry: false } } as const;
 
 export const useResendCode = () =>
-  useApiMutation(resendCode, { ...withoutRetry, success: useTranslation().t('account.codeSent') });
-
-export const useRequestResetCode = () =>
-  useApiMutation(requestResetCode, {
+  useApiMutation(resendCode, {
     ...withoutRetry,
     success: useTranslation().t('account.checkInbox'),
   });
+
+export function useRequestResetCode() {
+  const { t } = useTranslation();
+  const { locale } = useLook();
+  return useApiMutation(
+    (api, { email }: { email: string }) => requestResetCode(api, { email, locale }),
+    {
+      ...withoutRetry,
+      success: t('account.checkInbox'),
+    },
+  );
+}
 
 /** `beforeSignOut` runs after the server has deleted the account, while its local data exists. */
 export function useDeleteAccount(beforeSignOut: () => Promise<void>) {

@@ -6,7 +6,9 @@ import { leftToRight } from '@tanawub/shared/spelling';
 import { useConfirmEmail, useCorrectEmail, useResendCode } from '@/hooks/account';
 import { useCheckedForm } from '@/hooks/form';
 import { Button, LinkButton } from '../ui/button';
+import { Card } from '../ui/card';
 import { FormField } from '../ui/form-field';
+import { Text } from '../ui/text';
 import { AccessPage } from './access-page';
 import { keyboards } from './keyboards';
 
@@ -30,7 +32,13 @@ function CorrectAddress({ email, onDone }: { email: string; onDone: () => void }
   );
 }
 
-export function ConfirmStep({ email }: { email: string }) {
+interface Props {
+  email: string;
+  /** Abandons this sign-up, for someone whose address already has an account. */
+  onUseExistingAccount: (mode: 'signIn' | 'reset') => void;
+}
+
+export function ConfirmStep({ email, onUseExistingAccount }: Props) {
   const { t } = useTranslation();
   const [correcting, setCorrecting] = useState(false);
   const { control, handleSubmit } = useCheckedForm(codeInput, { code: '' });
@@ -56,6 +64,19 @@ export function ConfirmStep({ email }: { email: string }) {
         <LinkButton label={t('account.resend')} onPress={resend.mutate} />
         <LinkButton label={t('account.correctEmail')} onPress={() => setCorrecting(true)} />
       </View>
+      <Card className="px-4 pt-3">
+        <Text weight="medium">{t('account.signInQuestion')}</Text>
+        <Text variant="small" tone="muted">
+          {t('account.noCodeIfTaken')}
+        </Text>
+        <View className="flex-row flex-wrap justify-between gap-x-4">
+          <LinkButton label={t('account.signIn')} onPress={() => onUseExistingAccount('signIn')} />
+          <LinkButton
+            label={t('account.forgotPassword')}
+            onPress={() => onUseExistingAccount('reset')}
+          />
+        </View>
+      </Card>
     </AccessPage>
   );
 }

@@ -18,17 +18,22 @@ import { AppleButton } from './apple-button';
 import { keyboards } from './keyboards';
 import { PasswordResetStep } from './password-reset-step';
 
+export interface CredentialsStepProps {
+  initialMode: 'signIn' | 'signUp' | 'reset';
+  initialEmail: string;
+}
+
 /** Signs in or signs up. Switching between the two keeps what was typed. */
-export function CredentialsStep({ startCreating }: { startCreating: boolean }) {
+export function CredentialsStep({ initialMode, initialEmail }: CredentialsStepProps) {
   const { t } = useTranslation();
   const { locale } = useLook();
-  const [creating, setCreating] = useState(startCreating);
-  const [resetEmail, setResetEmail] = useState<string>();
+  const [creating, setCreating] = useState(initialMode === 'signUp');
+  const [resetEmail, setResetEmail] = useState(initialMode === 'reset' ? initialEmail : undefined);
   const { appleSignIn } = useRuntime().ports;
   const openPrivacyPage = useOpenPrivacyPage();
   const { control, handleSubmit, setFocus, clearErrors, getValues } = useCheckedForm(
     creating ? signUpInput : signInInput,
-    { email: '', password: '' },
+    { email: initialEmail, password: '' },
   );
   const enter = useEnter(creating ? signUp : signIn);
   const submit = handleSubmit((typed) => enter.mutate({ ...typed, locale }));

@@ -5,6 +5,7 @@ import {
   type PasswordResetInput,
   type PreferencesInput,
   type ProfileInput,
+  type ResetRequestInput,
   type SignInInput,
   type SignUpInput,
 } from '@tanawub/shared/accounts';
@@ -17,7 +18,7 @@ export const signUp = (api: Api, input: SignUpInput) => api.post(session, '/auth
 export const signInWithApple = (api: Api, input: AppleSignInInput) =>
   api.post(session, '/auth/apple', input);
 
-export const requestResetCode = (api: Api, input: { email: string }) =>
+export const requestResetCode = (api: Api, input: ResetRequestInput) =>
   api.post(nothing, '/auth/forgot', input);
 
 export const resetPassword = (api: Api, input: PasswordResetInput) =>

@@ -26,15 +26,19 @@ export const account = {
     ar: 'أكّد بريدك الإلكتروني',
   },
   confirmText: {
-    en: 'We sent a code to {{email}}. It works for 15 minutes.',
-    fr: 'Un code a été envoyé à {{email}}. Il est valable 15 minutes.',
-    ar: 'أرسلنا رمزًا إلى {{email}}، وهو صالح لمدة 15 دقيقة.',
+    en: 'Look for our e-mail at {{email}}. A code works for 15 minutes.',
+    fr: 'Consultez notre e-mail envoyé à {{email}}. Un code est valable 15 minutes.',
+    ar: 'تفقّد رسالتنا في {{email}}. الرمز صالح لمدة 15 دقيقة.',
+  },
+  noCodeIfTaken: {
+    en: 'Then the e-mail has no code. Use that account instead.',
+    fr: 'L’e-mail ne contient alors pas de code. Utilisez ce compte.',
+    ar: 'في هذه الحالة لا تحمل الرسالة رمزًا. استعمل حسابك ذاك.',
   },
   confirm: { en: 'Confirm', fr: 'Confirmer', ar: 'تأكيد' },
   confirmed: { en: 'Address confirmed', fr: 'Adresse confirmée', ar: 'تم تأكيد البريد' },
   resend: { en: 'Send a new code', fr: 'Renvoyer un code', ar: 'إرسال رمز جديد' },
   sendCode: { en: 'Send the code', fr: 'Envoyer le code', ar: 'إرسال الرمز' },
-  codeSent: { en: 'Code sent', fr: 'Code envoyé', ar: 'تم إرسال الرمز' },
   correctEmail: { en: 'Correct my address', fr: 'Corriger mon adresse', ar: 'تصحيح البريد' },
   correctEmailText: {
     en: 'A new code will go to this address.',
