@@ -6,7 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { CODE_LIFE, windowAt } from '@tanawub/shared/card-code';
 import type { CardFilter } from '@tanawub/shared/cards';
-import { decideCard, getCards, getOwnCard, requestCard, verifyCard } from '@/lib/api/cards';
+import {
+  approveRenewals,
+  decideCard,
+  getCards,
+  getOwnCard,
+  getRenewalIds,
+  renewCard,
+  requestCard,
+  verifyCard,
+  withdrawCardRequest,
+} from '@/lib/api/cards';
 import { getInlineImage } from '@/lib/api/media';
 import type { Attachment } from '@/lib/api/upload';
 import { signCode, type Sha256 } from '@/lib/cards/code';
@@ -17,7 +27,7 @@ import { getCacheScope } from '@/lib/stores/session';
 import { useUploads } from './media';
 import { usePagedQuery } from './paging';
 import { useMember, useRuntime } from './runtime';
-import { useApiMutation, useNewId } from './server';
+import { useApiMutation, useLiveQuery, useNewId } from './server';
 import { useNow } from './time';
 
 /** The member's latest card, with all that showing it offline takes. */
@@ -105,6 +115,30 @@ export function useRequestCard() {
     { invalidates: ['cards'], success: t('cards.requestSent'), quiet: true },
   );
   return { request, progress };
+}
+
+export function useRenewCard() {
+  const { t } = useTranslation();
+  return useApiMutation(renewCard, { invalidates: ['cards'], success: t('cards.requestSent') });
+}
+
+export function useWithdrawCardRequest() {
+  const { t } = useTranslation();
+  return useApiMutation(withdrawCardRequest, {
+    invalidates: ['cards'],
+    success: t('cards.withdrawn'),
+  });
+}
+
+/** The ids of the waiting renewals that can be approved together. */
+export const useRenewalIds = () => useLiveQuery(['cards', 'renewals'], getRenewalIds);
+
+export function useApproveRenewals() {
+  const { t } = useTranslation();
+  return useApiMutation(approveRenewals, {
+    invalidates: ['cards', 'members'],
+    success: (cardIds) => t('cards.renewedCount', { count: cardIds.length }),
+  });
 }
 
 export const useCards = (filter: Omit<CardFilter, 'offset'>) =>

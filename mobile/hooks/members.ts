@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { byId } from '@tanawub/shared/collections';
-import type { Member } from '@tanawub/shared/members';
+import { byId, groupBy } from '@tanawub/shared/collections';
+import { getGroupKey, type Member } from '@tanawub/shared/members';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { MINUTE } from '@tanawub/shared/time';
 import { getGroups } from '@/lib/api/members';
@@ -22,6 +22,17 @@ export function useGroups() {
 
 export const useGroup = (id: string | null | undefined) =>
   useGroups().data?.find((group) => group.id === id);
+
+/** The ids of the groups that have the same name as another, which release 1.0 allowed. */
+export function useDuplicateGroupIds(): Set<string> {
+  const { data: groups } = useGroups();
+  return useMemo(() => {
+    const duplicates = [...groupBy(groups ?? [], getGroupKey).values()].filter(
+      ({ length }) => length > 1,
+    );
+    return new Set(duplicates.flat().map(({ id }) => id));
+  }, [groups]);
+}
 
 /** Returns a formatter that gives the title of a single group, or the count of several. */
 export function useGroupsSummary() {

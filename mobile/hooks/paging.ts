@@ -35,13 +35,18 @@ export function usePagedQuery<Item extends { id: string }>(
   };
 }
 
-/** What is typed in a search field, and the same once typing has paused. */
-export function useSearchText() {
-  const [typed, setTyped] = useState('');
-  const [q, setQ] = useState('');
+/** Returns `value` once it has stayed the same for 200 ms. */
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const pause = setTimeout(() => setQ(typed), 200);
-    return () => clearTimeout(pause);
-  }, [typed]);
-  return { q, field: { value: typed, onChange: setTyped } };
+    const timer = setTimeout(() => setDebouncedValue(value), 200);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return debouncedValue;
+}
+
+/** The props of a search field, and its debounced text `q`. */
+export function useSearchText() {
+  const [input, setInput] = useState('');
+  return { q: useDebouncedValue(input), field: { value: input, onChange: setInput } };
 }

@@ -1,8 +1,11 @@
 // Officers' queries and mutations on other people's accounts.
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { PAGE_SIZE } from '@tanawub/shared/paging';
 import type { ApplicantFilter } from '@tanawub/shared/register';
 import {
   applyAccountAction,
+  getAllApplicants,
   getApplicants,
   getOfficers,
   getReviewCounts,
@@ -10,8 +13,9 @@ import {
   linkAccount,
   linkAccounts,
 } from '@/lib/api/users';
+import { getCacheScope } from '@/lib/stores/session';
 import { usePagedQuery } from './paging';
-import { useRuntime } from './runtime';
+import { useRuntime, useUser } from './runtime';
 import { useApiMutation, useLiveQuery } from './server';
 
 /** Returns undefined until the counts are loaded. */
@@ -22,8 +26,19 @@ export function useReviewCounts() {
 
 export const useApplicants = (status: ApplicantFilter['status']) =>
   usePagedQuery(['members', 'applicants', status], (api, offset) =>
-    getApplicants(api, { status, offset }),
+    getApplicants(api, { status, offset, limit: PAGE_SIZE }),
   );
+
+/** Every pending applicant. It is idle until its first `refetch`, and stays current afterwards. */
+export function useAllApplicants() {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: ['members', 'all-applicants', getCacheScope(useUser())],
+    queryFn: () => getAllApplicants(api),
+    enabled: ({ state }) => state.data !== undefined,
+    gcTime: 0,
+  });
+}
 
 export const useSuggestedMembers = (userId: string) =>
   useLiveQuery(['members', 'suggestions', userId], (api) => getSuggestedMembers(api, userId));

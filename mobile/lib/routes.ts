@@ -1,11 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Activity } from '@tanawub/shared/activities';
-import type { HeldCard } from '@tanawub/shared/cards';
+import type { CardFilter, ReviewedCard } from '@tanawub/shared/cards';
 import type { GroupDocument } from '@tanawub/shared/documents';
-import type { Group, Member } from '@tanawub/shared/members';
+import type { Group } from '@tanawub/shared/members';
 import type { NewsItem, NewsKind } from '@tanawub/shared/news';
-import type { AccountSummary, MemberWithAccount } from '@tanawub/shared/register';
+import type { AccountSummary, GroupInput, MemberWithAccount } from '@tanawub/shared/register';
 import type { Shift } from '@tanawub/shared/roster';
 
 export type SwapBox = 'incoming' | 'outgoing';
@@ -36,20 +36,23 @@ export type Routes = {
   Officer: undefined;
   Applicants: undefined;
   Applicant: { account: AccountSummary };
-  Members: undefined;
+  Members: { groupId: string } | undefined;
   /** `initialMember` is shown until the record has been fetched. */
   Member: { memberId: string; initialMember?: MemberWithAccount };
   /** `groupId` preselects the group of a new record. */
-  MemberForm: { member?: Member; groupId?: string };
+  MemberForm: { member?: MemberWithAccount; groupId?: string };
+  MemberAccount: { memberId: string };
+  MergeMember: { member: MemberWithAccount };
   MoveMembers: undefined;
   Groups: undefined;
-  GroupForm: { group?: Group };
+  /** `initialValues` fills the form of a new group. */
+  GroupForm: { group?: Group; initialValues?: GroupInput };
   Officers: undefined;
   GroupShifts: undefined;
   ShiftForm: { groupId: string; shift?: Shift };
   Import: undefined;
-  Cards: undefined;
-  CardReview: { card: HeldCard };
+  Cards: Pick<CardFilter, 'status'> | undefined;
+  CardReview: { card: ReviewedCard };
   Scanner: undefined;
   PublishedNews: { kind: NewsKind };
   PublishedActivities: undefined;

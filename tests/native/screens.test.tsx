@@ -10,6 +10,7 @@ import { signIn } from '@/lib/api/accounts';
 import { getActivities } from '@/lib/api/activities';
 import { getCards } from '@/lib/api/cards';
 import { getDocuments } from '@/lib/api/documents';
+import { getMember } from '@/lib/api/members';
 import { getNews } from '@/lib/api/news';
 import { getOwnShifts } from '@/lib/api/roster';
 import { getApplicants } from '@/lib/api/users';
@@ -49,6 +50,8 @@ const paramLoaders = {
   Applicant: async (api) => ({ account: (await getApplicants(api, {}))[0] }),
   CardReview: async (api) => ({ card: (await getCards(api, {}))[0] }),
   Member: (_api, user) => ({ memberId: user.memberId }),
+  MemberAccount: (_api, user) => ({ memberId: user.memberId }),
+  MergeMember: async (api, user) => ({ member: await getMember(api, user.memberId) }),
   ShiftForm: (_api, user) => ({ groupId: user.groupId }),
   NewsForm: () => ({ kind: 'gallery' }),
   PublishedNews: () => ({ kind: 'event' }),

@@ -1,57 +1,16 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ActiveMember } from '@tanawub/shared/accounts';
-import { statusOn, type MemberCard } from '@tanawub/shared/cards';
+import { statusOn } from '@tanawub/shared/cards';
 import { MembersOnly } from '@/components/account/members-only';
 import { TabPage } from '@/components/account/tab-page';
+import { InactiveCard } from '@/components/cards/inactive-card';
 import { ActiveCard } from '@/components/cards/member-card';
 import { RequestForm } from '@/components/cards/request-form';
-import { Card } from '@/components/ui/card';
 import { Scroll } from '@/components/ui/page';
-import { EmptyState, Loaded } from '@/components/ui/states';
+import { Loaded } from '@/components/ui/states';
 import { useOwnCard } from '@/hooks/cards';
 import { useRefreshOnFocus } from '@/hooks/server';
-import { useDateFormatter, useToday } from '@/hooks/time';
-
-const icons = {
-  requested: 'hourglass-outline',
-  rejected: 'close-circle-outline',
-  expired: 'time-outline',
-  revoked: 'ban-outline',
-} as const;
-
-interface InactiveProps {
-  member: ActiveMember;
-  card: MemberCard;
-  status: keyof typeof icons;
-}
-
-function InactiveCard({ member, card, status }: InactiveProps) {
-  const { t } = useTranslation();
-  const words = useDateFormatter();
-  const [again, setAgain] = useState(false);
-  if (again) return <RequestForm member={member} memberNumber={card.memberNumber} />;
-
-  const day = words.day(card.validUntil ?? words.wall(card.requestedAt).day, 'longDate');
-  const text = card.rejectReason
-    ? t('cards.because', { reason: card.rejectReason })
-    : t(`cards.${status}Text`, { day });
-  const waiting = status === 'requested';
-  const action = waiting
-    ? undefined
-    : { label: t('cards.requestAgain'), onPress: () => setAgain(true) };
-  return (
-    <Card stripe={waiting && 'waiting'}>
-      <EmptyState
-        icon={icons[status]}
-        tint={waiting ? 'gold' : 'red'}
-        title={t(`cards.${status}`)}
-        text={text}
-        action={action}
-      />
-    </Card>
-  );
-}
+import { useToday } from '@/hooks/time';
 
 function OwnCard({ member }: { member: ActiveMember }) {
   const { t } = useTranslation();

@@ -1,13 +1,20 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { memberInput } from '@tanawub/shared/members';
+import { memberInput, type MemberStatus } from '@tanawub/shared/members';
+import { hasStatusConflict, type MemberWithAccount } from '@tanawub/shared/register';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { AccountActions } from '@/components/members/account-actions';
 import { RecordFields } from '@/components/members/fields';
+import { NamesakeNotice } from '@/components/members/namesake-notice';
 import { PersonCard } from '@/components/members/person-card';
-import { RecordChoice, type RecordSelection } from '@/components/members/record-choice';
+import { RecordChoice } from '@/components/members/record-choice';
+import { StatusChoice } from '@/components/members/status-choice';
+import { IconTile } from '@/components/ui/avatar';
 import { FormPage } from '@/components/ui/form-page';
+import { Notice } from '@/components/ui/notice';
 import { Scroll } from '@/components/ui/page';
+import { ChoiceRow, Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { Loaded } from '@/components/ui/states';
 import { useCheckedForm } from '@/hooks/form';
@@ -25,34 +32,50 @@ export function ApplicantScreen({ route }: ScreenProps<'Applicant'>) {
   const group = useGroup(groupId);
   const suggestionsQuery = useSuggestedMembers(userId);
   const linkMutation = useLinkAccount();
-  const [selection, setSelection] = useState<RecordSelection>();
+  const [selection, setSelection] = useState<MemberWithAccount | 'new'>();
+  const [chosenStatus, setChosenStatus] = useState<MemberStatus>();
   const [hasAppliedAction, setHasAppliedAction] = useState(false);
+  const newRecordId = useNewId();
   const { control, handleSubmit, formState } = useCheckedForm(memberInput, {
-    id: useNewId(),
+    id: newRecordId,
     fullName,
     memberStatus,
     groupId: groupId ?? '',
     memberNumber: '',
   });
+  const newRecordName = useWatch({ control, name: 'fullName' });
+  const record = selection === 'new' ? undefined : selection;
+  const isStatusInDoubt = record !== undefined && hasStatusConflict(account, record);
 
   const linkNewRecord = handleSubmit((member) => linkMutation.mutate({ userId, to: { member } }));
 
   function submitSelection() {
-    if (selection === 'new') void linkNewRecord();
-    else if (selection) linkMutation.mutate({ userId, to: { memberId: selection.id } });
+    if (!record) return linkNewRecord();
+    const to = { memberId: record.id, memberStatus: isStatusInDoubt ? chosenStatus : undefined };
+    linkMutation.mutate({ userId, to });
+  }
+
+  function getBlockingReason() {
+    if (!selection) return t('members.chooseRecord');
+    return isStatusInDoubt && !chosenStatus && t('users.chooseStatus');
   }
 
   // An officer created by the server command has no profile.
-  const profileLines = hospital
-    ? [joinWithDots(t(`members.${memberStatus}`), hospital), joinWithDots(service, group?.name)]
-    : [];
+  const hasProfile = hospital !== '';
+  const warnings = (
+    <>
+      {selection === 'new' && <NamesakeNotice fullName={newRecordName} memberId={newRecordId} />}
+      {record?.suspended && <Notice tint="red" text={t('users.linkLiftsSuspension')} />}
+    </>
+  );
 
   return (
     <FormPage
       title={t(account.role === 'officer' ? 'officer.role' : 'members.verify')}
       dirty={formState.isDirty}
       done={linkMutation.isSuccess || hasAppliedAction}
-      blocked={!selection && t('members.chooseRecord')}
+      blocked={getBlockingReason()}
+      warnings={warnings}
       submit={{
         label: t('members.link'),
         icon: 'link-outline',
@@ -61,19 +84,45 @@ export function ApplicantScreen({ route }: ScreenProps<'Applicant'>) {
       }}
     >
       <Scroll>
-        <PersonCard name={fullName} lines={[...profileLines, leftToRight(email)]} />
+        <PersonCard name={fullName} lines={[leftToRight(email)]}>
+          {hasProfile && (
+            <Row
+              title={joinWithDots(service, group?.name)}
+              detail={joinWithDots(t(`members.${memberStatus}`), hospital)}
+              leading={<IconTile icon="people-outline" />}
+            />
+          )}
+        </PersonCard>
         <Section title={t('members.record')}>
           <Loaded query={suggestionsQuery} className="">
             {(suggestions) => (
               <RecordChoice
+                withoutAccount
                 suggestions={suggestions}
                 groupId={groupId}
-                selection={selection}
+                selection={record}
                 onSelect={setSelection}
-              />
+              >
+                <ChoiceRow
+                  title={t('members.newRecord')}
+                  leading={<IconTile icon="person-add-outline" />}
+                  chosen={selection === 'new'}
+                  onPress={() => setSelection('new')}
+                />
+              </RecordChoice>
             )}
           </Loaded>
         </Section>
+        {isStatusInDoubt && (
+          <Section title={t('users.statusDiffers')}>
+            <StatusChoice
+              title={t('users.whichStatus')}
+              declaredStatus={memberStatus}
+              value={chosenStatus}
+              onChange={setChosenStatus}
+            />
+          </Section>
+        )}
         {selection === 'new' && (
           <Section title={t('members.newRecord')}>
             <RecordFields control={control} />

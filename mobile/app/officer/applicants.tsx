@@ -4,49 +4,83 @@ import { View } from 'react-native';
 import { toggled } from '@tanawub/shared/collections';
 import {
   applicantStatuses,
-  type AccountLink,
+  hasStatusConflict,
   type ApplicantFilter,
 } from '@tanawub/shared/register';
 import { ApplicantCard } from '@/components/members/applicant-card';
-import { Button, LinkButton } from '@/components/ui/button';
+import { StatusSheet, type StatusesByUserId } from '@/components/members/status-sheet';
+import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
 import { Hint } from '@/components/ui/notice';
 import { StackPage } from '@/components/ui/page';
 import { Segmented } from '@/components/ui/segmented';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { useOffline } from '@/hooks/runtime';
-import { useApplicants, useLinkAccounts } from '@/hooks/users';
-import type { ScreenProps } from '@/lib/routes';
+import { useAllApplicants, useApplicants, useLinkAccounts, useReviewCounts } from '@/hooks/users';
+import { showToast } from '@/lib/feedback';
+import { formatError } from '@/lib/i18n';
 
-export function ApplicantsScreen({ navigation }: ScreenProps<'Applicants'>) {
+export function ApplicantsScreen() {
   const { t } = useTranslation();
   const isOffline = useOffline();
   const [status, setStatus] = useState<ApplicantFilter['status']>('pending');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const query = useApplicants(status);
+  const [statuses, setStatuses] = useState<StatusesByUserId>({});
+  const [isResolvingStatuses, setIsResolvingStatuses] = useState(false);
+  const pendingCount = useReviewCounts()?.applicantCount ?? 0;
   const linkMutation = useLinkAccounts();
+  const pagedQuery = useApplicants(status);
+  const completeQuery = useAllApplicants();
+  const isComplete = status === 'pending' && completeQuery.data !== undefined;
+  const query = isComplete ? completeQuery : pagedQuery;
 
-  const availableLinks = (query.data ?? []).flatMap(({ id, exactMatch }): AccountLink[] =>
-    exactMatch ? [{ userId: id, memberId: exactMatch.id }] : [],
+  const selectedIdSet = new Set(selectedIds);
+  const selection = (query.data ?? []).flatMap(({ exactMatch, ...applicant }) =>
+    exactMatch && selectedIdSet.has(applicant.id) ? { ...applicant, exactMatch } : [],
   );
-  const selectedLinks = availableLinks.filter((link) => selectedIds.includes(link.userId));
+  const conflicts = selection.filter((applicant) =>
+    hasStatusConflict(applicant, applicant.exactMatch),
+  );
+  const submitLabel = t('users.verifyCount', { count: selection.length });
+
+  async function selectAllMatches() {
+    const { data = [], error } = await completeQuery.refetch();
+    const matches = data.filter((applicant) => applicant.exactMatch);
+    if (error) showToast('error', formatError(error));
+    else if (matches.length === 0) showToast('error', t('users.noExactMatch'));
+    else setSelectedIds(matches.map(({ id }) => id));
+  }
+
+  function linkSelection() {
+    const links = selection.map(({ id, exactMatch }) => ({
+      userId: id,
+      memberId: exactMatch.id,
+      memberStatus: statuses[id],
+    }));
+    setIsResolvingStatuses(false);
+    linkMutation.mutate(links, { onSuccess: () => setSelectedIds([]) });
+  }
 
   const header = (
-    <View className="flex-row items-center justify-between gap-3">
+    <View className="flex-row items-center justify-between gap-1">
       <Hint text={t('users.checkIdentity')} />
-      <LinkButton
+      <Button
+        compact
+        kind="plain"
         label={t('common.selectAll')}
-        onPress={() => setSelectedIds(availableLinks.map((link) => link.userId))}
+        busy={completeQuery.isFetching}
+        onPress={selectAllMatches}
+        className="-me-3"
       />
     </View>
   );
-  const footer = selectedLinks.length > 0 && (
+  const footer = selection.length > 0 && (
     <Button
       icon="link-outline"
-      label={t('users.verifyCount', { count: selectedLinks.length })}
+      label={submitLabel}
       disabled={isOffline}
       busy={linkMutation.isPending}
-      onPress={() => linkMutation.mutate(selectedLinks, { onSuccess: () => setSelectedIds([]) })}
+      onPress={() => (conflicts.length > 0 ? setIsResolvingStatuses(true) : linkSelection())}
     />
   );
   const emptyState = (
@@ -60,7 +94,11 @@ export function ApplicantsScreen({ navigation }: ScreenProps<'Applicants'>) {
   return (
     <StackPage title={t('members.applicants')} footer={footer}>
       <Segmented
-        options={applicantStatuses.map((value) => ({ value, label: t(`users.${value}Tab`) }))}
+        options={applicantStatuses.map((value) => ({
+          value,
+          label: t(`users.${value}Tab`),
+          count: value === 'pending' ? pendingCount : undefined,
+        }))}
         value={status}
         onChange={setStatus}
         className="mx-4 mb-2 mt-1"
@@ -69,25 +107,30 @@ export function ApplicantsScreen({ navigation }: ScreenProps<'Applicants'>) {
         {(applicants) => (
           <List
             items={applicants}
-            header={availableLinks.length > 1 ? header : undefined}
+            header={status === 'pending' && applicants.length > 1 ? header : undefined}
             empty={emptyState}
             onRefresh={query.refetch}
-            onEndReached={query.more}
+            onEndReached={isComplete ? undefined : pagedQuery.more}
             draw={(applicant) => (
               <ApplicantCard
                 applicant={applicant}
-                isSelected={selectedIds.includes(applicant.id)}
+                isSelected={applicant.exactMatch !== null && selectedIdSet.has(applicant.id)}
                 onToggle={() => setSelectedIds(toggled(selectedIds, applicant.id))}
-                onOpen={() =>
-                  navigation.navigate('Applicant', {
-                    account: applicant,
-                  })
-                }
               />
             )}
           />
         )}
       </Loaded>
+      {isResolvingStatuses && (
+        <StatusSheet
+          applicants={conflicts}
+          submitLabel={submitLabel}
+          statuses={statuses}
+          onChange={setStatuses}
+          onSubmit={linkSelection}
+          onClose={() => setIsResolvingStatuses(false)}
+        />
+      )}
     </StackPage>
   );
 }

@@ -3,74 +3,87 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { academicYearEnd, REASON_MAX, reasonInput } from '@tanawub/shared/cards';
 import { leftToRight } from '@tanawub/shared/spelling';
+import { CardStatusChip } from '@/components/cards/card-row';
+import { HolderPhoto } from '@/components/cards/holder-photo';
+import { NumberNotice } from '@/components/cards/number-notice';
 import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
 import { FormField } from '@/components/ui/form-field';
 import { Hint, Notice } from '@/components/ui/notice';
 import { Scroll, StackPage } from '@/components/ui/page';
-import { MediaPicture } from '@/components/ui/picture';
-import { Row } from '@/components/ui/row';
+import { LinkRow, Row } from '@/components/ui/row';
+import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useDecideCard } from '@/hooks/cards';
 import { useCheckedForm } from '@/hooks/form';
+import { useMemberOverview } from '@/hooks/register';
 import { useOffline } from '@/hooks/runtime';
 import { useDateFormatter, useToday } from '@/hooks/time';
 import type { CardDecision } from '@/lib/api/cards';
 import { joinWithDots, groupTitle } from '@/lib/names';
 import type { ScreenProps } from '@/lib/routes';
 
-export function CardReviewScreen({ navigation, route }: ScreenProps<'CardReview'>) {
-  const { t } = useTranslation();
-  const { card } = route.params;
-  const { holder } = card;
-  const words = useDateFormatter();
-  const today = useToday();
-  const offline = useOffline();
-  const decision = useDecideCard();
-  const [explaining, setExplaining] = useState(false);
-  const { control, handleSubmit } = useCheckedForm(reasonInput, { reason: '' });
-  const apiError = card.status === 'requested' ? 'reject' : 'revoke';
-
-  function decide(step: CardDecision['step'], reason?: string) {
-    setExplaining(false);
-    decision.mutate({ id: card.id, step, reason }, { onSuccess: navigation.goBack });
-  }
-
-  const stateOf = (step: CardDecision['step']) => ({
-    label: t(`cards.${step}`),
-    disabled: offline || decision.isPending,
-    busy: decision.isPending && decision.variables.step === step,
-  });
-  const number = (title: string, value: string | null) => (
+function NumberRow({ title, value }: { title: string; value: string | null }) {
+  return (
     <Row
       title={title}
       trailing={
         <Text weight="bold" direction="ltr" className="shrink">
-          {leftToRight(value ?? '—')}
+          {leftToRight(value || '—')}
         </Text>
       }
     />
   );
+}
 
-  const footer = (
+export function CardReviewScreen({ navigation, route }: ScreenProps<'CardReview'>) {
+  const { t } = useTranslation();
+  const { id, memberId } = route.params.card;
+  // Another officer can decide first, and the record can be corrected from this screen.
+  const { data: overview, isFetchedAfterMount } = useMemberOverview(memberId);
+  const card = isFetchedAfterMount && overview?.card?.id === id ? overview.card : route.params.card;
+  const { holder, status } = card;
+  const dateFormatter = useDateFormatter();
+  const today = useToday();
+  const isOffline = useOffline();
+  const decideMutation = useDecideCard();
+  const [reasonStep, setReasonStep] = useState<'reject' | 'revoke'>();
+  const { control, handleSubmit } = useCheckedForm(reasonInput, { reason: '' });
+  const isRequest = status === 'requested';
+  const isNumberTaken = !holder.memberNumber && card.numberOwnerName !== null;
+  const negativeStep = isRequest ? 'reject' : 'revoke';
+
+  function submitDecision(step: CardDecision['step'], reason?: string) {
+    setReasonStep(undefined);
+    decideMutation.mutate({ id, step, reason }, { onSuccess: navigation.goBack });
+  }
+
+  const getButtonProps = (step: CardDecision['step']) => ({
+    label: t(`cards.${step}`),
+    disabled: isOffline || decideMutation.isPending || (step === 'approve' && isNumberTaken),
+    busy: decideMutation.isPending && decideMutation.variables.step === step,
+    className: 'flex-1',
+  });
+
+  const footer = (isRequest || status === 'active') && (
     <>
       <Hint
         icon="calendar-outline"
         text={t('cards.validUntil', {
-          day: words.day(card.validUntil ?? academicYearEnd(today), 'longDate'),
+          day: dateFormatter.day(card.validUntil ?? academicYearEnd(today), 'longDate'),
         })}
         className="justify-center"
       />
       <View className="flex-row gap-2">
         <Button
-          {...stateOf(apiError)}
+          {...getButtonProps(negativeStep)}
           kind="danger"
-          onPress={() => setExplaining(true)}
-          className="flex-1"
+          onPress={() => setReasonStep(negativeStep)}
         />
-        {card.status === 'requested' && (
-          <Button {...stateOf('approve')} onPress={() => decide('approve')} className="flex-1" />
+        {isRequest && (
+          <Button {...getButtonProps('approve')} onPress={() => submitDecision('approve')} />
         )}
       </View>
     </>
@@ -79,33 +92,42 @@ export function CardReviewScreen({ navigation, route }: ScreenProps<'CardReview'
   return (
     <StackPage title={t('cards.review')} footer={footer}>
       <Scroll>
-        <MediaPicture
-          restricted
-          mediaKey={card.photoKey}
-          size="full"
-          alt={t('cards.photo')}
-          className="my-3 h-[250px] w-[200px] self-center rounded-card bg-fill"
-        />
+        <HolderPhoto photoKey={card.photoKey} className="mb-3 mt-1 min-h-[225px] w-[180px]" />
         <Text variant="title" align="center">
           {holder.fullName}
         </Text>
         <Text tone="muted" align="center">
           {joinWithDots(t(`members.${holder.memberStatus}`), groupTitle(card.group))}
         </Text>
-        <RowCard className="mb-2 mt-5">
-          {number(t('cards.claimedNumber'), card.memberNumber)}
-          {number(t('cards.registerNumber'), holder.memberNumber)}
-        </RowCard>
-        {card.memberNumber === holder.memberNumber ? (
-          <Notice tint="green" icon="checkmark-circle" text={t('cards.numbersMatch')} />
-        ) : (
+        <View className="flex-row flex-wrap justify-center gap-2 pt-2">
+          <CardStatusChip status={status} />
+          {isRequest && card.renewedCardId && <Chip tint="neutral" label={t('cards.renewal')} />}
+        </View>
+        {card.rejectReason && (
           <Notice
-            text={t(holder.memberNumber ? 'cards.numbersDiffer' : 'cards.noRegisterNumber')}
+            tint="red"
+            text={t('cards.because', { reason: card.rejectReason })}
+            className="mt-3"
           />
         )}
+        <Section title={t('members.number')}>
+          <NumberNotice card={card} />
+          <RowCard className="mt-2">
+            <NumberRow
+              title={t(card.approvedAt ? 'cards.cardNumber' : 'cards.claimedNumber')}
+              value={card.memberNumber}
+            />
+            <NumberRow title={t('cards.registerNumber')} value={holder.memberNumber} />
+            <LinkRow
+              title={t('members.record')}
+              tone="primaryText"
+              onPress={() => navigation.navigate('Member', { memberId }, { pop: true })}
+            />
+          </RowCard>
+        </Section>
       </Scroll>
-      {explaining && (
-        <Sheet title={t(`cards.${apiError}`)} onClose={() => setExplaining(false)}>
+      {reasonStep && (
+        <Sheet title={t(`cards.${reasonStep}`)} onClose={() => setReasonStep(undefined)}>
           <FormField
             control={control}
             name="reason"
@@ -116,8 +138,8 @@ export function CardReviewScreen({ navigation, route }: ScreenProps<'CardReview'
           />
           <Button
             kind="danger"
-            label={t(`cards.${apiError}`)}
-            onPress={handleSubmit(({ reason }) => decide(apiError, reason))}
+            label={t(`cards.${reasonStep}`)}
+            onPress={handleSubmit(({ reason }) => submitDecision(reasonStep, reason))}
           />
         </Sheet>
       )}

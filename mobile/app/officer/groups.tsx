@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
 import { StackPage } from '@/components/ui/page';
 import { LinkRow } from '@/components/ui/row';
 import { SearchedList } from '@/components/ui/searched-list';
 import { EmptyState } from '@/components/ui/states';
-import { useGroupSearch } from '@/hooks/members';
+import { useDuplicateGroupIds, useGroupSearch } from '@/hooks/members';
 import { groupTitle } from '@/lib/names';
 import type { ScreenProps } from '@/lib/routes';
 
 export function GroupsScreen({ navigation }: ScreenProps<'Groups'>) {
   const { t } = useTranslation();
   const listProps = useGroupSearch();
+  const duplicateIds = useDuplicateGroupIds();
   const footer = (
     <Button
       icon="add"
@@ -34,8 +36,13 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>) {
         draw={(group) => (
           <LinkRow
             title={groupTitle(group)}
+            titleAccessory={
+              duplicateIds.has(group.id) && (
+                <Chip tint="gold" icon="alert-circle" label={t('register.duplicate')} />
+              )
+            }
             detail={group.hospital}
-            leading={<IconTile icon="business-outline" />}
+            leading={<IconTile icon="people-outline" />}
             onPress={() => navigation.navigate('GroupForm', { group })}
           />
         )}

@@ -10,8 +10,10 @@ import { GroupShiftsScreen } from './group-shifts';
 import { GroupsScreen } from './groups';
 import { ImportScreen } from './import';
 import { MemberScreen } from './member';
+import { MemberAccountScreen } from './member-account';
 import { MemberFormScreen } from './member-form';
 import { MembersScreen } from './members';
+import { MergeMemberScreen } from './merge-member';
 import { MoveMembersScreen } from './move-members';
 import { NewsFormScreen } from './news-form';
 import { OfficerScreen } from './officer';
@@ -38,8 +40,10 @@ export const officerScreens = {
   GroupShifts: GroupShiftsScreen,
   Import: ImportScreen,
   Member: MemberScreen,
+  MemberAccount: MemberAccountScreen,
   MemberForm: MemberFormScreen,
   Members: MembersScreen,
+  MergeMember: MergeMemberScreen,
   MoveMembers: MoveMembersScreen,
   NewsForm: NewsFormScreen,
   Officer: OfficerScreen,

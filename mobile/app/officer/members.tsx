@@ -12,9 +12,9 @@ import { useMemberDetails } from '@/hooks/members';
 import { useMemberSearch } from '@/hooks/register';
 import type { ScreenProps } from '@/lib/routes';
 
-export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
+export function MembersScreen({ navigation, route }: ScreenProps<'Members'>) {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<MemberFilterValues>({});
+  const [filter, setFilter] = useState<MemberFilterValues>({ groupId: route.params?.groupId });
   const listProps = useMemberSearch(filter);
   const formatDetails = useMemberDetails(filter.groupId);
   const isFiltered = Boolean(filter.groupId ?? filter.account);
@@ -47,7 +47,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
             title={member.fullName}
             detail={formatDetails(member)}
             leading={<Avatar name={member.fullName} />}
-            titleAccessory={<AccountChip account={member.account} />}
+            titleAccessory={<AccountChip account={member.account} isSuspended={member.suspended} />}
             onPress={() =>
               navigation.navigate('Member', { memberId: member.id, initialMember: member })
             }

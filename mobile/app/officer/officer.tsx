@@ -11,7 +11,7 @@ import { LargeTitle, Scroll, StackPage } from '@/components/ui/page';
 import { LinkRow } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { usePastImports } from '@/hooks/imports';
-import { useGroups } from '@/hooks/members';
+import { useDuplicateGroupIds, useGroups } from '@/hooks/members';
 import { useRefreshOnFocus } from '@/hooks/server';
 import { useDateFormatter } from '@/hooks/time';
 import { useReviewCounts } from '@/hooks/users';
@@ -51,11 +51,15 @@ export function OfficerScreen({ navigation }: ScreenProps<'Officer'>) {
   const counts = useReviewCounts();
   const lastImport = usePastImports().data?.[0];
   const hasNoGroup = useGroups().data?.length === 0;
+  const hasDuplicateGroups = useDuplicateGroupIds().size > 0;
   useRefreshOnFocus('members');
 
   const reviewSummary = counts?.totalCount
     ? t('officer.waiting', { count: counts.totalCount })
     : t('officer.nothingWaits');
+  const cardsDetail = counts?.oldestCardRequestAt
+    ? t('cards.oldestRequest', { day: timeFormat.date(counts.oldestCardRequestAt) })
+    : t('cards.queueText');
   const importDetail = lastImport
     ? t('officer.lastImport', { date: timeFormat.date(lastImport.createdAt) })
     : t('imports.fromCsv');
@@ -74,6 +78,20 @@ export function OfficerScreen({ navigation }: ScreenProps<'Officer'>) {
             className="mb-3"
           />
         )}
+        {hasDuplicateGroups && (
+          <Notice
+            text={t('register.duplicateGroups')}
+            onPress={() => navigation.navigate('Groups')}
+            className="mb-3"
+          />
+        )}
+        {Boolean(counts?.duplicateNumberCount) && (
+          <Notice
+            text={t('cards.duplicateNumbers')}
+            onPress={() => navigation.navigate('Cards', { status: 'duplicate' })}
+            className="mb-3"
+          />
+        )}
         <ScanBanner />
         <Section title={t('officer.queue')}>
           <RowCard stripe={Boolean(counts?.totalCount) && 'waiting'}>
@@ -81,7 +99,7 @@ export function OfficerScreen({ navigation }: ScreenProps<'Officer'>) {
               screen="Cards"
               icon="id-card-outline"
               title={t('cards.queue')}
-              detail={t('cards.queueText')}
+              detail={cardsDetail}
               badgeCount={counts?.cardRequestCount}
             />
             <MenuRow

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccountAction, LinkedAccount } from '@tanawub/shared/register';
 import { useAccountAction } from '@/hooks/users';
+import { IconTile } from '../ui/avatar';
 import { RowCard } from '../ui/card';
-import { Icon, type IconName } from '../ui/icon';
+import type { IconName } from '../ui/icon';
 import { Row } from '../ui/row';
 import { ConfirmSheet } from '../ui/sheet';
 import { Spinner } from '../ui/spinner';
@@ -46,8 +47,9 @@ export function AccountActions({ account, fullName, isLinked, onSuccess }: Props
             <Row
               key={action}
               title={t(`users.${action}`)}
+              detail={t(`users.${action}Hint`)}
               tone={isDestructive ? 'danger' : 'text'}
-              leading={<Icon name={icon} tone={isDestructive ? 'danger' : 'primaryText'} />}
+              leading={<IconTile icon={icon} tint={isDestructive ? 'red' : 'green'} />}
               trailing={action === runningAction && <Spinner />}
               disabled={mutation.isPending}
               onPress={() => setActionToConfirm(action)}

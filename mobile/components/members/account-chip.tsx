@@ -2,12 +2,19 @@ import { useTranslation } from 'react-i18next';
 import type { LinkedAccount } from '@tanawub/shared/register';
 import { Chip } from '../ui/chip';
 
-/** Renders nothing for the usual case, an active account with the member role. */
-export function AccountChip({ account }: { account: LinkedAccount | null }) {
+interface Props {
+  account: LinkedAccount | null;
+  /** The record's own suspension, which outlasts its account. */
+  isSuspended?: boolean;
+  /** Without it, an active account with the member role renders nothing. */
+  showsVerified?: boolean;
+}
+
+export function AccountChip({ account, isSuspended, showsVerified }: Props) {
   const { t } = useTranslation();
-  if (!account) return <Chip tint="neutral" label={t('register.noneFilter')} />;
-  if (account.status === 'suspended')
+  if (isSuspended || account?.status === 'suspended')
     return <Chip tint="red" label={t('register.suspendedFilter')} />;
+  if (!account) return <Chip tint="neutral" label={t('register.noneFilter')} />;
   if (account.role === 'officer') return <Chip tint="gold" label={t('users.officerChip')} />;
-  return null;
+  return showsVerified && <Chip tint="green" icon="checkmark" label={t('users.verifiedChip')} />;
 }

@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { Applicant } from '@tanawub/shared/register';
+import { hasStatusConflict, type Applicant } from '@tanawub/shared/register';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { useMemberDetails } from '@/hooks/members';
 import { joinWithDots } from '@/lib/names';
 import { Avatar, IconTile } from '../ui/avatar';
 import { RowCard } from '../ui/card';
+import { Chip } from '../ui/chip';
 import { ChoiceRow, LinkRow } from '../ui/row';
 
 interface Props {
@@ -12,25 +14,34 @@ interface Props {
   /** Whether the applicant is selected for linking to `applicant.exactMatch`. */
   isSelected: boolean;
   onToggle: () => void;
-  onOpen: () => void;
 }
 
-export function ApplicantCard({ applicant, isSelected, onToggle, onOpen }: Props) {
+export function ApplicantCard({ applicant, isSelected, onToggle }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const formatDetails = useMemberDetails();
-  const { fullName, service, hospital, email, exactMatch } = applicant;
+  const { fullName, memberStatus, service, hospital, email, exactMatch } = applicant;
+  const profile = joinWithDots(t(`members.${memberStatus}Short`), service, hospital);
   return (
-    <RowCard className="mb-2">
+    <RowCard stripe={applicant.status === 'pending' && 'waiting'} className="mb-2">
       <LinkRow
         title={fullName}
-        detail={`${joinWithDots(service, hospital)}\n${leftToRight(email)}`}
-        leading={<Avatar name={fullName} />}
-        onPress={onOpen}
+        titleAccessory={
+          applicant.hasSuspendedMatch && <Chip tint="red" label={t('users.suspendedMatch')} />
+        }
+        detail={`${profile}\n${leftToRight(email)}`}
+        leading={<Avatar name={fullName} kind={isSelected ? 'marked' : 'plain'} />}
+        onPress={() => navigation.navigate('Applicant', { account: applicant })}
       />
       {exactMatch && (
         <ChoiceRow
           several
           title={t('users.linkTo', { name: exactMatch.fullName })}
+          titleAccessory={
+            hasStatusConflict(applicant, exactMatch) && (
+              <Chip tint="gold" icon="alert-circle" label={t('users.statusDiffers')} />
+            )
+          }
           detail={formatDetails(exactMatch)}
           leading={<IconTile icon="link-outline" tint={isSelected ? 'raised' : 'green'} />}
           chosen={isSelected}

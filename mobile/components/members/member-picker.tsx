@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Member } from '@tanawub/shared/members';
+import type { MemberWithAccount } from '@tanawub/shared/register';
 import { useMemberDetails } from '@/hooks/members';
 import { useMemberSearch } from '@/hooks/register';
 import { PickerSheet, type PickerProps } from '../ui/picker-sheet';
 import { Segmented } from '../ui/segmented';
 
-interface Props extends PickerProps<Member> {
+interface Props extends PickerProps<MemberWithAccount> {
   /** The group that is listed initially. With null, all groups are listed. */
   groupId: string | null;
   withoutAccount?: boolean;

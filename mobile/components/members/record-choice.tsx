@@ -1,30 +1,38 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { byId } from '@tanawub/shared/collections';
-import type { Member } from '@tanawub/shared/members';
+import type { MemberWithAccount } from '@tanawub/shared/register';
 import { useMemberDetails } from '@/hooks/members';
 import { Avatar, IconTile } from '../ui/avatar';
 import { RowCard } from '../ui/card';
 import { ChoiceRow, LinkRow } from '../ui/row';
+import { AccountChip } from './account-chip';
 import { MemberPicker } from './member-picker';
 
-export type RecordSelection = Member | 'new';
-
 interface Props {
-  suggestions: Member[];
+  suggestions: MemberWithAccount[];
   /** The group that the search lists initially. */
   groupId: string | null;
-  selection?: RecordSelection;
-  onSelect: (selection: RecordSelection) => void;
+  /** Limits the search to records that have no account. */
+  withoutAccount: boolean;
+  selection?: MemberWithAccount;
+  onSelect: (member: MemberWithAccount) => void;
+  /** More rows, after the suggestions. */
+  children?: ReactNode;
 }
 
-/** Selects a suggested member record, another unlinked record, or a new one. */
-export function RecordChoice({ suggestions, groupId, selection, onSelect }: Props) {
+/** Selects a suggested member record, or another one by search. */
+export function RecordChoice({
+  suggestions,
+  selection,
+  onSelect,
+  children,
+  ...searchProps
+}: Props) {
   const { t } = useTranslation();
   const formatDetails = useMemberDetails();
   const [isSearching, setIsSearching] = useState(false);
-  const selectedMember = selection === 'new' ? undefined : selection;
-  const candidatesById = byId(selectedMember ? [...suggestions, selectedMember] : suggestions);
+  const candidatesById = byId(selection ? [...suggestions, selection] : suggestions);
 
   return (
     <>
@@ -33,18 +41,27 @@ export function RecordChoice({ suggestions, groupId, selection, onSelect }: Prop
           <ChoiceRow
             key={member.id}
             title={member.fullName}
+            titleAccessory={
+              (member.suspended || member.account) && (
+                <AccountChip
+                  showsVerified
+                  account={member.account}
+                  isSuspended={member.suspended}
+                />
+              )
+            }
             detail={formatDetails(member)}
-            leading={<Avatar name={member.fullName} />}
-            chosen={member.id === selectedMember?.id}
+            leading={
+              <Avatar
+                name={member.fullName}
+                kind={member.id === selection?.id ? 'marked' : 'plain'}
+              />
+            }
+            chosen={member.id === selection?.id}
             onPress={() => onSelect(member)}
           />
         ))}
-        <ChoiceRow
-          title={t('members.newRecord')}
-          leading={<IconTile icon="person-add-outline" />}
-          chosen={selection === 'new'}
-          onPress={() => onSelect('new')}
-        />
+        {children}
         <LinkRow
           title={t('members.searchRegister')}
           leading={<IconTile icon="search-outline" />}
@@ -52,12 +69,7 @@ export function RecordChoice({ suggestions, groupId, selection, onSelect }: Prop
         />
       </RowCard>
       {isSearching && (
-        <MemberPicker
-          withoutAccount
-          groupId={groupId}
-          onChoose={onSelect}
-          onClose={() => setIsSearching(false)}
-        />
+        <MemberPicker {...searchProps} onChoose={onSelect} onClose={() => setIsSearching(false)} />
       )}
     </>
   );

@@ -6,12 +6,14 @@ import { EmptyState, Loaded, type Loadable } from './states';
 import { SearchField } from './text-field';
 
 export interface SearchedListProps<Item> {
-  search: { value: string; onChange: (typed: string) => void };
+  search: { value: string; onChange: (typed: string) => void; label?: string };
   /** `more` loads the next page of a list that has pages. */
   query: Loadable<Item[]> & { more?: () => void };
   draw: (item: Item) => ReactElement;
   /** Shown when there is nothing even without a search. */
   empty?: ReactElement;
+  /** Scrolls with the list, above its first item. */
+  listHeader?: ReactElement;
 }
 
 export function SearchedList<Item extends { id: string }>({
@@ -19,6 +21,7 @@ export function SearchedList<Item extends { id: string }>({
   query,
   draw,
   empty,
+  listHeader,
 }: SearchedListProps<Item>) {
   const { t } = useTranslation();
   const nothing = (!search.value && empty) || (
@@ -34,6 +37,7 @@ export function SearchedList<Item extends { id: string }>({
           <CardList
             items={items}
             draw={draw}
+            header={listHeader}
             empty={nothing}
             onEndReached={query.more}
             onRefresh={query.refetch}

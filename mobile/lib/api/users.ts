@@ -1,11 +1,14 @@
+import { chunks } from '@tanawub/shared/collections';
 import {
   accountList,
   accountSummary,
   applicantList,
+  MAX_BATCH_SIZE,
+  memberList,
   reviewCounts,
-  suggestionList,
   type AccountAction,
   type AccountLink,
+  type Applicant,
   type ApplicantFilter,
   type LinkInput,
 } from '@tanawub/shared/register';
@@ -16,8 +19,19 @@ export const getReviewCounts = (api: Api) => api.get(reviewCounts, '/review-coun
 export const getApplicants = async (api: Api, filter: ApplicantFilter) =>
   (await api.get(applicantList, '/users/applicants', filter)).users;
 
+export async function getAllApplicants(api: Api): Promise<Applicant[]> {
+  const applicants: Applicant[] = [];
+  let page: Applicant[];
+  do {
+    const offset = applicants.length;
+    page = await getApplicants(api, { status: 'pending', offset, limit: MAX_BATCH_SIZE });
+    applicants.push(...page);
+  } while (page.length === MAX_BATCH_SIZE);
+  return applicants;
+}
+
 export const getSuggestedMembers = async (api: Api, userId: string) =>
-  (await api.get(suggestionList, `/users/${userId}/suggestions`)).members;
+  (await api.get(memberList, `/users/${userId}/suggestions`)).members;
 
 export const getOfficers = async (api: Api) =>
   (await api.get(accountList, '/users/officers')).users;
@@ -25,8 +39,10 @@ export const getOfficers = async (api: Api) =>
 export const linkAccount = (api: Api, { userId, to }: { userId: string; to: LinkInput }) =>
   api.post(accountSummary, `/users/${userId}/link`, to);
 
-export const linkAccounts = (api: Api, links: AccountLink[]) =>
-  api.post(nothing, '/users/link', { links });
+export async function linkAccounts(api: Api, allLinks: AccountLink[]): Promise<void> {
+  for (const links of chunks(allLinks, MAX_BATCH_SIZE))
+    await api.post(nothing, '/users/link', { links });
+}
 
 export const applyAccountAction = (
   api: Api,

@@ -56,4 +56,9 @@ export const members = {
       other: '{{count}} مجموعة',
     },
   },
+  search: {
+    en: 'Search by name or number',
+    fr: 'Rechercher un nom ou un numéro',
+    ar: 'ابحث بالاسم أو الرقم',
+  },
 } as const satisfies Phrases;

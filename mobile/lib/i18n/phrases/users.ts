@@ -94,4 +94,72 @@ export const users = {
     fr: 'Retrait du bureau enregistré',
     ar: 'تم الإعفاء من المكتب',
   },
+  verifiedChip: { en: 'Verified', fr: 'Vérifié', ar: 'موثّق' },
+  access: { en: 'Access', fr: 'Accès', ar: 'الصلاحيات' },
+  refuseHint: {
+    en: 'If this person is not a member',
+    fr: 'Si cette personne n’est pas membre',
+    ar: 'إن لم يكن صاحبه عضوًا',
+  },
+  unlinkHint: {
+    en: 'If it is linked to the wrong record',
+    fr: 'S’il est relié à la mauvaise fiche',
+    ar: 'إن كان مرتبطًا بسجل غير سجله',
+  },
+  suspendHint: {
+    en: 'Until you restore it',
+    fr: 'Jusqu’à son rétablissement',
+    ar: 'إلى أن تعيد تفعيله',
+  },
+  restoreHint: { en: 'Gives back its access', fr: 'Lui rend ses accès', ar: 'يستعيد صلاحياته' },
+  promoteHint: {
+    en: 'Opens the officer area',
+    fr: 'Ouvre l’espace du bureau',
+    ar: 'يفتح له فضاء المكتب',
+  },
+  demoteHint: {
+    en: 'Closes the officer area',
+    fr: 'Ferme l’espace du bureau',
+    ar: 'يغلق عنه فضاء المكتب',
+  },
+  noExactMatch: {
+    en: 'No account matches a record exactly. Open each one.',
+    fr: 'Aucun compte ne correspond exactement à une fiche. Ouvrez-les un par un.',
+    ar: 'لا حساب يطابق سجلًا تمامًا. افتحها واحدًا واحدًا.',
+  },
+  suspendedMatch: { en: 'Suspended record', fr: 'Fiche suspendue', ar: 'سجل موقوف' },
+  linkLiftsSuspension: {
+    en: 'This member’s last account was suspended. Linking lifts the suspension.',
+    fr: 'Le dernier compte de ce membre était suspendu. Relier celui-ci lève la suspension.',
+    ar: 'كان آخر حساب لهذا العضو موقوفًا، وربط هذا الحساب يرفع الإيقاف.',
+  },
+  statusDiffers: { en: 'Status differs', fr: 'Statut différent', ar: 'الصفة مختلفة' },
+  whichStatus: {
+    en: 'Which one goes on the card?',
+    fr: 'Lequel doit figurer sur la carte ?',
+    ar: 'أي صفة تُكتب على البطاقة؟',
+  },
+  declaredStatus: {
+    en: 'Given at sign-up',
+    fr: 'Déclaré à l’inscription',
+    ar: 'المصرّح بها عند التسجيل',
+  },
+  recordedStatus: { en: 'In the register', fr: 'Inscrit au registre', ar: 'المدوّنة في السجل' },
+  chooseStatus: {
+    en: 'Choose the right status to continue',
+    fr: 'Choisissez le bon statut pour continuer',
+    ar: 'اختر الصفة الصحيحة للمتابعة',
+  },
+  statusesDiffer: { en: 'Statuses to check', fr: 'Statuts à vérifier', ar: 'صفات للمراجعة' },
+  statusesDifferText: {
+    en: 'The status given at sign-up is not the register’s. Your choice goes on the record and the card.',
+    fr: 'Le statut déclaré n’est pas celui du registre. Votre choix figurera sur la fiche et la carte.',
+    ar: 'الصفة المصرّح بها تختلف عمّا في السجل. ما تختاره يُكتب في السجل وعلى البطاقة.',
+  },
+  useDeclaredStatuses: { en: 'All as given', fr: 'Tous comme déclaré', ar: 'الكل كما صُرّح' },
+  keepRecordedStatuses: {
+    en: 'All as registered',
+    fr: 'Tous comme au registre',
+    ar: 'الكل كما في السجل',
+  },
 } as const satisfies Phrases;
