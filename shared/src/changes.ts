@@ -9,6 +9,8 @@ export const changeTopics = [
   'notifications',
   'notes',
   'documents',
+  'news',
+  'association',
 ] as const;
 export type ChangeTopic = (typeof changeTopics)[number];
 

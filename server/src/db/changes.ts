@@ -9,7 +9,12 @@ export const CHANGE_CHANNEL = 'tanawub_changes';
 
 const AUDIENCE_KEY_LENGTH = 22;
 
+/** The audience id that every account follows. */
+export const EVERYONE = 'everyone';
+
 interface Audience {
+  /** Wakes every open app, so it is only for rare changes. */
+  everyone?: boolean;
   userIds?: Iterable<string>;
   /** The accounts that are linked to these member records. */
   memberIds?: Iterable<string>;
@@ -28,8 +33,8 @@ export function publishChanges(tx: Transaction, topics: ChangeTopic[], audience:
   const changes = pendingChanges.get(tx);
   if (!changes) throw new Error('tx must be an open top-level transaction');
 
-  const { userIds = [], memberIds = [], groupIds = [] } = audience;
-  for (const id of [...userIds, ...memberIds, ...groupIds]) {
+  const { everyone, userIds = [], memberIds = [], groupIds = [] } = audience;
+  for (const id of [...userIds, ...memberIds, ...groupIds, ...(everyone ? [EVERYONE] : [])]) {
     const audienceKey = getAudienceKey(id);
     for (const topic of topics) changes.push({ audienceKey, topic });
   }

@@ -5,6 +5,7 @@ import {
 } from '@tanawub/shared/association';
 import { unwritten } from '@tanawub/shared/localized';
 import type { Context } from '../context';
+import { publishChanges } from '../db/changes';
 import { getFirstOrThrow } from '../db/rows';
 import { association } from '../db/schema/association';
 import { assertCurrent, hasChanges } from './versions';
@@ -33,6 +34,7 @@ export async function saveAssociation(context: Context, { version, ...values }: 
     if (!hasChanges(row, values)) return;
     assertCurrent(row.version, version);
     await tx.update(association).set({ ...values, version: row.version + 1 });
+    publishChanges(tx, ['association'], { everyone: true });
   });
   return readAssociation(context);
 }

@@ -4,6 +4,7 @@ import { ApiError } from '@tanawub/shared/api-errors';
 import type { NewsEdit, NewsFilter, NewsInput, NewsItem } from '@tanawub/shared/news';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import type { Context } from '../context';
+import { publishChanges } from '../db/changes';
 import { getFirstOrThrow } from '../db/rows';
 import { news } from '../db/schema/news';
 import { requireMedia } from './media/store';
@@ -55,10 +56,14 @@ export async function editNews(
       .update(news)
       .set({ ...values, version: row.version + 1 })
       .where(eq(news.id, id));
+    publishChanges(tx, ['news'], { everyone: true });
   });
   return getNews(context, id);
 }
 
-export async function removeNews({ db }: Context, id: string): Promise<void> {
-  await db.delete(news).where(eq(news.id, id));
+export function removeNews({ db }: Context, id: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    await tx.delete(news).where(eq(news.id, id));
+    publishChanges(tx, ['news'], { everyone: true });
+  });
 }

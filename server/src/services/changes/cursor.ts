@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { isActiveMember, isOfficer, type User } from '@tanawub/shared/accounts';
 import { changeTopics, type ChangeTopic } from '@tanawub/shared/changes';
 import type { Context } from '../../context';
-import { getAudienceKey } from '../../db/changes';
+import { EVERYONE, getAudienceKey } from '../../db/changes';
 import { topicRevisions } from '../../db/schema/changes';
 import { groups } from '../../db/schema/members';
 import { digest } from '../digest';
@@ -15,6 +15,7 @@ export type Subscriptions = Map<string, readonly ChangeTopic[]>;
 
 export async function findSubscriptions({ db }: Context, user: User): Promise<Subscriptions> {
   const subscriptions: Subscriptions = new Map([[getAudienceKey(user.id), changeTopics]]);
+  subscriptions.set(getAudienceKey(EVERYONE), changeTopics);
   if (isOfficer(user)) {
     for (const group of await db.select({ id: groups.id }).from(groups))
       subscriptions.set(getAudienceKey(group.id), ['roster']);
