@@ -201,6 +201,17 @@ describeEachPlatform((platformTest, platform) => {
     expect([await phone.sync(), phone.state().pause]).toEqual([[], 'unreadable']);
   });
 
+  test('a target that cannot be listed does not count as emptied', async ({
+    createSyncedPhone,
+    groupFixture: { amina },
+  }) => {
+    const phone = await createSyncedPhone(amina);
+    await changeTargetWithoutGoogle(phone);
+    phone.editCalendar(LOCAL, { unreadable: true });
+    await phone.sync();
+    expect(phone.state()).toMatchObject({ target: { id: LOCAL }, pause: 'unreadable' });
+  });
+
   test('a read-only target is reported while offline', async ({
     createSyncedPhone,
     groupFixture: { amina },

@@ -69,7 +69,9 @@ export function resolveTarget(
     (calendar) => calendar.state === 'usable' && !isLeaving(state, calendar),
   );
   if (!target) return findDefaultTarget(candidates, scan, now) ?? null;
-  if (isTargetNew) return target;
+  const pause = getTargetPause(scan.calendars, target);
+  // A new target, or one that cannot be listed, has no events in `scan` although none have moved.
+  if (isTargetNew || pause === 'hidden' || pause === 'unreadable') return target;
   return findMoveDestination(candidates, scan, target, shiftIds) ?? target;
 }
 
