@@ -5,13 +5,13 @@ import { createMarkerCodec } from '@/lib/calendar/marker';
 import { addEvent, deleteEvent, editEvent } from '../../dev/stand-ins/calendar/device';
 import { createGoogle } from '../../dev/stand-ins/calendar/google';
 import {
-  answering,
+  createOwnShiftsTransport,
   calendarPhone,
   GARDES,
   LOCAL,
   MAIN,
   modelUser,
-  slotAt,
+  createSlot,
   uuid,
 } from '../support/calendar-phone';
 import { suppressWarnings } from '../support/calendar-test';
@@ -35,7 +35,7 @@ async function createModel(platforms) {
     shifts: [...roster.own.values()].filter(({ endsAt }) => endsAt > roster.now),
     releasedIds: [...roster.released].map(uuid),
   });
-  const transport = answering(modelUser.session.user, getOwnShifts);
+  const transport = createOwnShiftsTransport(modelUser.session.user, getOwnShifts);
   const phones = await Promise.all(
     platforms.map((platform) => calendarPhone('', platform, modelUser, transport)),
   );
@@ -60,7 +60,7 @@ const tryRemoval = (phone) => Promise.allSettled([phone.app.calendar.removeFutur
 
 const commands = {
   assignOrEdit({ roster }, _phone, n) {
-    roster.own.set(n % 5, slotAt(n % 5, roster.now, 1 + n, 6, `Ward ${n % 2}`));
+    roster.own.set(n % 5, createSlot(n % 5, roster.now, 1 + n, 6, `Ward ${n % 2}`));
     roster.released.delete(n % 5);
   },
   swapAway: ({ roster }, _phone, n) => roster.own.delete(n % 5) && roster.released.add(n % 5),

@@ -91,8 +91,8 @@ export async function calendarPhone(
   return phone;
 }
 
-/** A transport that answers `GET /shifts/mine` from a function, for runs too many for a database. */
-export const answering = (user, ownShifts) => async (config) => ({
+/** A transport that serves `GET /shifts/mine` from a function, for runs too many for a database. */
+export const createOwnShiftsTransport = (user, ownShifts) => async (config) => ({
   config,
   status: 200,
   headers: { 'x-server-time': String(Date.parse(ownShifts().now)), 'x-utc-offset': '0' },
@@ -108,7 +108,7 @@ const member = { id: uuid(999_999), status: 'active', memberId: uuid(999_998) };
 export const modelUser = { ...member, session: { token: 'token', user: member } };
 
 /** A shift of some hours that starts some hours after an instant. */
-export function slotAt(number, from, hoursLater, length = 6, location = 'Ward') {
+export function createSlot(number, from, hoursLater, length = 6, location = 'Ward') {
   const [startsAt, endsAt] = [hoursLater, hoursLater + length].map((hours) =>
     new Date(Date.parse(from) + hours * 3_600_000).toISOString(),
   );

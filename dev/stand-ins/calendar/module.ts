@@ -22,7 +22,7 @@ type Details = Parameters<NativeCalendar['createEvent']>[0];
 const EVENT = 'event' as EntityTypes.EVENT;
 const LONGEST_IOS_LISTING = 4 * 365 * DAY;
 
-function contentOf({
+function toEventContent({
   title,
   startDate,
   endDate,
@@ -88,7 +88,7 @@ export function createFakeCalendarModule(device: CalendarDevice, around: Around)
   function checked(details: Details) {
     // Throws on a zone that it does not know, as iOS does.
     if (onIos()) Intl.DateTimeFormat('en', { timeZone: details.timeZone });
-    return contentOf(details);
+    return toEventContent(details);
   }
 
   function eventsIn(calendar: StoredCalendar, from: Date, to: Date): NativeEvent[] {

@@ -21,7 +21,7 @@ const providerIcons = {
   other: 'at',
   local: 'phone-portrait-outline',
 } as const;
-const rankOf = ({ provider }: PhoneCalendar) => Object.keys(providerIcons).indexOf(provider);
+const getRank = ({ provider }: PhoneCalendar) => Object.keys(providerIcons).indexOf(provider);
 
 function AccountHeading({ calendar: { provider, account } }: { calendar: PhoneCalendar }) {
   const { t } = useTranslation();
@@ -46,7 +46,7 @@ function Calendars({ calendars }: { calendars: PhoneCalendar[] }) {
   const { target } = useCalendarState();
   const usable = calendars
     .filter(({ state }) => state === 'usable')
-    .sort((a, b) => rankOf(a) - rankOf(b));
+    .sort((a, b) => getRank(a) - getRank(b));
   const accounts = groupBy(usable, ({ provider, account }) => `${provider} ${account}`);
   const lack = t(usable.length > 0 ? 'calendar.noGoogle' : 'calendar.noCalendar');
 
