@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useRemovalOffer } from '@/components/calendar/removal-offer';
 import { IconTile } from '@/components/ui/avatar';
 import { RowCard } from '@/components/ui/card';
@@ -54,17 +53,17 @@ export function DeleteAccountScreen() {
           </RowCard>
         </Section>
         <Section title={t('deletion.retained')}>
-          <View className="gap-2">
-            <RowCard>
-              <Row
-                title={t('deletion.record')}
-                detail={t('deletion.recordText')}
-                leading={<IconTile icon="calendar-outline" />}
-              />
-            </RowCard>
-            {calendarRemoval.offer}
-          </View>
+          <RowCard>
+            <Row
+              title={t('deletion.record')}
+              detail={t('deletion.recordText')}
+              leading={<IconTile icon="calendar-outline" />}
+            />
+          </RowCard>
         </Section>
+        {calendarRemoval.offer && (
+          <Section title={t('calendar.title')}>{calendarRemoval.offer}</Section>
+        )}
       </Scroll>
     </StackPage>
   );
