@@ -20,6 +20,9 @@ export function createBrowserPhone() {
   const network = tabStore('network', { cut: false });
   const tray = tabStore('tray', { notices: [] as LocalNotification[] });
 
+  // expo-haptics calls this, and Chromium logs an error for a call before the first click.
+  navigator.vibrate = () => false;
+
   const server: Ports['server'] = {
     baseURL: port ? `http://${location.hostname}:${port}` : location.origin,
     adapter: (request) =>

@@ -1,10 +1,10 @@
 import * as Haptics from 'expo-haptics';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { logError } from './log';
 
 function triggerHaptic(haptic: () => Promise<void>): void {
-  // A browser has no haptics, and a phone may have them turned off.
-  if (Platform.OS !== 'web') haptic().catch(() => undefined);
+  haptic().catch((error: unknown) => logError('trigger a haptic', error));
 }
 
 export const triggerTapHaptic = () =>

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { Text as NativeText } from 'react-native';
 import MarkdownDisplay, {
   MarkdownIt,
@@ -16,7 +17,7 @@ import {
   isolateNumbers,
   type TextDirection,
 } from '@/lib/text-direction';
-import { Direction } from './direction';
+import { Direction, DirectionSupportContext } from './direction';
 import { getTextAlign } from './text';
 
 const parser = Object.assign(MarkdownIt({ linkify: true, breaks: true }).use(preserveTypedText), {
@@ -27,7 +28,11 @@ const getNodeText = ({ children, content }: ASTNode): string =>
   children.length > 0 ? children.map(getNodeText).join(' ') : content;
 
 /** Each top-level block has its own direction, since one text can hold two languages. */
-function createRules(defaultDirection: TextDirection, language?: Locale): RenderRules {
+function createRules(
+  defaultDirection: TextDirection,
+  mirrorsTextAlign: boolean,
+  language?: Locale,
+): RenderRules {
   const layouts = new Map<ASTNode, { direction: TextDirection; mark: string }>();
 
   /** `parents` lists the ancestors of `node`, and ends with the top-level block and the body. */
@@ -54,7 +59,7 @@ function createRules(defaultDirection: TextDirection, language?: Locale): Render
       )),
     textgroup(node, children, parents, styles) {
       const { direction, mark } = getLayout(node, parents);
-      const textAlign = getTextAlign('start', direction, direction);
+      const textAlign = getTextAlign('start', direction, mirrorsTextAlign && direction === 'rtl');
       return (
         <NativeText
           key={node.key}
@@ -106,12 +111,13 @@ function createStyles(palette: Palette, direction: TextDirection) {
 /** Renders an officer's Markdown. `language` is the language that it was entered under. */
 export function Markdown({ children, language }: { children: string; language?: Locale }) {
   const look = useLook();
+  const { mirrorsTextAlign } = use(DirectionSupportContext);
   const direction = getTextDirection(children, language) ?? look.direction;
   return (
     <Direction of={direction}>
       <MarkdownDisplay
         markdownit={parser}
-        rules={createRules(direction, language)}
+        rules={createRules(direction, mirrorsTextAlign, language)}
         style={createStyles(look.palette, direction)}
         onLinkPress={(url) => {
           openLink(url);

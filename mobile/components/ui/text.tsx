@@ -1,9 +1,11 @@
-import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { use } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { Locale } from '@tanawub/shared/fields';
 import type { Tone } from '@/constants/palette';
 import { typeStyle, type Variant, type Weight } from '@/constants/typography';
 import { useLook } from '@/hooks/look';
 import { formatBidiText, getTextDirection } from '@/lib/text-direction';
+import { DirectionSupportContext } from './direction';
 
 export interface TextProps extends NativeTextProps {
   variant?: Variant;
@@ -14,16 +16,11 @@ export interface TextProps extends NativeTextProps {
   direction?: 'ltr' | 'rtl';
 }
 
-/** A phone swaps `left` and `right` in a right-to-left layout. A browser does not. */
-export function getTextAlign(
-  align: TextProps['align'],
-  text: 'ltr' | 'rtl',
-  layout: 'ltr' | 'rtl',
-) {
+/** `isMirrored` is true where the renderer swaps `left` and `right`. */
+export function getTextAlign(align: TextProps['align'], text: 'ltr' | 'rtl', isMirrored: boolean) {
   if (align === 'center') return 'center';
   const onTheRight = (align === 'end') !== (text === 'rtl');
-  const swapped = Platform.OS !== 'web' && layout === 'rtl';
-  return onTheRight !== swapped ? 'right' : 'left';
+  return onTheRight !== isMirrored ? 'right' : 'left';
 }
 
 export function Text({
@@ -36,6 +33,7 @@ export function Text({
   ...props
 }: TextProps) {
   const look = useLook();
+  const isMirrored = use(DirectionSupportContext).mirrorsTextAlign && look.direction === 'rtl';
   const writingDirection = direction ?? look.direction;
   return (
     <NativeText
@@ -46,7 +44,7 @@ export function Text({
         {
           color: look.palette[tone],
           writingDirection,
-          textAlign: getTextAlign(align, writingDirection, look.direction),
+          textAlign: getTextAlign(align, writingDirection, isMirrored),
         },
         style,
       ]}
