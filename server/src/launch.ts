@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
+import { DOCUMENT_MAX_BYTES, getUploadTimeout } from '@tanawub/shared/media';
 import { buildApp } from './app';
 import { createAppleClient, readAppleCredentials } from './config/apple';
 import { createLog } from './config/log';
@@ -55,7 +56,10 @@ export async function launchServer(
   settings: Settings,
   wrapApi: (api: Express) => RequestListener = (api) => api,
 ) {
-  const httpServer = createServer(wrapApi(buildApp(context, settings.TRUST_PROXY)));
+  const httpServer = createServer(
+    { requestTimeout: getUploadTimeout(DOCUMENT_MAX_BYTES) },
+    wrapApi(buildApp(context, settings.TRUST_PROXY)),
+  );
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
   const stopWorker = startWorker(context);
   const stopChangeListener = context.changeListener.start();
