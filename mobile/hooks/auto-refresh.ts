@@ -1,7 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { SECOND } from '@tanawub/shared/time';
+import { useStore } from 'zustand';
+import { MINUTE, SECOND } from '@tanawub/shared/time';
 import { followChanges } from '@/lib/changes';
 import { checkConnection, refreshStores } from '@/lib/refresh';
 import type { Runtime } from '@/lib/runtime';
@@ -31,6 +32,7 @@ export function useAutoRefresh(): void {
   const runtime = useRuntime();
   const isFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const isOnline = !useOffline();
+  const failure = useStore(runtime.connection, (connection) => connection.failure);
   const userId = useUser()?.id;
   const memberId = useMember()?.memberId;
 
@@ -63,8 +65,9 @@ export function useAutoRefresh(): void {
   }, [runtime, isFocused, isOnline, userId]);
 
   useEffect(() => {
-    if (!isFocused || isOnline) return;
-    const timer = setInterval(() => void checkConnection(runtime), CONNECTION_CHECK_INTERVAL);
+    if (!isFocused || (isOnline && !failure)) return;
+    const interval = failure === 'update_required' ? MINUTE : CONNECTION_CHECK_INTERVAL;
+    const timer = setInterval(() => void checkConnection(runtime), interval);
     return () => clearInterval(timer);
-  }, [runtime, isFocused, isOnline]);
+  }, [runtime, isFocused, isOnline, failure]);
 }

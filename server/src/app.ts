@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import { ApiError } from '@tanawub/shared/api-errors';
 import type { Context } from './context';
 import { stampAnswers } from './middleware/answers';
+import { requireAppVersion } from './middleware/app-version';
 import { identifyCaller } from './middleware/caller';
 import { answerFailures } from './middleware/failures';
 import { parseJsonBody } from './middleware/input';
@@ -28,12 +29,17 @@ import { createUserRouter } from './routes/users';
 
 const MAX_JSON_BYTES = 256 * 1024;
 
-export function buildApp(context: Context, trustedProxies: number): Express {
+export function buildApp(
+  context: Context,
+  trustedProxies: number,
+  minAppVersion?: string,
+): Express {
   const app = express();
   app.set('trust proxy', trustedProxies);
   app.set('etag', false);
 
   app.use(helmet(), compression(), stampAnswers(context));
+  if (minAppVersion) app.use(requireAppVersion(minAppVersion));
   app.use(healthRoutes(context));
   app.use(identifyCaller(context));
   // Imports read their own, larger bodies, once they know that the sender is an officer.

@@ -26,7 +26,14 @@ export function Banner({ icon, title, aside }: { icon: IconName; title: string; 
   );
 }
 
-export function OfflineBanner() {
+const bannersByCause = {
+  offline: { icon: 'cloud-offline-outline', titleKey: 'common.offline' },
+  server_error: { icon: 'alert-circle-outline', titleKey: 'common.serverError' },
+  update_required: { icon: 'arrow-up-circle-outline', titleKey: 'common.updateRequired' },
+} as const;
+
+function StaleDataBanner({ cause }: { cause: keyof typeof bannersByCause }) {
+  const { icon, titleKey } = bannersByCause[cause];
   const { t } = useTranslation();
   const words = useDateFormatter();
   const today = useToday();
@@ -34,9 +41,18 @@ export function OfflineBanner() {
   const when = at && (words.wall(at).day === today ? words.wall(at).time : words.moment(at, today));
   return (
     <Banner
-      icon="cloud-offline-outline"
-      title={t('common.offline')}
+      icon={icon}
+      title={t(titleKey)}
       aside={when ? t('common.lastUpdated', { when }) : undefined}
     />
   );
+}
+
+/** Says why the screen's data may be out of date, and since when. */
+export function ConnectionBanner() {
+  const cause = useStore(
+    useRuntime().connection,
+    ({ offline, failure }) => failure ?? (offline ? 'offline' : undefined),
+  );
+  return cause ? <StaleDataBanner cause={cause} /> : null;
 }

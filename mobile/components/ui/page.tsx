@@ -4,18 +4,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOffline } from '@/hooks/runtime';
-import { OfflineBanner } from './banner';
+import { ConnectionBanner } from './banner';
 import { IconButton } from './button';
 import { Text } from './text';
 
 /** Keeps a screen clear of the status bar and the keyboard, and says when it is offline. */
 export function Page({ children }: { children: ReactNode }) {
   const { top } = useSafeAreaInsets();
-  const offline = useOffline();
   return (
     <View className="flex-1 bg-bg" style={{ paddingTop: top }}>
-      {offline && <OfflineBanner />}
+      <ConnectionBanner />
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         {children}
       </KeyboardAvoidingView>

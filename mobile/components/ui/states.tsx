@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isApiError } from '@tanawub/shared/api-errors';
 import { useOffline } from '@/hooks/runtime';
 import { formatError } from '@/lib/i18n';
 import { Button, type ButtonProps } from './button';
@@ -75,7 +76,7 @@ export function Loaded<Data>({ query, className = 'mx-4', children }: LoadedProp
   if (!query.error && !offline) return <Skeleton className={className} />;
 
   const action = { label: t('common.retry'), onPress: query.refetch };
-  return offline ? (
+  return offline && !isApiError(query.error, 'update_required') ? (
     <EmptyState
       icon="cloud-offline-outline"
       title={t('common.notLoaded')}

@@ -1,74 +1,96 @@
 import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import * as z from 'zod';
 import { isApiErrorCode, ApiError } from '@tanawub/shared/api-errors';
+import { APP_VERSION_HEADER } from '@tanawub/shared/app-version';
 import { SECOND, SERVER_TIME_HEADER, UTC_OFFSET_HEADER } from '@tanawub/shared/time';
+import { APP_VERSION } from '@/constants/app-version';
 import type { Ports } from '../ports';
+import { parseResponse } from './parse-response';
 
-const SLOW_AFTER = 5 * SECOND;
-const GIVE_UP_AFTER = 20 * SECOND;
+const SLOW_RESPONSE_THRESHOLD = 5 * SECOND;
+const REQUEST_TIMEOUT = 20 * SECOND;
 
-/** No usable answer: no network, a time-out, a failing server, or a captive portal in its place. */
+/** No response from the server: no network, a timeout, a failing proxy or a captive portal. */
 export class NetworkError extends Error {}
+
+/** The server itself responded with a 5xx status. */
+export class ServerError extends Error {}
 
 interface Listeners {
   token(): string | null;
-  onResponse(clock: { serverTime: number; utcOffset: number; sentAt: number }): void;
+  onResponse(response: {
+    status: number;
+    serverTime: number;
+    utcOffset: number;
+    sentAt: number;
+  }): void;
   onNetworkError(sentAt: number): void;
   /** `token` is the one that the refused request carried. */
   onApiError(apiError: ApiError, token: string | null): void;
 }
 
-export type Tagged<Data> = Data & { etag?: string };
+/** A response with its ETag, and the version of the app that parsed it. */
+export type Tagged<Data> = Data & { etag?: string; appVersion?: string };
 
 const errorBody = z.object({
   code: z.string(),
   details: z.record(z.string(), z.unknown()).optional(),
 });
 
-function parseApiError(body: unknown): ApiError {
-  const { code = '', details } = errorBody.safeParse(body).data ?? {};
-  return new ApiError(isApiErrorCode(code) ? code : 'invalid_input', details);
+function parseApiError({ status, data }: AxiosResponse<unknown>): ApiError {
+  const { code = '', details } = errorBody.safeParse(data).data ?? {};
+  const fallbackCode = status === 401 ? 'signed_out' : 'invalid_input';
+  return new ApiError(isApiErrorCode(code) ? code : fallbackCode, details);
 }
 
-export function createClient(server: Ports['server'], listeners: Listeners) {
-  const http = create({ ...server, timeout: GIVE_UP_AFTER, validateStatus: null });
-  const bearer = (token: string | null): Record<string, string> =>
-    token ? { Authorization: `Bearer ${token}` } : {};
+const getAuthHeaders = (token: string | null): Record<string, string> =>
+  token ? { Authorization: `Bearer ${token}` } : {};
 
-  async function exchange(
+export function createClient(server: Ports['server'], listeners: Listeners) {
+  const http = create({
+    ...server,
+    headers: { [APP_VERSION_HEADER]: APP_VERSION },
+    timeout: REQUEST_TIMEOUT,
+    validateStatus: null,
+  });
+
+  async function sendRequest(
     request: AxiosRequestConfig,
     { reportsNetworkError = true } = {},
   ): Promise<AxiosResponse<unknown>> {
     const token = listeners.token();
     const sentAt = Date.now();
-    // A request that sets its own time-out is expected to take long.
-    const slow = request.timeout
-      ? undefined
-      : setTimeout(listeners.onNetworkError, SLOW_AFTER, sentAt);
-    const response = await http
-      .request<unknown>({ ...request, headers: { ...bearer(token), ...request.headers } })
-      .catch(() => undefined);
-    clearTimeout(slow);
 
-    const serverTime = Number(response?.headers[SERVER_TIME_HEADER]);
-    if (!response || !serverTime || response.status >= 500) {
+    function throwNetworkError(cause: unknown): never {
       if (reportsNetworkError) listeners.onNetworkError(sentAt);
-      throw new NetworkError();
+      // Not `{ cause }`: an AxiosError holds the request's token and body.
+      throw new NetworkError(`${request.url} failed: ${String(cause)}`);
     }
-    listeners.onResponse({
-      serverTime,
-      utcOffset: Number(response.headers[UTC_OFFSET_HEADER]),
-      sentAt,
-    });
-    if (response.status < 400) return response;
 
-    const apiError = parseApiError(response.data);
+    // A request that sets its own timeout is expected to take long.
+    const slowResponseTimer = request.timeout
+      ? undefined
+      : setTimeout(listeners.onNetworkError, SLOW_RESPONSE_THRESHOLD, sentAt);
+    const response = await http
+      .request<unknown>({ ...request, headers: { ...getAuthHeaders(token), ...request.headers } })
+      .finally(() => clearTimeout(slowResponseTimer))
+      .catch(throwNetworkError);
+
+    const { status, headers } = response;
+    const serverTime = Number(headers[SERVER_TIME_HEADER]);
+    if (!serverTime) throwNetworkError(`status=${status} without ${SERVER_TIME_HEADER}`);
+    const utcOffset = Number(headers[UTC_OFFSET_HEADER]);
+    listeners.onResponse({ status, serverTime, utcOffset, sentAt });
+    if (status < 400) return response;
+    if (status >= 500) throw new ServerError(`${request.url} returned status=${status}`);
+
+    const apiError = parseApiError(response);
     listeners.onApiError(apiError, token);
     throw apiError;
   }
 
   const read = async <Data>(shape: z.ZodType<Data>, request: AxiosRequestConfig) =>
-    shape.parse((await exchange(request)).data);
+    parseResponse(shape, (await sendRequest(request)).data);
 
   const write =
     (method: string) =>
@@ -85,13 +107,16 @@ export function createClient(server: Ports['server'], listeners: Listeners) {
 
     /** A long poll can be aborted or cut while the server is reachable, so it never means offline. */
     longPoll: async <Data>(shape: z.ZodType<Data>, request: AxiosRequestConfig) =>
-      shape.parse((await exchange(request, { reportsNetworkError: false })).data),
+      parseResponse(shape, (await sendRequest(request, { reportsNetworkError: false })).data),
 
     getBytes: async (url: string) =>
-      new Uint8Array((await exchange({ url, responseType: 'arraybuffer' })).data as ArrayBuffer),
+      new Uint8Array((await sendRequest({ url, responseType: 'arraybuffer' })).data as ArrayBuffer),
 
     /** For what the phone fetches by itself: images and downloads. */
-    sourceOf: (url: string) => ({ uri: server.baseURL + url, headers: bearer(listeners.token()) }),
+    sourceOf: (url: string) => ({
+      uri: server.baseURL + url,
+      headers: getAuthHeaders(listeners.token()),
+    }),
 
     /** Asks only for what changed since `previous`, and returns that same object if nothing did. */
     async getTagged<Data extends object>(
@@ -100,18 +125,22 @@ export function createClient(server: Ports['server'], listeners: Listeners) {
       previous: Tagged<Data> | undefined,
       params?: object,
     ): Promise<Tagged<Data>> {
-      const response = await exchange({
+      // Another version of the app has stripped the fields and the items that it did not know.
+      const previousTag = previous?.appVersion === APP_VERSION ? previous.etag : undefined;
+      const response = await sendRequest({
         url,
         params,
-        headers: { 'If-None-Match': previous?.etag },
+        headers: { 'If-None-Match': previousTag },
       });
       if (previous && response.status === 304) return previous;
-      return { ...shape.parse(response.data), etag: response.headers.etag as string | undefined };
+
+      const etag = response.headers.etag as string | undefined;
+      return { ...parseResponse(shape, response.data), etag, appVersion: APP_VERSION };
     },
   };
 }
 
 export type Api = ReturnType<typeof createClient>;
 
-/** The shape of an answer that has no body. */
+/** The shape of a response that has no body. */
 export const nothing = z.unknown().transform(() => undefined);

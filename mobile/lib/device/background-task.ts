@@ -1,5 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { logError } from '../log';
 import type { BackgroundTask } from '../ports/background-task';
 
 const NAME = 'refresh-roster';
@@ -10,7 +11,10 @@ export const backgroundTask: BackgroundTask = {
     defineTask(NAME, () =>
       work().then(
         () => Success,
-        () => Failed,
+        (error: unknown) => {
+          logError('run the background task', error);
+          return Failed;
+        },
       ),
     ),
   setScheduled: (scheduled) =>

@@ -4,7 +4,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { isApiError } from '@tanawub/shared/api-errors';
 import { locales, type Locale } from '@tanawub/shared/fields';
-import { NetworkError } from '../api/client';
+import { NetworkError, ServerError } from '../api/client';
 import { catalog } from './catalog';
 import type { Phrases } from './phrase';
 
@@ -62,5 +62,6 @@ export function selectLocale(languages: (string | null)[]): Locale {
 
 export function formatError(error: unknown): string {
   if (isApiError(error)) return i18n.t(`apiError.${error.code}`, { replace: error.details });
+  if (error instanceof ServerError) return i18n.t('common.serverErrorText');
   return i18n.t(error instanceof NetworkError ? 'common.unreachable' : 'common.failed');
 }

@@ -1,5 +1,18 @@
 import { MINUTE, SECOND } from '@tanawub/shared/time';
 
+export interface Connection {
+  /** True while the app can only read what the phone has stored. */
+  offline: boolean;
+  /** Set while the server responds, but does not serve the app. */
+  failure?: 'server_error' | 'update_required';
+}
+
+/** Returns the state that follows a response with `status`. */
+export function getConnectionState(status: number): Connection {
+  if (status === 426) return { offline: true, failure: 'update_required' };
+  return { offline: false, failure: status >= 500 ? 'server_error' : undefined };
+}
+
 /** What the server last said of the time. It is kept, so it also serves an offline start. */
 interface Clock {
   /** Added to the phone's clock, gives the server's or a little less. */

@@ -7,5 +7,6 @@ export const commonErrors = {
   id_taken: [409, 'This id belongs to another record'],
   already_sent: [409, 'Your earlier request had arrived, so these changes were not sent'],
   too_large: [413, 'The request is too large'],
+  update_required: [426, 'Update Tanawub'],
   too_many_requests: [429, 'Too many attempts. Try again in a few minutes'],
 } as const;

@@ -28,6 +28,23 @@ export const common = {
   quoted: { en: '“{{text}}”', fr: '« {{text}} »', ar: '«{{text}}»' },
   loading: { en: 'Loading', fr: 'Chargement', ar: 'جارٍ التحميل' },
   offline: { en: 'Offline', fr: 'Hors ligne', ar: 'غير متصل' },
+  serverError: { en: 'Server error', fr: 'Erreur du serveur', ar: 'خلل في الخادم' },
+  serverErrorText: {
+    en: 'The association’s server has a problem. Try again in a moment.',
+    fr: 'Le serveur de l’association rencontre un problème. Réessayez dans un instant.',
+    ar: 'يواجه خادم الجمعية خللًا. أعد المحاولة بعد قليل.',
+  },
+  updateRequired: { en: 'Update Tanawub', fr: 'Mettez Tanawub à jour', ar: 'حدّث تطبيق تناوب' },
+  startupFailed: {
+    en: 'Tanawub could not start',
+    fr: 'Tanawub n’a pas pu démarrer',
+    ar: 'تعذّر تشغيل تطبيق تناوب',
+  },
+  startupFailedText: {
+    en: 'If this happens again, check that your phone has free storage, then restart it.',
+    fr: 'Si le problème persiste, libérez de l’espace sur votre téléphone, puis redémarrez-le.',
+    ar: 'إذا تكرّرت المشكلة، فتأكّد من وجود مساحة كافية في هاتفك ثم أعد تشغيله.',
+  },
   lastUpdated: {
     en: 'Last updated {{when}}',
     fr: 'Mis à jour : {{when}}',

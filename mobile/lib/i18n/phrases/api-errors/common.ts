@@ -11,6 +11,11 @@ export const commonErrors = {
     fr: 'Connectez-vous pour continuer',
     ar: 'سجّل الدخول للمتابعة',
   },
+  update_required: {
+    en: 'This version is too old. Update Tanawub from your app store.',
+    fr: 'Cette version est trop ancienne. Mettez Tanawub à jour depuis votre boutique d’applications.',
+    ar: 'هذا الإصدار قديم. حدّث تطبيق تناوب من متجر التطبيقات.',
+  },
   members_only: {
     en: 'Only verified members can do this',
     fr: 'Action réservée aux membres vérifiés',

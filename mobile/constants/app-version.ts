@@ -1,0 +1,4 @@
+import appConfig from '../app.json';
+
+/** The version that the stores show. */
+export const APP_VERSION = appConfig.expo.version;
