@@ -17,10 +17,14 @@ export async function seedCards(context: Context, { named, officer }: People): P
       { purpose: 'card' },
       await portrait(index),
     );
-    const { id } = await requestCard(earlier(context, 80 - index * 20), named(name), {
-      memberNumber,
-      photoKey,
-    });
-    if (index === 0) await approveCard(context, officer, id);
+    const { id } = await requestCard(
+      earlier(context, index === 0 ? 150 : 80 - index * 20),
+      named(name),
+      {
+        memberNumber,
+        photoKey,
+      },
+    );
+    if (index === 0) await approveCard(earlier(context, 140), officer, id);
   }
 }

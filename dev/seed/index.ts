@@ -3,6 +3,7 @@ import type { Context } from '@tanawub/server/context';
 import { users } from '@tanawub/server/db/schema/accounts';
 import { seedCards } from './cards';
 import { seedDocuments } from './documents';
+import { seedNotifications } from './notifications';
 import { seedPeople } from './people';
 import { seedPublishing } from './publishing';
 import { seedRoster } from './roster';
@@ -13,8 +14,9 @@ export async function seedOnce(context: Context): Promise<void> {
   if ((await context.db.$count(users)) > 0) return;
   const people = await seedPeople(context);
   await seedRoster(context, people);
-  await seedSwaps(context, people);
   await seedCards(context, people);
+  await seedSwaps(context, people);
+  await seedNotifications(context, people);
   await seedPublishing(context, people);
   await seedDocuments(context, people);
   // Made-up history sends no mail.

@@ -1,12 +1,14 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import { useMemo, type ComponentType } from 'react';
 import { isActiveMember, isOfficer, type User } from '@tanawub/shared/accounts';
 import { useLook } from '@/hooks/look';
-import { useUser } from '@/hooks/runtime';
+import { useRuntime, useUser } from '@/hooks/runtime';
+import { linkingConfig } from '@/lib/linking';
 import type { Routes, ScreenProps } from '@/lib/routes';
 import { AccessScreen } from './account/access';
 import { DeleteAccountScreen } from './account/delete-account';
+import { NotificationsScreen } from './account/notifications';
 import { ProfileScreen } from './account/profile';
 import { SettingsScreen } from './account/settings';
 import { memberScreens } from './member';
@@ -25,7 +27,7 @@ const getAllowedScreens = (
   Settings: SettingsScreen,
   Access: AccessScreen,
   ...publicScreens,
-  ...(user && { DeleteAccount: DeleteAccountScreen }),
+  ...(user && { Notifications: NotificationsScreen, DeleteAccount: DeleteAccountScreen }),
   ...(user?.status === 'pending' && { Profile: ProfileScreen }),
   ...(isActiveMember(user) && memberScreens),
   ...(isOfficer(user) && officerScreens),
@@ -33,6 +35,15 @@ const getAllowedScreens = (
 
 export function Navigation() {
   const { scheme, palette, direction } = useLook();
+  const { linkPrefix } = useRuntime().ports;
+  const linking = useMemo(
+    () => ({
+      enabled: Boolean(linkPrefix),
+      prefixes: linkPrefix ? [linkPrefix] : [],
+      config: linkingConfig,
+    }),
+    [linkPrefix],
+  );
   const theme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
@@ -40,7 +51,12 @@ export function Navigation() {
   };
 
   return (
-    <NavigationContainer theme={theme} direction={direction} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      direction={direction}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         screenOptions={({ route }) => ({
           headerShown: false,

@@ -21,6 +21,7 @@ export type TabRoutes = {
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Settings: undefined;
+  Notifications: undefined;
   Access: { creating: boolean } | undefined;
   Profile: undefined;
   DeleteAccount: undefined;

@@ -7,6 +7,9 @@ import { pageFilter } from './paging';
 import { slot } from './roster';
 import { expiryReasons, swapStatuses } from './swaps';
 
+/** Followed by a path, this URL opens the app. It matches `scheme` in mobile/app.json. */
+export const APP_LINK_PREFIX = 'tanawub://';
+
 const MAX_MARKED_IDS = 500;
 
 /** A shift's date, hours and location when the notification was stored. */
@@ -84,10 +87,8 @@ const notification = notificationContent.and(
 export type Notification = z.infer<typeof notification>;
 
 export const notificationList = z.object({
-  /** Omits the items that only a newer app can read. */
-  notifications: z
-    .array(notification.nullable().catch(null))
-    .transform((items) => items.filter((item) => item !== null)),
+  /** An item that only a newer app can read is parsed as null. */
+  notifications: z.array(notification.nullable().catch(null)),
   unreadCount: z.int(),
 });
 export type NotificationList = z.infer<typeof notificationList>;

@@ -104,6 +104,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             <RowCard>
               <SwitchRow
                 title={t('settings.notifications')}
+                detail={t('settings.notificationsText')}
                 leading={<Icon name="notifications-outline" tone="primaryText" />}
                 on={user.pushEnabled}
                 onChange={(pushEnabled) => account.prefer({ pushEnabled })}

@@ -6,6 +6,7 @@ import type { ActiveMember } from '@tanawub/shared/accounts';
 import { MembersOnly } from '@/components/account/members-only';
 import { TabPage } from '@/components/account/tab-page';
 import { SyncAlert } from '@/components/calendar/sync-status';
+import { ShiftChangesBanner } from '@/components/notifications/shift-changes-banner';
 import { LayoutButton, MonthView } from '@/components/roster/month-view';
 import { OwnList } from '@/components/roster/own-list';
 import { ServiceList } from '@/components/roster/service-list';
@@ -46,6 +47,7 @@ function Roster({ member }: { member: ActiveMember }) {
           <Segmented options={scopes} value={onlyOwn} onChange={setOnlyOwn} className="flex-1" />
           <LayoutButton monthly={monthly} onChange={setMonthly} />
         </View>
+        <ShiftChangesBanner />
         <SyncAlert />
         {conflicted && (
           <Notice text={t('roster.noteToSettle')} onPress={() => onOpen({ id: conflicted })} />

@@ -12,6 +12,7 @@ import { RowCard } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { LargeTitle, Scroll, StackPage } from '@/components/ui/page';
 import { Section } from '@/components/ui/section';
+import { Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useGroup } from '@/hooks/members';
 import { useRoster } from '@/hooks/roster';
@@ -49,7 +50,7 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>) {
   const { shiftId, month } = route.params;
   const member = useMember();
   const now = useNow();
-  const { data: roster } = useRoster({ month });
+  const { data: roster, isFetching, isFetchedAfterMount } = useRoster({ month });
   const shift = roster?.find(shiftId);
   const own = shift?.assigneeId === member?.memberId;
   const team = (shift && roster?.alongside(shift)) ?? [];
@@ -71,11 +72,9 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>) {
   return (
     <StackPage title={t('roster.detail')} action={edit} footer={footer}>
       <Scroll>
-        {shift && roster ? (
-          <Summary {...{ shift, roster, own }} />
-        ) : (
-          <Notice text={t('roster.gone')} />
-        )}
+        {shift && roster && <Summary {...{ shift, roster, own }} />}
+        {!shift &&
+          (isFetching && !isFetchedAfterMount ? <Skeleton /> : <Notice text={t('roster.gone')} />)}
         <NoteEditor shiftId={shiftId} />
         {roster && team.length > 0 && (
           <Section title={t(own ? 'roster.withYou' : 'roster.atTheSameTime')}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { sideOf, type Swap } from '@tanawub/shared/swaps';
 import { MembersOnly } from '@/components/account/members-only';
 import { TabPage } from '@/components/account/tab-page';
-import { ClosedSwapRow, PendingSwapCard } from '@/components/swaps/swap-cards';
+import { ClosedSwapRow, SwapCard } from '@/components/swaps/swap-cards';
 import { LineList, linesOf, type Line } from '@/components/ui/list';
 import { Section } from '@/components/ui/section';
 import { Segmented } from '@/components/ui/segmented';
@@ -29,18 +29,22 @@ function Swaps({ navigation, route, userId }: Props & { userId: string }) {
 
   function linesFor(swaps: Swap[]): Line[] {
     const inBox = swaps.filter((swap) => sideOf(swap, userId).incoming === (box === 'incoming'));
+    const otherSwaps = inBox.filter((swap) => swap !== linkedSwap);
+    // The request that a notification opened comes first and in full, whatever its status.
+    const cardSwaps = [
+      ...inBox.filter((swap) => swap === linkedSwap),
+      ...otherSwaps.filter((swap) => swap.status === 'pending'),
+    ];
     return [
-      ...inBox
-        .filter((swap) => swap.status === 'pending')
-        .map((swap) => ({
-          id: swap.id,
-          kind: 'pending',
-          draw: () => <PendingSwapCard swap={swap} side={sideOf(swap, userId)} />,
-        })),
+      ...cardSwaps.map((swap) => ({
+        id: swap.id,
+        kind: 'card',
+        draw: () => <SwapCard swap={swap} side={sideOf(swap, userId)} />,
+      })),
       ...linesOf({
         id: 'history',
         kind: 'closed',
-        items: inBox.filter((swap) => swap.status !== 'pending'),
+        items: otherSwaps.filter((swap) => swap.status !== 'pending'),
         heading: () => <Section title={t('swaps.history')} />,
         draw: (swap) => <ClosedSwapRow swap={swap} side={sideOf(swap, userId)} />,
       }),
@@ -78,7 +82,12 @@ function Swaps({ navigation, route, userId }: Props & { userId: string }) {
       />
       <Loaded query={query}>
         {(swaps) => (
-          <LineList key={box} items={linesFor(swaps)} empty={empty} onRefresh={query.refetch} />
+          <LineList
+            key={`${box} ${linkedSwap?.id}`}
+            items={linesFor(swaps)}
+            empty={empty}
+            onRefresh={query.refetch}
+          />
         )}
       </Loaded>
     </TabPage>

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useUser } from '@/hooks/runtime';
+import { NotificationBell } from '../notifications/bell';
 import { IconButton } from '../ui/button';
 import { LargeTitle, Page } from '../ui/page';
 import { StandingBanner } from './standing';
@@ -12,16 +14,18 @@ interface Props {
   children: ReactNode;
 }
 
-/** One of the five tabs: the account's banner, the large title and the way to Settings. */
+/** One of the five tabs: the account's banner, the large title, the bell and Settings. */
 export function TabPage({ children, ...titles }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const user = useUser();
   return (
     <Page>
       <StandingBanner />
       <View className="flex-row justify-between gap-3 px-4 pt-3">
         <LargeTitle {...titles} />
-        <View className="pt-2">
+        <View className="flex-row items-start gap-2 pt-2">
+          {user && <NotificationBell />}
           <IconButton
             shape="round"
             icon="settings-outline"

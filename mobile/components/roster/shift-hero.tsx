@@ -9,20 +9,20 @@ import { plusDays } from '@tanawub/shared/time';
 import { useLook } from '@/hooks/look';
 import { useNow, useDateFormatter } from '@/hooks/time';
 import { HeroCard } from '../ui/card';
-import { Chip } from '../ui/chip';
+import { Chip, type Tint } from '../ui/chip';
 import { Direction } from '../ui/direction';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { skyOf } from './hours';
 
-function Countdown({ shift }: { shift: Slot }) {
+export function Countdown({ shift, tint }: { shift: Slot; tint: Tint }) {
   const { t } = useTranslation();
   const words = useDateFormatter();
   const now = useNow();
   const label = hasStarted(shift, now)
     ? t(hasEnded(shift, now) ? 'roster.ended' : 'roster.running')
     : words.countdown(Date.parse(shift.startsAt) - now);
-  return <Chip tint="hero" icon="time-outline" label={label} />;
+  return <Chip tint={tint} icon={tint === 'hero' ? 'time-outline' : undefined} label={label} />;
 }
 
 function Timeline({ shift }: { shift: Slot }) {
@@ -101,7 +101,7 @@ export function ShiftHero({ shift, eyebrow, trailing }: Props) {
         <Text variant="eyebrow" tone="heroGold">
           {eyebrow}
         </Text>
-        <Countdown shift={shift} />
+        <Countdown shift={shift} tint="hero" />
       </View>
       <Timeline shift={shift} />
       <View className="min-h-11 flex-row items-center gap-2 bg-hero-raised px-4 py-1.5">

@@ -8,6 +8,7 @@ import { useMember } from '@/hooks/runtime';
 import { useDateFormatter, useToday } from '@/hooks/time';
 import { joinWithDots, shortName } from '@/lib/names';
 import type { RosterIndex } from '@/lib/roster';
+import { UnseenChangeChip } from '../notifications/shift-change-chip';
 import { Avatar } from '../ui/avatar';
 import { Card, Stripe } from '../ui/card';
 import { Chip } from '../ui/chip';
@@ -53,6 +54,7 @@ export function OwnShiftRow({ shift, roster, held, onOpen }: RowProps & { held: 
             <View className="grow items-start">
               <Sky of={shift} />
             </View>
+            <UnseenChangeChip shiftId={shift.id} />
             {held && <Chip tint="gold" label={t('swaps.pending')} />}
           </View>
           <Text variant="small" tone="muted">
@@ -104,6 +106,7 @@ export function ServiceRow({ shift, roster, onOpen }: RowProps) {
           <Sky of={shift} />
           <Hours of={shift} />
         </View>
+        {own && <UnseenChangeChip shiftId={shift.id} />}
       </View>
       {own && <Stripe kind="yours" />}
     </Touch>

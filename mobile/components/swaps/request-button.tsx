@@ -19,9 +19,12 @@ export function RequestSwapButton({ shift }: { shift: Shift }) {
   if (shift.assigneeId !== member?.memberId || hasStarted(shift, now)) return null;
 
   if (holder) {
-    const box = holder.toUserId === member.id ? 'incoming' : 'outgoing';
     const open = () =>
-      navigation.navigate('Tabs', { screen: 'Swaps', params: { box } }, { pop: true });
+      navigation.navigate(
+        'Tabs',
+        { screen: 'Swaps', params: { swapId: holder.id } },
+        { pop: true },
+      );
     return <Button icon="time-outline" label={t('swaps.seeRequest')} onPress={open} />;
   }
 

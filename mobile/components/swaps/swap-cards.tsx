@@ -64,23 +64,28 @@ function Answers({ swap, side }: Props) {
   );
 }
 
-export function PendingSwapCard({ swap, side }: Props) {
+export function SwapCard({ swap, side }: Props) {
   const { t } = useTranslation();
   const sent = useDateFormatter().moment(swap.createdAt, useToday());
+  const isPending = swap.status === 'pending';
   return (
-    <Card testID="swap" stripe="waiting" className="mb-2 pt-1.5">
+    <Card testID="swap" stripe={isPending && 'waiting'} className="mb-2 pt-1.5">
       <Person
         swap={swap}
         side={side}
-        detail={joinWithDots(sent, !swap.toShift && t('swaps.handOver'))}
+        detail={joinWithDots(
+          sent,
+          !swap.toShift && t('swaps.handOver'),
+          swap.expiryReason && t(`swaps.${swap.expiryReason}`),
+        )}
       />
       <View className="gap-2 px-4 pb-3.5 pt-1">
         <Exchange side={side} />
         {swap.message ? (
           <Passage variant="small">{t('common.quoted', { text: swap.message })}</Passage>
         ) : null}
-        <StrainNotices side={side} />
-        <Answers key={swap.id} swap={swap} side={side} />
+        {isPending && <StrainNotices side={side} />}
+        {isPending && <Answers key={swap.id} swap={swap} side={side} />}
       </View>
     </Card>
   );

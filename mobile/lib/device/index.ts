@@ -4,6 +4,7 @@ import * as ExpoCalendar from 'expo-calendar';
 import { Directory, File, Paths } from 'expo-file-system';
 import { addNetworkStateListener } from 'expo-network';
 import { Linking, Platform } from 'react-native';
+import { APP_LINK_PREFIX } from '@tanawub/shared/notifications';
 import type { Ports } from '../ports';
 import { createAppleSignIn } from './apple-sign-in';
 import { backgroundTask } from './background-task';
@@ -29,6 +30,7 @@ export const createDevicePorts = (baseURL: string): Ports => ({
   appleSignIn: platform === 'ios' ? createAppleSignIn(ExpoAppleAuthentication) : undefined,
   openSystemSettings: () => void Linking.openSettings(),
   setDirection,
+  linkPrefix: APP_LINK_PREFIX,
   watchNetwork(listener) {
     const subscription = addNetworkStateListener(listener);
     return () => subscription.remove();

@@ -10,6 +10,7 @@ import { documents } from './phrases/documents';
 import { imports } from './phrases/imports';
 import { members } from './phrases/members';
 import { news } from './phrases/news';
+import { notifications } from './phrases/notifications';
 import { officer } from './phrases/officer';
 import { publish } from './phrases/publish';
 import { register } from './phrases/register';
@@ -30,6 +31,7 @@ export const catalog = {
   imports,
   members,
   news,
+  notifications,
   officer,
   publish,
   apiError,

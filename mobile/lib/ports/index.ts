@@ -25,6 +25,8 @@ export interface Ports {
   setDirection(direction: 'ltr' | 'rtl', mayRestart: boolean): void;
   /** Calls back when the phone gains or loses its network. Returns the way to stop. */
   watchNetwork(listener: () => void): () => void;
+  /** The prefix of the links that open this app. Absent where no link can. */
+  linkPrefix?: string;
   /** Absent on Android. */
   appleSignIn?: AppleSignIn;
   push?: PushChannel;

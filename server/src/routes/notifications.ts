@@ -2,6 +2,7 @@ import { Router } from 'express';
 import { markReadInput, notificationFilter } from '@tanawub/shared/notifications';
 import type { Context } from '../context';
 import { requireAccount } from '../middleware/caller';
+import { parseInput } from '../middleware/input';
 import { listNotifications, markNotificationsRead } from '../services/notifications/inbox';
 
 export function createNotificationRouter(context: Context): Router {
@@ -9,11 +10,15 @@ export function createNotificationRouter(context: Context): Router {
 
   router.get('/notifications', async (req, res) => {
     const user = requireAccount(req);
-    res.json(await listNotifications(context, user, notificationFilter.parse(req.query)));
+    res.json(await listNotifications(context, user, parseInput(notificationFilter, req.query)));
   });
 
   router.post('/notifications/read', async (req, res) => {
-    await markNotificationsRead(context, requireAccount(req), markReadInput.parse(req.body ?? {}));
+    await markNotificationsRead(
+      context,
+      requireAccount(req),
+      parseInput(markReadInput, req.body ?? {}),
+    );
     res.status(204).end();
   });
 

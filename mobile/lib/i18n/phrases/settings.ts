@@ -9,6 +9,11 @@ export const settings = {
   dark: { en: 'Dark', fr: 'Sombre', ar: 'داكن' },
   shiftsAndSwaps: { en: 'Shifts and swaps', fr: 'Gardes et échanges', ar: 'المناوبات والتبادلات' },
   notifications: { en: 'Notifications', fr: 'Notifications', ar: 'الإشعارات' },
+  notificationsText: {
+    en: 'E-mails and alerts about your shifts and swaps. The bell keeps them either way.',
+    fr: 'E-mails et alertes sur vos gardes et échanges. Vous les retrouvez toujours sous la cloche.',
+    ar: 'رسائل البريد والتنبيهات الخاصة بمناوباتك وتبادلاتك. تجدها دائمًا في صفحة الإشعارات.',
+  },
   association: { en: 'Association', fr: 'Association', ar: 'الجمعية' },
   account: { en: 'Account', fr: 'Compte', ar: 'الحساب' },
   promise: {

@@ -67,8 +67,8 @@ export const swaps = {
   declinedToast: { en: 'Request declined', fr: 'Demande refusée', ar: 'تم رفض الطلب' },
   cancelledToast: { en: 'Request cancelled', fr: 'Demande annulée', ar: 'تم إلغاء الطلب' },
   expiredToast: { en: 'Request expired', fr: 'Demande expirée', ar: 'انتهت صلاحية الطلب' },
-  give: { en: 'You give', fr: 'Vous cédez', ar: 'تسلّم' },
-  take: { en: 'You take', fr: 'Vous prenez', ar: 'تستلم' },
+  give: { en: 'You give', fr: 'Vous cédez', ar: 'تتنازل عن' },
+  take: { en: 'You take', fr: 'Vous prenez', ar: 'تأخذ' },
   handOver: { en: 'Hand-over', fr: 'Sans retour', ar: 'دون مقابل' },
   shiftOn: { en: 'Shift on {{day}}', fr: 'Garde du {{day}}', ar: 'مناوبة {{day}}' },
   dayForDay: {
