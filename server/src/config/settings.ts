@@ -6,6 +6,14 @@ const settings = z.object({
   TIME_ZONE: z.string().refine(isZoneName, 'must be an IANA zone such as Africa/Casablanca'),
   SMTP_URL: z.string().regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
+  PUBLIC_URL: z
+    .string()
+    .regex(
+      /^https?:\/\/[^\s?#]+$/,
+      'must be the address of this server, such as https://tanawub.example.org',
+    )
+    .transform((url) => url.replace(/\/+$/, ''))
+    .optional(),
   MEDIA_DIR: z.string().min(1, 'is missing'),
   HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
