@@ -11,7 +11,8 @@ export async function uploadMedia(
   onProgress: (share: number) => void,
 ) {
   if ((file.size ?? 0) > DOCUMENT_MAX_BYTES) throw new ApiError('document_too_large');
-  return api.post(storedMedia, '/media', await formWith(file, fields), {
+  const format = file.mimeType === 'image/png' ? 'png' : 'jpeg';
+  return api.post(storedMedia, '/media', await formWith(file, { ...fields, format }), {
     ...uploadRequestConfig,
     onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
   });
