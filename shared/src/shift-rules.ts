@@ -1,12 +1,27 @@
+import { groupBy } from './collections';
 import type { ShiftValues, Slot } from './roster';
 import { DAY, HOUR } from './time';
 
 export type Hours = Pick<Slot, 'start' | 'end'>;
 export type Span = Pick<Slot, 'startsAt' | 'endsAt'>;
+/** A period during which a member is on duty. */
+export type Booking = Span & { assigneeId: string };
 
 const MINIMUM_REST = 11 * HOUR;
+const NIGHT_TIME = '02:00';
 
 export const endsNextDay = ({ start, end }: Hours) => end <= start;
+
+/** True if `hours` include 02:00. The end is exclusive, so 18:00–02:00 is not a night. */
+export function isNightShift(hours: Hours): boolean {
+  const startsBefore = hours.start <= NIGHT_TIME;
+  const endsAfter = hours.end > NIGHT_TIME;
+  return endsNextDay(hours) ? startsBefore || endsAfter : startsBefore && endsAfter;
+}
+
+/** True if the shift starts on one of `weekendDays`, which are numbered as by `Date.getDay`. */
+export const isWeekendShift = ({ date }: Pick<Slot, 'date'>, weekendDays: readonly number[]) =>
+  weekendDays.includes(new Date(date).getUTCDay());
 
 /** `20:00–08:00 +1` */
 export const hoursText = (hours: Hours) =>
@@ -33,6 +48,20 @@ function gapBetween(a: Span, b: Span): number {
 }
 
 export const overlaps = (a: Span, b: Span) => gapBetween(a, b) < 0;
+
+/** Returns the `bookings` that overlap another booking of the same assignee. */
+export function findOverlappingBookings<Item extends Booking>(bookings: Iterable<Item>): Set<Item> {
+  const overlapping = new Set<Item>();
+  for (const memberBookings of groupBy(bookings, (booking) => booking.assigneeId).values()) {
+    memberBookings.sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt));
+    let lastEnding: Item | undefined;
+    for (const booking of memberBookings) {
+      if (lastEnding && overlaps(lastEnding, booking)) overlapping.add(lastEnding).add(booking);
+      if (!lastEnding || booking.endsAt > lastEnding.endsAt) lastEnding = booking;
+    }
+  }
+  return overlapping;
+}
 
 export type ScheduleConflict = { kind: 'overlap' } | { kind: 'rest'; rest: number };
 

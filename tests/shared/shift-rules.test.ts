@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { overlaps, getScheduleConflict } from '@tanawub/shared/shift-rules';
+import { getMonthTotals } from '@tanawub/shared/month-totals';
+import {
+  findOverlappingBookings,
+  getScheduleConflict,
+  isNightShift,
+  isWeekendShift,
+  overlaps,
+} from '@tanawub/shared/shift-rules';
 import { HOUR } from '@tanawub/shared/time';
 import { readEndTime, readStartTime } from '@tanawub/shared/typed-time';
 
@@ -15,7 +22,7 @@ test.for([
   [[span(30, 40), span(-10, 3)], { kind: 'rest', rest: 5 * HOUR }],
   [[span(31, 40)], undefined],
   [[], undefined],
-])('the strain of 08:00–20:00 beside %j', ([others, expected]) => {
+])('the schedule conflict of 08:00–20:00 beside %j', ([others, expected]) => {
   expect(getScheduleConflict(span(8, 20), others)).toEqual(expected);
 });
 
@@ -30,6 +37,57 @@ test('two shifts overlap exactly when they share an hour', () => {
     }),
     { seed: 2 },
   );
+});
+
+test('findOverlappingBookings agrees with a comparison of all pairs', () => {
+  const booking = fc
+    .tuple(fc.constantFrom('a', 'b'), fc.nat(96), fc.integer({ min: 1, max: 24 }))
+    .map(([assigneeId, start, length]) => ({ assigneeId, ...span(start, start + length) }));
+  fc.assert(
+    fc.property(fc.array(booking, { maxLength: 12 }), (bookings) => {
+      const expected = bookings.filter((a) =>
+        bookings.some((b) => a !== b && a.assigneeId === b.assigneeId && overlaps(a, b)),
+      );
+      expect(findOverlappingBookings(bookings)).toEqual(new Set(expected));
+    }),
+    { seed: 3 },
+  );
+});
+
+test.for([
+  ['20:00', '08:00', true],
+  ['00:00', '08:00', true],
+  ['08:00', '08:00', true],
+  ['02:00', '10:00', true],
+  ['01:00', '00:00', true],
+  ['12:00', '00:00', false],
+  ['18:00', '02:00', false],
+  ['00:00', '02:00', false],
+  ['08:00', '20:00', false],
+])('isNightShift of %s–%s is %s', ([start, end, expected]) => {
+  expect(isNightShift({ start, end })).toBe(expected);
+});
+
+test.for([
+  ['2027-01-08', [6, 0], false],
+  ['2027-01-09', [6, 0], true],
+  ['2027-01-10', [6, 0], true],
+  ['2027-01-08', [5, 6], true],
+  ['2027-01-10', [5, 6], false],
+])('isWeekendShift of %s with weekendDays %j is %s', ([date, weekendDays, expected]) => {
+  expect(isWeekendShift({ date }, weekendDays)).toBe(expected);
+});
+
+test('a shift counts whole in the month of its date', () => {
+  const createNight = (date) => ({ date, start: '20:00', end: '08:00', ...span(20, 32) });
+  const shifts = ['2026-12-31', '2027-01-04', '2027-01-31', '2027-02-01'].map(createNight);
+
+  expect(getMonthTotals(shifts, '2027-01', [6, 0])).toEqual({
+    shiftCount: 2,
+    duration: 24 * HOUR,
+    nightCount: 2,
+    weekendCount: 1,
+  });
 });
 
 test.for(
