@@ -23,6 +23,7 @@ import { createMemberRouter } from './routes/members';
 import { newsRoutes } from './routes/news';
 import { createNotificationRouter } from './routes/notifications';
 import { createPrivacyRouter } from './routes/privacy';
+import { createRegisterImportRouter } from './routes/register-import';
 import { createRosterRouter } from './routes/roster';
 import { createSwapRouter } from './routes/swaps';
 import { createUserRouter } from './routes/users';
@@ -44,6 +45,7 @@ export function buildApp(
   app.use(identifyCaller(context));
   // Imports read their own, larger bodies, once they know that the sender is an officer.
   app.use(createImportRouter(context));
+  app.use(createRegisterImportRouter(context));
   app.use(parseJsonBody(MAX_JSON_BYTES));
   app.use(createRosterRouter(context));
   app.use(createSwapRouter(context));

@@ -13,4 +13,10 @@ export const memberErrors = {
   group_in_use: [409, 'This group has members, applicants, shifts or documents'],
   merge_has_account: [409, 'A record that has an account cannot be merged into another'],
   merge_into_self: [422, 'Choose another record to merge into'],
+  register_no_names: [
+    422,
+    'No member was found. List one per row, under the titles Name, Number, Status and Group',
+  ],
+  register_too_long: [413, 'The file lists over 10,000 members. Split it by hospital'],
+  register_outdated: [409, 'The register has changed since this preview. Preview it again'],
 } as const;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createRegisterCsv, previewRegister } from '../register-import';
 
 const createGroupBody = () => ({
   id: randomUUID(),
@@ -20,6 +21,13 @@ async function createLink({ testServer, group }) {
     userId: (await testServer.account()).id,
     memberId: (await testServer.record(group, 'Sonia Karoui')).id,
   };
+}
+
+const createRegisterFile = () =>
+  createRegisterCsv(`Walid ${randomUUID()},${randomUUID()},resident,`);
+
+async function prepareRegisterImport({ officer, group }) {
+  return { body: (await previewRegister(officer, createRegisterFile(), () => group.id)).input };
 }
 
 /** Returns a `prepare` function that targets a new linked account with `fields`. */
@@ -74,6 +82,9 @@ export const registerRoutes = [
     'officer',
     async ({ testServer, group }) => ({ id: (await testServer.record(group, 'Vacant')).id }),
   ],
+  ['POST /members/import/read', 'officer', () => ({ body: {}, file: createRegisterFile() })],
+  ['POST /members/import/preview', 'officer', prepareRegisterImport],
+  ['POST /members/import', 'officer', prepareRegisterImport],
   ['GET /review-counts', 'officer'],
   ['GET /users/applicants', 'officer', () => ({ query: { status: 'pending', offset: 0 } })],
   ['GET /users/officers', 'officer'],

@@ -71,4 +71,19 @@ export const memberErrors = {
     fr: 'Choisissez une autre fiche',
     ar: 'اختر سجلًا آخر',
   },
+  register_no_names: {
+    en: 'No member was found. List one per row, under the titles Name, Number, Status and Group.',
+    fr: 'Aucun membre trouvé. Mettez-en un par ligne, sous les titres Nom, Numéro, Statut et Groupe.',
+    ar: 'لم نجد أي عضو. اكتب عضوًا في كل سطر تحت العناوين: الاسم، رقم العضوية، الصفة، المجموعة.',
+  },
+  register_too_long: {
+    en: 'The file lists over 10,000 members. Split it by hospital.',
+    fr: 'Le fichier dépasse 10 000 membres. Découpez-le par hôpital.',
+    ar: 'يتجاوز الملف 10000 عضو. قسّمه حسب المستشفى.',
+  },
+  register_outdated: {
+    en: 'The register has changed. Check the new preview, then import.',
+    fr: 'Le registre a changé. Vérifiez le nouvel aperçu, puis importez.',
+    ar: 'تغيّر السجل. راجع المعاينة الجديدة ثم استورد.',
+  },
 } satisfies Phrases;

@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import type { Tone } from '@/constants/palette';
+import { Card } from './card';
+import { Text } from './text';
+
+interface Props {
+  tiles: { label: string; count: number; tone: Tone }[];
+}
+
+/** A row of figures, each above its label. A zero is muted. */
+export function CountTiles({ tiles }: Props) {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {tiles.map(({ label, count, tone }) => (
+        <Card key={label} accessible className="min-w-16 grow items-center px-2 py-2">
+          <Text variant="title" direction="ltr" tone={count > 0 ? tone : 'muted'}>
+            {count}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {label}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+}
