@@ -8,6 +8,7 @@ import { createTabCalendar } from './calendar/tab-calendar';
 import { prepareCamera } from './camera';
 import { downloadsThrough, fileSystemOver } from './file-system';
 import { createPollingPush, type DevPorts, type LocalNotification } from './polling-push';
+import { downloadSharedFile } from './share-file';
 import { openTabDatabase, tabDisk, tabSecureStore, tabStore } from './tab-storage';
 import { FrameViewer } from './web-view';
 
@@ -47,6 +48,7 @@ export function createBrowserPhone() {
     secureStore: tabSecureStore,
     calendar: calendar.port,
     files: createFileAdapter(fileSystemOver({ ...tabDisk(), fetch: downloadsThrough(server) })),
+    shareFile: downloadSharedFile,
     DocumentViewer: FrameViewer,
     brightness: brightnessOver(
       {

@@ -59,7 +59,9 @@ export function fileSystemOver({ index, contents, fetch }: Disk): FileSystemModu
       return all()[this.uri]?.size ?? 0;
     }
     async base64() {
-      const bytes = await contents.get(all()[this.uri]?.contentId ?? '');
+      const bytes = this.uri.startsWith('blob:')
+        ? new Uint8Array(await (await globalThis.fetch(this.uri)).arrayBuffer())
+        : await contents.get(all()[this.uri]?.contentId ?? '');
       if (!bytes) throw new Error(`No file at ${this.uri}`);
       return fromByteArray(bytes);
     }

@@ -17,7 +17,14 @@ export interface FileSystemModule<File extends NativeFile> {
   };
 }
 
-const PICKER_DIRECTORIES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+export const SHARED_FILES_DIRECTORY = 'SharedFiles';
+
+const CACHE_DIRECTORIES = [
+  'DocumentPicker',
+  'ImagePicker',
+  'ImageManipulator',
+  SHARED_FILES_DIRECTORY,
+];
 
 function deleteIfExists(entry: NativeFile | NativeDirectory): void {
   if (entry.exists) entry.delete();
@@ -52,11 +59,12 @@ export function createFileAdapter<FileType extends NativeFile>({
       }
     },
     readBase64: async (name) => getFile(name).base64(),
+    readPickedBase64: async (uri) => new File(uri).base64(),
     remove: (name) => deleteIfExists(getFile(name)),
     clear: () =>
       [
         getDirectory(),
-        ...PICKER_DIRECTORIES.map((name) => new Directory(Paths.cache.uri, name)),
+        ...CACHE_DIRECTORIES.map((name) => new Directory(Paths.cache.uri, name)),
       ].forEach(deleteIfExists),
   };
 }

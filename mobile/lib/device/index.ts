@@ -15,6 +15,7 @@ import { setDirection } from './direction';
 import { DocumentViewer } from './document-viewer';
 import { createFileAdapter } from './files';
 import { secureStore } from './secure-store';
+import { shareFile } from './share-file';
 
 const platform = Platform.OS === 'ios' ? 'ios' : 'android';
 
@@ -25,6 +26,7 @@ export const createDevicePorts = (baseURL: string): Ports => ({
   calendar: createCalendarAdapter(ExpoCalendar, platform),
   brightness: brightnessOver(ExpoBrightness, platform),
   files: createFileAdapter<File>({ Directory, File, Paths }),
+  shareFile,
   DocumentViewer,
   backgroundTask,
   appleSignIn: platform === 'ios' ? createAppleSignIn(ExpoAppleAuthentication) : undefined,

@@ -8,6 +8,7 @@ import type { DocumentViewer } from './document-viewer';
 import type { Files } from './files';
 import type { PushChannel } from './push-channel';
 import type { SecureStore } from './secure-store';
+import type { ShareFile } from './share-file';
 
 /** What an entry point hands to the app: all that only a phone, or only one build, can provide. */
 export interface Ports {
@@ -18,6 +19,7 @@ export interface Ports {
   backgroundTask: BackgroundTask;
   brightness: Brightness;
   files: Files;
+  shareFile: ShareFile;
   DocumentViewer: DocumentViewer;
   /** Opens the app's page in the system's settings, where a refused permission can be granted. */
   openSystemSettings(): void;
