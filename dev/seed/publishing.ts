@@ -23,15 +23,21 @@ export async function seedPublishing(context: Context, { named, officer }: Peopl
     await Promise.all([...new Set(news.flatMap(({ covers }) => covers))].map(upload)),
   );
 
+  const today = context.zone.dayOf(context.clock());
+
   await saveAssociation(context, association);
-  for (const { daysAgo, covers, ...item } of news) {
+  for (const { daysAgo, inDays, covers, ...item } of news) {
     await publishNews(
       earlier(context, daysAgo * 24),
-      newsInput.parse({ ...item, imageKeys: covers.map((number) => keys.get(number)) }),
+      newsInput.parse({
+        ...item,
+        date: inDays && plusDays(today, inDays),
+        imageKeys: covers.map((number) => keys.get(number)),
+      }),
     );
   }
   for (const [index, { inDays, attendees, ...activity }] of activities.entries()) {
-    const date = plusDays(context.zone.dayOf(context.clock()), inDays);
+    const date = plusDays(today, inDays);
     const { id } = await publishActivity(context, officer, {
       ...activity,
       date,

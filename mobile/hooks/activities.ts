@@ -1,21 +1,23 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import type { Activity } from '@tanawub/shared/activities';
 import {
-  activityWrites,
+  activityEndpoints,
+  exportRegistrations,
   getActivities,
   getAllActivities,
   getRegistrations,
   setRegistered,
 } from '@/lib/api/activities';
 import { createPersistedQuery } from '@/lib/offline/persisted-query';
+import { getCacheScope } from '@/lib/stores/session';
 import { usePagedQuery } from './paging';
-import { usePublication } from './publishing';
 import { useRuntime, useUser } from './runtime';
 import { useApiMutation, useLiveQuery } from './server';
 
 function useActivitiesQuery() {
   const runtime = useRuntime();
-  // The answer depends on who asks.
+  // The response depends on the user.
   useUser();
   return createPersistedQuery(runtime, {
     key: ['activities'],
@@ -25,15 +27,34 @@ function useActivitiesQuery() {
 
 export const useActivities = () => useQuery(useActivitiesQuery());
 
+/** Fetches one activity, past ones included. `data` is null if it was removed. */
+export function useFetchedActivity(id: string, enabled = true) {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: ['activities', 'item', id, getCacheScope(useUser())],
+    queryFn: () => activityEndpoints.find(api, id),
+    gcTime: 0,
+    enabled,
+  });
+}
+
+/** Prefers the list, which is stored on the phone. */
+export function useActivity(id: string) {
+  const list = useActivities();
+  const listedActivity = list.data?.find((activity) => activity.id === id);
+  const { data, error, refetch } = useFetchedActivity(id, !listedActivity);
+  return { data: listedActivity ?? data, error, refetch };
+}
+
 export function useRegistration() {
   const { t } = useTranslation();
   const { queries } = useRuntime();
   const { queryKey } = useActivitiesQuery();
   return useApiMutation(setRegistered, {
     invalidates: ['activities'],
-    apply: (fresh) =>
+    apply: (updated) =>
       queries.setQueryData(queryKey, (list) =>
-        list?.map((each) => (each.id === fresh.id ? fresh : each)),
+        list?.map((activity) => (activity.id === updated.id ? updated : activity)),
       ),
     success: ({ registered }) => t(registered ? 'activities.seatTaken' : 'activities.seatFreed'),
   });
@@ -44,5 +65,13 @@ export const useAllActivities = () => usePagedQuery(['activities', 'all'], getAl
 export const useRegistrations = (id: string) =>
   useLiveQuery(['activities', 'registrations', id], (api) => getRegistrations(api, id));
 
-export const useActivityPublication = (id?: string) =>
-  usePublication('activities', activityWrites, id);
+export function useShareRegistrations() {
+  const { shareFile } = useRuntime().ports;
+  return useApiMutation(async (api, { id, date }: Activity) =>
+    shareFile({
+      name: `registrations-${date}.csv`,
+      mimeType: 'text/csv',
+      bytes: await exportRegistrations(api, id),
+    }),
+  );
+}

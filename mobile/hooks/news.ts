@@ -1,11 +1,10 @@
-import { skipToken, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { NewsItem, NewsKind } from '@tanawub/shared/news';
+import { newsKinds, type NewsItem, type NewsKind } from '@tanawub/shared/news';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
-import { getNews, getNewsItem, newsWrites } from '@/lib/api/news';
+import { getNews, newsEndpoints } from '@/lib/api/news';
 import { createPersistedQuery } from '@/lib/offline/persisted-query';
 import { joinPages } from './paging';
-import { usePublication } from './publishing';
 import { useRuntime } from './runtime';
 
 const combine = (pages: UseQueryResult<NewsItem[]>[]) => ({
@@ -33,14 +32,18 @@ export function useNewsFeed(kind: NewsKind) {
   };
 }
 
-/** Bypasses the offline cache, so that an edit does not overwrite another officer's changes. */
-export function useCurrentNewsItem(id: string | undefined) {
-  const { api } = useRuntime();
+/** Starts from the feed's copy, so that it reads offline. `data` is null if it was removed. */
+export function useNewsItem(id: string) {
+  const { api, queries } = useRuntime();
   return useQuery({
-    queryKey: ['news', 'current', id],
-    queryFn: id ? () => getNewsItem(api, id) : skipToken,
+    queryKey: ['news', 'item', id],
+    queryFn: () => newsEndpoints.find(api, id),
+    initialData: () =>
+      newsKinds
+        .flatMap((kind) => queries.getQueriesData<NewsItem[]>({ queryKey: ['news', kind] }))
+        .flatMap(([, page]) => page ?? [])
+        .find((item) => item.id === id),
+    initialDataUpdatedAt: 0,
     gcTime: 0,
   });
 }
-
-export const useNewsPublication = (id?: string) => usePublication('news', newsWrites, id);

@@ -1,33 +1,49 @@
+import { byteLength } from 'base64-js';
 import { randomUUID } from 'expo-crypto';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type SaveOptions } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import { IMAGE_MAX_BYTES } from '@tanawub/shared/media';
 import type { Attachment, PickedFile } from './api/upload';
 
+const TRANSPARENT_TYPES = ['image/png', 'image/webp', 'image/gif'];
+const PNG_SHRINK_FACTOR = 0.8;
+
 /** The key is made here, so that uploading the file again stores it once. */
-export const attach = (local: PickedFile): Attachment => ({ key: randomUUID(), local });
+export const createAttachment = (local: PickedFile): Attachment => ({ key: randomUUID(), local });
 
-/** The picker may return HEIC or PNG under any name, and far larger than is of use. */
-async function asJpeg(
-  { uri, width, height }: ImagePickerAsset,
-  longestSide: number,
-): Promise<Attachment> {
-  const editing = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > longestSide)
-    editing.resize(width > height ? { width: longestSide } : { height: longestSide });
-  const saved = await (
-    await editing.renderAsync()
-  ).saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
-  return attach({ uri: saved.uri, name: 'image.jpg', mimeType: 'image/jpeg' });
-}
-
-export async function pickImages(most: number, longestSide: number): Promise<Attachment[]> {
+export async function pickImages(maxCount: number): Promise<ImagePickerAsset[]> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
-    allowsMultipleSelection: most > 1,
-    selectionLimit: most,
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
   });
-  const images: Attachment[] = [];
-  // One at a time, since each is whole in memory while it is converted.
-  for (const asset of assets?.slice(0, most) ?? []) images.push(await asJpeg(asset, longestSide));
-  return images;
+  return assets?.slice(0, maxCount) ?? [];
+}
+
+async function saveResized(asset: ImagePickerAsset, maxSide: number, options: SaveOptions) {
+  const context = ImageManipulator.manipulate(asset.uri);
+  if (Math.max(asset.width, asset.height) > maxSide)
+    context.resize(asset.width > asset.height ? { width: maxSide } : { height: maxSide });
+  return (await context.renderAsync()).saveAsync(options);
+}
+
+async function savePng(asset: ImagePickerAsset, maxSide: number): Promise<PickedFile> {
+  const png = await saveResized(asset, maxSide, { format: SaveFormat.PNG, base64: true });
+  if (byteLength(png.base64 ?? '') <= IMAGE_MAX_BYTES)
+    return { uri: png.uri, name: 'image.png', mimeType: 'image/png' };
+  return savePng(png, Math.floor(Math.max(png.width, png.height) * PNG_SHRINK_FACTOR));
+}
+
+async function saveJpeg(asset: ImagePickerAsset, maxSide: number): Promise<PickedFile> {
+  const { uri } = await saveResized(asset, maxSide, { format: SaveFormat.JPEG, compress: 0.85 });
+  return { uri, name: 'image.jpg', mimeType: 'image/jpeg' };
+}
+
+/**
+ * Converts a picked image of any format and size for upload. The phone's JPEG encoder turns
+ * transparent pixels black, so an image that can have them is sent as PNG for the server to flatten.
+ */
+export async function convertImage(asset: ImagePickerAsset, maxSide: number): Promise<Attachment> {
+  const saveImage = TRANSPARENT_TYPES.includes(asset.mimeType ?? '') ? savePng : saveJpeg;
+  return createAttachment(await saveImage(asset, maxSide));
 }

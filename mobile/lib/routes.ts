@@ -1,10 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Activity } from '@tanawub/shared/activities';
 import type { CardFilter, ReviewedCard } from '@tanawub/shared/cards';
-import type { GroupDocument } from '@tanawub/shared/documents';
 import type { Group } from '@tanawub/shared/members';
-import type { NewsItem, NewsKind } from '@tanawub/shared/news';
+import type { NewsKind } from '@tanawub/shared/news';
 import type { AccountSummary, GroupInput, MemberWithAccount } from '@tanawub/shared/register';
 import type { Shift } from '@tanawub/shared/roster';
 
@@ -25,11 +23,11 @@ export type Routes = {
   Access: { creating: boolean } | undefined;
   Profile: undefined;
   DeleteAccount: undefined;
-  News: { item: NewsItem };
-  Photos: { imageKeys: string[]; index: number };
+  News: { newsId: string };
+  Photos: { imageKeys: string[]; index: number; restricted?: boolean };
   Activity: { activityId: string };
   About: undefined;
-  Document: { document: GroupDocument };
+  Document: { documentId: string };
   /** `month` is set for a shift older than the roster that the phone keeps. */
   Shift: { shiftId: string; month?: string };
   RequestSwap: { shiftId: string };
@@ -58,10 +56,10 @@ export type Routes = {
   PublishedNews: { kind: NewsKind };
   PublishedActivities: undefined;
   PublishedDocuments: undefined;
-  NewsForm: { kind: NewsKind; itemId?: string };
-  ActivityForm: { activity?: Activity };
+  NewsForm: { kind: NewsKind; newsId?: string };
+  ActivityForm: { activityId?: string };
   Registrations: { activityId: string };
-  DocumentForm: { document?: GroupDocument };
+  DocumentForm: { documentId?: string };
   AssociationForm: undefined;
 };
 

@@ -1,14 +1,20 @@
-/** What the app tells the viewer page. A file arrives as base64 parts, then `open`. */
+export type FindDirection = 'next' | 'previous';
+
+/** A message from the app to the viewer page. A file arrives as base64 parts, then `open`. */
 export type ViewerCommand =
   | { type: 'part'; base64: string }
-  | { type: 'open'; mime: string; ground: string }
-  | { type: 'find'; query: string; step?: 'next' | 'previous' }
-  | { type: 'zoom'; factor: number };
+  | { type: 'open'; background: string; page: number }
+  | { type: 'find'; query: string; direction?: FindDirection }
+  | { type: 'zoom'; factor: number }
+  | { type: 'fitWidth' }
+  | { type: 'goToPage'; page: number };
 
-/** What the page tells the app. Each message holds only what changed. */
+/** A message from the viewer page to the app. It holds only the fields that changed. */
 export interface ViewerState {
-  phase?: 'waiting' | 'shown' | 'failed';
+  /** `failed` means that the file is unreadable; `unsupported`, that the page itself cannot run. */
+  phase?: 'waiting' | 'shown' | 'failed' | 'unsupported';
   page?: number;
-  pages?: number;
+  pageCount?: number;
+  hasText?: boolean;
   matches?: { current: number; total: number };
 }

@@ -1,55 +1,59 @@
 import { toByteArray } from 'base64-js';
+import type { FileView } from './file-view';
+import { showImage } from './image';
 import type { ViewerCommand, ViewerState } from './messages';
 import { showPdf } from './pdf';
 
 declare global {
   interface Window {
     ReactNativeWebView: { postMessage(message: string): void };
+    /** Read by the startup check in build.cjs. */
+    isViewerStarted?: boolean;
   }
-}
-
-interface Shown {
-  zoom(factor: number): void;
-  find?(query: string, step?: 'next' | 'previous'): void;
 }
 
 const container = document.querySelector('div') as HTMLDivElement;
 const parts: Uint8Array<ArrayBuffer>[] = [];
-let shown: Shown | undefined;
+let view: FileView | undefined;
 
-const tell = (state: ViewerState) => window.ReactNativeWebView.postMessage(JSON.stringify(state));
+const postState = (state: ViewerState) =>
+  window.ReactNativeWebView.postMessage(JSON.stringify(state));
 
-async function showImage(file: Blob): Promise<Shown> {
-  const image = Object.assign(new Image(), { src: URL.createObjectURL(file), alt: '' });
-  let width = 100;
-  await image.decode();
-  container.replaceChildren(image);
-  return {
-    zoom(factor) {
-      width = Math.min(800, Math.max(100, width * factor));
-      image.style.width = `${width}%`;
-    },
-  };
+async function openFile(page: number): Promise<void> {
+  const isJpeg = parts[0]?.[0] === 0xff && parts[0][1] === 0xd8;
+  const file = new Blob(parts.splice(0));
+  view = await (isJpeg ? showImage(file, container) : showPdf(file, container, page, postState));
+  postState({ phase: 'shown' });
 }
 
-async function obey(command: ViewerCommand) {
-  if (command.type === 'part') parts.push(new Uint8Array(toByteArray(command.base64)));
-  if (command.type === 'find') shown?.find?.(command.query, command.step);
-  if (command.type === 'zoom') shown?.zoom(command.factor);
-  if (command.type === 'open') {
-    const file = new Blob(parts.splice(0), { type: command.mime });
-    container.style.background = command.ground;
-    shown = await (file.type === 'application/pdf'
-      ? showPdf(file, container, tell)
-      : showImage(file));
-    tell({ phase: 'shown' });
+async function runCommand(command: ViewerCommand): Promise<void> {
+  switch (command.type) {
+    case 'part':
+      parts.push(new Uint8Array(toByteArray(command.base64)));
+      return;
+    case 'open':
+      container.style.background = command.background;
+      return openFile(command.page);
+    case 'find':
+      return view?.find?.(command.query, command.direction);
+    case 'zoom':
+      return view?.zoom(command.factor);
+    case 'fitWidth':
+      return view?.fitWidth();
+    case 'goToPage':
+      return view?.goToPage?.(command.page);
   }
 }
 
 // Android fires the event on the document, so the window only sees it while capturing.
 addEventListener(
   'message',
-  ({ data }) => void obey(JSON.parse(data)).catch(() => tell({ phase: 'failed' })),
+  ({ data }) =>
+    runCommand(JSON.parse(data)).catch((error: unknown) => {
+      console.warn('Viewer command failed', error);
+      postState({ phase: 'failed' });
+    }),
   true,
 );
-tell({ phase: 'waiting' });
+window.isViewerStarted = true;
+postState({ phase: 'waiting' });

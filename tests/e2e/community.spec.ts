@@ -57,7 +57,7 @@ test('a failed update keeps the good copy, and a download can be removed', async
 
   await page.route('**/media/*', (route) => route.fulfill({ body: '<html>Hospital Wi-Fi</html>' }));
   await tap(/^Update$/);
-  await expect(text('Download failed')).toBeVisible();
+  await expect(text('Download failed. Your earlier copy still opens.')).toBeVisible();
   await tap('Medicines list');
   await expect(viewerOf(page).getByText('Paracétamol')).toBeVisible();
 
@@ -93,6 +93,7 @@ test('the second member to ask for the only seat is told Full @check-12', async 
   await expect(hers.button('Unregister')).toBeDisabled();
   await hers.restoreNetwork();
   await hers.tap('Unregister');
+  await hers.page.getByRole('dialog').getByRole('button', { name: 'Unregister' }).click();
   await expect(hers.text('1 seat left')).toBeVisible();
 });
 

@@ -40,11 +40,11 @@ const loadShiftParams = async (api) => ({ shiftId: (await getOwnShifts(api)).shi
 const loadActivityParams = async (api) => ({ activityId: (await getActivities(api))[0].id });
 
 const paramLoaders = {
-  News: async (api) => ({ item: await loadGallery(api) }),
+  News: async (api) => ({ newsId: (await loadGallery(api)).id }),
   Photos: async (api) => ({ imageKeys: (await loadGallery(api)).imageKeys, index: 0 }),
   Activity: loadActivityParams,
   Registrations: loadActivityParams,
-  Document: async (api) => ({ document: (await getDocuments(api))[0] }),
+  Document: async (api) => ({ documentId: (await getDocuments(api))[0].id }),
   Shift: loadShiftParams,
   RequestSwap: loadShiftParams,
   Applicant: async (api) => ({ account: (await getApplicants(api, {}))[0] }),

@@ -7,6 +7,9 @@ tour('home', undefined, async ({ shot, open, all, back, page }) => {
   await back();
   await open('news.eventTab');
   await shot('home-events');
+  await all('news-item').first().click();
+  await shot('event');
+  await back();
   await open('news.galleryTab');
   await shot('home-gallery');
   await all('news-item').first().click();
@@ -18,12 +21,15 @@ tour('home', undefined, async ({ shot, open, all, back, page }) => {
 tour(
   'community',
   login('member'),
-  async ({ shot, open, all, tap, back, field, words, testServer, setVisible, page }) => {
+  async ({ shot, open, press, all, tap, back, field, words, testServer, setVisible, page }) => {
     await open('common.communityTab');
     await tap('Liste des médicaments');
     await field(words('documents.search')).fill('amio');
     await page.frameLocator('iframe').locator('.highlight').waitFor();
     await shot('document');
+    await press('documents.goToPage');
+    await shot('document-page');
+    await press('common.close');
     await back();
     await all('document').nth(1).getByRole('button').last().click();
     await testServer.sql("update documents set version = 2 where title like 'Rel%'");
@@ -42,7 +48,19 @@ tour(
 tour(
   'publishing',
   login('officer'),
-  async ({ shot, press, all, tap, back, words, openOfficerArea }) => {
+  async ({
+    shot,
+    press,
+    all,
+    tap,
+    back,
+    button,
+    field,
+    words,
+    page,
+    testServer,
+    openOfficerArea,
+  }) => {
     await openOfficerArea();
     await press('news.announcementTab');
     await all('news-item').first().click();
@@ -53,10 +71,25 @@ tour(
     await back();
     await back();
 
+    await press('news.eventTab');
+    await all('news-item').first().click();
+    await field(words('roster.location')).fill('Centre des conférences');
+    await testServer.sql('update news set version = version + 1');
+    await press('common.save');
+    await page.getByRole('alert').waitFor();
+    await button(words('publish.preview')).scrollIntoViewIfNeeded();
+    await shot('event-form-conflict');
+    await back();
+    await press('common.discard');
+    await back();
+
     await press('activities.title');
     await shot('published-activities');
-    await tap('8/20');
+    await all('activity').filter({ hasText: '8/20' }).getByRole('button').first().click();
     await shot('activity-form');
+    await press('publish.remove');
+    await shot('activity-removal');
+    await press('common.close');
     await press('activities.registrations');
     await shot('registrations');
     for (let screens = 0; screens < 3; screens++) await back();
@@ -69,6 +102,10 @@ tour(
     await shot('published-documents');
     await tap('Livret');
     await shot('document-form');
+    await press('publish.preview');
+    await page.frameLocator('iframe').getByText('Staff').waitFor();
+    await shot('document-preview');
+    await press('common.close');
     await tap(`${words('members.groups')},`);
     await shot('document-groups');
   },

@@ -1,97 +1,119 @@
-import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod';
-import { activityInput, DESCRIPTION_MAX } from '@tanawub/shared/activities';
-import { readIn, TITLE_MAX, unwritten } from '@tanawub/shared/localized';
+import { activityInput, DESCRIPTION_MAX, type Activity } from '@tanawub/shared/activities';
+import type { Locale } from '@tanawub/shared/fields';
+import { TITLE_MAX, unwritten } from '@tanawub/shared/localized';
 import { latinDigits } from '@tanawub/shared/spelling';
 import { readStartTime } from '@tanawub/shared/typed-time';
 import { ActivitySummary } from '@/components/activities/activity-card';
-import { ImagesField } from '@/components/publishing/images-field';
-import { LanguageFields } from '@/components/publishing/language-fields';
+import { RegistrationsRow } from '@/components/activities/registrations-row';
+import { FormLoader } from '@/components/publishing/form-loader';
+import { FormSection } from '@/components/publishing/form-section';
+import { IMAGE_MAX_SIDE, ImagesField } from '@/components/publishing/images-field';
+import { LanguageFields, useEditedLanguage } from '@/components/publishing/language-fields';
 import { PublishPage } from '@/components/publishing/publish-page';
-import { IconTile } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
-import { Badge } from '@/components/ui/chip';
 import { DayField } from '@/components/ui/day-field';
 import { FormField } from '@/components/ui/form-field';
-import { Markdown } from '@/components/ui/markdown';
-import { AttachedPicture } from '@/components/ui/picture';
-import { LinkRow, SwitchRow } from '@/components/ui/row';
-import { useActivityPublication } from '@/hooks/activities';
-import { attachment, typedTime, useCheckedForm } from '@/hooks/form';
-import { useLook } from '@/hooks/look';
+import { LocalizedMarkdown } from '@/components/ui/localized-text';
+import { Notice } from '@/components/ui/notice';
+import { Scroll } from '@/components/ui/page';
+import { Poster } from '@/components/ui/poster';
+import { SwitchRow } from '@/components/ui/row';
+import { useFetchedActivity } from '@/hooks/activities';
+import { attachment, typedTime } from '@/hooks/form';
+import { useImagePicker } from '@/hooks/media';
+import { usePublishForm } from '@/hooks/publishing';
+import { activityEndpoints } from '@/lib/api/activities';
 import type { ScreenProps } from '@/lib/routes';
 
-const typedActivity = activityInput.omit({ id: true, imageKey: true }).extend({
+const schema = activityInput.omit({ id: true, imageKey: true }).extend({
   time: typedTime(readStartTime),
   capacity: z
     .string()
     .min(1)
-    .transform((typed) => Number(latinDigits(typed)))
+    .transform((input) => Number(latinDigits(input)))
     .pipe(activityInput.shape.capacity),
   images: z.array(attachment),
 });
 
-const blank = {
+const getValues = (activity?: Activity) => ({
   title: unwritten,
   description: unwritten,
   date: '',
   time: '',
   place: '',
   public: false,
-};
-
-const prepare = ({ images, ...values }: z.infer<typeof typedActivity>) => ({
-  input: { ...values, imageKey: images[0]?.key ?? null },
-  files: images,
+  ...activity,
+  capacity: String(activity?.capacity ?? ''),
+  images: activity?.imageKey ? [{ key: activity.imageKey }] : [],
 });
 
-export function ActivityFormScreen({ navigation, route }: ScreenProps<'ActivityForm'>) {
+function Preview({ values, locale }: { values: z.infer<typeof schema>; locale: Locale }) {
   const { t } = useTranslation();
-  const { activity } = route.params;
-  const [locale, setLocale] = useState(useLook().locale);
-  const images = activity?.imageKey ? [{ key: activity.imageKey }] : [];
-  const form = useCheckedForm(typedActivity, {
-    ...blank,
-    ...activity,
-    capacity: String(activity?.capacity ?? ''),
-    images,
-  });
+  const image = values.images.at(-1);
+  return (
+    <Scroll>
+      <View className="gap-3">
+        {image && <Poster restricted image={image} label={t('publish.poster')} />}
+        <Card>
+          <ActivitySummary activity={values} locale={locale} />
+        </Card>
+        <LocalizedMarkdown text={values.description} locale={locale} />
+      </View>
+    </Scroll>
+  );
+}
+
+/** Fetches the count again, since members can register while the form is open. */
+function RemovalWarning({ activity }: { activity: Activity }) {
+  const { t } = useTranslation();
+  const count = (useFetchedActivity(activity.id).data ?? activity).registeredCount;
+  return (
+    <Notice
+      icon="people"
+      tint={count > 0 ? 'gold' : 'neutral'}
+      text={count > 0 ? t('activities.registeredCount', { count }) : t('activities.noRegistration')}
+      className="mb-2"
+    />
+  );
+}
+
+function ActivityForm({ initialActivity }: { initialActivity?: Activity }) {
+  const { t } = useTranslation();
+  const [locale, setLocale] = useEditedLanguage(initialActivity?.title);
+  const { form, item, publication } = usePublishForm(
+    {
+      topic: 'activities',
+      endpoints: activityEndpoints,
+      schema,
+      getValues,
+      // A merge of two officers' edits can leave two images, of which the last is this officer's.
+      getInput: ({ images, ...values }) => ({ ...values, imageKey: images.at(-1)?.key ?? null }),
+      getAttachments: ({ images }) => images,
+      errorFields: { activity_in_past: 'date', capacity_too_low: 'capacity' },
+    },
+    initialActivity,
+  );
   const { control } = form;
+  const picker = useImagePicker(IMAGE_MAX_SIDE, (image) =>
+    form.setValue('images', [image], { shouldDirty: true }),
+  );
 
   return (
     <PublishPage
       title={t('activities.one')}
-      publication={useActivityPublication(activity?.id)}
+      publication={publication}
       form={form}
-      prepare={prepare}
-      preview={(values) => (
-        <View className="gap-3">
-          {values.images[0] && (
-            <AttachedPicture
-              restricted
-              image={values.images[0]}
-              size="medium"
-              className="aspect-[2] rounded-card"
-            />
-          )}
-          <Card>
-            <ActivitySummary activity={values} locale={locale} />
-          </Card>
-          <Markdown>{readIn(values.description, locale)}</Markdown>
-        </View>
-      )}
+      imagePicker={picker}
+      renderPreview={(values) => <Preview values={values} locale={locale} />}
+      removalWarning={item && <RemovalWarning activity={item} />}
     >
-      {activity && (
+      {item && (
         <Card>
-          <LinkRow
-            title={t('activities.registrations')}
-            leading={<IconTile icon="people-outline" />}
-            trailing={<Badge count={activity.registeredCount} />}
-            onPress={() => navigation.navigate('Registrations', { activityId: activity.id })}
-          />
+          <RegistrationsRow activity={item} />
         </Card>
       )}
       <LanguageFields
@@ -101,40 +123,52 @@ export function ActivityFormScreen({ navigation, route }: ScreenProps<'ActivityF
         locale={locale}
         onLocale={setLocale}
       />
-      <DayField control={control} name="date" label={t('roster.date')} />
-      <View className="flex-row gap-3">
-        <FormField
-          control={control}
-          name="time"
-          label={t('roster.start')}
-          placeholder="17:00"
-          keyboardType="numbers-and-punctuation"
-          className="flex-1"
-        />
-        <FormField
-          control={control}
-          name="capacity"
-          label={t('activities.capacity')}
-          inputMode="numeric"
-          className="flex-1"
-        />
-      </View>
-      <FormField control={control} name="place" label={t('roster.location')} />
-      <Card>
-        <Controller
-          control={control}
-          name="public"
-          render={({ field }) => (
-            <SwitchRow
-              title={t('activities.public')}
-              detail={t('activities.publicText')}
-              on={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </Card>
-      <ImagesField control={control} name="images" most={1} />
+      <FormSection title={t('publish.schedule')}>
+        <DayField control={control} name="date" label={t('roster.date')} />
+        <View className="flex-row gap-3">
+          <FormField
+            control={control}
+            name="time"
+            label={t('roster.start')}
+            placeholder="17:00"
+            keyboardType="numbers-and-punctuation"
+            className="flex-1"
+          />
+          <FormField
+            control={control}
+            name="capacity"
+            label={t('activities.capacity')}
+            inputMode="numeric"
+            className="flex-1"
+          />
+        </View>
+        <FormField control={control} name="place" label={t('roster.location')} />
+        <Card>
+          <Controller
+            control={control}
+            name="public"
+            render={({ field }) => (
+              <SwitchRow
+                title={t('activities.public')}
+                detail={t('activities.publicText')}
+                on={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </Card>
+      </FormSection>
+      <ImagesField control={control} name="images" picker={picker} maxCount={1} />
     </PublishPage>
+  );
+}
+
+export function ActivityFormScreen({ route }: ScreenProps<'ActivityForm'>) {
+  const { t } = useTranslation();
+  const { activityId } = route.params;
+  return (
+    <FormLoader title={t('activities.one')} endpoints={activityEndpoints} id={activityId}>
+      {(activity) => <ActivityForm initialActivity={activity} />}
+    </FormLoader>
   );
 }

@@ -1,70 +1,59 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ABOUT_MAX, associationInput, type Association } from '@tanawub/shared/association';
 import { TITLE_MAX } from '@tanawub/shared/localized';
 import { keyboards } from '@/components/account/keyboards';
-import { LanguageFields } from '@/components/publishing/language-fields';
+import { AssociationDetails } from '@/components/association/about';
+import { FormLoader } from '@/components/publishing/form-loader';
+import { FormSection } from '@/components/publishing/form-section';
+import { LanguageFields, useEditedLanguage } from '@/components/publishing/language-fields';
+import { PublishPage } from '@/components/publishing/publish-page';
 import { FormField } from '@/components/ui/form-field';
-import { FormPage } from '@/components/ui/form-page';
-import { Scroll, StackPage } from '@/components/ui/page';
-import { Loaded } from '@/components/ui/states';
-import { useCurrentAssociation, useSaveAssociation } from '@/hooks/association';
-import { useCheckedForm } from '@/hooks/form';
-import { useLook } from '@/hooks/look';
+import { usePublishForm } from '@/hooks/publishing';
+import { associationEndpoints } from '@/lib/api/association';
 
-function AssociationForm({ association }: { association: Association }) {
+function AssociationForm({ initialAssociation }: { initialAssociation?: Association }) {
   const { t } = useTranslation();
-  const save = useSaveAssociation();
-  const [locale, setLocale] = useState(useLook().locale);
-  const { control, handleSubmit, formState } = useCheckedForm(associationInput, association);
+  const [locale, setLocale] = useEditedLanguage(initialAssociation?.name);
+  const { form, publication } = usePublishForm(
+    {
+      topic: 'association',
+      endpoints: associationEndpoints,
+      schema: associationInput,
+      getValues: (association) => ({ ...association }),
+      getInput: (values) => values,
+    },
+    initialAssociation,
+  );
+  const { control } = form;
 
   return (
-    <FormPage
+    <PublishPage
       title={t('association.about')}
-      dirty={formState.isDirty}
-      done={save.isSuccess}
-      submit={{
-        label: t('common.save'),
-        busy: save.isPending,
-        onPress: handleSubmit((values) => save.mutate(values)),
-      }}
+      publication={publication}
+      form={form}
+      renderPreview={(values) => <AssociationDetails association={values} locale={locale} />}
     >
-      <Scroll>
-        <View className="gap-4">
-          <LanguageFields
-            control={control}
-            heading={{ name: 'name', label: t('association.name'), maxLength: TITLE_MAX }}
-            body={{ name: 'about', label: t('publish.text'), maxLength: ABOUT_MAX }}
-            locale={locale}
-            onLocale={setLocale}
-          />
-          <FormField
-            control={control}
-            name="email"
-            label={t('account.email')}
-            {...keyboards.email}
-          />
-          <FormField
-            control={control}
-            name="phone"
-            label={t('association.phone')}
-            inputMode="tel"
-          />
-          <FormField control={control} name="address" label={t('association.address')} />
-        </View>
-      </Scroll>
-    </FormPage>
+      <LanguageFields
+        control={control}
+        heading={{ name: 'name', label: t('association.name'), maxLength: TITLE_MAX }}
+        body={{ name: 'about', label: t('publish.text'), maxLength: ABOUT_MAX }}
+        locale={locale}
+        onLocale={setLocale}
+      />
+      <FormSection title={t('association.contact')} aside={t('common.optional')}>
+        <FormField control={control} name="email" label={t('account.email')} {...keyboards.email} />
+        <FormField control={control} name="phone" label={t('association.phone')} inputMode="tel" />
+        <FormField control={control} name="address" label={t('association.address')} />
+      </FormSection>
+    </PublishPage>
   );
 }
 
 export function AssociationFormScreen() {
   const { t } = useTranslation();
-  const query = useCurrentAssociation();
-  if (query.data) return <AssociationForm association={query.data} />;
   return (
-    <StackPage title={t('association.about')}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </StackPage>
+    <FormLoader title={t('association.about')} endpoints={associationEndpoints} id="association">
+      {(association) => <AssociationForm initialAssociation={association} />}
+    </FormLoader>
   );
 }

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
+import { ApiError } from '@tanawub/shared/api-errors';
 import { TITLE_MAX, unwritten } from '@tanawub/shared/localized';
 import {
   BODY_MAX,
@@ -10,73 +10,115 @@ import {
   type NewsKind,
 } from '@tanawub/shared/news';
 import { Article } from '@/components/news/article';
-import { ImagesField } from '@/components/publishing/images-field';
-import { LanguageFields } from '@/components/publishing/language-fields';
+import { FormLoader } from '@/components/publishing/form-loader';
+import { FormSection } from '@/components/publishing/form-section';
+import { IMAGE_MAX_SIDE, ImagesField } from '@/components/publishing/images-field';
+import { LanguageFields, useEditedLanguage } from '@/components/publishing/language-fields';
 import { PublishPage } from '@/components/publishing/publish-page';
-import { StackPage } from '@/components/ui/page';
-import { Loaded } from '@/components/ui/states';
-import { attachment, useCheckedForm } from '@/hooks/form';
-import { useLook } from '@/hooks/look';
-import { useCurrentNewsItem, useNewsPublication } from '@/hooks/news';
+import { DayField } from '@/components/ui/day-field';
+import { FormField } from '@/components/ui/form-field';
+import { Scroll } from '@/components/ui/page';
+import { attachment } from '@/hooks/form';
+import { useImagePicker } from '@/hooks/media';
+import { usePublishForm } from '@/hooks/publishing';
 import { useNow } from '@/hooks/time';
+import { newsEndpoints } from '@/lib/api/news';
+import { formatError } from '@/lib/i18n';
 import type { ScreenProps } from '@/lib/routes';
 
-const typedNews = newsInput
+const schema = newsInput
   .pick({ kind: true, title: true, body: true })
-  .extend({ images: z.array(attachment) });
+  .extend({
+    date: newsInput.shape.date.unwrap(),
+    place: newsInput.shape.place.unwrap(),
+    images: z.array(attachment),
+  })
+  .refine(({ kind, images }) => kind !== 'gallery' || images.length > 0, {
+    path: ['images'],
+    error: () => formatError(new ApiError('gallery_empty')),
+  });
 
-const prepare = ({ images, ...texts }: z.infer<typeof typedNews>) => ({
-  input: { ...texts, imageKeys: images.map(({ key }) => key) },
-  files: images,
+const getInput = ({ images, ...values }: z.infer<typeof schema>) => ({
+  ...values,
+  imageKeys: images.map(({ key }) => key),
 });
 
-function NewsForm({ kind, item }: { kind: NewsKind; item?: NewsItem }) {
+function NewsForm({ kind, initialItem }: { kind: NewsKind; initialItem?: NewsItem }) {
   const { t } = useTranslation();
-  const [locale, setLocale] = useState(useLook().locale);
+  const [locale, setLocale] = useEditedLanguage(initialItem?.title);
   const now = new Date(useNow()).toISOString();
-  const images = item?.imageKeys.map((key) => ({ key })) ?? [];
-  const form = useCheckedForm(typedNews, {
-    kind,
-    title: unwritten,
-    body: unwritten,
-    ...item,
-    images,
-  });
+  const { form, publication } = usePublishForm(
+    {
+      topic: 'news',
+      endpoints: newsEndpoints,
+      schema,
+      getValues: (item) => ({
+        kind,
+        title: unwritten,
+        body: unwritten,
+        date: null,
+        place: '',
+        ...item,
+        images: item?.imageKeys.map((key) => ({ key })) ?? [],
+      }),
+      getInput,
+      getAttachments: ({ images }) => images,
+    },
+    initialItem,
+  );
+  const { control } = form;
+  const picker = useImagePicker(IMAGE_MAX_SIDE, (image) =>
+    form.setValue('images', [...form.getValues('images'), image], {
+      shouldDirty: true,
+      shouldValidate: true,
+    }),
+  );
 
   return (
     <PublishPage
       title={t(`news.${kind}`)}
-      publication={useNewsPublication(item?.id)}
+      publication={publication}
       form={form}
-      prepare={prepare}
-      preview={(values) => (
-        <Article
-          item={{ ...prepare(values).input, publishedAt: item?.publishedAt ?? now }}
-          images={values.images}
-          locale={locale}
-        />
+      imagePicker={picker}
+      renderPreview={(values) => (
+        <Scroll>
+          <Article
+            item={{ ...getInput(values), publishedAt: initialItem?.publishedAt ?? now }}
+            images={values.images}
+            locale={locale}
+          />
+        </Scroll>
       )}
     >
       <LanguageFields
-        control={form.control}
+        control={control}
         heading={{ name: 'title', label: t('publish.title'), maxLength: TITLE_MAX }}
         body={{ name: 'body', label: t('publish.text'), maxLength: BODY_MAX }}
         locale={locale}
         onLocale={setLocale}
       />
-      <ImagesField control={form.control} name="images" most={MOST_IMAGES} />
+      {kind === 'event' && (
+        <FormSection title={t('publish.schedule')} aside={t('common.optional')}>
+          <DayField
+            control={control}
+            name="date"
+            label={t('roster.date')}
+            clearLabel={t('publish.noDate')}
+          />
+          <FormField control={control} name="place" label={t('roster.location')} />
+        </FormSection>
+      )}
+      <ImagesField control={control} name="images" picker={picker} maxCount={MOST_IMAGES} />
     </PublishPage>
   );
 }
 
 export function NewsFormScreen({ route }: ScreenProps<'NewsForm'>) {
   const { t } = useTranslation();
-  const { kind, itemId } = route.params;
-  const query = useCurrentNewsItem(itemId);
-  if (!itemId || query.data) return <NewsForm kind={kind} item={query.data} />;
+  const { kind, newsId } = route.params;
   return (
-    <StackPage title={t(`news.${kind}`)}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </StackPage>
+    <FormLoader title={t(`news.${kind}`)} endpoints={newsEndpoints} id={newsId}>
+      {(item) => <NewsForm kind={kind} initialItem={item} />}
+    </FormLoader>
   );
 }

@@ -1,18 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readIn } from '@tanawub/shared/localized';
-import { leftToRight } from '@tanawub/shared/spelling';
+import type { GroupDocument } from '@tanawub/shared/documents';
+import { ActivityCard } from '@/components/activities/activity-card';
+import { ActivitiesByMonth } from '@/components/activities/activity-list';
 import { NewsFeed } from '@/components/news/feed';
 import { IconTile } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
 import { CardList } from '@/components/ui/list';
 import { StackPage } from '@/components/ui/page';
 import { LinkRow } from '@/components/ui/row';
-import { EmptyState, Loaded, type Loadable } from '@/components/ui/states';
+import { Section } from '@/components/ui/section';
+import { EmptyState, Loaded } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
 import { useAllActivities } from '@/hooks/activities';
 import { useAllDocuments } from '@/hooks/documents';
-import { useLook } from '@/hooks/look';
 import { useGroupsSummary } from '@/hooks/members';
 import { useDateFormatter } from '@/hooks/time';
 import { joinWithDots } from '@/lib/names';
@@ -36,23 +37,6 @@ function Published({
   );
 }
 
-function Rows<Item extends { id: string }>({
-  query,
-  draw,
-}: {
-  query: Loadable<Item[]> & { more: () => void };
-  draw: (item: Item) => ReactElement;
-}) {
-  const empty = <EmptyState icon="create-outline" title={useTranslation().t('publish.nothing')} />;
-  return (
-    <Loaded query={query}>
-      {(items) => (
-        <CardList {...{ items, draw, empty }} onEndReached={query.more} onRefresh={query.refetch} />
-      )}
-    </Loaded>
-  );
-}
-
 export function PublishedNewsScreen({ navigation, route }: ScreenProps<'PublishedNews'>) {
   const { t } = useTranslation();
   const { kind } = route.params;
@@ -60,7 +44,7 @@ export function PublishedNewsScreen({ navigation, route }: ScreenProps<'Publishe
     <Published title={t(`news.${kind}Tab`)} onAdd={() => navigation.navigate('NewsForm', { kind })}>
       <NewsFeed
         kind={kind}
-        onOpen={(item) => navigation.navigate('NewsForm', { kind, itemId: item.id })}
+        onOpen={(item) => navigation.navigate('NewsForm', { kind, newsId: item.id })}
       />
     </Published>
   );
@@ -68,24 +52,23 @@ export function PublishedNewsScreen({ navigation, route }: ScreenProps<'Publishe
 
 export function PublishedActivitiesScreen({ navigation }: ScreenProps<'PublishedActivities'>) {
   const { t } = useTranslation();
-  const { locale } = useLook();
-  const words = useDateFormatter();
   return (
     <Published title={t('activities.title')} onAdd={() => navigation.navigate('ActivityForm', {})}>
-      <Rows
+      <ActivitiesByMonth
         query={useAllActivities()}
-        draw={(activity) => (
-          <LinkRow
-            title={readIn(activity.title, locale)}
-            detail={joinWithDots(words.day(activity.date, 'date'), activity.place)}
-            leading={<IconTile icon={activity.public ? 'globe-outline' : 'lock-closed-outline'} />}
-            trailing={
-              <Chip
-                tint="neutral"
-                label={leftToRight(`${activity.registeredCount}/${activity.capacity}`)}
+        renderCard={(activity) => (
+          <ActivityCard
+            activity={{ ...activity, registered: false }}
+            onOpen={() => navigation.navigate('ActivityForm', { activityId: activity.id })}
+            action={
+              <Button
+                compact
+                kind="soft"
+                label={t('activities.registrations')}
+                onPress={() => navigation.navigate('Registrations', { activityId: activity.id })}
+                className="min-w-32 max-w-[60%]"
               />
             }
-            onPress={() => navigation.navigate('ActivityForm', { activity })}
           />
         )}
       />
@@ -96,19 +79,37 @@ export function PublishedActivitiesScreen({ navigation }: ScreenProps<'Published
 export function PublishedDocumentsScreen({ navigation }: ScreenProps<'PublishedDocuments'>) {
   const { t } = useTranslation();
   const formatGroups = useGroupsSummary();
+  const formatter = useDateFormatter();
+  const query = useAllDocuments();
+
+  const renderRow = ({ id, title, folder, groupIds, updatedAt }: GroupDocument) => (
+    <LinkRow
+      title={title}
+      detail={joinWithDots(folder, formatGroups(groupIds))}
+      leading={<IconTile icon="document-text-outline" />}
+      trailing={
+        <Text variant="caption" tone="muted">
+          {formatter.day(formatter.wall(updatedAt).day, 'dayMonth')}
+        </Text>
+      }
+      onPress={() => navigation.navigate('DocumentForm', { documentId: id })}
+    />
+  );
+
   return (
     <Published title={t('documents.title')} onAdd={() => navigation.navigate('DocumentForm', {})}>
-      <Rows
-        query={useAllDocuments()}
-        draw={(document) => (
-          <LinkRow
-            title={document.title}
-            detail={joinWithDots(document.folder, formatGroups(document.groupIds))}
-            leading={<IconTile icon="document-text-outline" />}
-            onPress={() => navigation.navigate('DocumentForm', { document })}
+      <Loaded query={query}>
+        {(documents) => (
+          <CardList
+            items={documents}
+            draw={renderRow}
+            header={documents[0] && <Section first title={t('documents.latestFirst')} />}
+            empty={<EmptyState icon="create-outline" title={t('publish.nothing')} />}
+            onEndReached={query.more}
+            onRefresh={query.refetch}
           />
         )}
-      />
+      </Loaded>
     </Published>
   );
 }

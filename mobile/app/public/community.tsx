@@ -16,7 +16,8 @@ export function CommunityScreen() {
   const user = useUser();
   const member = useMember();
   const group = useGroup(member?.groupId);
-  const [chosen, setChosen] = useState('documents');
+  // A guest who signs in to register stays on the activities.
+  const [chosen, setChosen] = useState(member ? 'documents' : 'activities');
   const title = t('common.communityTab');
 
   if (user && user.status !== 'active') {

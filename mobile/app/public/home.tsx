@@ -26,7 +26,11 @@ export function HomeScreen() {
         onChange={setKind}
         className="mx-4 mb-3"
       />
-      <NewsFeed key={kind} kind={kind} onOpen={(item) => navigation.navigate('News', { item })} />
+      <NewsFeed
+        key={kind}
+        kind={kind}
+        onOpen={(item) => navigation.navigate('News', { newsId: item.id })}
+      />
     </TabPage>
   );
 }

@@ -15,7 +15,7 @@ import type { ScreenProps } from '@/lib/routes';
 /** Images over the whole screen: swipe between them, pinch or double-tap to zoom. */
 export function PhotosScreen({ navigation, route }: ScreenProps<'Photos'>) {
   const { t } = useTranslation();
-  const { imageKeys, index: initialIndex } = route.params;
+  const { imageKeys, index: initialIndex, restricted } = route.params;
   const { top, bottom } = useSafeAreaInsets();
   const gallery = useRef<GalleryRefType>(null);
   const [frame, setFrame] = useState<LayoutRectangle>();
@@ -60,6 +60,7 @@ export function PhotosScreen({ navigation, route }: ScreenProps<'Photos'>) {
                   <MediaPicture
                     mediaKey={key}
                     size="full"
+                    restricted={restricted}
                     contentFit="contain"
                     className="flex-1"
                   />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Activity } from '@tanawub/shared/activities';
 import { groupBy } from '@tanawub/shared/collections';
@@ -8,17 +9,20 @@ import { useRefreshOnFocus } from '@/hooks/server';
 import { useDateFormatter } from '@/hooks/time';
 import { LineList, linesOf } from '../ui/list';
 import { Section } from '../ui/section';
-import { EmptyState, Loaded } from '../ui/states';
+import { EmptyState, Loaded, type Loadable } from '../ui/states';
 import { ActivityCard } from './activity-card';
 
-export function ActivityList() {
+interface Props {
+  query: Loadable<Activity[]> & { more?: () => void };
+  renderCard: (activity: Activity) => ReactElement;
+}
+
+export function ActivitiesByMonth({ query, renderCard }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const words = useDateFormatter();
-  const query = useActivities();
+  const formatter = useDateFormatter();
   useRefreshOnFocus('activities');
 
-  const linesFor = (activities: Activity[]) =>
+  const getLines = (activities: Activity[]) =>
     [...groupBy(activities, ({ date }) => getMonth(date))].flatMap(([month, items], index) =>
       linesOf({
         id: month,
@@ -28,16 +32,11 @@ export function ActivityList() {
         heading: () => (
           <Section
             first={index === 0}
-            title={words.day(month, 'month')}
+            title={formatter.day(month, 'month')}
             aside={t('activities.count', { count: items.length })}
           />
         ),
-        draw: (activity) => (
-          <ActivityCard
-            activity={activity}
-            onOpen={() => navigation.navigate('Activity', { activityId: activity.id })}
-          />
-        ),
+        draw: renderCard,
       }),
     );
 
@@ -51,8 +50,28 @@ export function ActivityList() {
   return (
     <Loaded query={query}>
       {(activities) => (
-        <LineList items={linesFor(activities)} empty={empty} onRefresh={query.refetch} />
+        <LineList
+          items={getLines(activities)}
+          empty={empty}
+          onEndReached={query.more}
+          onRefresh={query.refetch}
+        />
       )}
     </Loaded>
+  );
+}
+
+export function ActivityList() {
+  const navigation = useNavigation();
+  return (
+    <ActivitiesByMonth
+      query={useActivities()}
+      renderCard={(activity) => (
+        <ActivityCard
+          activity={activity}
+          onOpen={() => navigation.navigate('Activity', { activityId: activity.id })}
+        />
+      )}
+    />
   );
 }

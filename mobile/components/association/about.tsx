@@ -6,24 +6,26 @@ import { readIn } from '@tanawub/shared/localized';
 import { latinDigits, leftToRight } from '@tanawub/shared/spelling';
 import { useAssociation } from '@/hooks/association';
 import { useLook } from '@/hooks/look';
+import { useRefreshOnFocus } from '@/hooks/server';
 import { openLink } from '@/lib/links';
+import { formatBidiText, getTextDirection } from '@/lib/text-direction';
 import { IconTile } from '../ui/avatar';
 import { HeroCard, RowCard } from '../ui/card';
+import { LocalizedMarkdown, LocalizedPassage } from '../ui/localized-text';
 import { Mark } from '../ui/mark';
-import { Markdown } from '../ui/markdown';
 import { Scroll } from '../ui/page';
 import { LinkRow, Row } from '../ui/row';
 import { Section } from '../ui/section';
 import { EmptyState, Loaded } from '../ui/states';
-import { Passage } from '../ui/text';
 
-function Information({
-  association: { name, about, email, phone, address },
-  locale,
-}: {
-  association: Association;
+interface Props {
+  association: Pick<Association, 'name' | 'about' | 'email' | 'phone' | 'address'>;
   locale: Locale;
-}) {
+}
+
+export function AssociationDetails({ association, locale }: Props) {
+  const { name, about, email, phone, address } = association;
+  const { direction } = useLook();
   const { t } = useTranslation();
   if (!readIn(name, locale))
     return <EmptyState icon="information-circle-outline" title={t('association.none')} />;
@@ -32,12 +34,16 @@ function Information({
       <HeroCard className="mb-3">
         <View className="flex-row items-center gap-4 p-5">
           <Mark width={56} />
-          <Passage variant="headline" tone="onHero" className="flex-1">
-            {readIn(name, locale)}
-          </Passage>
+          <LocalizedPassage
+            variant="headline"
+            tone="onHero"
+            className="flex-1"
+            text={name}
+            locale={locale}
+          />
         </View>
       </HeroCard>
-      <Markdown>{readIn(about, locale)}</Markdown>
+      <LocalizedMarkdown text={about} locale={locale} />
       {email || phone || address ? (
         <Section title={t('association.contact')}>
           <RowCard>
@@ -56,7 +62,10 @@ function Information({
               />
             )}
             {address !== '' && (
-              <Row title={address} leading={<IconTile icon="location-outline" />} />
+              <Row
+                title={formatBidiText(address, getTextDirection(address) ?? direction)}
+                leading={<IconTile icon="location-outline" />}
+              />
             )}
           </RowCard>
         </Section>
@@ -67,9 +76,11 @@ function Information({
 
 export function About() {
   const { locale } = useLook();
+  const query = useAssociation();
+  useRefreshOnFocus('association');
   return (
-    <Loaded query={useAssociation()}>
-      {(association) => <Information association={association} locale={locale} />}
+    <Loaded query={query}>
+      {(association) => <AssociationDetails association={association} locale={locale} />}
     </Loaded>
   );
 }

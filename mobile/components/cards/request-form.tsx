@@ -5,7 +5,7 @@ import type { ActiveMember } from '@tanawub/shared/accounts';
 import { cardInput } from '@tanawub/shared/cards';
 import { useRequestCard } from '@/hooks/cards';
 import { attachment, useCheckedForm } from '@/hooks/form';
-import { useImagePicker } from '@/hooks/media';
+import { useImagePicker, type ImagePicker } from '@/hooks/media';
 import { useGroup } from '@/hooks/members';
 import { useOffline } from '@/hooks/runtime';
 import type { Attachment } from '@/lib/api/upload';
@@ -19,26 +19,29 @@ import { Hint, Notice } from '../ui/notice';
 import { Picture } from '../ui/picture';
 import { UploadProgress } from '../ui/progress';
 import { Row } from '../ui/row';
+import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
 import { Field } from '../ui/text-field';
+
+const PHOTO_MAX_SIDE = 1000;
 
 const typedRequest = cardInput.pick({ memberNumber: true }).extend({ photo: attachment });
 
 interface PhotoProps {
   photo?: Attachment;
   error?: string;
-  onChange: (photo?: Attachment) => void;
+  picker: ImagePicker;
 }
 
-function PhotoField({ photo, error, onChange }: PhotoProps) {
+function PhotoField({ photo, error, picker }: PhotoProps) {
   const { t } = useTranslation();
-  const picker = useImagePicker(1000, ([image]) => onChange(image));
+  const isConverting = picker.pendingCount > 0;
   return (
     <Field label={t('cards.photo')} error={error}>
       <Card className="flex-row items-center gap-4 p-4">
         <View className="h-[125px] w-[100px] items-center justify-center rounded-control bg-primary-soft">
-          <Icon name="person" size={44} tone="primaryText" />
-          {photo && (
+          {isConverting ? <Spinner /> : <Icon name="person" size={44} tone="primaryText" />}
+          {photo && !isConverting && (
             <Picture
               source={photo.local?.uri}
               alt={t('cards.photo')}
@@ -55,7 +58,7 @@ function PhotoField({ photo, error, onChange }: PhotoProps) {
             kind="soft"
             icon="image-outline"
             label={t(photo ? 'common.change' : 'cards.choosePhoto')}
-            onPress={() => picker.mutate(1)}
+            onPress={() => picker.pick(1)}
           />
         </View>
       </Card>
@@ -76,10 +79,11 @@ export function RequestForm({
   const { request, progress } = useRequestCard();
   const { control, handleSubmit } = useCheckedForm(typedRequest, { memberNumber });
   const { field, fieldState } = useController({ control, name: 'photo' });
+  const picker = useImagePicker(PHOTO_MAX_SIDE, field.onChange);
 
   return (
     <View className="gap-4">
-      <PhotoField photo={field.value} error={fieldState.error?.message} onChange={field.onChange} />
+      <PhotoField photo={field.value} error={fieldState.error?.message} picker={picker} />
       <FormField
         control={control}
         name="memberNumber"
@@ -102,8 +106,8 @@ export function RequestForm({
         icon="id-card-outline"
         label={t(request.error ? 'common.retry' : 'cards.request')}
         disabled={offline}
-        busy={request.isPending || request.isSuccess}
-        onPress={handleSubmit((typed) => request.mutate(typed))}
+        busy={picker.isWaiting || request.isPending || request.isSuccess}
+        onPress={() => picker.runWhenReady(handleSubmit((values) => request.mutate(values)))}
       />
     </View>
   );

@@ -6,6 +6,7 @@ import type { HeldCard, Verdict } from '@tanawub/shared/cards';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { useDateFormatter } from '@/hooks/time';
 import { joinWithDots, groupTitle } from '@/lib/names';
+import { ScannedSeats } from '../activities/scanned-seats';
 import { Button, IconButton } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { LightStatusBar } from '../ui/page';
@@ -101,6 +102,7 @@ export function ScanResult({ verdict, onNext }: { verdict?: Verdict; onNext: () 
         </View>
       </View>
       <ScrollView tabIndex={0} contentContainerClassName="px-4 pt-6">
+        {verdict?.valid && <ScannedSeats seats={verdict.activities} />}
         {verdict?.valid && <Holder card={verdict.card} />}
         <Text
           variant={verdict?.valid ? 'small' : 'headline'}

@@ -22,12 +22,13 @@ import { EmptyState, Loaded } from '../ui/states';
 import { Text } from '../ui/text';
 import { Touch } from '../ui/touch';
 
-const looks = {
+const appearances = {
   absent: { icon: 'arrow-down-circle-outline', tone: 'muted', action: 'download' },
   running: { icon: 'stop', tone: 'primaryText', action: 'cancel' },
   failed: { icon: 'refresh', tone: 'danger', action: 'retry' },
   current: { icon: 'checkmark-circle', tone: 'primaryText', action: 'remove' },
   outdated: { icon: 'sync-circle', tone: 'accentText', action: 'update' },
+  updateFailed: { icon: 'refresh', tone: 'accentText', action: 'retry' },
 } as const satisfies Record<DownloadState, { icon: IconName; tone: Tone; action: string }>;
 
 function useFileSize(bytes: number): string {
@@ -42,13 +43,13 @@ function DocumentRow({ document, onRemove }: { document: GroupDocument; onRemove
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { downloads } = useRuntime();
-  const { copy, state, share } = useDownload(document);
-  const { icon, tone, action } = looks[state];
+  const { copy, state, progress } = useDownload(document);
+  const { icon, tone, action } = appearances[state];
 
-  function act() {
+  function runAction() {
     if (action === 'remove') onRemove();
     else if (action === 'cancel') downloads.cancel(document.id);
-    else void downloads.download(document);
+    else void downloads.download(document.id);
   }
 
   return (
@@ -59,7 +60,7 @@ function DocumentRow({ document, onRemove }: { document: GroupDocument; onRemove
           <>
             {`${useFileSize(document.sizeBytes)} · `}
             <Text variant="small" tone={tone}>
-              {t(`documents.${state}`, { percent: percent(share) })}
+              {t(`documents.${state}`, { percent: percent(progress) })}
             </Text>
           </>
         }
@@ -69,24 +70,24 @@ function DocumentRow({ document, onRemove }: { document: GroupDocument; onRemove
             tint={copy ? 'green' : 'neutral'}
           />
         }
-        onPress={() => navigation.navigate('Document', { document })}
+        onPress={() => navigation.navigate('Document', { documentId: document.id })}
         className="-me-3 flex-1"
       />
       <Touch
         feel="button"
         aria-label={t(`documents.${action}`)}
-        onPress={act}
+        onPress={runAction}
         className="h-11 w-11 items-center justify-center"
       >
         {state === 'running' ? (
-          <Ring share={share} size={24} stroke={3} tone={tone} track="border">
+          <Ring share={progress} size={24} stroke={3} tone={tone} track="border">
             <Icon name={icon} size={10} tone={tone} />
           </Ring>
         ) : (
           <Icon name={icon} size={24} tone={tone} />
         )}
       </Touch>
-      {state === 'outdated' && <Stripe kind="waiting" />}
+      {(state === 'outdated' || state === 'updateFailed') && <Stripe kind="waiting" />}
     </View>
   );
 }
@@ -98,7 +99,7 @@ export function DocumentList() {
   const [removing, setRemoving] = useState<GroupDocument>();
   useRefreshOnFocus('documents');
 
-  const linesFor = (documents: GroupDocument[]) =>
+  const getLines = (documents: GroupDocument[]) =>
     [...groupBy(documents, ({ folder }) => plainText(folder))].flatMap(([id, items], index) =>
       linesOf({
         id,
@@ -128,7 +129,7 @@ export function DocumentList() {
     <>
       <Loaded query={query}>
         {(documents) => (
-          <LineList items={linesFor(documents)} empty={empty} onRefresh={query.refetch} />
+          <LineList items={getLines(documents)} empty={empty} onRefresh={query.refetch} />
         )}
       </Loaded>
       {removing && (

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { readIn } from '@tanawub/shared/localized';
+import { selectLanguage } from '@tanawub/shared/localized';
 import type { NewsItem, NewsKind } from '@tanawub/shared/news';
 import { useLook } from '@/hooks/look';
 import { useNewsFeed } from '@/hooks/news';
-import { useDateFormatter } from '@/hooks/time';
 import { Card, CardSlice } from '../ui/card';
 import { Chevron } from '../ui/icon';
 import { List } from '../ui/list';
+import { LocalizedPassage } from '../ui/localized-text';
 import { Mark } from '../ui/mark';
 import { getExcerpt } from '../ui/markdown';
 import { MediaPicture } from '../ui/picture';
 import { EmptyState, Loaded } from '../ui/states';
 import { Passage, Text } from '../ui/text';
 import { Touch } from '../ui/touch';
-import { Dateline } from './article';
+import { Dateline, EventSchedule, usePublicationDate } from './article';
 
 export const newsIcons = {
   announcement: 'newspaper-outline',
@@ -40,16 +40,17 @@ function Cover({ item: { kind, imageKeys } }: { item: NewsItem }) {
 }
 
 function Lead({ item }: { item: NewsItem }) {
-  const { locale } = useLook();
-  const excerpt = getExcerpt(readIn(item.body, locale));
+  const language = selectLanguage(item.body, useLook().locale);
+  const excerpt = getExcerpt(item.body[language]);
   return (
     <Card className="mb-3">
       <Cover item={item} />
       <View className="gap-1 px-4 py-3">
         <Dateline item={item} />
-        <Passage variant="headline">{readIn(item.title, locale)}</Passage>
+        <LocalizedPassage variant="headline" text={item.title} />
+        <EventSchedule item={item} />
         {excerpt ? (
-          <Passage variant="small" tone="muted" numberOfLines={2}>
+          <Passage variant="small" tone="muted" numberOfLines={2} language={language}>
             {excerpt}
           </Passage>
         ) : null}
@@ -59,8 +60,7 @@ function Lead({ item }: { item: NewsItem }) {
 }
 
 function Brief({ item }: { item: NewsItem }) {
-  const { locale } = useLook();
-  const words = useDateFormatter();
+  const publicationDate = usePublicationDate(item);
   const [cover] = item.imageKeys;
   return (
     <View className="flex-row items-center gap-3 px-3 py-2.5">
@@ -72,10 +72,13 @@ function Brief({ item }: { item: NewsItem }) {
         </View>
       )}
       <View className="flex-1">
-        <Passage weight="medium">{readIn(item.title, locale)}</Passage>
-        <Text variant="small" tone="muted">
-          {words.date(item.publishedAt)}
-        </Text>
+        <LocalizedPassage weight="medium" text={item.title} />
+        <EventSchedule item={item} />
+        {!item.date && (
+          <Text variant="small" tone="muted">
+            {publicationDate}
+          </Text>
+        )}
       </View>
       <Chevron />
     </View>

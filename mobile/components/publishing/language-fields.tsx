@@ -1,11 +1,18 @@
+import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Locale } from '@tanawub/shared/fields';
-import type { Localized } from '@tanawub/shared/localized';
+import { selectLanguage, unwritten, type Localized } from '@tanawub/shared/localized';
+import { useLook } from '@/hooks/look';
 import { languageOptions } from '../account/language-choice';
 import type { Bound } from '../ui/form-field';
 import { Segmented } from '../ui/segmented';
 import { Field, TextField, type TextFieldProps } from '../ui/text-field';
+import { FormSection } from './form-section';
+
+/** The language that a form shows. It starts as the app's, unless `title` is not written in it. */
+export const useEditedLanguage = (title: Localized = unwritten) =>
+  useState(selectLanguage(title, useLook().locale));
 
 function VersionField<Typed extends FieldValues, Checked>({
   control,
@@ -49,7 +56,7 @@ export function LanguageFields<Typed extends FieldValues, Checked>({
   const { t } = useTranslation();
   const label = t('settings.language');
   return (
-    <>
+    <FormSection title={t('publish.content')}>
       <Field unlabelled label={label} hint={t('publish.languageHint')}>
         <Segmented
           label={label}
@@ -60,6 +67,6 @@ export function LanguageFields<Typed extends FieldValues, Checked>({
       </Field>
       <VersionField {...shared} {...heading} />
       <VersionField {...shared} {...body} multiline roomy hint={t('publish.markdownHint')} />
-    </>
+    </FormSection>
   );
 }

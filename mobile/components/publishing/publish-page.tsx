@@ -1,89 +1,103 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import type { ImagePicker } from '@/hooks/media';
 import type { Publication } from '@/hooks/publishing';
-import { formatError } from '@/lib/i18n';
 import { Button } from '../ui/button';
 import { ConfirmedButton } from '../ui/confirmed-button';
 import { FormPage } from '../ui/form-page';
-import { Notice } from '../ui/notice';
+import { Hint, Notice } from '../ui/notice';
 import { Scroll } from '../ui/page';
 import { UploadProgress } from '../ui/progress';
 import { Sheet } from '../ui/sheet';
 
-interface Props<Input, Values> {
+interface Props<Values> {
   title: string;
-  publication: Publication<Input>;
-  form: {
-    handleSubmit: (onValid: (values: Values) => void) => () => Promise<unknown>;
-    formState: { isDirty: boolean; errors: object };
-  };
-  /** Turns the form's checked values into what is sent. */
-  prepare: (values: Values) => Parameters<Publication<Input>['save']['mutate']>[0];
-  /** Draws the item as readers would see it. */
-  preview?: (values: Values) => ReactNode;
+  publication: Publication;
+  form: { handleSubmit: (onValid: (values: Values) => void) => () => Promise<unknown> };
+  /** Saving and previewing wait for the images that it is converting. */
+  imagePicker?: ImagePicker;
+  /** Renders the item as readers would see it. */
+  renderPreview?: (values: Values) => ReactNode;
+  /** Shown in the confirmation of a removal. */
+  removalWarning?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of every form that publishes: preview, upload progress, retry and removal. */
-export function PublishPage<Input, Values>({
+export function PublishPage<Values>({
   title,
   publication,
   form,
-  prepare,
-  preview,
+  imagePicker,
+  renderPreview,
+  removalWarning,
   children,
-}: Props<Input, Values>) {
+}: Props<Values>) {
   const { t } = useTranslation();
-  const { save, remove, progress, existing } = publication;
-  const [previewed, setPreviewed] = useState<Values>();
-  const label = t(existing ? 'common.save' : 'publish.publish');
+  const { errorText, removal } = publication;
+  const [previewValues, setPreviewValues] = useState<Values>();
+  const isBusy = publication.isSaving || imagePicker?.isWaiting;
+  const label = t(publication.isNew ? 'publish.publish' : 'common.save');
+
+  function runWithAllImages(action: () => Promise<unknown>) {
+    Keyboard.dismiss();
+    return imagePicker ? imagePicker.runWhenReady(action) : action();
+  }
 
   return (
     <FormPage
       title={title}
-      dirty={form.formState.isDirty}
-      done={save.isSuccess || remove.isSuccess}
+      dirty={publication.isDirty || Boolean(imagePicker?.pendingCount)}
+      done={publication.isDone}
       warnings={
         <>
-          <UploadProgress share={progress} />
-          {save.error && <Notice tint="red" text={formatError(save.error)} />}
-          {Object.keys(form.formState.errors).length > 0 && (
-            <Notice tint="red" text={t('publish.checkFields')} />
+          {imagePicker?.isWaiting && (
+            <Hint icon="images-outline" text={t('publish.preparingImages')} />
           )}
+          <UploadProgress share={publication.progress} />
+          {errorText && <Notice tint="red" text={errorText} />}
         </>
       }
       submit={{
-        label: save.error ? t('common.retry') : label,
-        busy: save.isPending,
-        onPress: form.handleSubmit((values) => save.mutate(prepare(values))),
+        label: publication.canRetry ? t('common.retry') : label,
+        busy: isBusy,
+        onPress: () => runWithAllImages(publication.submit),
       }}
     >
       <Scroll>
-        <View className="gap-4">
+        {/* An edit made during an upload would not be part of the save. */}
+        <View className="gap-4" pointerEvents={isBusy ? 'box-only' : 'auto'}>
           {children}
-          {preview && (
-            <Button
-              kind="soft"
-              icon="eye-outline"
-              label={t('publish.preview')}
-              onPress={form.handleSubmit((values) => setPreviewed(values))}
-            />
-          )}
-          {existing && (
-            <ConfirmedButton
-              icon="trash-outline"
-              label={t('publish.remove')}
-              warning={t('publish.removeText')}
-              busy={remove.isPending}
-              onPress={remove.mutate}
-            />
-          )}
+          <View className="flex-row flex-wrap gap-2 pt-1">
+            {renderPreview && (
+              <Button
+                kind="soft"
+                icon="eye-outline"
+                label={t('publish.preview')}
+                onPress={() =>
+                  runWithAllImages(form.handleSubmit((values) => setPreviewValues(values)))
+                }
+                className="min-w-32 grow"
+              />
+            )}
+            {removal && (
+              <ConfirmedButton
+                icon="trash-outline"
+                label={t('publish.remove')}
+                warning={t('publish.removeText')}
+                details={removalWarning}
+                busy={removal.isPending}
+                onPress={removal.start}
+                className="min-w-32 grow"
+              />
+            )}
+          </View>
         </View>
       </Scroll>
-      {previewed !== undefined && (
-        <Sheet tall title={t('publish.preview')} onClose={() => setPreviewed(undefined)}>
-          <Scroll>{preview?.(previewed)}</Scroll>
+      {previewValues !== undefined && (
+        <Sheet tall title={t('publish.preview')} onClose={() => setPreviewValues(undefined)}>
+          {renderPreview?.(previewValues)}
         </Sheet>
       )}
     </FormPage>

@@ -6,7 +6,7 @@ import type { ImageSize } from '@tanawub/shared/media';
 import { useRuntime } from '@/hooks/runtime';
 import type { Attachment } from '@/lib/api/upload';
 
-interface Props extends Pick<ImageProps, 'contentFit' | 'alt'> {
+interface Props extends Pick<ImageProps, 'contentFit' | 'alt' | 'onLoad'> {
   /** Gives the picture its size and corners. */
   className: string;
 }
@@ -50,11 +50,13 @@ export function MediaPicture({ mediaKey, size, restricted, ...props }: MediaProp
 /** A form's image: from the phone if it was just picked, or else from the server. */
 export function AttachedPicture({
   image,
+  size,
+  restricted,
   ...props
 }: Omit<MediaProps, 'mediaKey'> & { image: Attachment }) {
   return image.local ? (
-    <Picture source={image.local.uri} cachePolicy="memory" className={props.className} />
+    <Picture {...props} source={image.local.uri} cachePolicy="memory" />
   ) : (
-    <MediaPicture {...props} mediaKey={image.key} />
+    <MediaPicture {...props} mediaKey={image.key} size={size} restricted={restricted} />
   );
 }

@@ -3,10 +3,10 @@ import {
   activityList,
   registrationList,
   type Activity,
-  type ActivityInput,
+  type ActivityEdit,
 } from '@tanawub/shared/activities';
 import type { Api } from './client';
-import { publishingAt } from './publishing';
+import { createPublishingEndpoints } from './publishing';
 
 export const getActivities = async (api: Api) =>
   (await api.get(activityList, '/activities')).activities;
@@ -20,4 +20,10 @@ export const setRegistered = (api: Api, { id, registered }: Pick<Activity, 'id' 
 export const getRegistrations = async (api: Api, id: string) =>
   (await api.get(registrationList, `/activities/${id}/registrations`)).registrations;
 
-export const activityWrites = publishingAt<Activity, ActivityInput>('/activities', activity);
+export const exportRegistrations = (api: Api, id: string) =>
+  api.getBytes(`/activities/${id}/registrations/export`);
+
+export const activityEndpoints = createPublishingEndpoints<Activity, ActivityEdit>(
+  '/activities',
+  activity,
+);

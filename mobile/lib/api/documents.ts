@@ -1,11 +1,11 @@
 import {
   documentList,
   groupDocument,
-  type DocumentInput,
+  type DocumentEdit,
   type GroupDocument,
 } from '@tanawub/shared/documents';
 import type { Api } from './client';
-import { publishingAt } from './publishing';
+import { createPublishingEndpoints } from './publishing';
 
 export const getDocuments = async (api: Api) =>
   (await api.get(documentList, '/documents')).documents;
@@ -13,7 +13,7 @@ export const getDocuments = async (api: Api) =>
 export const getAllDocuments = async (api: Api, offset: number) =>
   (await api.get(documentList, '/documents/all', { offset })).documents;
 
-export const documentWrites = publishingAt<GroupDocument, DocumentInput>(
+export const documentEndpoints = createPublishingEndpoints<GroupDocument, DocumentEdit>(
   '/documents',
   groupDocument,
 );

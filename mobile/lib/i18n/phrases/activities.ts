@@ -62,4 +62,51 @@ export const activities = {
     fr: 'Personne n’est encore inscrit',
     ar: 'لم يسجّل أحد بعد',
   },
+  edit: { en: 'Edit the activity', fr: 'Modifier l’activité', ar: 'تعديل النشاط' },
+  unregisterText: {
+    en: 'You are registered. If you give up your seat, someone else can take it.',
+    fr: 'Votre place est réservée. Si vous y renoncez, quelqu’un d’autre pourra la prendre.',
+    ar: 'مقعدك محجوز. إن تخلّيت عنه فقد يحجزه غيرك.',
+  },
+  seatsTaken: {
+    en: { one: '{{count}} of {{capacity}} seats', other: '{{count}} of {{capacity}} seats' },
+    fr: { one: '{{count}} place sur {{capacity}}', other: '{{count}} places sur {{capacity}}' },
+    ar: {
+      one: 'مقعد واحد من {{capacity}}',
+      two: 'مقعدان من {{capacity}}',
+      few: '{{count}} مقاعد من {{capacity}}',
+      many: '{{count}} مقعدًا من {{capacity}}',
+      other: '{{count}} مقعد من {{capacity}}',
+    },
+  },
+  registrants: { en: 'Registered', fr: 'Inscrits', ar: 'القائمة' },
+  sortedCount: {
+    en: { one: '{{count}} member', other: '{{count}} members, A to Z' },
+    fr: { one: '{{count}} membre', other: '{{count}} membres, de A à Z' },
+    ar: {
+      one: 'عضو واحد',
+      two: 'عضوان',
+      few: '{{count}} أعضاء، أبجديًا',
+      many: '{{count}} عضوًا، أبجديًا',
+      other: '{{count}} عضو، أبجديًا',
+    },
+  },
+  search: {
+    en: 'Search by name or number',
+    fr: 'Nom ou numéro de membre',
+    ar: 'ابحث بالاسم أو الرقم',
+  },
+  registeredCount: {
+    en: { one: '{{count}} person is registered', other: '{{count}} people are registered' },
+    fr: { one: '{{count}} personne est inscrite', other: '{{count}} personnes sont inscrites' },
+    ar: {
+      one: 'سجّل فيه شخص واحد',
+      two: 'سجّل فيه شخصان',
+      few: 'سجّل فيه {{count}} أشخاص',
+      many: 'سجّل فيه {{count}} شخصًا',
+      other: 'سجّل فيه {{count}} شخص',
+    },
+  },
+  holderRegistered: { en: 'Registered', fr: 'Inscription confirmée', ar: 'ضمن المسجّلين' },
+  holderNotRegistered: { en: 'Not registered', fr: 'Aucune inscription', ar: 'ليس ضمن المسجّلين' },
 } as const satisfies Phrases;

@@ -67,4 +67,51 @@ export const documents = {
     fr: 'Les documents d’un même dossier sont regroupés.',
     ar: 'تُعرض وثائق المجلد الواحد معًا.',
   },
+  file: { en: 'File', fr: 'Fichier', ar: 'الملف' },
+  replaceHint: {
+    en: 'With a new file, members who downloaded the old one are offered the update.',
+    fr: 'Si vous changez le fichier, ceux qui l’ont téléchargé se verront proposer la mise à jour.',
+    ar: 'عند تغيير الملف، يُقترح التحديث على من سبق لهم تنزيله.',
+  },
+  listing: { en: 'Where it is listed', fr: 'Classement', ar: 'التصنيف' },
+  latestFirst: { en: 'Latest changes first', fr: 'Derniers modifiés', ar: 'الأحدث تعديلًا' },
+  gone: {
+    en: 'This document is no longer available.',
+    fr: 'Ce document n’est plus disponible.',
+    ar: 'لم تعد هذه الوثيقة متاحة.',
+  },
+  updateFailed: {
+    en: 'Download failed. Your earlier copy still opens.',
+    fr: 'Mise à jour échouée. L’ancienne version reste lisible.',
+    ar: 'تعذّر التحديث، وما زالت النسخة السابقة متاحة.',
+  },
+  interrupted: {
+    en: 'The download did not finish.',
+    fr: 'Le téléchargement n’a pas abouti.',
+    ar: 'لم يكتمل التنزيل.',
+  },
+  unsupported: {
+    en: 'The document reader could not start',
+    fr: 'Le lecteur de documents n’a pas démarré',
+    ar: 'تعذّر تشغيل قارئ الوثائق',
+  },
+  unsupportedText: {
+    en: 'On Android, update “Android System WebView” in the Play Store. On an iPhone, update iOS.',
+    fr: 'Sur Android, mettez à jour « Android System WebView » dans le Play Store. Sur iPhone, mettez iOS à jour.',
+    ar: 'على أندرويد، حدّث «Android System WebView» من متجر التطبيقات. وعلى آيفون، حدّث نظام التشغيل.',
+  },
+  noText: {
+    en: 'This PDF has no text, so it cannot be searched.',
+    fr: 'Ce PDF ne contient que des images : la recherche est impossible.',
+    ar: 'هذه الوثيقة صور بلا نص، فلا يمكن البحث فيها.',
+  },
+  fitWidth: { en: 'Fit to width', fr: 'Ajuster à la largeur', ar: 'ملاءمة عرض الشاشة' },
+  goToPage: { en: 'Go to page', fr: 'Aller à la page', ar: 'الانتقال إلى صفحة' },
+  pageNumber: { en: 'Page number', fr: 'Numéro de page', ar: 'رقم الصفحة' },
+  pageRange: {
+    en: 'Enter a number from 1 to {{pages}}',
+    fr: 'Saisissez un numéro de 1 à {{pages}}',
+    ar: 'أدخل رقمًا من 1 إلى {{pages}}',
+  },
+  showPage: { en: 'Show the page', fr: 'Afficher la page', ar: 'عرض الصفحة' },
 } as const satisfies Phrases;

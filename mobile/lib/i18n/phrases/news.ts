@@ -25,4 +25,5 @@ export const news = {
   },
   previousPhoto: { en: 'Previous photo', fr: 'Photo précédente', ar: 'الصورة السابقة' },
   nextPhoto: { en: 'Next photo', fr: 'Photo suivante', ar: 'الصورة التالية' },
+  publishedOn: { en: 'Posted on {{date}}', fr: 'Annoncé le {{date}}', ar: 'نُشر في {{date}}' },
 } as const satisfies Phrases;

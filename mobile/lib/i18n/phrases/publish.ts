@@ -41,4 +41,29 @@ export const publish = {
     fr: 'Vérifiez les champs signalés en rouge.',
     ar: 'راجع الحقول المعلَّمة بالأحمر.',
   },
+  content: { en: 'Content', fr: 'Contenu', ar: 'المحتوى' },
+  schedule: { en: 'When and where', fr: 'Date et lieu', ar: 'الزمان والمكان' },
+  noDate: { en: 'Remove the date', fr: 'Retirer la date', ar: 'حذف التاريخ' },
+  poster: { en: 'Poster', fr: 'Affiche', ar: 'الملصق' },
+  preparingImages: {
+    en: 'Preparing the images…',
+    fr: 'Préparation des images…',
+    ar: 'جارٍ تجهيز الصور…',
+  },
+  unreadableImage: {
+    en: 'An image could not be opened. Choose it again, or another one.',
+    fr: 'Une image n’a pas pu être ouverte. Réessayez ou choisissez-en une autre.',
+    ar: 'تعذّر فتح إحدى الصور. أعد اختيارها أو اختر غيرها.',
+  },
+  gone: {
+    en: 'This is no longer published.',
+    fr: 'Cette publication a été retirée.',
+    ar: 'لم يعد هذا المنشور متاحًا.',
+  },
+  removedMeanwhile: {
+    en: 'This was removed after you opened it. You can publish it again.',
+    fr: 'Cet élément a été retiré entre-temps. Vous pouvez le publier à nouveau.',
+    ar: 'حُذف هذا المنشور بعد أن فتحته. يمكنك نشره من جديد.',
+  },
+  shareCsv: { en: 'Share as CSV', fr: 'Partager en CSV', ar: 'مشاركة بصيغة CSV' },
 } as const satisfies Phrases;

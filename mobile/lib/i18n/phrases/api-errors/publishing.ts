@@ -23,8 +23,8 @@ export const publishingErrors = {
     ar: 'هذا الموعد قد مضى. اختر موعدًا قادمًا.',
   },
   item_changed: {
-    en: 'Not saved yet: another officer changed this meanwhile. The form now combines their changes with yours. Check it, then save again.',
-    fr: 'Pas encore enregistré : un autre membre du bureau a modifié cet élément entre-temps. Le formulaire réunit ses changements et les vôtres. Vérifiez, puis enregistrez.',
-    ar: 'لم يُحفظ بعد: عدّل عضو آخر في المكتب هذا العنصر في الأثناء. يجمع النموذج الآن تعديلاته وتعديلاتك، فراجعه ثم احفظ من جديد.',
+    en: 'Not saved yet: this was edited after you opened it. The form now has both sets of changes. Check it, then save again.',
+    fr: 'Pas encore enregistré : cet élément a été modifié entre-temps. Le formulaire réunit ces changements et les vôtres. Vérifiez, puis enregistrez.',
+    ar: 'لم يُحفظ بعد: عُدِّل هذا المنشور بعد أن فتحته. يجمع النموذج الآن تلك التعديلات وتعديلاتك، فراجعه ثم احفظ من جديد.',
   },
 } satisfies Phrases;
