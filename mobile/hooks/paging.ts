@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { byId } from '@tanawub/shared/collections';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import type { Api } from '@/lib/api/client';
+import { getReceivedLength } from '@/lib/api/parse-response';
 import type { Topic } from '@/lib/offline/persisted-query';
 import { getCacheScope } from '@/lib/stores/session';
 import { useRuntime, useUser } from './runtime';
@@ -20,14 +21,16 @@ export function usePagedQuery<Item extends { id: string }>(
   const { api } = useRuntime();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [...key, getCacheScope(useUser())],
-    queryFn: ({ pageParam }) => fetch(api, pageParam),
+    async queryFn({ pageParam }) {
+      const items = await fetch(api, pageParam);
+      return { items, isLast: getReceivedLength(items) < PAGE_SIZE };
+    },
     initialPageParam: 0,
-    getNextPageParam: (page, pages) =>
-      page.length < PAGE_SIZE ? undefined : pages.length * PAGE_SIZE,
+    getNextPageParam: (page, pages) => (page.isLast ? undefined : pages.length * PAGE_SIZE),
     placeholderData: keepPreviousData,
   });
   return {
-    data: useMemo(() => data && joinPages(data.pages), [data]),
+    data: useMemo(() => data && joinPages(data.pages.map((page) => page.items)), [data]),
     error,
     refetch,
     // By default, fetchNextPage cancels a running refetch, which would leave earlier pages stale.

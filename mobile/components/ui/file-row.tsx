@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { useTranslation } from 'react-i18next';
 import type { PickedFile } from '@/lib/api/upload';
 import { showToast } from '@/lib/feedback';
+import { logError } from '@/lib/log';
 import { IconTile } from './avatar';
 import { Row } from './row';
 import { Text } from './text';
@@ -32,7 +33,12 @@ export function FileRow({ name, detail, onPick }: Props) {
           {t(name ? 'common.change' : 'common.browse')}
         </Text>
       }
-      onPress={() => pick().catch(() => showToast('error', t('common.unreadableFile')))}
+      onPress={() =>
+        pick().catch((error: unknown) => {
+          logError('pick a file', error);
+          showToast('error', t('common.unreadableFile'));
+        })
+      }
     />
   );
 }

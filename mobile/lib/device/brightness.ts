@@ -1,4 +1,5 @@
 import type * as Expo from 'expo-brightness';
+import { logError } from '../log';
 import type { Brightness } from '../ports/brightness';
 
 type BrightnessModule = Pick<
@@ -11,7 +12,7 @@ export function brightnessOver(expo: BrightnessModule, platform: 'ios' | 'androi
   let last = Promise.resolve();
   // In turn, or a quick restore could overtake its raise and leave the screen at full.
   const inTurn = (step: () => Promise<void>) => () =>
-    (last = last.then(step).catch(() => undefined));
+    (last = last.then(step).catch((error: unknown) => logError('set the brightness', error)));
 
   return {
     raise: inTurn(async () => {
