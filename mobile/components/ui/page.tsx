@@ -25,6 +25,8 @@ export interface StackPageProps {
   title?: string;
   /** Shows a cross in place of the back arrow. */
   modal?: boolean;
+  /** Replaces leaving the screen, for a screen with steps. */
+  onBack?: () => void;
   /** A button at the end of the bar. */
   action?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
@@ -33,7 +35,7 @@ export interface StackPageProps {
 }
 
 /** A screen pushed over the tabs. */
-export function StackPage({ title, modal, action, footer, children }: StackPageProps) {
+export function StackPage({ title, modal, onBack, action, footer, children }: StackPageProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
@@ -43,7 +45,7 @@ export function StackPage({ title, modal, action, footer, children }: StackPageP
         <IconButton
           icon={modal ? 'close' : 'chevron-back'}
           label={t(modal ? 'common.close' : 'common.back')}
-          onPress={navigation.goBack}
+          onPress={onBack ?? navigation.goBack}
         />
         <View className="flex-1">
           {title ? (
