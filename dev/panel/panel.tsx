@@ -5,6 +5,7 @@ import { Calendar } from './calendar';
 import { Logins } from './logins';
 import { Mailbox } from './mailbox';
 import './panel.css';
+import { SampleRosters } from './sample-rosters';
 import { Tray } from './tray';
 
 function watchWidth(listener: () => void) {
@@ -20,6 +21,7 @@ function Panel({ phone }: { phone: BrowserPhone }) {
       <Logins phone={phone} />
       <Tray phone={phone} />
       <Calendar phone={phone} />
+      <SampleRosters address={phone.ports.server.baseURL} />
       <Mailbox address={phone.ports.server.baseURL} />
     </div>
   );

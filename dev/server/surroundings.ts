@@ -2,6 +2,7 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import type { FakeAppleServer } from './apple';
 import type { Mailbox } from './mailbox';
+import { sendSampleRoster } from './sample-roster';
 
 /** The settings of a server that runs on this machine alone. */
 export const localEnvironment = (databaseUrl: string, mailbox: Mailbox) => ({
@@ -24,6 +25,7 @@ export function wrapApiForBrowser(
     cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, exposedHeaders: '*', maxAge: 600 }),
   );
   app.get('/dev/mailbox', (_req, res) => void res.json(mailbox.mails));
+  app.get('/dev/sample-rosters/:name', sendSampleRoster);
   app.post('/dev/apple-credential', async (req, res) => {
     res.json(await apple.issueCredential({ nonce: req.query.nonce }));
   });
