@@ -1,110 +1,95 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { clockTime, day } from '@tanawub/shared/fields';
-import {
-  countUnresolved,
-  type Cells,
-  type ImportBatch,
-  type ImportChoices,
-  type ImportDraft,
-} from '@tanawub/shared/imports';
-import { hoursText } from '@tanawub/shared/shift-rules';
-import { leftToRight } from '@tanawub/shared/spelling';
+import { isApiError } from '@tanawub/shared/api-errors';
+import { byId } from '@tanawub/shared/collections';
+import type { ImportChoices, ImportPreview, ReadOptions } from '@tanawub/shared/imports';
 import { applyImport, getImports, previewDraft, previewFile } from '@/lib/api/imports';
 import type { PickedFile } from '@/lib/api/upload';
-import { mergeChoices } from '@/lib/imports';
-import { joinWithDots } from '@/lib/names';
+import { triggerOutcomeHaptic } from '@/lib/feedback';
+import { mergeChoices } from '@/lib/imports/choices';
+import { listQuestions } from '@/lib/imports/questions';
 import { useRuntime } from './runtime';
 import { useApiMutation, useLiveQuery, useNewId } from './server';
-import { useDateFormatter } from './time';
+
+type MissingChoices = NonNullable<ImportChoices['missing']>;
 
 export const usePastImports = () => useLiveQuery(['imports', 'past'], getImports);
 
-/** What an import did: "12 added, 1 changed". */
-export function useTally() {
-  const { t } = useTranslation();
-  return (batch: ImportBatch) =>
-    (['added', 'changed', 'cancelled'] as const)
-      .filter((effect) => batch[effect] > 0)
-      .map((effect) => t(`imports.${effect}Count`, { count: batch[effect] }))
-      .join(t('common.comma')) || t('imports.noChange');
-}
-
-/** A row's day, hours and place, with any cell that could not be read as it was typed. */
-export function useRowSummary() {
-  const words = useDateFormatter();
-  return ({ date, start, end, location }: Omit<Cells, 'memberName'>) => {
-    const readable = [start, end].every((time) => clockTime.safeParse(time).success);
-    return joinWithDots(
-      day.safeParse(date).success ? words.day(date, 'short') : date && leftToRight(date),
-      leftToRight(readable ? hoursText({ start, end }) : `${start}–${end}`),
-      location,
-    );
-  };
-}
-
-/** One file on its way into one group: its preview, the officer's answers, and the import. */
-export function useImport(file: PickedFile, groupId: string) {
-  const { t } = useTranslation();
+/** The import of one file into one group: its preview, the officer's answers, and the request. */
+export function useImport(file: PickedFile, groupId: string, options: ReadOptions) {
   const { api } = useRuntime();
-  const tally = useTally();
-  const id = useNewId();
-  const [answers, setAnswers] = useState<ImportChoices[]>([]);
+  const queryId = useNewId();
+  const [batchId, setBatchId] = useState(randomUUID);
+  const [choices, setChoices] = useState<ImportChoices>({});
   // Keeping or cancelling a missing shift changes no row, so it needs no new preview.
-  const [missing, setMissing] = useState<NonNullable<ImportChoices['missing']>>({});
-  const choices = useMemo(() => mergeChoices(answers), [answers]);
-  const contents = useRef<Pick<ImportDraft, 'fileName' | 'fileRows'>>(undefined);
+  const [missing, setMissing] = useState<MissingChoices>({});
+  const upload = useRef<ImportPreview>(undefined);
 
-  const preview = useQuery({
-    queryKey: ['imports', id, choices],
+  const query = useQuery({
+    queryKey: ['imports', queryId, choices],
     async queryFn() {
-      if (contents.current) return previewDraft(api, { ...contents.current, groupId, choices });
-      const first = await previewFile(api, file, groupId);
-      contents.current = { fileName: first.fileName, fileRows: first.fileRows };
-      return first;
+      if (!upload.current) {
+        upload.current = await previewFile(api, file, groupId, options);
+        return upload.current;
+      }
+      const { fileName, fileRows, source } = upload.current;
+      return { ...(await previewDraft(api, { groupId, fileName, fileRows, choices })), source };
     },
     placeholderData: keepPreviousData,
     structuralSharing: false,
     gcTime: 0,
   });
+  const preview = query.data;
+  const cancelled = preview?.missing.filter(({ id }) => missing[id] === 'cancel') ?? [];
 
-  const importing = useApiMutation(applyImport, {
-    invalidates: ['roster', 'swaps', 'members', 'imports'],
-    success: (batch) => t('imports.done', { tally: tally(batch) }),
-  });
-
-  return {
-    preview,
-    missing,
-    importing,
-    answered: answers.length,
-    hasChoices: answers.length > 0 || Object.keys(missing).length > 0,
-    clearChoices() {
-      setAnswers([]);
-      setMissing({});
-    },
-    unresolved: preview.data ? countUnresolved(preview.data, { missing }) : 0,
-    answer: (choice: ImportChoices) => setAnswers((earlier) => [...earlier, choice]),
-    undo: () => setAnswers((earlier) => earlier.slice(0, -1)),
-    decideMissing: (shiftIds: string[], fate: 'keep' | 'cancel') =>
-      setMissing((earlier) => ({
-        ...earlier,
-        ...Object.fromEntries(shiftIds.map((shiftId) => [shiftId, fate])),
-      })),
-    confirm() {
-      if (!preview.data) return;
-      const { basis, fileName, fileRows } = preview.data;
-      importing.mutate({
-        id,
+  const mutation = useApiMutation(
+    (client, { basis, fileName, fileRows }: ImportPreview) =>
+      applyImport(client, {
+        id: batchId,
         groupId,
         basis,
         fileName,
         fileRows,
-        choices: { ...choices, missing },
-      });
+        choices: { ...choices, missing, confirmedCancellations: cancelled.length },
+      }),
+    {
+      invalidates: ['roster', 'swaps', 'members', 'imports'],
+      apply: () => triggerOutcomeHaptic('success'),
     },
+  );
+
+  function renewUsedId(error: unknown) {
+    if (isApiError(error, 'import_already_applied')) setBatchId(randomUUID());
+  }
+
+  return {
+    groupId,
+    query,
+    mutation,
+    choices,
+    missing,
+    cancelled,
+    questions: useMemo(() => listQuestions(preview?.rows ?? []), [preview]),
+    members: useMemo(() => byId(preview?.members ?? []), [preview]),
+    hasChoices: Object.keys({ ...choices, ...missing }).length > 0,
+    addAnswer: (answer: ImportChoices) => setChoices((earlier) => mergeChoices(earlier, answer)),
+    decideMissing: (shifts: { id: string }[], action: MissingChoices[string]) =>
+      setMissing((earlier) => ({
+        ...earlier,
+        ...Object.fromEntries(shifts.map(({ id }) => [id, action])),
+      })),
+    clearChoices() {
+      setChoices({});
+      setMissing({});
+    },
+    submitImport: () => preview && mutation.mutate(preview, { onError: renewUsedId }),
   };
 }
 
-export type ImportRun = ReturnType<typeof useImport>;
+export type ImportSession = ReturnType<typeof useImport>;
+
+export interface StepProps {
+  session: ImportSession;
+  preview: ImportPreview;
+}

@@ -66,6 +66,15 @@ export function useMemberDetails(currentGroupId?: string) {
   }, [t, groups, currentGroupId]);
 }
 
+/** Returns a formatter of what tells apart namesakes who have no number. */
+export function useNamesakeDetail() {
+  const { t } = useTranslation();
+  return (memberId: string, email?: string) =>
+    email
+      ? leftToRight(email)
+      : t('imports.recordCode', { code: memberId.slice(0, 4).toUpperCase() });
+}
+
 /** The groups and a search over them, as a searched list takes them. */
 export function useGroupSearch() {
   const { data: groups, error, refetch } = useGroups();

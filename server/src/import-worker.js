@@ -4,4 +4,4 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-export const { decode } = await import('./services/imports/worker.ts');
+export const { decode, extract } = await import('./services/imports/worker.ts');

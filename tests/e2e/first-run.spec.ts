@@ -42,10 +42,13 @@ test('an association goes from an empty database to a resident who sees their sh
     await officer.pick('Choose a file', samplePath('clean.csv'));
     await officer.tap('Choose a group');
     await officer.radio('Group A').click();
+    await officer.tap('Continue');
     await officer.tap('Add unknown names');
     await officer.tap('Create 3 records');
-    await officer.tap('Import 3 shifts');
-    await expect(officer.text('Roster imported: 3 added')).toBeVisible();
+    await officer.tap('Continue');
+    await officer.tap(/^Import$/);
+    await expect(officer.text('3 shifts imported')).toBeVisible();
+    await officer.tap('Done');
   });
 
   await test.step('a resident signs up', async () => {

@@ -1,36 +1,99 @@
-import { samplePath } from '../support/imports';
+import { buildSampleRoster } from '../../dev/server/sample-roster';
+import { swapShifts } from '../support/builders';
+import { csv, importerFor, samplePath } from '../support/imports';
 import { login, tour } from './tour';
 
-tour(
-  'import',
-  login('officer'),
-  async ({ shot, press, pick, radio, tap, all, words, page, openOfficerArea }) => {
-    await openOfficerArea();
-    await press('imports.title');
-    await shot('import');
-    await pick(words('common.chooseFile'), samplePath('windows-1252.csv'));
-    await press('members.chooseGroup');
-    await shot('group-picker');
-    await radio('Groupe B').click();
-    await shot('import-refused');
-    await pick('windows-1252.csv', samplePath('needs-choices.csv'));
-    await shot('import-problems');
-    await all('import-question').nth(2).scrollIntoViewIfNeeded();
-    await all('import-question')
-      .filter({ hasText: 'Mohamed Alaoui' })
-      .evaluate((card) => card.scrollIntoView());
-    await shot('import-names');
-    await pick('needs-choices.csv', samplePath('clean.csv'));
-    await shot('import-difference');
-    await tap('Groupe B');
-    await radio('Réanimation').click();
-    await press('imports.newcomers');
-    await shot('import-newcomers');
-    await press('common.close');
-    await press('imports.otherGroupMatches');
-    await shot('import-other-groups');
-    await page.getByRole('dialog').getByRole('button').last().click();
-    await press('imports.startOver');
-    await shot('import-start-over');
-  },
-);
+const toUpload = (name, content) => ({
+  name,
+  mimeType: 'application/octet-stream',
+  buffer: Buffer.from(content),
+});
+
+async function openImport({ openOfficerArea, press, radio }) {
+  await openOfficerArea();
+  await press('imports.title');
+  await press('members.chooseGroup');
+  await radio('Groupe B').click();
+}
+
+tour('import', login('officer'), async (phone) => {
+  const { shot, press, pick, radio, tap, words, page, button } = phone;
+  const tapLast = () => page.getByRole('button').last().click();
+  await openImport(phone);
+  await shot('import');
+  await pick(words('common.chooseFile'), samplePath('windows-1252.csv'));
+  await page.getByRole('alert').waitFor();
+  await shot('import-refused');
+  const names = ['BENALI A.', 'Dr IDRISSI', 'ALAOUI M.', 'OUAZZANI', 'Hélène Traoré'];
+  await pick(
+    'windows-1252.csv',
+    toUpload('gardes-avril.xlsx', buildSampleRoster('2027-04', names)),
+  );
+  await shot('import-file');
+  await press('common.continue');
+  await shot('import-shifts');
+  await tap('Réanimation');
+  await radio(words('imports.fullDayPreset')).click();
+  await shot('import-hours');
+  await tap('30');
+  await press('common.continue');
+  await shot('import-names');
+  for (const index of [1, 0])
+    await page
+      .getByRole('button', { name: words('imports.confirm'), exact: true })
+      .nth(index)
+      .click();
+  await radio('Mohamed Alaoui').click();
+  await press('imports.createMember');
+  await press('common.continue');
+  await tapLast();
+  await button(words('imports.seeShifts')).waitFor();
+  await shot('import-done');
+});
+
+tour('corrected import', login('officer'), async (phone) => {
+  const { shot, press, pick, radio, words, all, testServer } = phone;
+  const [group] = await testServer.sql("select id from groups where name = 'Groupe B'");
+  const giver = await testServer.member(group, 'Adam Mejri');
+  const taker = await testServer.member(group, 'Nadia Saadi');
+  const createFile = (...rows) =>
+    csv(
+      ...[...rows, ...[20, 21, 22, 23].map((day) => `${day},8,20,Bloc,Hélène Traoré`)].map(
+        (row) => `2027-04-${row}`,
+      ),
+    );
+  const { importFile, roster } = importerFor(await testServer.officer(), group);
+  await importFile(
+    createFile(
+      '06,8,20,Réa,Adam Mejri',
+      '07,20,8,Urgences,Amina Benali',
+      '09,8,14,Bloc,Youssef El Idrissi',
+      '25,9,17,Néonat,Nadia Saadi',
+    ),
+  );
+  await swapShifts(
+    giver,
+    (await roster()).find(({ date }) => date === '2027-04-06'),
+    taker,
+  );
+
+  await openImport(phone);
+  await pick(words('common.chooseFile'), samplePath('needs-choices.csv'));
+  await press('common.continue');
+  await shot('import-values');
+  await phone.back();
+  const corrected = createFile(
+    '06,8,20,Néonat,Adam Mejri',
+    '12,20,8,Urgences,Amina Benali',
+    '09,8,14,Bloc,Hélène Traoré',
+  );
+  await pick('needs-choices.csv', toUpload('avril.csv', corrected));
+  await press('common.continue');
+  await all('import-question').first().getByRole('radio').first().click();
+  await radio(words('imports.swapKeep')).click();
+  await shot('import-review');
+  await all('missing-shift').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await shot('import-differences');
+  await all('import-row').filter({ hasText: 'Youssef' }).click();
+  await shot('import-row');
+});

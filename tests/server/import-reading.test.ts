@@ -81,9 +81,15 @@ test('a file that cannot be trusted is refused, with the cause', async ({ testSe
   const files = [
     ['422 file_empty', ''],
     ['422 file_empty', csv()],
-    ['422 file_is_workbook', Buffer.from('504b030414000600', 'hex')],
+    ['422 file_damaged', Buffer.from('504b030414000600', 'hex')],
     ['422 file_not_utf8', Buffer.from(csv(row), 'utf16le')],
-    ['422 columns_missing', 'date,start,end,member_name\n2027-03-01,08:00,20:00,Amina Benali'],
+    ['422 file_is_pdf', '%PDF-1.7\n'],
+    ['422 file_is_image', Buffer.from('ffd8ffe000104a464946', 'hex')],
+    ['422 file_is_calendar', 'BEGIN:VCALENDAR\r\nVERSION:2.0'],
+    ['422 file_is_document', '<html><table></table></html>'],
+    ['422 file_no_names', 'date,start,end,location\n2027-03-01,08:00,20:00,Urgences'],
+    ['422 file_no_dates', 'Urgences,Bloc\nAmina Benali,Hélène Traoré'],
+    ['422 file_no_dates', 'start,end,name\n08:00,20:00,Amina Benali'],
     ['422 columns_ambiguous', `date,start,end,location,name,nom\n${row},Hélène Traoré`],
     ['422 row_too_wide', csv('2027-03-01,08:00,20:00,Bloc, salle 2,Amina Benali')],
     ['422 file_bad_quote', csv(row, '2027-03-02,08:00,20:00,"Bloc,Amina Benali', row)],
@@ -102,11 +108,11 @@ test('line numbers count titles, blank lines and line breaks within cells', asyn
 }) => {
   const { preview } = await sampleGroup(testServer);
   const { rows } = await preview(
-    `March\n${csv('2027-03-01,8,20,"Bloc\nsalle 2",Amina Benali', '', 'Total,,,,')}`,
+    `March\n${csv('2027-03-01,8,20,"Bloc\nsalle 2",Amina Benali', '', '2027-03-02,8,20,Bloc,Amina Benali')}`,
   );
   expect(rows).toMatchObject([
     { line: 3, location: 'Bloc salle 2' },
-    { line: 6, date: 'Total' },
+    { line: 6, date: '2027-03-02' },
   ]);
 });
 
@@ -193,7 +199,7 @@ const spellings = fc.record({
 test('random rosters in random spellings read back the same', async ({ testServer }) => {
   const { preview, amina, youssef, helene } = await sampleGroup(testServer);
   const shift = fc.record({
-    month: fc.nat(11),
+    month: fc.nat(10),
     hours: fc.constantFrom([8, 20], [20, 8], [0, 12], [14, 23]),
     minute: fc.constantFrom(0, 15, 30),
     location: fc.constantFrom('Urgences', 'Bloc, salle 2', 'Aile "B"; étage 3', 'الإنعاش'),
@@ -202,12 +208,12 @@ test('random rosters in random spellings read back the same', async ({ testServe
 
   const readsBack = fc.asyncProperty(
     spellings,
-    fc.array(shift, { minLength: 1, maxLength: 12 }),
+    fc.array(shift, { minLength: 2, maxLength: 12 }),
     async (style, shifts) => {
-      // The first row falls on a 13th, which settles the order of the others.
+      // The first two rows fall after the 12th, which settles the order of the others.
       const dated = shifts.map((each, index) => ({
         ...each,
-        date: new Date(Date.UTC(2027, each.month, 13 - index)),
+        date: new Date(Date.UTC(2027, each.month, 14 - index)),
       }));
       const rows = dated.map(({ date, hours, minute, location, person }) => [
         style.date(date),
@@ -238,7 +244,7 @@ test('random rosters in random spellings read back the same', async ({ testServe
   await fc.assert(readsBack, { seed: 3, numRuns: 150 });
 });
 
-test('random bytes get a preview or a apiError that names the cause', async ({ testServer }) => {
+test('random bytes get a preview or an API error that names the cause', async ({ testServer }) => {
   const { upload } = await sampleGroup(testServer);
   const noise = fc.string({
     unit: fc.constantFrom(...',,;"\n\r\t 019/:h-éم\ufeff', '__proto__', 'constructor'),

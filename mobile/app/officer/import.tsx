@@ -1,33 +1,46 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormatExample } from '@/components/imports/format-example';
-import { ImportPreview } from '@/components/imports/import-preview';
+import type { ReadOptions } from '@tanawub/shared/imports';
+import { ImportWizard } from '@/components/imports/import-wizard';
 import { PastImports } from '@/components/imports/past-imports';
-import { GroupRow } from '@/components/members/group-picker';
-import { RowCard } from '@/components/ui/card';
-import { FileRow } from '@/components/ui/file-row';
+import { SourceCard, type Selection } from '@/components/imports/source-card';
+import { StepBar } from '@/components/imports/step-bar';
+import { Hint } from '@/components/ui/notice';
 import { Scroll, StackPage } from '@/components/ui/page';
+import { usePastImports } from '@/hooks/imports';
+import { useUser } from '@/hooks/runtime';
 import type { PickedFile } from '@/lib/api/upload';
 
 export function ImportScreen() {
   const { t } = useTranslation();
-  const [file, setFile] = useState<PickedFile>();
-  const [groupId, setGroupId] = useState<string>();
+  const userId = useUser()?.id;
+  const lastBatch = usePastImports().data?.find(({ createdBy }) => createdBy === userId);
+  const [state, setState] = useState<{
+    file?: PickedFile;
+    groupId?: string;
+    options?: ReadOptions;
+  }>({});
+  const { file, groupId = lastBatch?.groupId, options = {} } = state;
 
-  const source = (
-    <RowCard>
-      <FileRow name={file?.name} onPick={setFile} />
-      <GroupRow groupId={groupId} onChange={setGroupId} />
-    </RowCard>
-  );
+  const selection: Selection = {
+    file,
+    groupId,
+    onFileChange: (picked) => setState({ file: picked, groupId }),
+    onGroupChange: (chosenId) => setState({ ...state, groupId: chosenId }),
+    onOptionsChange: (changed) =>
+      setState({ file, groupId, options: changed.sheet ? changed : { ...options, ...changed } }),
+  };
 
-  if (file && groupId)
-    return <ImportPreview key={file.uri + groupId} {...{ file, groupId, source }} />;
+  if (file && groupId) {
+    const key = JSON.stringify([file.uri, groupId, options]);
+    return <ImportWizard key={key} {...{ file, groupId, options, selection }} />;
+  }
   return (
     <StackPage title={t('imports.title')}>
+      <StepBar step="file" />
       <Scroll>
-        {source}
-        <FormatExample />
+        <SourceCard selection={selection} />
+        <Hint text={t('imports.acceptedFiles')} className="pt-3" />
         <PastImports />
       </Scroll>
     </StackPage>

@@ -5,21 +5,19 @@ import { shiftValues } from '@tanawub/shared/roster';
 import { endsNextDay, getWallDuration } from '@tanawub/shared/shift-rules';
 import { readEndTime, readStartTime } from '@tanawub/shared/typed-time';
 import { MemberField } from '@/components/members/member-field';
+import { HoursFields, hoursInput } from '@/components/roster/hours-fields';
 import { ConfirmedButton } from '@/components/ui/confirmed-button';
 import { DayField } from '@/components/ui/day-field';
 import { FormField } from '@/components/ui/form-field';
 import { FormPage } from '@/components/ui/form-page';
 import { Hint } from '@/components/ui/notice';
 import { Scroll } from '@/components/ui/page';
-import { typedTime, useCheckedForm } from '@/hooks/form';
+import { useCheckedForm } from '@/hooks/form';
 import { useCancelShift, useSaveShift } from '@/hooks/roster';
 import { useDateFormatter } from '@/hooks/time';
 import type { ScreenProps } from '@/lib/routes';
 
-const typedShift = shiftValues.extend({
-  start: typedTime(readStartTime),
-  end: typedTime(readEndTime),
-});
+const typedShift = shiftValues.extend(hoursInput.shape);
 const blank = { assigneeId: '', date: '', start: '', end: '', location: '' };
 
 /** Says how the typed hours were understood. */
@@ -68,24 +66,7 @@ export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>) {
           />
           <DayField control={control} name="date" label={t('roster.date')} />
           <View className="gap-2">
-            <View className="flex-row gap-3">
-              <FormField
-                control={control}
-                name="start"
-                label={t('roster.start')}
-                placeholder="08:00"
-                keyboardType="numbers-and-punctuation"
-                className="flex-1"
-              />
-              <FormField
-                control={control}
-                name="end"
-                label={t('roster.end')}
-                placeholder="20:00"
-                keyboardType="numbers-and-punctuation"
-                className="flex-1"
-              />
-            </View>
+            <HoursFields control={control} names={{ start: 'start', end: 'end' }} />
             <Length typed={hours} />
           </View>
           <FormField control={control} name="location" label={t('roster.location')} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { ImportBatch } from '@tanawub/shared/imports';
-import { usePastImports, useTally } from '@/hooks/imports';
+import { useBatchSummary } from '@/hooks/import-text';
+import { usePastImports } from '@/hooks/imports';
 import { useGroup } from '@/hooks/members';
 import { useDateFormatter, useToday } from '@/hooks/time';
 import { joinWithDots, groupTitle } from '@/lib/names';
@@ -13,8 +14,10 @@ import { Text } from '../ui/text';
 function BatchRow({ batch }: { batch: ImportBatch }) {
   const when = useDateFormatter().moment(batch.createdAt, useToday());
   const group = groupTitle(useGroup(batch.groupId));
-  const tally = useTally();
-  return <Row title={batch.fileName} detail={`${joinWithDots(group, when)}\n${tally(batch)}`} />;
+  const formatSummary = useBatchSummary();
+  return (
+    <Row title={batch.fileName} detail={`${joinWithDots(group, when)}\n${formatSummary(batch)}`} />
+  );
 }
 
 export function PastImports() {

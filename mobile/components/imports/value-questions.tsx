@@ -1,82 +1,174 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { dateOrders, type Cells } from '@tanawub/shared/imports';
-import { hoursText, getWallDuration } from '@tanawub/shared/shift-rules';
-import { leftToRight } from '@tanawub/shared/spelling';
+import { dateOrders, type PreviewRow, type RowChoice } from '@tanawub/shared/imports';
+import { endsNextDay, getWallDuration, type Hours } from '@tanawub/shared/shift-rules';
+import { useImportFormatter } from '@/hooks/import-text';
+import type { ImportSession } from '@/hooks/imports';
 import { useDateFormatter } from '@/hooks/time';
-import { afternoonEnd, forRows } from '@/lib/imports';
-import { Button } from '../ui/button';
+import { createRowChoices } from '@/lib/imports/choices';
+import { listHoursReadings, type Rows } from '@/lib/imports/questions';
 import { ChoiceRow } from '../ui/row';
-import { TextField } from '../ui/text-field';
-import { QuestionCard, type QuestionProps } from './question-card';
+import { QuestionCard, type Action } from './question-card';
+import { ResultRow } from './result-row';
+import { ValuesSheet } from './values-sheet';
 
-export function DateOrderQuestion(props: QuestionProps) {
-  const { t } = useTranslation();
-  const words = useDateFormatter();
-  const { readings } = props.question.rows[0];
-  return (
-    <QuestionCard {...props}>
-      {readings &&
-        dateOrders.map((dateOrder) => (
-          <ChoiceRow
-            key={dateOrder}
-            title={words.day(readings[dateOrder === 'day-first' ? 0 : 1], 'longDate')}
-            detail={t(`imports.${dateOrder}`)}
-            onPress={() => props.onAnswer({ dateOrder })}
-          />
-        ))}
-    </QuestionCard>
-  );
+interface Props {
+  session: ImportSession;
+  rows: Rows;
 }
 
-export function HoursQuestion(props: QuestionProps) {
-  const { t } = useTranslation();
-  const words = useDateFormatter();
-  const [row] = props.question.rows;
-  const option = (end: string | undefined, ending: 'endsNextDay' | 'endsSameDay') =>
-    end !== undefined && (
-      <ChoiceRow
-        title={leftToRight(hoursText({ ...row, end }))}
-        detail={t(`roster.${ending}`, { length: words.length(getWallDuration({ ...row, end })) })}
-        onPress={() => props.onAnswer({ ends: { [row.hoursKey ?? '']: end } })}
-      />
-    );
-  return (
-    <QuestionCard {...props}>
-      {option(row.end, 'endsNextDay')}
-      {option(afternoonEnd(row), 'endsSameDay')}
-    </QuestionCard>
-  );
-}
+/** The fields that the officer can type again, for each problem with a row's own values. */
+export const EDITABLE_FIELDS = {
+  bad_date: ['date'],
+  wrong_weekday: ['date'],
+  distant_date: ['date'],
+  bad_time: ['start', 'end'],
+  bad_location: ['location'],
+  bad_end_date: [],
+  long_shift: [],
+  repeated_row: [],
+} as const;
+export type ValueProblem = keyof typeof EDITABLE_FIELDS;
 
-type Column = Exclude<keyof Cells, 'memberName'>;
+export const isValueProblem = (problem: string): problem is ValueProblem =>
+  problem in EDITABLE_FIELDS;
 
-/** Cells that could not be read, to be typed again in place. */
-export function CorrectionQuestion({ columns, ...props }: QuestionProps & { columns: Column[] }) {
+export function DateOrderQuestion({ session, row }: { session: ImportSession; row: PreviewRow }) {
   const { t } = useTranslation();
-  const { rows } = props.question;
-  const [typed, setTyped] = useState<Partial<Cells>>({});
+  const { formatDate, formatReferences } = useImportFormatter();
+  const isOpen = row.problems.includes('date_order');
   return (
-    <QuestionCard {...props}>
-      <View className="flex-row flex-wrap items-end gap-2 px-4 py-3">
-        {columns.map((column) => (
-          <TextField
-            key={column}
-            label={t(`roster.${column}`)}
-            value={typed[column] ?? rows[0][column]}
-            onChangeText={(text) => setTyped({ ...typed, [column]: text })}
-            maxLength={200}
-            autoCorrect={false}
-            className="grow basis-20"
-          />
-        ))}
-        <Button
-          kind="soft"
-          label={t('imports.correct')}
-          onPress={() => props.onAnswer(forRows(rows, typed))}
+    <QuestionCard
+      title={t('imports.whichDate')}
+      detail={
+        isOpen || session.choices.dateOrder
+          ? formatReferences([row])
+          : t('imports.rememberedOrigin')
+      }
+      isOpen={isOpen}
+    >
+      {dateOrders.map((dateOrder, index) => (
+        <ChoiceRow
+          key={dateOrder}
+          title={formatDate(row.readings?.[index] ?? '', 'longDate')}
+          detail={t(`imports.${dateOrder}`)}
+          chosen={[row.date, row.endDate].includes(row.readings?.[index])}
+          onPress={() => session.addAnswer({ dateOrder })}
         />
-      </View>
+      ))}
     </QuestionCard>
+  );
+}
+
+/** Hours that end before they start. They can be confirmed or typed, for all `rows` or for one. */
+export function HoursQuestion({ session, rows }: Props) {
+  const { t } = useTranslation();
+  const dates = useDateFormatter();
+  const { formatHours, formatReferences } = useImportFormatter();
+  const [mode, setMode] = useState<'typing' | 'rowByRow'>();
+  const [{ hoursKey = '', start, end, problems }] = rows;
+  const isOpen = problems.includes('doubtful_hours');
+  const isChosen = (hours: Hours) => !isOpen && hours.start === start && hours.end === end;
+  const readings = listHoursReadings(hoursKey);
+  const options = isOpen || readings.some(isChosen) ? readings : [...readings, { start, end }];
+  const saveHours = (hours: Hours) =>
+    session.addAnswer({ starts: { [hoursKey]: hours.start }, ends: { [hoursKey]: hours.end } });
+
+  return (
+    <>
+      <QuestionCard
+        title={t('imports.whichHours')}
+        countText={t('imports.shiftCount', { count: rows.length })}
+        detail={
+          isOpen || session.choices.ends?.[hoursKey]
+            ? formatReferences(rows)
+            : t('imports.rememberedOrigin')
+        }
+        isOpen={isOpen}
+        actions={[
+          { label: t('imports.typeHours'), onPress: () => setMode('typing') },
+          { label: t('imports.rowByRow'), onPress: () => setMode('rowByRow') },
+        ]}
+      >
+        {options.map((hours) => (
+          <ChoiceRow
+            key={hours.start + hours.end}
+            title={formatHours(hours)}
+            detail={t(endsNextDay(hours) ? 'roster.endsNextDay' : 'roster.endsSameDay', {
+              length: dates.length(getWallDuration(hours)),
+            })}
+            chosen={isChosen(hours)}
+            onPress={() => saveHours(hours)}
+          />
+        ))}
+        {mode === 'rowByRow' &&
+          rows.map((row) => <ResultRow key={row.key} session={session} row={row} />)}
+      </QuestionCard>
+      {mode === 'typing' && (
+        <ValuesSheet
+          rows={rows}
+          fields={['start', 'end']}
+          onSave={(values) => saveHours({ start, end, ...values })}
+          onClose={() => setMode(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+/** A value that could not be read or trusted. */
+export function ValueQuestion({ session, rows, problem }: Props & { problem: ValueProblem }) {
+  const { t } = useTranslation();
+  const { formatDate, formatHours, formatSlot, formatReferences } = useImportFormatter();
+  const [isEditing, setIsEditing] = useState(false);
+  const [row] = rows;
+  const fields = EDITABLE_FIELDS[problem];
+  const answerRows = (choice: RowChoice) => session.addAnswer(createRowChoices(rows, choice));
+
+  function getTitle(): string {
+    if (fields[0] === 'date') return formatDate(row.date, 'longDate');
+    if (fields[0] === 'start') return formatHours(row);
+    if (problem === 'repeated_row' || !row.endDate) return formatSlot(row);
+    const [from, to] = [
+      `${formatDate(row.date)} ${row.start}`,
+      `${formatDate(row.endDate)} ${row.end}`,
+    ];
+    return t('imports.change', { from, to });
+  }
+
+  const keepDate = { label: t('imports.keepDate'), onPress: () => answerRows({ date: row.date }) };
+  const offers: Partial<Record<ValueProblem, Action>> = {
+    wrong_weekday: keepDate,
+    distant_date: keepDate,
+    long_shift: { label: t('imports.splitDays'), onPress: () => answerRows({ splitDays: true }) },
+    bad_end_date: { label: t('imports.ignoreEndDate'), onPress: () => answerRows({ endDate: '' }) },
+  };
+  const offer = offers[problem];
+  const skip = {
+    label: t('imports.skip', { count: rows.length }),
+    onPress: () => answerRows({ skip: true }),
+  };
+  const correct = { label: t('imports.correct'), onPress: () => setIsEditing(true) };
+
+  return (
+    <>
+      <QuestionCard
+        isOpen
+        title={getTitle() || t('imports.emptyCell')}
+        countText={formatReferences(rows)}
+        detail={t(`imports.${problem}`)}
+        actions={fields.length > 0 ? [correct, skip] : [skip]}
+      >
+        {offer && <ChoiceRow title={offer.label} onPress={offer.onPress} />}
+      </QuestionCard>
+      {isEditing && (
+        <ValuesSheet
+          rows={rows}
+          fields={fields}
+          onSave={answerRows}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
   );
 }

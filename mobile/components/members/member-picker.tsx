@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { groupBy } from '@tanawub/shared/collections';
 import type { MemberWithAccount } from '@tanawub/shared/register';
-import { useMemberDetails } from '@/hooks/members';
+import { plainText } from '@tanawub/shared/spelling';
+import { useMemberDetails, useNamesakeDetail } from '@/hooks/members';
 import { useMemberSearch } from '@/hooks/register';
 import { PickerSheet, type PickerProps } from '../ui/picker-sheet';
 import { Segmented } from '../ui/segmented';
@@ -21,6 +23,17 @@ export function MemberPicker({ groupId, withoutAccount, ...pickerProps }: Props)
     account: withoutAccount ? 'none' : undefined,
   });
 
+  const formatNamesakeDetail = useNamesakeDetail();
+  const membersByName = groupBy(listProps.query.data ?? [], ({ fullName }) => plainText(fullName));
+
+  function describeMember(member: MemberWithAccount) {
+    const { id, fullName, memberNumber, account } = member;
+    const lines = [formatDetails(member)];
+    const hasNamesake = (membersByName.get(plainText(fullName))?.length ?? 0) > 1;
+    if (hasNamesake && !memberNumber) lines.push(formatNamesakeDetail(id, account?.email));
+    return { title: fullName, detail: lines.join('\n') };
+  }
+
   const scopeControl = groupId && (
     <Segmented
       options={[
@@ -39,7 +52,7 @@ export function MemberPicker({ groupId, withoutAccount, ...pickerProps }: Props)
       {...listProps}
       title={t('members.member')}
       header={scopeControl}
-      describeItem={(member) => ({ title: member.fullName, detail: formatDetails(member) })}
+      describeItem={describeMember}
     />
   );
 }

@@ -53,14 +53,16 @@ interface Props {
   /** Set when an officer looks at a group. */
   groupId?: string;
   onlyOwn?: boolean;
+  /** The day that is selected at first, if not today. */
+  initialDay?: string;
   onOpen: (shift: Shift, month?: string) => void;
 }
 
-export function MonthView({ recent, groupId, onlyOwn, onOpen }: Props) {
+export function MonthView({ recent, groupId, onlyOwn, initialDay, onOpen }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   const memberId = useMember()?.memberId ?? '';
-  const [day, setDay] = useState(today);
+  const [day, setDay] = useState(initialDay ?? today);
   const month = day < recent.from ? getMonth(day) : undefined;
   const query = useRoster({ groupId, month });
   const own = query.data?.shiftsOf(memberId) ?? [];

@@ -6,16 +6,22 @@ import {
   importPreview,
   type ImportDraft,
   type ImportInput,
+  type ReadOptions,
 } from '@tanawub/shared/imports';
 import type { Api } from './client';
 import { formWith, uploadRequestConfig, type PickedFile } from './upload';
 
 export const getImports = async (api: Api) => (await api.get(importList, '/imports')).imports;
 
-export async function previewFile(api: Api, file: PickedFile, groupId: string) {
+export async function previewFile(
+  api: Api,
+  file: PickedFile,
+  groupId: string,
+  options: ReadOptions,
+) {
   if ((file.size ?? 0) > IMPORT_MAX_BYTES) throw new ApiError('file_too_large');
   // React Native percent-encodes the name of the file part, so `fileName` is a separate field.
-  const form = await formWith(file, { groupId, fileName: file.name });
+  const form = await formWith(file, { ...options, groupId, fileName: file.name });
   return api.post(importPreview, '/imports/preview', form, uploadRequestConfig);
 }
 

@@ -1,27 +1,10 @@
-import { Router, type Request } from 'express';
-import {
-  IMPORT_MAX_BYTES,
-  importDraft,
-  importInput,
-  type ImportDraft,
-} from '@tanawub/shared/imports';
+import { Router } from 'express';
+import { IMPORT_MAX_BYTES, importDraft, importInput, importUpload } from '@tanawub/shared/imports';
 import type { Context } from '../context';
 import { requireOfficer, createGuard } from '../middleware/caller';
-import { acceptFile, requireFile, parseJsonBody } from '../middleware/input';
+import { acceptFile, requireFile, parseInput, parseJsonBody } from '../middleware/input';
 import { applyImport, listImports } from '../services/imports/apply';
-import { previewImport } from '../services/imports/plan';
-import { readRosterFile } from '../services/imports/read-file';
-
-/** The first preview sends the file. Later ones send its rows back, with the officer's choices. */
-function parseImportDraft(req: Request): ImportDraft {
-  if (req.is('json')) return importDraft.parse(req.body);
-  const { originalname, buffer } = requireFile(req);
-  return importDraft.parse({
-    fileName: originalname,
-    ...req.body,
-    fileRows: readRosterFile(buffer),
-  });
-}
+import { previewImport, previewUpload } from '../services/imports/preview';
 
 export function createImportRouter(context: Context): Router {
   const router = Router();
@@ -32,14 +15,21 @@ export function createImportRouter(context: Context): Router {
     res.json({ imports: await listImports(context) });
   });
 
+  // The first preview sends the file. Later ones send its rows back, with the officer's choices.
   router.post('/imports/preview', createGuard(requireOfficer), file, rows, async (req, res) => {
-    res.json(await previewImport(context, parseImportDraft(req)));
+    if (req.is('json')) {
+      res.json(await previewImport(context, parseInput(importDraft, req.body)));
+      return;
+    }
+    const { originalname, buffer } = requireFile(req);
+    const upload = parseInput(importUpload, { fileName: originalname, ...req.body });
+    res.json(await previewUpload(context, upload, buffer));
   });
 
   router.post('/imports', createGuard(requireOfficer), rows, async (req, res) => {
     res
       .status(201)
-      .json(await applyImport(context, requireOfficer(req), importInput.parse(req.body)));
+      .json(await applyImport(context, requireOfficer(req), parseInput(importInput, req.body)));
   });
 
   return router;

@@ -25,22 +25,24 @@ export const importErrors = {
     422,
     'The file is damaged, or is not a workbook. Open it and save it again as .xlsx',
   ],
-  file_too_long: [413, 'The file has over 10,000 rows. Split it by month'],
-  file_is_workbook: [422, 'The file is a workbook. Save its sheet as CSV UTF-8'],
   row_too_wide: [
     422,
     'Line {{line}} has more cells than the header. Put quotes around text that holds a separator',
   ],
-  file_empty: [422, 'The file holds no shift. Add one row per shift under the header'],
   file_bad_quote: [422, 'A quotation mark on line {{line}} is not closed. Close or remove it'],
-  columns_missing: [
-    422,
-    'Missing columns: {{columns}}. Write one shift per row, not a grid, under date,start,end,location,member_name',
-  ],
   columns_ambiguous: [
     422,
     'The columns "{{first}}" and "{{second}}" mean the same. Keep one of them',
   ],
+  file_no_dates: [422, 'No dates were found. A roster needs a column or a row of dates'],
+  file_no_names: [422, 'Dates were found, but no names beside them'],
+  import_already_applied: [
+    409,
+    'This import was already applied with your earlier choices. Preview it again to apply the new ones',
+  ],
+  cancellations_unconfirmed: [422, 'Confirm the number of shifts to cancel: {{total}}'],
+  file_too_long: [413, 'The file has over 10,000 rows or shifts. Split it by month'],
+  file_empty: [422, 'The file has no rows to import'],
   import_unresolved: [422, 'Resolve every flagged row before importing'],
   import_outdated: [409, 'The roster has changed since this preview. Preview it again'],
 } as const;

@@ -1,76 +1,138 @@
-import { byId, groupBy } from '@tanawub/shared/collections';
+import { groupBy } from '@tanawub/shared/collections';
 import type { ShiftValues } from '@tanawub/shared/roster';
-import type { ShiftRow } from '../../db/schema/roster';
+import { endsNextDay } from '@tanawub/shared/shift-rules';
+import type { Pairs } from './equal-pairing';
+import { findListing, type ShiftHistory } from './history';
+import type { CompleteRow, ReadRow } from './read-rows';
+import { countDays } from './row-dates';
 
-interface Claim {
-  values: ShiftValues;
-  /** The officer's answer to a tie: a shift's id, or null for a new shift. */
-  chosenId?: string | null;
+const MAX_CANDIDATES = 8;
+/** Bounds the work for a file in which thousands of rows share a key. */
+const MAX_MATCHES_PER_KEY = 100;
+
+type Values = Partial<ShiftValues>;
+
+/** A row and a shift are alike if they agree on `fields`, and their hours overlap if required. */
+interface Likeness {
+  fields: (keyof ShiftValues)[];
+  needsOverlap?: boolean;
 }
 
-type Field = keyof ShiftValues;
-
-interface Pass {
-  fields: Field[];
-  /** The side of a shift that rows are compared with; a shift without it sits the pass out. */
-  side: (shift: ShiftRow) => ShiftValues | null;
-  /** What becomes of several rows or shifts that agree on the fields. */
-  several: 'pair' | 'wait' | 'tie';
-}
-
-const ALL: Field[] = ['date', 'assigneeId', 'start', 'end', 'location'];
-const lastKnown = (shift: ShiftRow) => shift.imported ?? (shift.cancelled ? null : shift);
-
-const PASSES: Pass[] = [
-  { fields: ALL, side: (shift) => shift.imported, several: 'pair' },
-  // The file has caught up with a swap or an edit, or lists a shift that was added by hand.
-  { fields: ALL, side: (shift) => shift, several: 'pair' },
-  { fields: ['date', 'assigneeId', 'start', 'end'], side: lastKnown, several: 'wait' },
-  { fields: ['date', 'assigneeId'], side: lastKnown, several: 'tie' },
-  { fields: ['date', 'start', 'end', 'location'], side: lastKnown, several: 'tie' },
-  // The file names the person who took the shift in a swap, and changes it as well.
-  {
-    fields: ['date', 'assigneeId'],
-    side: (shift) => (shift.cancelled ? null : shift),
-    several: 'tie',
-  },
+/** These pair a row with a shift unasked, in this order, if they do so one to one. */
+const STRONG_LIKENESSES: Likeness[] = [
+  { fields: ['date', 'start', 'end', 'location'] },
+  { fields: ['date', 'start', 'end', 'assigneeId'] },
+  { fields: ['date', 'location', 'assigneeId'], needsOverlap: true },
 ];
 
-/** Pairs a file's rows with existing shifts one to one, from the surest likeness to the least. */
-export function pairRows<Row extends Claim>(rows: Row[], existing: ShiftRow[]) {
-  const free = byId(existing);
-  const waiting = new Set(rows.filter((row) => row.chosenId !== null));
-  const pairs = new Map<Row, ShiftRow>();
-  const ties = new Map<Row, ShiftRow[]>();
+const ALL_LIKENESSES: Likeness[] = [
+  ...STRONG_LIKENESSES,
+  { fields: ['assigneeId', 'start', 'end', 'location'] },
+  { fields: ['date', 'assigneeId'] },
+  { fields: ['date', 'location'], needsOverlap: true },
+  { fields: ['date', 'start', 'end'] },
+  { fields: ['assigneeId', 'location'] },
+  { fields: ['assigneeId', 'start', 'end'] },
+];
 
-  const pair = (row: Row, shift: ShiftRow | undefined) => {
-    if (!shift) return;
-    pairs.set(row, shift);
-    waiting.delete(row);
-    free.delete(shift.id);
+/** For two shifts that start on the same date. */
+function haveOverlappingHours(a: Values, b: Values): boolean {
+  const startsBeforeEnd = ({ start: time = '' }: Values, { start = '', end = '' }: Values) =>
+    endsNextDay({ start, end }) || time < end;
+  return startsBeforeEnd(a, b) && startsBeforeEnd(b, a);
+}
+
+/** Returns the shift's current and imported slots, each with every person whom a file may name. */
+function listVersions(history: ShiftHistory, seriesIds: string[]): ShiftValues[] {
+  const { shift, formerAssigneeIds } = history;
+  const imported = findListing(history, seriesIds)?.values ?? shift.imported ?? shift;
+  const assigneeIds = new Set([shift.assigneeId, imported.assigneeId, ...formerAssigneeIds]);
+  return [...assigneeIds].flatMap((assigneeId) =>
+    assigneeId ? [shift, imported].map((slot) => ({ ...slot, assigneeId })) : [],
+  );
+}
+
+/** Returns the function that finds the shifts that are like a row in one way. */
+function createLookup(histories: Iterable<ShiftHistory>, seriesIds: string[], likeness: Likeness) {
+  const getKey = (values: Values) => likeness.fields.map((field) => values[field]).join('|');
+  const index = groupBy(
+    [...histories].flatMap((history) =>
+      listVersions(history, seriesIds).map((version) => ({ history, version })),
+    ),
+    ({ version }) => getKey(version),
+  );
+  return (values: Values): ShiftHistory[] => {
+    const matches = (index.get(getKey(values)) ?? [])
+      .slice(0, MAX_MATCHES_PER_KEY)
+      .filter(({ version }) => !likeness.needsOverlap || haveOverlappingHours(values, version));
+    return [...new Set(matches.map(({ history }) => history))];
   };
+}
 
-  for (const row of rows) if (row.chosenId) pair(row, free.get(row.chosenId));
+const isActive = ({ shift }: ShiftHistory) => !shift.cancelled;
 
-  for (const { fields, side, several } of PASSES) {
-    const keyOf = (values: ShiftValues | null) =>
-      values && fields.map((field) => values[field]).join('|');
-    const shiftsByKey = groupBy(free.values(), (shift) => keyOf(side(shift)));
+/** Pairs changed rows with the shifts of the corrected import, by slot before person. */
+export function pairChangedRows(rows: CompleteRow[], free: ShiftHistory[], seriesIds: string[]) {
+  const pairs: Pairs = new Map();
+  const unpaired = new Set(free);
 
-    for (const [key, alike] of groupBy(waiting, (row) => keyOf(row.values))) {
-      const shifts = shiftsByKey.get(key);
-      if (!shifts) continue;
-      if (several === 'pair' || alike.length + shifts.length === 2) {
-        alike.forEach((row, index) => pair(row, shifts[index]));
-      } else if (several === 'tie') {
-        for (const shift of shifts) free.delete(shift.id);
-        for (const row of alike) {
-          ties.set(row, shifts);
-          waiting.delete(row);
-        }
-      }
+  for (const likeness of STRONG_LIKENESSES) {
+    const findAlike = createLookup(unpaired, seriesIds, likeness);
+    const links = rows
+      .filter((row) => !pairs.has(row))
+      .flatMap((row) => {
+        const alike = findAlike(row.values);
+        const options = alike.some(isActive) ? alike.filter(isActive) : alike;
+        return options.map((history) => ({ row, history, isOnlyOption: options.length === 1 }));
+      });
+    for (const [history, [link, duplicate]] of groupBy(links, (each) => each.history)) {
+      if (duplicate || !link.isOnlyOption) continue;
+      pairs.set(link.row, history);
+      unpaired.delete(history);
     }
   }
+  return pairs;
+}
 
-  return { pairs, ties, unpaired: [...free.values()] };
+/**
+ * Returns the function that lists the shifts that a row may correct, most alike first. A shift of
+ * `unlisted`, which was added by hand, needs a strong likeness.
+ */
+export function createCandidateSearch(
+  free: ShiftHistory[],
+  unlisted: ShiftHistory[],
+  seriesIds: string[],
+) {
+  const lookups = ALL_LIKENESSES.map((likeness) => {
+    const isStrong = STRONG_LIKENESSES.includes(likeness);
+    const histories = isStrong ? [...free, ...unlisted] : free.filter(isActive);
+    return createLookup(histories, seriesIds, likeness);
+  });
+  return ({ values }: CompleteRow): ShiftHistory[] => {
+    const measureDistance = ({ shift }: ShiftHistory) =>
+      Math.abs(countDays(shift.date, values.date));
+    const candidates = new Set<ShiftHistory>();
+    for (const findAlike of lookups) {
+      if (candidates.size >= MAX_CANDIDATES) break;
+      const alike = findAlike(values).map((each) => ({ each, distance: measureDistance(each) }));
+      for (const { each } of alike.sort((a, b) => a.distance - b.distance)) candidates.add(each);
+    }
+    return [...candidates].slice(0, MAX_CANDIDATES);
+  };
+}
+
+/** Finds, for each skipped row, the shifts that are most like its readable values. */
+export function findShiftsOfSkippedRows(
+  rows: ReadRow[],
+  free: ShiftHistory[],
+  seriesIds: string[],
+) {
+  if (rows.length === 0) return [];
+  const lookups = ALL_LIKENESSES.map((likeness) => createLookup(free, seriesIds, likeness));
+  return rows.flatMap((row) => {
+    const histories = lookups
+      .map((findAlike) => findAlike(row.values))
+      .find(({ length }) => length);
+    return histories ? { row, histories } : [];
+  });
 }

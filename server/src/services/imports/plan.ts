@@ -1,108 +1,89 @@
-import { and, between, eq, not, sql } from 'drizzle-orm';
-import { byId } from '@tanawub/shared/collections';
-import type { ImportDraft, ImportPreview } from '@tanawub/shared/imports';
-import { plusDays } from '@tanawub/shared/time';
-import type { Zone } from '../../config/zone';
-import type { Context } from '../../context';
+import { eq } from 'drizzle-orm';
+import { DEFAULT_WEEKEND_DAYS } from '@tanawub/shared/association';
+import type { ImportDraft, Period } from '@tanawub/shared/imports';
 import type { Executor } from '../../db/connection';
-import { matchAny, getFirstOrThrow } from '../../db/rows';
-import { groups, members } from '../../db/schema/members';
-import { shifts } from '../../db/schema/roster';
+import { getFirstOrThrow } from '../../db/rows';
+import { association } from '../../db/schema/association';
+import { groups } from '../../db/schema/members';
 import { digest } from '../digest';
-import { selectMembers } from '../members/read';
-import type { ShiftChange } from '../roster/store';
-import { asExisting, compareRows } from './difference';
-import { findDoubleBookings } from './double-bookings';
+import { compareRows, toExistingShift } from './difference';
+import { loadHistories } from './history';
+import { buildInputRows, createChoiceReader } from './input-rows';
+import { resolveLabels } from './labels';
+import { loadMemory } from './memory';
 import { identifyPeople } from './people';
-import { readRows } from './read-rows';
+import { isSkipped, readInputRows, type ReadRow } from './read-rows';
+import { createDateReader } from './row-dates';
+import { createHoursReader } from './row-hours';
 
-interface Days {
-  first: string;
-  last: string;
+async function loadGroupSettings(executor: Executor, groupId: string) {
+  const { service, weekendDays } = getFirstOrThrow(
+    await executor
+      .select({ service: groups.service, weekendDays: association.weekendDays })
+      .from(groups)
+      .leftJoin(association, eq(association.only, true))
+      .where(eq(groups.id, groupId)),
+    'unknown_group',
+  );
+  return { service, weekendDays: weekendDays ?? DEFAULT_WEEKEND_DAYS };
 }
 
-/** A shift that an officer moved to another day still belongs to the day that its file gave it. */
-function shiftsOfDays(executor: Executor, groupId: string, { first, last }: Days) {
-  const fileDate = sql`coalesce((${shifts.imported} ->> 'date')::date, ${shifts.date})`;
-  return executor
-    .select()
-    .from(shifts)
-    .where(and(eq(shifts.groupId, groupId), between(fileDate, first, last)))
-    .orderBy(shifts.cancelled, shifts.startsAt, shifts.id);
-}
-
-/** Checks the planned shifts against each other and against their people's shifts in any group. */
-async function doubledAmong(
-  executor: Executor,
-  zone: Zone,
-  planned: ShiftChange['after'][],
-  days: Days,
-) {
-  const theirs = await executor
-    .select()
-    .from(shifts)
-    .where(
-      and(
-        matchAny(shifts.assigneeId, new Set(planned.map((shift) => shift.assigneeId))),
-        between(shifts.date, plusDays(days.first, -1), plusDays(days.last, 1)),
-        not(shifts.cancelled),
-      ),
-    );
-  const outcome = byId([
-    ...theirs,
-    ...planned.map((shift) => ({ ...shift, ...zone.spanOf(shift) })),
-  ]);
-  return findDoubleBookings([...outcome.values()].filter((shift) => !shift.cancelled));
+function getPeriod(readRows: ReadRow[]): Period | undefined {
+  const dates = readRows.flatMap(({ values }) => values.date ?? []).sort();
+  const [first, last] = [dates.at(0), dates.at(-1)];
+  return first && last ? { first, last } : undefined;
 }
 
 /** Works out all that an import would do. The preview shows this plan and the import applies it. */
-export async function planImport(executor: Executor, draft: ImportDraft) {
-  getFirstOrThrow(
-    await executor.select().from(groups).where(eq(groups.id, draft.groupId)),
-    'unknown_group',
-  );
-  const people = await identifyPeople(executor, draft);
-  const read = readRows(draft, people);
-  const rows = read.map(({ row }) => row);
+export async function planImport(executor: Executor, draft: ImportDraft, now: string) {
+  const { groupId, choices } = draft;
+  const { service, weekendDays } = await loadGroupSettings(executor, groupId);
+  const memory = await loadMemory(executor, draft);
+  const labels = resolveLabels(draft, memory, service);
+  const getChoice = createChoiceReader(draft, memory);
+  const inputRows = buildInputRows(draft.fileRows, labels, getChoice);
+  const people = await identifyPeople(executor, draft, inputRows, memory);
 
-  const covered = read.flatMap(({ day }) => day ?? []).sort();
-  const [first, last] = [covered.at(0), covered.at(-1)];
-  const days = first && last ? { first, last } : undefined;
-  const existing = days ? await shiftsOfDays(executor, draft.groupId, days) : [];
-  const { results, missing } = compareRows(draft, read, existing);
+  const remembered = memory.template?.choices;
+  const readRows = readInputRows(inputRows, {
+    dates: createDateReader(inputRows, choices.dateOrder ?? remembered?.dateOrder, now),
+    readHours: createHoursReader([choices, memory.confirmedHours], weekendDays),
+    getChoice,
+    people,
+  });
 
+  const filePeriod = getPeriod(readRows);
+  const period = getPeriod(readRows.filter((readRow) => !isSkipped(readRow)));
+  const histories = filePeriod ? await loadHistories(executor, groupId, filePeriod) : [];
   const basis = digest(
     JSON.stringify([
-      existing.map(({ id, version, imported }) => [id, version, imported]),
-      rows.map((row) => row.memberId),
+      histories.map(({ shift, listings }) => [shift.id, shift.version, shift.imported, listings]),
+      readRows.map(({ row }) => row.memberId),
+      [remembered?.labels ?? {}, remembered?.dateOrder, memory.confirmedHours],
+      readRows.flatMap(({ row }) => memory.rowChoices.get(row.key) ?? []),
+      [service, weekendDays],
     ]),
   );
-  return { people, rows, days, results, missing, basis };
-}
+  const comparison = compareRows(draft, readRows, histories, period);
+  const assigneeIds = new Set(
+    [...comparison.results.keys()].map(({ values }) => values.assigneeId),
+  );
 
-export async function previewImport(
-  { db, zone }: Context,
-  draft: ImportDraft,
-): Promise<ImportPreview> {
-  const { people, rows, days, results, missing, basis } = await planImport(db, draft);
-  const planned = [...results.values()].map(({ after }) => after);
-  const doubled = days && (await doubledAmong(db, zone, planned, days));
-  for (const [row, { after }] of results) if (doubled?.has(after.id)) row.doubleBooked = true;
-
-  const mentioned = [...missing, ...rows.flatMap((row) => row.shifts ?? [])];
-  const strangers = mentioned
-    .map((shift) => shift.assigneeId)
-    .filter((id) => !people.known.has(id));
   return {
+    ...comparison,
     basis,
-    fileName: draft.fileName,
-    fileRows: draft.fileRows,
-    rows,
-    names: [...people.open.values()],
-    missing: missing.map(asExisting),
-    members: [
-      ...people.known.values(),
-      ...(await selectMembers(db).where(matchAny(members.id, strangers))),
-    ],
+    period,
+    memory,
+    histories,
+    people,
+    readRows,
+    labels: [...new Set(labels.values())],
+    createdMembers: [...people.created.values()].filter(({ id }) => assigneeIds.has(id)),
+    missing: comparison.missing.map((shift) => ({
+      ...toExistingShift(shift),
+      worked: shift.startsAt <= now,
+    })),
   };
 }
+
+export type Plan = Awaited<ReturnType<typeof planImport>>;

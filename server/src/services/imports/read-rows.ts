@@ -1,90 +1,132 @@
-import type { ImportDraft, PreviewRow, RowProblem } from '@tanawub/shared/imports';
+import { ApiError } from '@tanawub/shared/api-errors';
+import { IMPORT_MAX_ROWS, type PreviewRow, type RowChoice } from '@tanawub/shared/imports';
 import { shiftValues, type ShiftValues } from '@tanawub/shared/roster';
-import { endsNextDay, valuesKey, type Hours } from '@tanawub/shared/shift-rules';
-import { readEndTime, readStartTime } from '@tanawub/shared/typed-time';
-import { orderOf, readDate } from './dates';
+import { valuesKey } from '@tanawub/shared/shift-rules';
+import type { ChoiceReader, InputRow } from './input-rows';
+import { memoize } from './memoize';
 import type { People } from './people';
+import type { createDateReader } from './row-dates';
+import { splitIntoDays, type createHoursReader } from './row-hours';
 
 export interface ReadRow {
   row: PreviewRow;
-  /** The day that the row covers, even if nobody takes its shift. */
-  day?: string;
-  /** Present once the row is understood and wanted. */
-  values?: ShiftValues;
+  choice: RowChoice;
+  /** The values that could be read and are not flagged. */
+  values: Partial<ShiftValues>;
+  /** The row says that no member has a shift: it is leave, a comment or a vacancy. */
+  isExcluded: boolean;
 }
 
-/** 20:00–08:00 is surely a night. 8:00–5:00 may mean 17:00, and 08:00–08:00 may be a slip. */
-const areDoubtful = (hours: Hours) =>
-  endsNextDay(hours) && hours.end !== '00:00' && !(hours.start >= '12:00' && hours.end < '12:00');
+export type CompleteRow = ReadRow & { values: ShiftValues };
 
-function readHours(typed: Hours, ends: Record<string, string> = {}) {
-  const start = readStartTime(typed.start);
-  const end = readEndTime(typed.end);
-  if (!start || !end || !areDoubtful({ start, end })) return { start, end };
-  const hoursKey = `${start}-${end}`;
-  return { start, end: ends[hoursKey] ?? end, hoursKey, doubtful: !ends[hoursKey] };
+interface Readers {
+  dates: ReturnType<typeof createDateReader>;
+  readHours: ReturnType<typeof createHoursReader>;
+  getChoice: ChoiceReader;
+  people: People;
 }
 
-function createDateReader(cells: string[], chosenOrder: ImportDraft['choices']['dateOrder']) {
-  const dates = new Map([...new Set(cells)].map((cell) => [cell, readDate(cell)]));
-  const { order, settled } = orderOf(dates.values());
+export const isComplete = (readRow: ReadRow): readRow is CompleteRow => {
+  const { assigneeId, date, start, end, location } = readRow.values;
+  return Boolean(assigneeId && date && start && end && location);
+};
 
-  return (cell: string): { day?: string; readings?: [string, string] } => {
-    const { 'day-first': dayFirst, 'month-first': monthFirst } = dates.get(cell) ?? {};
-    const inDoubt = !settled && dayFirst && monthFirst && dayFirst !== monthFirst;
-    const readings: [string, string] | undefined = inDoubt ? [dayFirst, monthFirst] : undefined;
-    if (readings && !chosenOrder) return { readings };
-    return { readings, day: dates.get(cell)?.[settled ? order : (chosenOrder ?? order)] };
-  };
+export const isSkipped = ({ row }: ReadRow) => row.outcome === 'skipped';
+
+const skipRow = (row: PreviewRow): PreviewRow => ({ ...row, problems: [], outcome: 'skipped' });
+
+/** Checks a row against its end date, and splits it into days if the officer chose to. */
+function applyEndDate(
+  readRow: ReadRow,
+  areDaily: boolean | undefined,
+  readers: Readers,
+): ReadRow[] {
+  const { row, choice, values } = readRow;
+  const { date, start, end } = values;
+  if (!row.endDate || !date || !start || !end) return [readRow];
+
+  const { date: endDate, readings } = readers.dates.readText(row.endDate);
+  const days = endDate ? splitIntoDays(date, endDate, { start, end }, areDaily) : [];
+  row.endDate = endDate ?? row.endDate;
+  row.readings ??= readings;
+  if (days.length === 0 || (days.length > 1 && !choice.splitDays)) {
+    const unreadProblem = !endDate && readings ? 'date_order' : 'bad_end_date';
+    row.problems.push(days.length > 1 ? 'long_shift' : unreadProblem);
+    return [{ ...readRow, values: { ...values, end: undefined } }];
+  }
+  return days.map((day, index) => {
+    const key = index === 0 ? row.key : `${row.key}.d${index}`;
+    return {
+      ...readRow,
+      row: { ...row, ...day, key, endDate: undefined, problems: [...row.problems] },
+      choice: index === 0 ? choice : readers.getChoice(key, row.nameKey),
+      values: { ...values, ...day },
+    };
+  });
+}
+
+function flagRepeatedRows(readRows: ReadRow[]): void {
+  const firstLines = new Map<string, number>();
+  for (const readRow of readRows.filter(isComplete)) {
+    if (isSkipped(readRow)) continue;
+    const { row, values } = readRow;
+    row.repeatsLine = firstLines.get(valuesKey(values));
+    if (row.repeatsLine) row.problems.push('repeated_row');
+    else firstLines.set(valuesKey(values), row.line);
+  }
 }
 
 /** Reads each row's values, with the officer's corrections, and flags what cannot be trusted. */
-export function readRows({ fileRows, choices }: ImportDraft, people: People): ReadRow[] {
-  const corrected = fileRows.map((typed) => ({ ...typed, ...choices.rows?.[typed.line] }));
-  const readDay = createDateReader(
-    corrected.map((typed) => typed.date),
-    choices.dateOrder,
-  );
-  const firstLines = new Map<string, number>();
+export function readInputRows(inputRows: InputRow[], readers: Readers): ReadRow[] {
+  const { dates, readHours, people } = readers;
+  const readLocation = memoize((text) => shiftValues.shape.location.safeParse(text).data);
+  const readRows: ReadRow[] = [];
 
-  return corrected.map((typed) => {
-    const { day, readings } = readDay(typed.date);
-    const { start, end, hoursKey, doubtful } = readHours(typed, choices.ends);
-    const location = shiftValues.shape.location.safeParse(typed.location).data;
-    const { key, assigneeId, skipped } = people.identify(typed.memberName, typed.memberId);
+  for (const inputRow of inputRows) {
+    const { key, fileRow, nameKey, label, choice } = inputRow;
+    const cells = { ...fileRow, ...choice };
+    const { date, readings, problem: dateProblem } = dates.readRow(inputRow);
+    const { start, end, hoursKey, areDaily, problem: hoursProblem } = readHours(inputRow, date);
+    const labelLocation = label?.choice.action === 'import' ? label.choice.location : undefined;
+    const location = readLocation(cells.location || (labelLocation ?? ''));
+    const person = people.identify(nameKey, choice.memberId);
+    const { assigneeId } = person;
+
     const row: PreviewRow = {
-      line: typed.line,
-      date: day ?? typed.date,
-      start: start ?? typed.start,
-      end: end ?? typed.end,
-      location: location ?? typed.location,
-      memberName: typed.memberName,
-      problems: [],
-      nameKey: key,
+      key,
+      line: fileRow.line,
+      cell: fileRow.cell,
+      date: date ?? cells.date,
+      start: start ?? cells.start,
+      end: end ?? cells.end,
+      endDate: cells.endDate,
+      location: location ?? cells.location,
+      memberName: fileRow.memberName,
+      problems: [dateProblem ?? [], hoursProblem ?? []].flat(),
+      nameKey,
+      labelKey: label?.key,
       hoursKey,
       readings,
       memberId: assigneeId && people.known.has(assigneeId) ? assigneeId : undefined,
     };
-    if (typed.skip || skipped) {
-      return { row: { ...row, outcome: 'skipped' }, day: typed.skip ? undefined : day };
-    }
+    if (!location) row.problems.push('bad_location');
+    const areNamesakes = people.open.get(nameKey)?.kind === 'namesakes';
+    if (!assigneeId) row.problems.push(areNamesakes ? 'ambiguous_name' : 'unknown_name');
 
-    const flag = (problem: RowProblem) => row.problems.push(problem);
-    if (!day) flag(readings ? 'date_order' : 'bad_date');
-    if (!start || !end) flag('bad_time');
-    if (!location) flag('bad_location');
-    if (doubtful) flag('doubtful_hours');
-    if (!assigneeId)
-      flag(people.open.get(key)?.kind === 'namesakes' ? 'ambiguous_name' : 'unknown_name');
-    if (!day || !start || !end || !location || doubtful || !assigneeId) return { row, day };
-
-    const values = { assigneeId, date: day, start, end, location };
-    row.repeatsLine = firstLines.get(valuesKey(values));
-    if (row.repeatsLine) {
-      flag('repeated_row');
-      return { row, day };
+    const values = {
+      assigneeId,
+      location,
+      ...(!dateProblem && { date }),
+      ...(!hoursProblem && { start, end }),
+    };
+    const isExcluded = inputRow.isExcluded || (person.isVacant && !choice.skip);
+    for (const part of applyEndDate({ row, choice, values, isExcluded }, areDaily, readers)) {
+      const isPartSkipped = isExcluded || person.isSkipped || part.choice.skip;
+      readRows.push(isPartSkipped ? { ...part, row: skipRow(part.row) } : part);
     }
-    firstLines.set(valuesKey(values), row.line);
-    return { row, day, values };
-  });
+    if (readRows.length > IMPORT_MAX_ROWS) throw new ApiError('file_too_long');
+  }
+
+  flagRepeatedRows(readRows);
+  return readRows;
 }

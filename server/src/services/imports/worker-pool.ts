@@ -3,6 +3,7 @@ import { ApiError } from '@tanawub/shared/api-errors';
 import { MINUTE, SECOND } from '@tanawub/shared/time';
 import { importWorkerUrl } from '../../paths';
 import type { Spreadsheet } from './decode/sheet';
+import type { ExtractionOptions, RosterFile } from './extract';
 import type { TaskResult } from './worker';
 
 const TASK_TIMEOUT = 45 * SECOND;
@@ -32,3 +33,7 @@ async function runTask<Value>(name: string, input: unknown): Promise<Value> {
 
 /** Decodes a CSV file or a workbook in a worker thread, within the memory and time limits. */
 export const readSpreadsheet = (bytes: Uint8Array) => runTask<Spreadsheet>('decode', bytes);
+
+/** Like `readSpreadsheet`, and extracts the roster's rows in the same thread. */
+export const readRosterFile = (bytes: Uint8Array, options: ExtractionOptions) =>
+  runTask<RosterFile>('extract', { ...options, bytes });

@@ -1,5 +1,6 @@
 import { isApiError, type ApiError } from '@tanawub/shared/api-errors';
 import { decodeSpreadsheet } from './decode';
+import { extractRoster, type ExtractionOptions } from './extract';
 
 export type TaskResult<Value> = { value: Value } | { error: Pick<ApiError, 'code' | 'details'> };
 
@@ -16,3 +17,8 @@ function createTask<Input, Value>(operation: (input: Input) => Value) {
 }
 
 export const decode = createTask(decodeSpreadsheet);
+
+export const extract = createTask(
+  ({ bytes, ...options }: ExtractionOptions & { bytes: Uint8Array }) =>
+    extractRoster(decodeSpreadsheet(bytes), options),
+);

@@ -56,40 +56,50 @@ export const importErrors = {
     fr: 'Le fichier est endommagé, ou n’est pas un classeur. Ouvrez-le et réenregistrez-le au format xlsx.',
     ar: 'الملف تالف أو ليس مصنّفًا. افتحه واحفظه من جديد بصيغة xlsx.',
   },
-  file_too_long: {
-    en: 'The file has over 10,000 rows. Split it by month.',
-    fr: 'Le fichier dépasse 10 000 lignes. Découpez-le par mois.',
-    ar: 'يتجاوز الملف 10000 سطر. قسّمه حسب الشهر.',
-  },
-  file_is_workbook: {
-    en: 'This is a workbook, not a CSV file. In Excel, use Save as, then CSV UTF-8.',
-    fr: 'C’est un classeur, pas un fichier CSV. Dans Excel : Enregistrer sous, puis CSV UTF-8.',
-    ar: 'هذا مصنّف وليس ملف CSV. في Excel اختر «حفظ باسم» ثم CSV UTF-8.',
-  },
   row_too_wide: {
     en: 'Line {{line}} has more cells than the header. Put quotes around text that holds a comma or a semicolon.',
     fr: 'La ligne {{line}} a plus de cellules que l’en-tête. Mettez entre guillemets le texte qui contient une virgule ou un point-virgule.',
     ar: 'في السطر {{line}} خلايا أكثر من العناوين. ضع بين علامتي اقتباس كل نص يحتوي على فاصلة.',
-  },
-  file_empty: {
-    en: 'The file holds no shift. Add one row per shift under the header.',
-    fr: 'Le fichier ne contient aucune garde. Ajoutez une ligne par garde sous l’en-tête.',
-    ar: 'لا يحتوي الملف على أي مناوبة. أضف سطرًا لكل مناوبة تحت العناوين.',
   },
   file_bad_quote: {
     en: 'A quotation mark near line {{line}} is not closed. Close or remove it.',
     fr: 'Un guillemet n’est pas refermé vers la ligne {{line}}. Fermez-le ou retirez-le.',
     ar: 'توجد علامة اقتباس غير مغلقة قرب السطر {{line}}. أغلقها أو احذفها.',
   },
-  columns_missing: {
-    en: 'Missing columns: {{columns}}. Write one shift per row, not a grid, as in the example below.',
-    fr: 'Colonnes manquantes : {{columns}}. Écrivez une garde par ligne, pas une grille, comme dans l’exemple ci-dessous.',
-    ar: 'أعمدة ناقصة: {{columns}}. اكتب مناوبة واحدة في كل سطر، لا على شكل شبكة، كما في المثال أدناه.',
-  },
   columns_ambiguous: {
     en: 'The columns “{{first}}” and “{{second}}” mean the same. Keep one of them.',
     fr: 'Les colonnes « {{first}} » et « {{second}} » ont le même sens. Gardez-en une seule.',
     ar: 'للعمودين «{{first}}» و«{{second}}» المعنى نفسه. أبقِ أحدهما.',
+  },
+  file_no_dates: {
+    en: 'No dates were found. A roster needs a column or a row of dates.',
+    fr: 'Aucune date trouvée. Un planning doit avoir une colonne ou une ligne de dates.',
+    ar: 'لم يُعثر على أي تاريخ. يجب أن يتضمن الجدول عمودًا أو سطرًا للتواريخ.',
+  },
+  file_no_names: {
+    en: 'Dates were found, but no names beside them.',
+    fr: 'Des dates ont été trouvées, mais aucun nom en face.',
+    ar: 'عُثر على تواريخ، لكن لا توجد أسماء بجانبها.',
+  },
+  import_already_applied: {
+    en: 'This import was already applied with your earlier choices. Preview it again to apply the new ones.',
+    fr: 'Cet import a déjà été appliqué avec vos choix précédents. Vérifiez le nouvel aperçu pour appliquer les nouveaux.',
+    ar: 'سبق تطبيق هذا الاستيراد باختياراتك السابقة. راجع المعاينة الجديدة لتطبيق اختياراتك الجديدة.',
+  },
+  cancellations_unconfirmed: {
+    en: 'Confirm the number of shifts to cancel: {{total}}.',
+    fr: 'Confirmez le nombre de gardes à annuler : {{total}}.',
+    ar: 'أكّد عدد المناوبات التي ستُلغى: {{total}}.',
+  },
+  file_too_long: {
+    en: 'The file has over 10,000 rows or shifts. Split it by month.',
+    fr: 'Le fichier dépasse 10 000 lignes ou gardes. Découpez-le par mois.',
+    ar: 'يتجاوز الملف 10000 سطر أو مناوبة. قسّمه حسب الشهر.',
+  },
+  file_empty: {
+    en: 'The file has no rows to import.',
+    fr: 'Le fichier ne contient aucune ligne à importer.',
+    ar: 'لا يحتوي الملف على أي سطر للاستيراد.',
   },
   import_unresolved: {
     en: 'Resolve every flagged row before importing',

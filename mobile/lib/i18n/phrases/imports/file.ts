@@ -1,0 +1,156 @@
+import type { Phrases } from '../../phrase';
+
+export const filePhrases = {
+  title: { en: 'Import a roster', fr: 'Importer un planning', ar: 'استيراد جدول' },
+  past: { en: 'Past imports', fr: 'Imports précédents', ar: 'عمليات الاستيراد السابقة' },
+  noPast: {
+    en: 'No roster has been imported yet.',
+    fr: 'Aucun planning n’a encore été importé.',
+    ar: 'لم يُستورد أي جدول بعد.',
+  },
+  noPreview: {
+    en: 'Importing needs a preview first',
+    fr: 'L’import demande d’abord un aperçu',
+    ar: 'يتطلّب الاستيراد معاينة أولًا',
+  },
+  startOver: { en: 'Start over', fr: 'Recommencer', ar: 'البدء من جديد' },
+  addedCount: {
+    en: { one: '{{count}} added', other: '{{count}} added' },
+    fr: { one: '{{count}} ajoutée', other: '{{count}} ajoutées' },
+    ar: { one: 'إضافة واحدة', two: 'إضافتان', few: '{{count}} إضافات', other: '{{count}} إضافة' },
+  },
+  changedCount: {
+    en: { one: '{{count}} changed', other: '{{count}} changed' },
+    fr: { one: '{{count}} modifiée', other: '{{count}} modifiées' },
+    ar: {
+      one: 'تعديل واحد',
+      two: 'تعديلان',
+      few: '{{count}} تعديلات',
+      many: '{{count}} تعديلًا',
+      other: '{{count}} تعديل',
+    },
+  },
+  cancelledCount: {
+    en: { one: '{{count}} cancelled', other: '{{count}} cancelled' },
+    fr: { one: '{{count}} annulée', other: '{{count}} annulées' },
+    ar: { one: 'إلغاء واحد', two: 'إلغاءان', few: '{{count}} إلغاءات', other: '{{count}} إلغاء' },
+  },
+  noChange: { en: 'no change', fr: 'aucun changement', ar: 'لا تغيير' },
+  fromCsv: {
+    en: 'From an Excel or CSV file',
+    fr: 'À partir d’un fichier Excel ou CSV',
+    ar: 'من ملف Excel أو CSV',
+  },
+  acceptedFiles: {
+    en: 'Pick the roster as the hospital sends it: Excel, LibreOffice or CSV, as a list or a grid.',
+    fr: 'Choisissez le planning tel que l’hôpital l’envoie : Excel, LibreOffice ou CSV, en liste ou en tableau.',
+    ar: 'اختر الجدول كما يرسله المستشفى: Excel أو LibreOffice أو CSV، قائمةً كان أو شبكة.',
+  },
+  startOverText: {
+    en: 'Your choices for this file are cleared. You can then change the file, the group or how the file is read.',
+    fr: 'Vos choix pour ce fichier sont effacés. Vous pourrez alors changer de fichier, de groupe ou de mode de lecture.',
+    ar: 'تُمحى اختياراتك لهذا الملف، ثم يمكنك تغيير الملف أو المجموعة أو طريقة القراءة.',
+  },
+  leave: { en: 'Leave the import', fr: 'Quitter l’import', ar: 'مغادرة الاستيراد' },
+  fileStep: { en: 'File', fr: 'Fichier', ar: 'الملف' },
+  shiftsStep: { en: 'Shifts', fr: 'Gardes', ar: 'المناوبات' },
+  namesStep: { en: 'Names', fr: 'Noms', ar: 'الأسماء' },
+  reviewStep: { en: 'Review', fr: 'Aperçu', ar: 'المراجعة' },
+  csv: { en: 'CSV file', fr: 'Fichier CSV', ar: 'ملف CSV' },
+  workbook: { en: 'Workbook', fr: 'Classeur', ar: 'مصنّف' },
+  sheet: { en: 'Sheet', fr: 'Feuille', ar: 'الورقة' },
+  sheetCount: {
+    en: { one: '{{count}} sheet', other: '{{count}} sheets' },
+    fr: { one: '{{count}} feuille', other: '{{count}} feuilles' },
+    ar: { one: 'ورقة واحدة', two: 'ورقتان', few: '{{count}} أوراق', other: '{{count}} ورقة' },
+  },
+  month: { en: 'Month', fr: 'Mois', ar: 'الشهر' },
+  chooseMonth: {
+    en: 'The file does not give its month and year. Choose them.',
+    fr: 'Le fichier n’indique pas son mois et son année. Choisissez-les.',
+    ar: 'لا يذكر الملف الشهر والسنة. اخترهما.',
+  },
+  howRead: { en: 'How it was read', fr: 'Lecture du fichier', ar: 'كيف قُرئ الملف' },
+  ignored: {
+    en: 'Not imported: {{texts}}',
+    fr: 'Non importé : {{texts}}',
+    ar: 'لن يُستورد: {{texts}}',
+  },
+  layout: { en: 'Layout', fr: 'Disposition', ar: 'التنسيق' },
+  otherLayout: {
+    en: 'Not right? Choose another',
+    fr: 'Ce n’est pas ça ? Changez-en',
+    ar: 'غير صحيح؟ اختر غيره',
+  },
+  list: {
+    en: 'List, one shift a row',
+    fr: 'Liste, une garde par ligne',
+    ar: 'قائمة، مناوبة في كل سطر',
+  },
+  'dates-by-posts': {
+    en: 'Dates down, posts across',
+    fr: 'Dates en lignes, postes en colonnes',
+    ar: 'التواريخ أسطر والمواقع أعمدة',
+  },
+  'names-by-days': {
+    en: 'Names down, days across',
+    fr: 'Noms en lignes, jours en colonnes',
+    ar: 'الأسماء أسطر والأيام أعمدة',
+  },
+  'posts-by-dates': {
+    en: 'Posts down, dates across',
+    fr: 'Postes en lignes, dates en colonnes',
+    ar: 'المواقع أسطر والتواريخ أعمدة',
+  },
+  'dates-by-names': {
+    en: 'Dates down, names across',
+    fr: 'Dates en lignes, noms en colonnes',
+    ar: 'التواريخ أسطر والأسماء أعمدة',
+  },
+  dateCount: {
+    en: { one: '{{count}} date', other: '{{count}} dates' },
+    fr: { one: '{{count}} date', other: '{{count}} dates' },
+    ar: {
+      one: 'تاريخ واحد',
+      two: 'تاريخان',
+      few: '{{count}} تواريخ',
+      many: '{{count}} تاريخًا',
+      other: '{{count}} تاريخ',
+    },
+  },
+  labelCount: {
+    en: { one: '{{count}} post', other: '{{count}} posts' },
+    fr: { one: '{{count}} poste', other: '{{count}} postes' },
+    ar: {
+      one: 'موقع واحد',
+      two: 'موقعان',
+      few: '{{count}} مواقع',
+      many: '{{count}} موقعًا',
+      other: '{{count}} موقع',
+    },
+  },
+  codeCount: {
+    en: { one: '{{count}} code', other: '{{count}} codes' },
+    fr: { one: '{{count}} code', other: '{{count}} codes' },
+    ar: {
+      one: 'رمز واحد',
+      two: 'رمزان',
+      few: '{{count}} رموز',
+      many: '{{count}} رمزًا',
+      other: '{{count}} رمز',
+    },
+  },
+  nameCount: {
+    en: { one: '{{count}} name', other: '{{count}} names' },
+    fr: { one: '{{count}} nom', other: '{{count}} noms' },
+    ar: {
+      one: 'اسم واحد',
+      two: 'اسمان',
+      few: '{{count}} أسماء',
+      many: '{{count}} اسمًا',
+      other: '{{count}} اسم',
+    },
+  },
+  dayRange: { en: '{{from}}–{{to}}', fr: '{{from}}–{{to}}', ar: 'من {{from}} إلى {{to}}' },
+  dateRange: { en: '{{from}} – {{to}}', fr: '{{from}} – {{to}}', ar: 'من {{from}} إلى {{to}}' },
+} as const satisfies Phrases;

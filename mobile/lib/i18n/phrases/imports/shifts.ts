@@ -1,0 +1,215 @@
+import type { Phrases } from '../../phrase';
+
+export const shiftsPhrases = {
+  'day-first': { en: 'Day first', fr: 'Jour en premier', ar: 'اليوم أولًا' },
+  'month-first': { en: 'Month first', fr: 'Mois en premier', ar: 'الشهر أولًا' },
+  correct: { en: 'Correct', fr: 'Corriger', ar: 'تصحيح' },
+  shiftsReady: { en: 'Shifts and hours', fr: 'Gardes et horaires', ar: 'المناوبات وأوقاتها' },
+  columnsNeedHours: {
+    en: { one: '{{count}} column needs hours', other: '{{count}} columns need hours' },
+    fr: { one: '{{count}} colonne sans horaires', other: '{{count}} colonnes sans horaires' },
+    ar: {
+      one: 'عمود واحد بلا توقيت',
+      two: 'عمودان بلا توقيت',
+      few: '{{count}} أعمدة بلا توقيت',
+      other: '{{count}} عمودًا بلا توقيت',
+    },
+  },
+  labelsNeedHours: {
+    en: { one: '{{count}} shift type needs hours', other: '{{count}} shift types need hours' },
+    fr: {
+      one: '{{count}} type de garde sans horaires',
+      other: '{{count}} types de garde sans horaires',
+    },
+    ar: {
+      one: 'نوع واحد بلا توقيت',
+      two: 'نوعان بلا توقيت',
+      few: '{{count}} أنواع بلا توقيت',
+      other: '{{count}} نوعًا بلا توقيت',
+    },
+  },
+  pointsToCheck: {
+    en: { one: '{{count}} point to check', other: '{{count}} points to check' },
+    fr: { one: '{{count}} point à vérifier', other: '{{count}} points à vérifier' },
+    ar: {
+      one: 'نقطة واحدة للمراجعة',
+      two: 'نقطتان للمراجعة',
+      few: '{{count}} نقاط للمراجعة',
+      other: '{{count}} نقطة للمراجعة',
+    },
+  },
+  answerFirst: {
+    en: {
+      one: 'Answer the question to continue',
+      other: 'Answer the {{count}} questions to continue',
+    },
+    fr: {
+      one: 'Répondez à la question pour continuer',
+      other: 'Répondez aux {{count}} questions pour continuer',
+    },
+    ar: {
+      one: 'أجب عن السؤال للمتابعة',
+      two: 'أجب عن السؤالين للمتابعة',
+      few: 'أجب عن {{count}} أسئلة للمتابعة',
+      other: 'أجب عن {{count}} سؤالًا للمتابعة',
+    },
+  },
+  cellCount: {
+    en: { one: '{{count}} cell', other: '{{count}} cells' },
+    fr: { one: '{{count}} case', other: '{{count}} cases' },
+    ar: { one: 'خانة واحدة', two: 'خانتان', few: '{{count}} خانات', other: '{{count}} خانة' },
+  },
+  shiftCount: {
+    en: { one: '{{count}} shift', other: '{{count}} shifts' },
+    fr: { one: '{{count}} garde', other: '{{count}} gardes' },
+    ar: {
+      one: 'مناوبة واحدة',
+      two: 'مناوبتان',
+      few: '{{count}} مناوبات',
+      other: '{{count}} مناوبة',
+    },
+  },
+  atLines: {
+    en: { one: 'Line {{list}}', other: 'Lines {{list}}' },
+    fr: { one: 'Ligne {{list}}', other: 'Lignes {{list}}' },
+    ar: {
+      one: 'السطر {{list}}',
+      two: 'السطران {{list}}',
+      few: 'الأسطر {{list}}',
+      other: 'الأسطر {{list}}',
+    },
+  },
+  atCells: {
+    en: { one: 'Cell {{list}}', other: 'Cells {{list}}' },
+    fr: { one: 'Case {{list}}', other: 'Cases {{list}}' },
+    ar: {
+      one: 'الخانة {{list}}',
+      two: 'الخانتان {{list}}',
+      few: 'الخانات {{list}}',
+      other: 'الخانات {{list}}',
+    },
+  },
+  emptyCell: { en: 'Empty cell', fr: 'Case vide', ar: 'خانة فارغة' },
+  becomes: { en: '→ {{text}}', fr: '→ {{text}}', ar: '\u200F← {{text}}' },
+  change: { en: '{{from}} → {{to}}', fr: '{{from}} → {{to}}', ar: '\u200F{{from}}\u200F ← {{to}}' },
+  allShifts: {
+    en: 'Shifts without a heading',
+    fr: 'Gardes sans intitulé',
+    ar: 'مناوبات بلا عنوان',
+  },
+  fileOrigin: { en: 'From the header', fr: 'D’après l’en-tête', ar: 'من العنوان' },
+  rememberedOrigin: { en: 'As last time', fr: 'Comme la dernière fois', ar: 'كالمرة السابقة' },
+  chosenOrigin: { en: 'Your answer', fr: 'Votre réponse', ar: 'إجابتك' },
+  needsHours: { en: 'Needs hours', fr: 'À compléter', ar: 'بلا توقيت' },
+  noHours: {
+    en: 'No hours in the file',
+    fr: 'Pas d’horaires dans le fichier',
+    ar: 'لا توقيت في الملف',
+  },
+  notShift: { en: 'Not a shift', fr: 'Pas une garde', ar: 'ليست مناوبة' },
+  atWeekend: { en: 'weekend {{hours}}', fr: 'week-end {{hours}}', ar: 'نهاية الأسبوع {{hours}}' },
+  hoursFor: {
+    en: 'Hours for “{{label}}”',
+    fr: 'Horaires de «\u00A0{{label}}\u00A0»',
+    ar: 'توقيت «{{label}}»',
+  },
+  oneAnswer: {
+    en: { one: 'One answer for its cell', other: 'One answer for its {{count}} cells' },
+    fr: { one: 'Une réponse pour sa case', other: 'Une seule réponse pour ses {{count}} cases' },
+    ar: {
+      one: 'إجابة لخانة واحدة',
+      two: 'إجابة واحدة للخانتين',
+      few: 'إجابة واحدة تشمل {{count}} خانات',
+      other: 'إجابة واحدة تشمل {{count}} خانة',
+    },
+  },
+  dayPreset: { en: 'Day', fr: 'Jour', ar: 'نهار' },
+  nightPreset: { en: 'Night', fr: 'Nuit', ar: 'ليل' },
+  fullDayPreset: { en: '24 h', fr: '24 h', ar: '24 ساعة' },
+  other: { en: 'Other', fr: 'Autre', ar: 'آخر' },
+  otherPreset: { en: 'Set hours', fr: 'À saisir', ar: 'حدّده' },
+  chooseHours: { en: 'Choose the hours', fr: 'Choisissez les horaires', ar: 'اختر التوقيت' },
+  otherWeekendHours: {
+    en: 'Other hours at the weekend',
+    fr: 'Autres horaires le week-end',
+    ar: 'توقيت آخر في نهاية الأسبوع',
+  },
+  weekendStart: { en: 'Weekend start', fr: 'Début le week-end', ar: 'البداية في العطلة' },
+  weekendEnd: { en: 'Weekend end', fr: 'Fin le week-end', ar: 'النهاية في العطلة' },
+  applyTo: {
+    en: { one: 'Apply to this shift', other: 'Apply to {{count}} shifts' },
+    fr: { one: 'Appliquer à cette garde', other: 'Appliquer aux {{count}} gardes' },
+    ar: {
+      one: 'تطبيق على هذه المناوبة',
+      two: 'تطبيق على المناوبتين',
+      few: 'تطبيق على {{count}} مناوبات',
+      other: 'تطبيق على {{count}} مناوبة',
+    },
+  },
+  whichDate: { en: 'Which date is this?', fr: 'De quelle date s’agit-il ?', ar: 'أي تاريخ هذا؟' },
+  whichHours: {
+    en: 'Which hours are meant?',
+    fr: 'Quels sont ces horaires ?',
+    ar: 'ما التوقيت المقصود؟',
+  },
+  typeHours: { en: 'Type other hours', fr: 'Saisir les horaires', ar: 'إدخال توقيت آخر' },
+  rowByRow: { en: 'Shift by shift', fr: 'Garde par garde', ar: 'لكل مناوبة على حدة' },
+  bad_date: { en: 'This is not a date.', fr: 'Ce n’est pas une date.', ar: 'هذا ليس تاريخًا.' },
+  wrong_weekday: {
+    en: 'The weekday in the file does not match this date.',
+    fr: 'Le jour indiqué dans le fichier ne correspond pas à cette date.',
+    ar: 'اليوم المذكور في الملف لا يوافق هذا التاريخ.',
+  },
+  distant_date: {
+    en: 'This date is about a year or more from the others.',
+    fr: 'Cette date est à environ un an ou plus des autres.',
+    ar: 'يبعد هذا التاريخ عن البقية نحو سنة أو أكثر.',
+  },
+  bad_time: {
+    en: 'One of the hours is not a time, such as 08:00.',
+    fr: 'Un horaire n’est pas une heure, comme 08:00.',
+    ar: 'أحد الوقتين غير صالح. مثال: 08:00.',
+  },
+  bad_location: {
+    en: 'The location is empty or over 120 characters.',
+    fr: 'Le lieu est vide ou dépasse 120 caractères.',
+    ar: 'المكان فارغ أو يتجاوز 120 حرفًا.',
+  },
+  bad_end_date: {
+    en: 'The end is unreadable, before the start, or over a month after it.',
+    fr: 'La fin est illisible, antérieure au début ou postérieure de plus d’un mois.',
+    ar: 'النهاية غير مقروءة، أو تسبق البداية، أو تتأخر عنها أكثر من شهر.',
+  },
+  long_shift: {
+    en: 'This is longer than 24 hours.',
+    fr: 'Cette garde dépasse 24 heures.',
+    ar: 'تتجاوز هذه المناوبة 24 ساعة.',
+  },
+  repeated_row: {
+    en: 'The file already has the same shift.',
+    fr: 'La même garde figure déjà dans le fichier.',
+    ar: 'المناوبة نفسها مذكورة من قبل في الملف.',
+  },
+  keepDate: { en: 'This date is right', fr: 'Cette date est correcte', ar: 'هذا التاريخ صحيح' },
+  splitDays: {
+    en: 'Split into consecutive shifts',
+    fr: 'Découper en gardes consécutives',
+    ar: 'تقسيمها إلى مناوبات متتالية',
+  },
+  ignoreEndDate: {
+    en: 'Use the hours and ignore the end date',
+    fr: 'Garder les horaires sans la date de fin',
+    ar: 'اعتماد التوقيت وتجاهل تاريخ النهاية',
+  },
+  skip: {
+    en: { one: 'Skip this shift', other: 'Skip these {{count}} shifts' },
+    fr: { one: 'Ignorer cette garde', other: 'Ignorer ces {{count}} gardes' },
+    ar: {
+      one: 'تجاهل هذه المناوبة',
+      two: 'تجاهل المناوبتين',
+      few: 'تجاهل {{count}} مناوبات',
+      other: 'تجاهل {{count}} مناوبة',
+    },
+  },
+  answeredRows: { en: 'Answered one by one', fr: 'Traitées une par une', ar: 'عولجت على حدة' },
+} as const satisfies Phrases;

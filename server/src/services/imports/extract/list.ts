@@ -1,0 +1,145 @@
+import { ApiError } from '@tanawub/shared/api-errors';
+import type { FileRow } from '@tanawub/shared/imports';
+import { splitDateTime } from '../dates';
+import { toSingleLine, type SheetRow } from '../decode/sheet';
+import { parseLabel } from '../label-text';
+import { memoize } from '../memoize';
+import { splitNames } from '../name-text';
+import { getCell, getDistinct, isDate, isDayNumber, joinDistinct } from './cells';
+import { completeDates, type DateCell } from './date-axis';
+import { findTitledColumns } from './headers';
+import { findListColumns, type ListColumns } from './list-columns';
+import type { Extraction, ExtractionContext } from './types';
+
+const MAX_ROWS_ABOVE_HEADER = 30;
+
+/** The header is the row near the top that names the most fields, and at least two. */
+function splitAtHeader(rows: SheetRow[]) {
+  const topRows = rows.slice(0, MAX_ROWS_ABOVE_HEADER + 1);
+  const fieldCounts = topRows.map(({ cells }) => findTitledColumns(cells).size);
+  const headerIndex = fieldCounts.indexOf(Math.max(2, ...fieldCounts));
+  const isDataRow = ({ cells }: SheetRow) => getDistinct(cells).length > 1 && cells.some(isDate);
+  const bodyIndex = headerIndex >= 0 ? headerIndex + 1 : Math.max(0, topRows.findIndex(isDataRow));
+  const header = rows[headerIndex];
+  const headerText = header?.cells.join('');
+  return {
+    header,
+    rowsAbove: rows.slice(0, bodyIndex),
+    // A printed roster repeats its header on each page.
+    body: rows.slice(bodyIndex).filter(({ cells }) => cells.join('') !== headerText),
+  };
+}
+
+/** Returns the function that reads when a row's shift is. Any of its columns can hold a date-time. */
+function createTimingReader(columns: ListColumns) {
+  const splitCell = memoize((cell) =>
+    /\d\D+\d+\D+\d/.test(cell) && isDate(cell) ? splitDateTime(cell) : { date: '', time: cell },
+  );
+  const readHours = memoize((cell) => parseLabel(cell).hours);
+
+  return (row: SheetRow) => {
+    const readCell = (field: keyof ListColumns) => toSingleLine(getCell(row, columns[field]));
+    const [start, end] = [splitCell(readCell('start')), splitCell(readCell('end'))];
+    const date = readCell('date') || start.date;
+    const endDate = readCell('endDate') || end.date || undefined;
+    const hours = readHours(readCell('hours'));
+    if (hours && !start.time) return { date, endDate, ...hours };
+    if (!endDate) return { date, start: start.time, end: end.time };
+
+    const startTime = start.time || splitDateTime(date).time;
+    const endTime = end.time || splitDateTime(endDate).time;
+    // The decoder writes a date-time at midnight as a date.
+    return {
+      date,
+      endDate,
+      start: startTime || (start.date && endTime && '00:00'),
+      end: endTime || (end.date && startTime && '00:00'),
+    };
+  };
+}
+
+/** Reads one shift per row. */
+export function extractList(rows: SheetRow[], context: ExtractionContext): Extraction | undefined {
+  const { register } = context;
+  const { header, rowsAbove, body } = splitAtHeader(rows);
+  const found = findListColumns(header, body, register);
+  const { columns } = found;
+  if (columns.memberName === undefined) return undefined;
+
+  const readTiming = createTimingReader(columns);
+  const isDated = memoize((cell) => isDate(cell) || isDayNumber(cell));
+  const timedRows = body.map((row) => ({ row, timing: readTiming(row) }));
+  const lastDatedLine = timedRows.findLast(({ timing }) => isDated(timing.date))?.row.line;
+  if (!lastDatedLine && !(header && found.hasHours && columns.date !== undefined)) return undefined;
+  // Many blank dates are merged cells that were saved as CSV. A single one is an omission.
+  const blankCount = timedRows.filter(({ timing }) => !timing.date).length;
+  const inheritsDates = blankCount >= Math.max(2, body.length / 4);
+
+  const ignored = found.unreadColumns.map((column) => getCell(header ?? body[0], column));
+  const items: ((typeof timedRows)[number] & { name: string; dateCell: DateCell })[] = [];
+  let titles = rowsAbove.flatMap(({ cells }) => getDistinct(cells));
+  let previousDate = '';
+  for (const { row, timing } of timedRows) {
+    const name = joinNameCells(row, columns);
+    const texts = getDistinct(row.cells);
+    const isFooter = row.line > (lastDatedLine ?? Infinity) && !/\d/.test(timing.start);
+    const isTitle = texts.length === 1 && (!name || name === timing.date);
+    if ((isFooter && !register.hasKnownName(name)) || (isTitle && !isDated(timing.date))) {
+      titles.push(...texts);
+      ignored.push(...texts);
+      continue;
+    }
+    const text = timing.date || (inheritsDates ? previousDate : '');
+    previousDate = text;
+    if (isTitle || (!name && columns.start === undefined)) continue;
+    titles.push(...getDistinct([getCell(row, columns.month)]));
+    const dateCell = { text, weekday: getCell(row, columns.weekday), titles };
+    items.push({ row, timing, name, dateCell });
+    titles = [];
+  }
+
+  const hasNamesAcross =
+    !header && getDistinct(rowsAbove.at(-1)?.cells ?? []).filter(register.hasKnownName).length > 1;
+  const hasDatesAcross = getDistinct((header ?? body[0])?.cells ?? []).filter(isDate).length > 2;
+  const resemblesGrid = found.resemblesGrid || hasNamesAcross || hasDatesAcross;
+  const isCertain = !resemblesGrid && (found.hasHours || found.hasNameTitle);
+  if (isCertain && header && context.isCsv) {
+    const wideRow = items.find(({ row }) => row.cells.slice(header.cells.length).some(Boolean));
+    if (wideRow) throw new ApiError('row_too_wide', { line: wideRow.row.line });
+  }
+
+  const { getDate, month } = completeDates(
+    items.map(({ dateCell }) => dateCell),
+    context,
+  );
+  // A row with its own start and end is one shift, so several names in it are a question.
+  const getNames = memoize((cell) =>
+    columns.start === undefined ? splitNames(cell, register.areDifferentPeople) : [cell],
+  );
+  const entries = items.flatMap(({ row, timing, name, dateCell }) =>
+    getNames(name).map((memberName): FileRow => ({
+      ...timing,
+      line: row.line,
+      date: getDate(dateCell),
+      location: toSingleLine(getCell(row, columns.location)),
+      memberName: toSingleLine(memberName),
+      label: getLabel(row, columns, Boolean(timing.start || timing.end)),
+    })),
+  );
+
+  const hasUnknownHeader = getDistinct(rowsAbove.at(-1)?.cells ?? []).length > 1;
+  const isLikely = isCertain || (!resemblesGrid && (header || !hasUnknownHeader));
+  return { layout: 'list', entries, month, ignored, confidence: isLikely ? 1 : 0.1 };
+}
+
+const joinNameCells = (row: SheetRow, { firstName, memberName }: ListColumns) =>
+  getDistinct([getCell(row, firstName), getCell(row, memberName)]).join(' ');
+
+/** A row needs a label only if the list does not give its hours or its location. */
+function getLabel(row: SheetRow, columns: ListColumns, hasHours: boolean): string | undefined {
+  const label = getCell(row, columns.label);
+  if (hasHours) return columns.location === undefined ? toSingleLine(label) : undefined;
+  const period = joinDistinct([label, getCell(row, columns.hours)]);
+  const hasHoursColumns = columns.start !== undefined && columns.date !== undefined;
+  return period || (hasHoursColumns ? undefined : toSingleLine(getCell(row, columns.location)));
+}

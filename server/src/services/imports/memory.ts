@@ -1,0 +1,62 @@
+import { and, desc, eq, like } from 'drizzle-orm';
+import type { ImportChoices, ImportDraft, RowChoice } from '@tanawub/shared/imports';
+import type { Executor } from '../../db/connection';
+import { importRowChoices, importSpellings, importTemplates } from '../../db/schema/imports';
+import { getContentKeys, getMainMonth } from './row-keys';
+import { findTemplate, getTemplateSignature } from './templates';
+
+export const listTemplates = (executor: Executor, groupId: string) =>
+  executor
+    .select()
+    .from(importTemplates)
+    .where(eq(importTemplates.groupId, groupId))
+    .orderBy(desc(importTemplates.updatedAt));
+
+/** Returns the remembered choices for the draft's unchanged rows, by `PreviewRow.key`. */
+async function loadRowChoices(executor: Executor, { groupId, fileRows }: ImportDraft) {
+  const month = getMainMonth(fileRows);
+  const stored = await executor
+    .select()
+    .from(importRowChoices)
+    .where(and(eq(importRowChoices.groupId, groupId), like(importRowChoices.rowKey, `${month}:%`)));
+  const choices = new Map<string, RowChoice>();
+  if (stored.length === 0) return choices;
+
+  const lines = new Map([...getContentKeys(fileRows, month)].map(([line, key]) => [key, line]));
+  for (const { rowKey, choice } of stored) {
+    const [contentKey = '', ...parts] = rowKey.split('.');
+    const line = lines.get(contentKey);
+    if (line) choices.set([line, ...parts].join('.'), choice);
+  }
+  return choices;
+}
+
+/** Loads the answers of the group's earlier imports that may apply to `draft`. */
+export async function loadMemory(executor: Executor, draft: ImportDraft) {
+  const templates = await listTemplates(executor, draft.groupId);
+  const signature = getTemplateSignature(draft.fileRows);
+  const template = findTemplate(templates, signature);
+
+  // Confirmed hours hold for the whole group. The file's own template has the last word.
+  const confirmedHours = [...templates.toReversed(), template].reduce<ImportChoices>(
+    (merged, each) => ({
+      starts: { ...merged.starts, ...each?.choices.starts },
+      ends: { ...merged.ends, ...each?.choices.ends },
+    }),
+    {},
+  );
+  const spellings = await executor
+    .select()
+    .from(importSpellings)
+    .where(eq(importSpellings.groupId, draft.groupId));
+
+  return {
+    signature,
+    template,
+    confirmedHours,
+    spellings: new Map(spellings.map((spelling) => [spelling.nameKey, spelling])),
+    rowChoices: await loadRowChoices(executor, draft),
+  };
+}
+
+export type Memory = Awaited<ReturnType<typeof loadMemory>>;
