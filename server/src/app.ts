@@ -10,6 +10,7 @@ import { answerFailures } from './middleware/failures';
 import { parseJsonBody } from './middleware/input';
 import { createAccountRouter } from './routes/accounts';
 import { activityRoutes } from './routes/activities';
+import { createAppLinkRouter } from './routes/app-link';
 import { associationRoutes } from './routes/association';
 import { createAuthRouter } from './routes/auth';
 import { cardRoutes } from './routes/cards';
@@ -63,6 +64,7 @@ export function buildApp(
   app.use(activityRoutes(context));
   app.use(associationRoutes(context));
   app.use(createPrivacyRouter(context));
+  app.use(createAppLinkRouter());
   app.use((_req, _res, next) => next(new ApiError('not_found')));
   app.use(answerFailures(context));
   return app;
