@@ -2,6 +2,8 @@ import { login, tour } from './tour';
 
 tour('notifications', login('member'), async ({ shot, press, open, all }) => {
   await shot('roster-changes');
+  await open('common.communityTab');
+  await shot('community-bell');
   await open('common.homeTab');
   await shot('home-member');
   await press('notifications.title');

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useUser } from '@/hooks/runtime';
 import { NotificationBell } from '../notifications/bell';
 import { IconButton } from '../ui/button';
 import { LargeTitle, Page } from '../ui/page';
 import { StandingBanner } from './standing';
+
+/** On a narrower window, the longest title does not fit beside the two buttons at full size. */
+const MIN_FULL_TITLE_WIDTH = 360;
 
 interface Props {
   title: string;
@@ -19,11 +22,15 @@ export function TabPage({ children, ...titles }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
+  const style = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH && { fontSize: 28 };
   return (
     <Page>
       <StandingBanner />
       <View className="flex-row justify-between gap-3 px-4 pt-3">
-        <LargeTitle {...titles} />
+        <LargeTitle
+          {...titles}
+          titleProps={{ style, numberOfLines: 1, adjustsFontSizeToFit: true }}
+        />
         <View className="flex-row items-start gap-2 pt-2">
           {user && <NotificationBell />}
           <IconButton

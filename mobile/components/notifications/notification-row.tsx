@@ -1,4 +1,5 @@
 import { useLinkTo } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -125,9 +126,12 @@ export function NotificationRow({ notification }: { notification: Notification }
 
   return (
     <View testID="notification">
-      <Touch onPress={openSubject} className="flex-row gap-3 py-3 pe-3 ps-4">
+      <Touch
+        onPress={openSubject}
+        className={clsx('flex-row gap-3 pe-3 ps-4 pt-3', notification.type !== 'roster' && 'pb-3')}
+      >
         <IconTile icon={icon} tint={isUnread ? tint : 'neutral'} />
-        <View className="flex-1">
+        <View className="flex-1 justify-center">
           <View className="flex-row items-start gap-2">
             <Text weight={isUnread ? 'bold' : 'medium'} className="flex-1">
               {title}
@@ -149,7 +153,7 @@ export function NotificationRow({ notification }: { notification: Notification }
         </View>
       </Touch>
       {notification.type === 'roster' && (
-        <View className="-mt-6 me-3 ms-16">
+        <View className="-mt-1 me-3 ms-16">
           <ShiftChangeList
             key={notification.id}
             changes={notification.changes}

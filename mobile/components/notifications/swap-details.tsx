@@ -4,7 +4,7 @@ import type { NotificationContent } from '@tanawub/shared/notifications';
 import { hasEnded, hasStarted } from '@tanawub/shared/shift-rules';
 import { useRoster } from '@/hooks/roster';
 import { useMember } from '@/hooks/runtime';
-import { useSwapHolding } from '@/hooks/swaps';
+import { useSwapHolding, useSwaps } from '@/hooks/swaps';
 import { useDateFormatter, useNow } from '@/hooks/time';
 import { Button } from '../ui/button';
 import { Passage, Text } from '../ui/text';
@@ -30,7 +30,9 @@ export function SwapDetails({ content }: { content: SwapContent }) {
   const { step, incoming, gives, takes, message, expiryReason } = content;
   const requestedShift = incoming ? takes : gives;
   const isOpen = step === 'pending' || step === 'reminder';
-  const formatDate = ({ date }: { date: string }) => formatter.day(date, 'short');
+  const status = useSwaps().data?.find(({ id }) => id === content.swapId)?.status ?? 'pending';
+  const formatDate = ({ date }: { date: string }) =>
+    formatter.day(date, 'short').replaceAll(' ', '\u00A0');
 
   return (
     <>
@@ -46,6 +48,11 @@ export function SwapDetails({ content }: { content: SwapContent }) {
           {t('common.quoted', { text: message })}
         </Passage>
       ) : null}
+      {isOpen && status !== 'pending' && (
+        <Text variant="small" weight="medium">
+          {t(`swaps.${status}`)}
+        </Text>
+      )}
       {expiryReason && <DetailLine>{t(`swaps.${expiryReason}`)}</DetailLine>}
       {retainedShift && (
         <Text variant="small" weight="medium">

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from './banner';
 import { IconButton } from './button';
-import { Text } from './text';
+import { Text, type TextProps } from './text';
 
 /** Keeps a screen clear of the status bar and the keyboard, and says when it is offline. */
 export function Page({ children }: { children: ReactNode }) {
@@ -80,10 +80,16 @@ export function Scroll({ children }: { children: ReactNode }) {
   );
 }
 
-export function LargeTitle({ title, subtitle }: { title: string; subtitle?: string }) {
+interface LargeTitleProps {
+  title: string;
+  subtitle?: string;
+  titleProps?: TextProps;
+}
+
+export function LargeTitle({ title, subtitle, titleProps }: LargeTitleProps) {
   return (
     <View className="shrink pb-4">
-      <Text role="heading" variant="display">
+      <Text role="heading" variant="display" {...titleProps}>
         {title}
       </Text>
       {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
