@@ -2,6 +2,7 @@ import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { locales } from '@tanawub/shared/fields';
+import withHttp1 from '../../mobile/plugins/with-http1.cjs';
 
 /** Returns the release config after all config plugins have run. */
 function introspectConfig(apiUrl) {
@@ -48,6 +49,30 @@ test('iOS declares only the prompts that the app uses', () => {
 test.for(locales)('every iOS prompt is translated for locale=%s', (locale) => {
   const translations = JSON.parse(readFileSync(`mobile/${config.locales[locale]}`, 'utf8'));
   expect(Object.keys(translations.ios).sort()).toEqual(promptKeys);
+});
+
+test('the base Info.plist has the French prompts, and no placeholder', () => {
+  const translations = JSON.parse(readFileSync('mobile/locales/fr.json', 'utf8'));
+  expect(ios.infoPlist).toMatchObject(translations.ios);
+});
+
+test('iOS adopts the scene life cycle', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+  });
+});
+
+test('Android limits OkHttp to HTTP/1.1 before React Native loads', async () => {
+  const contents = execSync(
+    'tar -xzOf node_modules/expo/template.tgz package/android/app/src/main/java/com/helloworld/MainApplication.kt',
+  ).toString();
+  const { modResults } = await withHttp1({}).mods.android.mainApplication({
+    modResults: { contents },
+    modRequest: {},
+    mods: {},
+  });
+  expect(config.plugins).toContain('./plugins/with-http1.cjs');
+  expect(modResults.contents).toMatch(/HTTP_1_1.*loadReactNative\(this\)/s);
 });
 
 test('iOS has the Apple sign-in entitlement and no other', () => {
