@@ -58,7 +58,7 @@ export async function launchServer(
 ) {
   const httpServer = createServer(
     { requestTimeout: getUploadTimeout(DOCUMENT_MAX_BYTES) },
-    wrapApi(buildApp(context, settings.TRUST_PROXY)),
+    wrapApi(buildApp(context, settings.TRUST_PROXY, settings.MIN_APP_VERSION)),
   );
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
   const stopWorker = startWorker(context);

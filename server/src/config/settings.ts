@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { APP_VERSION_PATTERN } from '@tanawub/shared/app-version';
 import { isZoneName } from './zone';
 
 const settings = z.object({
@@ -18,6 +19,10 @@ const settings = z.object({
   HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(APP_VERSION_PATTERN, 'must be a version such as 1.1.0')
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   APPLE_CLIENT_ID: z.string().optional(),
   APPLE_TEAM_ID: z.string().optional(),
