@@ -30,6 +30,7 @@ export function createBrowserPhone() {
       network.getState().cut
         ? Promise.reject(new Error('Airplane mode'))
         : getAdapter('xhr')(request),
+    createFilePart: async ({ uri, name }) => new File([await (await fetch(uri)).blob()], name),
   };
 
   const push = createPollingPush(server, {

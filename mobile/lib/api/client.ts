@@ -2,10 +2,12 @@ import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import * as z from 'zod';
 import { isApiErrorCode, ApiError } from '@tanawub/shared/api-errors';
 import { APP_VERSION_HEADER } from '@tanawub/shared/app-version';
+import { DOCUMENT_MAX_BYTES, getUploadTimeout } from '@tanawub/shared/media';
 import { SECOND, SERVER_TIME_HEADER, UTC_OFFSET_HEADER } from '@tanawub/shared/time';
 import { APP_VERSION } from '@/constants/app-version';
 import type { Ports } from '../ports';
 import { parseResponse } from './parse-response';
+import type { Upload } from './upload';
 
 const SLOW_RESPONSE_THRESHOLD = 5 * SECOND;
 const REQUEST_TIMEOUT = 20 * SECOND;
@@ -104,6 +106,24 @@ export function createClient(server: Ports['server'], listeners: Listeners) {
     put: write('put'),
     patch: write('patch'),
     delete: write('delete'),
+
+    /** Posts `file` and `fields` as a multipart form, with a timeout that grows with the size. */
+    async upload<Data>(
+      shape: z.ZodType<Data>,
+      url: string,
+      { file, fields = {}, onProgress }: Upload,
+    ) {
+      const data = new FormData();
+      for (const [name, value] of Object.entries(fields)) data.append(name, value);
+      data.append('file', await server.createFilePart(file));
+      return read(shape, {
+        method: 'post',
+        url,
+        data,
+        timeout: getUploadTimeout(file.size ?? DOCUMENT_MAX_BYTES),
+        onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
+      });
+    },
 
     /** A long poll can be aborted or cut while the server is reachable, so it never means offline. */
     longPoll: async <Data>(shape: z.ZodType<Data>, request: AxiosRequestConfig) =>

@@ -2,20 +2,17 @@ import { fromByteArray } from 'base64-js';
 import { ApiError } from '@tanawub/shared/api-errors';
 import { DOCUMENT_MAX_BYTES, storedMedia, type MediaPurpose } from '@tanawub/shared/media';
 import type { Api } from './client';
-import { formWith, uploadRequestConfig, type PickedFile } from './upload';
+import type { PickedFile } from './upload';
 
 export async function uploadMedia(
   api: Api,
   file: PickedFile,
   fields: { id: string; purpose: MediaPurpose },
-  onProgress: (share: number) => void,
+  onProgress: (progress: number) => void,
 ) {
   if ((file.size ?? 0) > DOCUMENT_MAX_BYTES) throw new ApiError('document_too_large');
   const format = file.mimeType === 'image/png' ? 'png' : 'jpeg';
-  return api.post(storedMedia, '/media', await formWith(file, { ...fields, format }), {
-    ...uploadRequestConfig,
-    onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
-  });
+  return api.upload(storedMedia, '/media', { file, fields: { ...fields, format }, onProgress });
 }
 
 /** An image as a `data:` address, which can be kept with the rest of the user's offline copy. */

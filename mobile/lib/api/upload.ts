@@ -14,6 +14,12 @@ export interface Attachment {
   local?: PickedFile;
 }
 
+export interface Upload {
+  file: PickedFile;
+  fields?: Record<string, string>;
+  onProgress?: (progress: number) => void;
+}
+
 export const uploadRequestConfig = { timeout: 5 * MINUTE };
 
 export async function formWith(

@@ -10,9 +10,10 @@ import { createAppleSignIn } from './apple-sign-in';
 import { backgroundTask } from './background-task';
 import { brightnessOver } from './brightness';
 import { createCalendarAdapter } from './calendar';
-import { openDatabase } from './database';
+import { createDatabaseOpener } from './database';
 import { setDirection } from './direction';
 import { DocumentViewer } from './document-viewer';
+import { createFilePart } from './file-part';
 import { createFileAdapter } from './files';
 import { secureStore } from './secure-store';
 import { shareFile } from './share-file';
@@ -20,8 +21,8 @@ import { shareFile } from './share-file';
 const platform = Platform.OS === 'ios' ? 'ios' : 'android';
 
 export const createDevicePorts = (baseURL: string): Ports => ({
-  server: { baseURL },
-  openDatabase,
+  server: { baseURL, createFilePart },
+  openDatabase: createDatabaseOpener(),
   secureStore,
   calendar: createCalendarAdapter(ExpoCalendar, platform),
   brightness: brightnessOver(ExpoBrightness, platform),

@@ -1,4 +1,5 @@
 import type { CreateAxiosDefaults } from 'axios';
+import type { PickedFile } from '../api/upload';
 import type { AppleSignIn } from './apple-sign-in';
 import type { BackgroundTask } from './background-task';
 import type { Brightness } from './brightness';
@@ -12,7 +13,11 @@ import type { ShareFile } from './share-file';
 
 /** What an entry point hands to the app: all that only a phone, or only one build, can provide. */
 export interface Ports {
-  server: Pick<CreateAxiosDefaults, 'adapter'> & { baseURL: string };
+  server: Pick<CreateAxiosDefaults, 'adapter'> & {
+    baseURL: string;
+    /** Returns what this platform's FormData takes as a file. */
+    createFilePart(file: PickedFile): Promise<Blob>;
+  };
   openDatabase(): Promise<Database>;
   secureStore: SecureStore;
   calendar: CalendarPort;
