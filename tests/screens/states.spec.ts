@@ -1,3 +1,4 @@
+import { failApiRequests, restartWithFailingKeychain } from '../support/browser-faults';
 import { login, tour } from './tour';
 
 tour(
@@ -39,3 +40,21 @@ tour('suspension', login('member'), async ({ shot, text, words, testServer, setV
   await text(words('account.suspendedText')).waitFor();
   await shot('suspended');
 });
+
+tour(
+  'failures',
+  login('member'),
+  async ({ shot, all, text, words, page, testServer, setVisible }) => {
+    await all('shift-row').first().waitFor();
+    await failApiRequests(page, testServer, 500, 'server_error');
+    await setVisible(true);
+    await text(words('common.serverError')).waitFor();
+    await shot('server-error');
+    await failApiRequests(page, testServer, 426, 'update_required');
+    await text(words('common.updateRequired')).waitFor();
+    await shot('update-required');
+    await restartWithFailingKeychain(page);
+    await text(words('common.startupFailed')).waitFor();
+    await shot('startup-failure');
+  },
+);

@@ -1,6 +1,9 @@
 import { catalog } from '@/lib/i18n/catalog';
 import { PASSWORD } from './builders';
 
+/** Matches the URLs of the API, as opposed to the app's own files. */
+export const apiCalls = (address) => !/^\/($|_expo|assets|favicon|dev)/.test(address.pathname);
+
 /** Runs in the page. */
 function setVisibilityState(state) {
   Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
@@ -39,7 +42,6 @@ export async function openBrowserPhone(
   const inView = (locator) =>
     locator.and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
   const field = (label) => inView(page.getByLabel(label, { exact: true }));
-  const apiCalls = (address) => !/^\/($|_expo|assets|favicon|dev)/.test(address.pathname);
 
   return {
     page,
