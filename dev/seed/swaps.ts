@@ -2,7 +2,7 @@ import type { Context } from '@tanawub/server/context';
 import { getFirstOrThrow } from '@tanawub/server/db/rows';
 import { saveNote } from '@tanawub/server/services/roster/notes';
 import { readOwnShifts } from '@tanawub/server/services/roster/own-shifts';
-import { answerSwap } from '@tanawub/server/services/swaps/answer';
+import { respondToSwap } from '@tanawub/server/services/swaps/respond';
 import { requestSwap } from '@tanawub/server/services/swaps/request';
 import { earlier } from './earlier';
 import type { People } from './people';
@@ -59,7 +59,7 @@ export async function seedSwaps(context: Context, { named }: People): Promise<vo
       toShiftId: takes === null ? null : await shiftOf(to, takes),
       message,
     });
-    if (answer) await answerSwap(earlier(context, hoursAgo - 1), named(to), id, answer);
+    if (answer) await respondToSwap(earlier(context, hoursAgo - 1), named(to), id, answer);
   }
 
   await saveNote(context, named('Yasmine'), await shiftOf('Yasmine', 0), {

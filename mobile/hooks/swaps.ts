@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Slot } from '@tanawub/shared/roster';
 import type { Swap } from '@tanawub/shared/swaps';
 import type { Api } from '@/lib/api/client';
-import { answerSwap, requestSwap } from '@/lib/api/swaps';
+import { respondToSwap, requestSwap } from '@/lib/api/swaps';
 import { asOf, swapsQuery } from '@/lib/swaps';
 import { useRoster } from './roster';
 import { useMember, useRuntime } from './runtime';
@@ -61,4 +61,4 @@ function useSwapStep<Input>(send: (api: Api, input: Input) => Promise<Swap>) {
 
 export const useRequestSwap = () => useSwapStep(requestSwap);
 
-export const useAnswerSwap = () => useSwapStep(answerSwap);
+export const useRespondToSwap = () => useSwapStep(respondToSwap);

@@ -10,8 +10,8 @@ export type SwapStatus = (typeof swapStatuses)[number];
 export const expiryReasons = ['shift_changed', 'shift_started', 'member_left'] as const;
 export type ExpiryReason = (typeof expiryReasons)[number];
 
-export const swapAnswers = ['accept', 'decline', 'cancel'] as const;
-export type SwapAnswer = (typeof swapAnswers)[number];
+export const swapResponses = ['accept', 'decline', 'cancel'] as const;
+export type SwapResponse = (typeof swapResponses)[number];
 
 export const swap = z.object({
   id,
@@ -58,7 +58,7 @@ export interface SwapSide {
 }
 
 /** A request as one of its two parties sees it. */
-export function sideOf(request: Swap, userId: string): SwapSide {
+export function getSwapSide(request: Swap, userId: string): SwapSide {
   const incoming = request.toUserId === userId;
   return {
     incoming,

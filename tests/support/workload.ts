@@ -44,7 +44,7 @@ export function createWorkload({ servers, group, members, activities, randomValu
     });
   }
 
-  async function answerSwap(member, answer) {
+  async function respondToSwap(member, answer) {
     const { swaps } = (await sendWithRetry(member, 'get', '/swaps')).body;
     const partyField = answer === 'cancel' ? 'fromUserId' : 'toUserId';
     const swap = pickRandom(
@@ -113,7 +113,7 @@ export function createWorkload({ servers, group, members, activities, randomValu
     requestSwap,
     toggleRegistration,
     ...['accept', 'accept', 'decline', 'cancel'].map(
-      (answer) => (member) => answerSwap(member, answer),
+      (answer) => (member) => respondToSwap(member, answer),
     ),
   ];
   const officerOperations = [reassignShift, reassignShift, reassignShift, importShift];

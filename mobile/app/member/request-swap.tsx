@@ -6,7 +6,7 @@ import { MESSAGE_MAX } from '@tanawub/shared/swaps';
 import { ColleagueChoice } from '@/components/swaps/colleague-choice';
 import { ShiftPanel } from '@/components/swaps/exchange';
 import { ReturnChoice } from '@/components/swaps/return-choice';
-import { StrainNotices } from '@/components/swaps/strain-notices';
+import { ConflictNotices } from '@/components/swaps/conflict-notices';
 import { Card } from '@/components/ui/card';
 import { FormPage } from '@/components/ui/form-page';
 import { Scroll, StackPage } from '@/components/ui/page';
@@ -73,7 +73,7 @@ function RequestForm({
       blocked={colleague ? returnIsGone && t('swaps.returnIsGone') : t('swaps.chooseColleague')}
       warnings={
         colleague && (
-          <StrainNotices
+          <ConflictNotices
             side={{
               incoming: false,
               otherName: colleague.fullName,

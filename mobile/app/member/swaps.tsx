@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { sideOf, type Swap } from '@tanawub/shared/swaps';
+import { getSwapSide, type Swap } from '@tanawub/shared/swaps';
 import { MembersOnly } from '@/components/account/members-only';
 import { TabPage } from '@/components/account/tab-page';
 import { ClosedSwapRow, SwapCard } from '@/components/swaps/swap-cards';
@@ -28,7 +28,7 @@ function Swaps({ navigation, route, userId }: Props & { userId: string }) {
   useRefreshOnFocus('roster');
 
   function linesFor(swaps: Swap[]): Line[] {
-    const inBox = swaps.filter((swap) => sideOf(swap, userId).incoming === (box === 'incoming'));
+    const inBox = swaps.filter((swap) => getSwapSide(swap, userId).incoming === (box === 'incoming'));
     const otherSwaps = inBox.filter((swap) => swap !== linkedSwap);
     // The request that a notification opened comes first and in full, whatever its status.
     const cardSwaps = [
@@ -39,14 +39,14 @@ function Swaps({ navigation, route, userId }: Props & { userId: string }) {
       ...cardSwaps.map((swap) => ({
         id: swap.id,
         kind: 'card',
-        draw: () => <SwapCard swap={swap} side={sideOf(swap, userId)} />,
+        draw: () => <SwapCard swap={swap} side={getSwapSide(swap, userId)} />,
       })),
       ...linesOf({
         id: 'history',
         kind: 'closed',
         items: otherSwaps.filter((swap) => swap.status !== 'pending'),
         heading: () => <Section title={t('swaps.history')} />,
-        draw: (swap) => <ClosedSwapRow swap={swap} side={sideOf(swap, userId)} />,
+        draw: (swap) => <ClosedSwapRow swap={swap} side={getSwapSide(swap, userId)} />,
       }),
     ];
   }

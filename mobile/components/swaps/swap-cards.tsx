@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Swap, SwapAnswer, SwapSide, SwapStatus } from '@tanawub/shared/swaps';
+import type { Swap, SwapResponse, SwapSide, SwapStatus } from '@tanawub/shared/swaps';
 import { useOffline } from '@/hooks/runtime';
-import { useAnswerSwap } from '@/hooks/swaps';
+import { useRespondToSwap } from '@/hooks/swaps';
 import { useDateFormatter, useToday } from '@/hooks/time';
 import { joinWithDots } from '@/lib/names';
 import { Avatar } from '../ui/avatar';
@@ -13,7 +13,7 @@ import type { IconName } from '../ui/icon';
 import { Row } from '../ui/row';
 import { Passage } from '../ui/text';
 import { Exchange } from './exchange';
-import { StrainNotices } from './strain-notices';
+import { ConflictNotices } from './conflict-notices';
 
 const chips: Record<SwapStatus, { tint: Tint; icon: IconName }> = {
   pending: { tint: 'gold', icon: 'time-outline' },
@@ -43,8 +43,8 @@ function Person({ swap, side, detail }: Props & { detail: string }) {
 function Answers({ swap, side }: Props) {
   const { t } = useTranslation();
   const offline = useOffline();
-  const step = useAnswerSwap();
-  const answers: SwapAnswer[] = side.incoming ? ['decline', 'accept'] : ['cancel'];
+  const step = useRespondToSwap();
+  const answers: SwapResponse[] = side.incoming ? ['decline', 'accept'] : ['cancel'];
   return (
     <View className="flex-row gap-2 pt-1">
       {answers.map((answer) => (
@@ -84,7 +84,7 @@ export function SwapCard({ swap, side }: Props) {
         {swap.message ? (
           <Passage variant="small">{t('common.quoted', { text: swap.message })}</Passage>
         ) : null}
-        {isPending && <StrainNotices side={side} />}
+        {isPending && <ConflictNotices side={side} />}
         {isPending && <Answers key={swap.id} swap={swap} side={side} />}
       </View>
     </Card>

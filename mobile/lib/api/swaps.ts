@@ -1,4 +1,4 @@
-import { swap, swapList, type Swap, type SwapAnswer, type SwapInput } from '@tanawub/shared/swaps';
+import { swap, swapList, type Swap, type SwapResponse, type SwapInput } from '@tanawub/shared/swaps';
 import type { Api, Tagged } from './client';
 
 export const getSwaps = (api: Api, previous?: Tagged<{ swaps: Swap[] }>) =>
@@ -6,5 +6,5 @@ export const getSwaps = (api: Api, previous?: Tagged<{ swaps: Swap[] }>) =>
 
 export const requestSwap = (api: Api, input: SwapInput) => api.post(swap, '/swaps', input);
 
-export const answerSwap = (api: Api, { id, answer }: { id: string; answer: SwapAnswer }) =>
+export const respondToSwap = (api: Api, { id, answer }: { id: string; answer: SwapResponse }) =>
   api.post(swap, `/swaps/${id}/${answer}`);

@@ -1,10 +1,10 @@
 import { Router } from 'express';
-import { swapAnswers, swapInput } from '@tanawub/shared/swaps';
+import { swapResponses, swapInput } from '@tanawub/shared/swaps';
 import type { Context } from '../context';
 import { requireCaller, requireMember, createGuard } from '../middleware/caller';
 import { getClientTag, sendTagged } from '../middleware/etag';
 import { parseInput, requireId } from '../middleware/input';
-import { answerSwap } from '../services/swaps/answer';
+import { respondToSwap } from '../services/swaps/respond';
 import { createSwapsReader } from '../services/swaps/read';
 import { requestSwap } from '../services/swaps/request';
 
@@ -22,9 +22,9 @@ export function createSwapRouter(context: Context): Router {
       .json(await requestSwap(context, requireMember(req), parseInput(swapInput, req.body)));
   });
 
-  for (const answer of swapAnswers) {
+  for (const answer of swapResponses) {
     router.post(`/swaps/:id/${answer}`, async (req, res) => {
-      res.json(await answerSwap(context, requireMember(req), requireId(req), answer));
+      res.json(await respondToSwap(context, requireMember(req), requireId(req), answer));
     });
   }
 

@@ -8,7 +8,7 @@ import { matchAny } from '../../db/rows';
 import { shifts, type ShiftRow } from '../../db/schema/roster';
 import { swapHolds, swaps, type SwapRow } from '../../db/schema/swaps';
 import { writeRoster, type RosterWrite } from '../roster/write';
-import { closeSwaps, recordedShifts } from './steps';
+import { closeSwaps, getRecordedShifts } from './steps';
 
 export interface PendingSwap {
   request: SwapRow;
@@ -30,24 +30,24 @@ export async function loadPending(executor: Executor, filter?: SQL): Promise<Pen
 }
 
 function hasBegun({ request, held }: PendingSwap, zone: Zone, now: string): boolean {
-  const spans = [...held, ...recordedShifts(request).map(zone.spanOf)];
+  const spans = [...held, ...getRecordedShifts(request).map(zone.spanOf)];
   return spans.some((span) => span.startsAt <= now);
 }
 
 /** Why a pending request can no longer be accepted, if it cannot. */
-export function lapseOf(
+export function getExpiryReason(
   pending: PendingSwap,
   { zone, now }: RosterWrite,
 ): ExpiryReason | undefined {
   const current = byId(pending.held);
-  const recorded = recordedShifts(pending.request);
+  const recorded = getRecordedShifts(pending.request);
   if (recorded.some(({ id, version }) => current.get(id)?.version !== version))
     return 'shift_changed';
   return hasBegun(pending, zone, now) ? 'shift_started' : undefined;
 }
 
 async function expireLapsed(write: RosterWrite, candidates: PendingSwap[]) {
-  for (const [reason, lapsed] of groupBy(candidates, (pending) => lapseOf(pending, write))) {
+  for (const [reason, lapsed] of groupBy(candidates, (pending) => getExpiryReason(pending, write))) {
     const requests = lapsed.map(({ request }) => request);
     if (reason) await closeSwaps(write, requests, 'expired', reason);
   }

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { matchAny } from '../../db/rows';
 import { swaps } from '../../db/schema/swaps';
 import { writeRoster } from '../roster/write';
-import { lapseOf, loadPending } from './expiry';
+import { getExpiryReason, loadPending } from './expiry';
 import { notifySwapStep } from './steps';
 
 /** Reminds the recipient of each request that has been pending for a day, once. */
@@ -23,7 +23,7 @@ export async function remindUnansweredSwaps(context: Context): Promise<void> {
       const dueIds = dueSwaps.map(({ request }) => request.id);
       await write.tx.update(swaps).set({ remindedAt: write.now }).where(matchAny(swaps.id, dueIds));
       const acceptableIds = dueSwaps
-        .filter((pending) => !lapseOf(pending, write))
+        .filter((pending) => !getExpiryReason(pending, write))
         .map(({ request }) => request.id);
       await notifySwapStep(write, acceptableIds, 'reminder');
     });

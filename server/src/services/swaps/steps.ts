@@ -1,7 +1,7 @@
 import type { NotificationContent, SwapStep } from '@tanawub/shared/notifications';
 import {
   getRecipientIds,
-  sideOf,
+  getSwapSide,
   type ExpiryReason,
   type Swap,
   type SwapStatus,
@@ -12,7 +12,7 @@ import { storeNotifications } from '../notifications/store';
 import type { RosterWrite } from '../roster/write';
 import { findSwaps } from './read';
 
-export const recordedShifts = ({ fromShift, toShift }: SwapRow): RecordedShift[] =>
+export const getRecordedShifts = ({ fromShift, toShift }: SwapRow): RecordedShift[] =>
   toShift ? [fromShift, toShift] : [fromShift];
 
 export function buildSwapContent(
@@ -21,7 +21,7 @@ export function buildSwapContent(
   userId: string,
 ): NotificationContent<'swap'> {
   const { id: swapId, message, expiryReason } = swap;
-  return { type: 'swap', step, swapId, message, expiryReason, ...sideOf(swap, userId) };
+  return { type: 'swap', step, swapId, message, expiryReason, ...getSwapSide(swap, userId) };
 }
 
 /** Stores the notifications of `step` in the transaction that takes the step. */

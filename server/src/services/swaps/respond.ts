@@ -1,13 +1,13 @@
 import { eq } from 'drizzle-orm';
 import type { ActiveMember } from '@tanawub/shared/accounts';
 import { ApiError } from '@tanawub/shared/api-errors';
-import type { Swap, SwapAnswer } from '@tanawub/shared/swaps';
+import type { Swap, SwapResponse } from '@tanawub/shared/swaps';
 import type { Context } from '../../context';
 import { getFirstOrThrow } from '../../db/rows';
 import { swaps } from '../../db/schema/swaps';
 import { storeShifts } from '../roster/store';
 import { writeRoster, type RosterWrite } from '../roster/write';
-import { lapseOf, loadPending, type PendingSwap } from './expiry';
+import { getExpiryReason, loadPending, type PendingSwap } from './expiry';
 import { getSwap } from './read';
 import { closeSwaps } from './steps';
 
@@ -28,11 +28,11 @@ async function exchangeAssignees(write: RosterWrite, { request, held }: PendingS
   );
 }
 
-export async function answerSwap(
+export async function respondToSwap(
   context: Context,
   user: ActiveMember,
   id: string,
-  answer: SwapAnswer,
+  answer: SwapResponse,
 ): Promise<Swap> {
   const { by, status } = answers[answer];
   const request = getFirstOrThrow(await context.db.select().from(swaps).where(eq(swaps.id, id)));
@@ -44,7 +44,7 @@ export async function answerSwap(
     const [pending] = await loadPending(write.tx, eq(swaps.id, id));
     if (!pending) return;
     if (answer === 'accept') {
-      const lapse = lapseOf(pending, write);
+      const lapse = getExpiryReason(pending, write);
       if (lapse) return closeSwaps(write, [pending.request], 'expired', lapse);
       await exchangeAssignees(write, pending);
     }

@@ -8,7 +8,7 @@ import { strainsOf } from '@/lib/swaps';
 import { Notice } from '../ui/notice';
 
 /** Warns of an overlap or a short rest that an exchange would give either person. */
-export function StrainNotices({ side }: { side: SwapSide }) {
+export function ConflictNotices({ side }: { side: SwapSide }) {
   const { t } = useTranslation();
   const words = useDateFormatter();
   const member = useMember();
