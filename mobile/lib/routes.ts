@@ -28,8 +28,8 @@ export type Routes = {
   Activity: { activityId: string };
   About: undefined;
   Document: { documentId: string };
-  /** `month` is set for a shift older than the roster that the phone keeps. */
-  Shift: { shiftId: string; month?: string };
+  /** `month` and `groupId` locate a shift older than the rosters that the phone keeps. */
+  Shift: { shiftId: string; month?: string; groupId?: string };
   RequestSwap: { shiftId: string };
   Calendar: undefined;
   Officer: undefined;
