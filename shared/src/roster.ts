@@ -33,6 +33,15 @@ export const rosterMember = z.object({
 });
 export type RosterMember = z.infer<typeof rosterMember>;
 
+/** The last change of a shift's assignee. */
+const takeover = z.object({
+  shiftId: id,
+  previousAssigneeId: id,
+  previousAssigneeName: z.string(),
+  takenOverAt: instant.nullable(),
+});
+export type Takeover = z.infer<typeof takeover>;
+
 export const roster = z.object({
   groupId: id,
   /** The first day that this answer covers. */
@@ -40,6 +49,8 @@ export const roster = z.object({
   members: z.array(rosterMember),
   /** When the group's members are on duty in other groups. */
   busy: z.array(shift.pick({ assigneeId: true, startsAt: true, endsAt: true })),
+  /** Absent from a roster that release 1.0 cached. */
+  takeovers: z.array(takeover).optional(),
   /** The group's shifts by start, then the reader's own shifts in other groups. */
   shifts: z.array(shift),
 });

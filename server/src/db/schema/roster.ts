@@ -62,6 +62,22 @@ export const releasedShifts = pgTable(
   (table) => [primaryKey({ columns: [table.memberId, table.shiftId] })],
 );
 
+/** A row for each shift whose assignee has changed, by a swap, an edit or an import. */
+export const takeovers = pgTable(
+  'takeovers',
+  {
+    shiftId: shiftId().primaryKey(),
+    firstAssigneeId: memberId(),
+    previousAssigneeId: memberId(),
+    /** Null where release 1.0 did not record the time of an officer's reassignment. */
+    takenOverAt: instant(),
+  },
+  (table) => [
+    index('takeovers_first_assignee').on(table.firstAssigneeId),
+    index('takeovers_previous_assignee').on(table.previousAssigneeId),
+  ],
+);
+
 export const notes = pgTable(
   'notes',
   {
@@ -72,5 +88,8 @@ export const notes = pgTable(
     version: integer().notNull(),
     updatedAt: instant().notNull(),
   },
-  (table) => [unique('notes_user_shift_unique').on(table.userId, table.shiftId)],
+  (table) => [
+    unique('notes_user_shift_unique').on(table.userId, table.shiftId),
+    index('notes_shift').on(table.shiftId),
+  ],
 );

@@ -7,7 +7,7 @@ import { lockRegisterExclusive } from '../../db/locks';
 import { matchAny } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { members } from '../../db/schema/members';
-import { shifts } from '../../db/schema/roster';
+import { shifts, takeovers } from '../../db/schema/roster';
 import { swaps } from '../../db/schema/swaps';
 import { renewRevisions, type RosterWrite } from '../roster/write';
 
@@ -16,7 +16,7 @@ export interface RegisterWrite extends RosterWrite {
   previousGroupIds: Set<string>;
 }
 
-/** Returns the groups in which `memberIds` have a shift or the other party of a swap. */
+/** Returns the groups in which `memberIds` have or last gave up a shift, or have a swap partner. */
 async function findDependentGroupIds(tx: Transaction, memberIds: Set<string>): Promise<string[]> {
   const selectPartyGroups = (party: typeof swaps.fromUserId | typeof swaps.toUserId) =>
     tx
@@ -30,6 +30,11 @@ async function findDependentGroupIds(tx: Transaction, memberIds: Set<string>): P
       .select({ groupId: shifts.groupId })
       .from(shifts)
       .where(matchAny(shifts.assigneeId, memberIds)),
+    tx
+      .select({ groupId: shifts.groupId })
+      .from(takeovers)
+      .innerJoin(shifts, eq(shifts.id, takeovers.shiftId))
+      .where(matchAny(takeovers.previousAssigneeId, memberIds)),
     selectPartyGroups(swaps.toUserId).where(matchAny(swaps.fromMemberId, memberIds)),
     selectPartyGroups(swaps.fromUserId).where(matchAny(swaps.toMemberId, memberIds)),
   );

@@ -6,7 +6,7 @@ import type { Context } from '../../context';
 import { matchAny } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { members, type MemberRow } from '../../db/schema/members';
-import { releasedShifts, shifts } from '../../db/schema/roster';
+import { releasedShifts, shifts, takeovers } from '../../db/schema/roster';
 import { swaps } from '../../db/schema/swaps';
 import { getMember } from '../members/read';
 import { updateRecords } from '../members/store';
@@ -27,7 +27,11 @@ async function moveShifts(write: RegisterWrite, { source, target }: Merge): Prom
   const heldShifts = await tx.select().from(shifts).where(eq(shifts.assigneeId, source.id));
   await publishShifts(
     write,
-    heldShifts.map((before) => ({ before, after: { ...before, assigneeId: target.id } })),
+    heldShifts.map((before) => ({
+      before,
+      after: { ...before, assigneeId: target.id },
+      isMerge: true,
+    })),
   );
 
   const releases = await tx
@@ -53,6 +57,17 @@ async function moveShifts(write: RegisterWrite, { source, target }: Merge): Prom
         eq(sql`${shifts.imported} ->> 'assigneeId'`, source.id),
       ),
     );
+}
+
+async function moveTakeovers({ tx }: RegisterWrite, { source, target }: Merge): Promise<void> {
+  await tx
+    .update(takeovers)
+    .set({ firstAssigneeId: target.id })
+    .where(eq(takeovers.firstAssigneeId, source.id));
+  await tx
+    .update(takeovers)
+    .set({ previousAssigneeId: target.id })
+    .where(eq(takeovers.previousAssigneeId, source.id));
 }
 
 /** None of them is pending, because the source has no account. */
@@ -101,6 +116,7 @@ export function mergeMember(
 
     const merge = { source, target };
     await moveShifts(write, merge);
+    await moveTakeovers(write, merge);
     await moveSwaps(write, merge);
     await replaceRecord(write, merge);
     return getMember(write.tx, targetId);

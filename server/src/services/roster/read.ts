@@ -12,6 +12,7 @@ import { shifts } from '../../db/schema/roster';
 import type { Caller } from '../accounts/sessions';
 import { digest } from '../digest';
 import { createRevisionCache, type TaggedResponse } from '../revision-cache';
+import { listTakeovers } from './takeovers';
 
 const CACHE_MEGABYTES = 24;
 const JSON_END = ']}';
@@ -56,7 +57,8 @@ async function loadRoster({ db }: Context, { groupId, from, until }: Period) {
     startsAt,
     endsAt,
   }));
-  const roster: Roster = { groupId, from, members: people, busy, shifts: inGroup };
+  const takeovers = await listTakeovers(db, inGroup);
+  const roster: Roster = { groupId, from, members: people, busy, takeovers, shifts: inGroup };
   return { roster, otherGroupShifts };
 }
 

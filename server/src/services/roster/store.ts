@@ -2,8 +2,10 @@ import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { chunks } from '@tanawub/shared/collections';
 import { sameValues } from '@tanawub/shared/shift-rules';
-import { ROWS_PER_STATEMENT } from '../../db/rows';
-import { releasedShifts, shifts, type ShiftRow } from '../../db/schema/roster';
+import { publishChanges } from '../../db/changes';
+import { matchAny, ROWS_PER_STATEMENT } from '../../db/rows';
+import { notes, releasedShifts, shifts, type ShiftRow } from '../../db/schema/roster';
+import { recordTakeovers } from './takeovers';
 import type { RosterWrite } from './write';
 
 type Derived = 'startsAt' | 'endsAt' | 'version' | 'updatedAt';
@@ -12,6 +14,8 @@ export interface ShiftChange<After = Omit<ShiftRow, Derived>> {
   /** Absent for a new shift. */
   before?: ShiftRow;
   after: After;
+  /** Both assignees are records of one person, so the change is not a takeover. */
+  isMerge?: boolean;
 }
 
 /** False for a change that only records what an import said. */
@@ -24,11 +28,23 @@ const everyColumnReplaced = Object.fromEntries(
     .map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]),
 );
 
+/** `GET /notes` describes the shift of each note, so its authors must read it again. */
+async function publishNoteChanges({ tx }: RosterWrite, changes: ShiftChange[]): Promise<void> {
+  const shiftIds = changes.filter(isVisible).flatMap(({ before }) => before?.id ?? []);
+  if (shiftIds.length === 0) return;
+  const authors = await tx
+    .selectDistinct({ id: notes.userId })
+    .from(notes)
+    .where(matchAny(notes.shiftId, shiftIds));
+  publishChanges(tx, ['notes'], { userIds: authors.map((author) => author.id) });
+}
+
 /** The only writer of shifts. It derives instants and versions, and records who lost a shift. */
 export async function storeShifts(
-  { tx, zone, now, touchedMemberIds }: RosterWrite,
+  write: RosterWrite,
   changes: ShiftChange[],
 ): Promise<ShiftChange<ShiftRow>[]> {
+  const { tx, zone, now, touchedMemberIds } = write;
   const stored = changes.map((change) => {
     const { before, after } = change;
     const stamp =
@@ -52,5 +68,11 @@ export async function storeShifts(
     );
     if (released.length > 0) await tx.insert(releasedShifts).values(released).onConflictDoNothing();
   }
+
+  const reassigned = changes.flatMap(({ before, after, isMerge }) =>
+    before && before.assigneeId !== after.assigneeId && !isMerge ? before : [],
+  );
+  await recordTakeovers(write, reassigned);
+  await publishNoteChanges(write, changes);
   return stored;
 }
