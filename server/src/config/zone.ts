@@ -1,6 +1,6 @@
 // The rules come from moment-timezone, not from Node, whose copy can be years old.
 import moment from 'moment-timezone';
-import { endsNextDay, type Hours } from '@tanawub/shared/shift-rules';
+import { endsNextDay, getWallDuration, type Hours, type Span } from '@tanawub/shared/shift-rules';
 import { MINUTE, plusDays } from '@tanawub/shared/time';
 
 export const isZoneName = (name: string) => moment.tz.zone(name) !== null;
@@ -17,16 +17,22 @@ export function createZone(name: string) {
     return new Date(wall + rules.parse(wall) * MINUTE);
   };
 
+  function spanOf(shift: Hours & { date: string }): Span {
+    const start = instantOf(shift.date, shift.start);
+    const end = instantOf(plusDays(shift.date, endsNextDay(shift) ? 1 : 0), shift.end);
+    // A start inside the hour that the clocks skip moves forward, and can pass the end. The end
+    // then moves with it.
+    const validEnd = end > start ? end : new Date(start.getTime() + getWallDuration(shift));
+    return { startsAt: start.toISOString(), endsAt: validEnd.toISOString() };
+  }
+
   return {
     name: rules.name,
     minutesAheadOfUtc,
     instantOf,
     dayOf: (at: Date) =>
       new Date(at.getTime() + minutesAheadOfUtc(at) * MINUTE).toISOString().slice(0, 10),
-    spanOf: (shift: Hours & { date: string }) => ({
-      startsAt: instantOf(shift.date, shift.start).toISOString(),
-      endsAt: instantOf(plusDays(shift.date, endsNextDay(shift) ? 1 : 0), shift.end).toISOString(),
-    }),
+    spanOf,
   };
 }
 
