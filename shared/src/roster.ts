@@ -90,6 +90,10 @@ export type NewShiftInput = z.infer<typeof newShiftInput>;
 export const shiftEditInput = shiftValues.partial().extend({ version: z.int32().optional() });
 export type ShiftEditInput = z.infer<typeof shiftEditInput>;
 
+export const shiftCancelInput = z.object({
+  version: z.coerce.number().pipe(z.int32()).optional(),
+});
+
 export const note = z.object({
   id,
   shiftId: id,
@@ -99,7 +103,12 @@ export const note = z.object({
   updatedAt: instant,
 });
 export type Note = z.infer<typeof note>;
-export const noteList = z.object({ notes: z.array(note) });
+
+/** The shift of a note. It can be missing from every roster that the author reads. */
+export const notedShift = slot.extend({ cancelled: z.boolean() });
+export type NotedShift = z.infer<typeof notedShift>;
+
+export const noteList = z.object({ notes: z.array(note.extend({ shift: notedShift })) });
 
 /** `baseVersion` is the version that the text started from, 0 for a new note. */
 export const noteInput = z.object({

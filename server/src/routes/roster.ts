@@ -1,5 +1,11 @@
 import { Router } from 'express';
-import { newShiftInput, noteInput, rosterFilter, shiftEditInput } from '@tanawub/shared/roster';
+import {
+  newShiftInput,
+  noteInput,
+  rosterFilter,
+  shiftCancelInput,
+  shiftEditInput,
+} from '@tanawub/shared/roster';
 import type { Context } from '../context';
 import { requireCaller, requireMember, requireOfficer, createGuard } from '../middleware/caller';
 import { getClientTag, sendTagged } from '../middleware/etag';
@@ -35,7 +41,7 @@ export function createRosterRouter(context: Context): Router {
   });
 
   router.delete('/shifts/:id', createGuard(requireOfficer), async (req, res) => {
-    await cancelShift(context, requireId(req));
+    await cancelShift(context, requireId(req), parseInput(shiftCancelInput, req.query).version);
     res.status(204).end();
   });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import { ApiError } from '@tanawub/shared/api-errors';
 import { shift, type NewShiftInput, type Shift, type ShiftEditInput } from '@tanawub/shared/roster';
 import { sameValues } from '@tanawub/shared/shift-rules';
@@ -24,13 +24,31 @@ export async function publishShifts(write: RosterWrite, changes: ShiftChange[]) 
   return rows;
 }
 
-const withId = (executor: Executor, id: string) =>
+const selectShift = (executor: Executor, id: string) =>
   executor.select().from(shifts).where(eq(shifts.id, id));
+
+/** Not a unique index, because release 1.0 stored duplicates and a swap is never blocked. */
+async function assertNotDuplicate({ tx }: RosterWrite, values: ShiftChange['after']) {
+  const sameDayShifts = await tx
+    .select()
+    .from(shifts)
+    .where(
+      and(eq(shifts.groupId, values.groupId), eq(shifts.date, values.date), not(shifts.cancelled)),
+    );
+  if (sameDayShifts.some((other) => sameValues(other, values)))
+    throw new ApiError('shift_duplicate');
+}
+
+async function publishShift(write: RosterWrite, change: ShiftChange): Promise<Shift> {
+  const { before, after } = change;
+  if (!before || !sameValues(before, after)) await assertNotDuplicate(write, after);
+  return shift.parse(getFirstOrThrow(await publishShifts(write, [change])));
+}
 
 export function addShift(context: Context, input: NewShiftInput): Promise<Shift> {
   const id = input.id ?? randomUUID();
   return writeRoster(context, [input.groupId], async (write) => {
-    const [before] = await withId(write.tx, id);
+    const [before] = await selectShift(write.tx, id);
     if (before && before.groupId !== input.groupId) throw new ApiError('id_taken');
     // A repeated request can carry corrected values, but must not undo a later edit or swap.
     if (before && before.version > 1) {
@@ -38,30 +56,34 @@ export function addShift(context: Context, input: NewShiftInput): Promise<Shift>
       return shift.parse(before);
     }
     const after = { ...input, id, cancelled: false, importBatchId: null, imported: null };
-    return shift.parse(getFirstOrThrow(await publishShifts(write, [{ before, after }])));
+    return publishShift(write, { before, after });
   });
 }
 
 async function changeShift(context: Context, id: string, change: (before: ShiftRow) => ShiftRow) {
-  const { groupId } = getFirstOrThrow(await withId(context.db, id));
+  const { groupId } = getFirstOrThrow(await selectShift(context.db, id));
   return writeRoster(context, [groupId], async (write) => {
-    const before = getFirstOrThrow(await withId(write.tx, id));
-    return shift.parse(
-      getFirstOrThrow(await publishShifts(write, [{ before, after: change(before) }])),
-    );
+    const before = getFirstOrThrow(await selectShift(write.tx, id));
+    return publishShift(write, { before, after: change(before) });
   });
+}
+
+function assertVersion(stored: ShiftRow, expected: number | undefined): void {
+  if (expected !== undefined && expected !== stored.version) throw new ApiError('shift_outdated');
 }
 
 export function editShift(context: Context, id: string, { version, ...values }: ShiftEditInput) {
   return changeShift(context, id, (before) => {
     if (before.cancelled) throw new ApiError('shift_cancelled');
     const after = { ...before, ...values };
-    const outdated = version !== undefined && version !== before.version;
-    if (outdated && !sameValues(before, after)) throw new ApiError('shift_outdated');
+    if (!sameValues(before, after)) assertVersion(before, version);
     return after;
   });
 }
 
-export async function cancelShift(context: Context, id: string): Promise<void> {
-  await changeShift(context, id, (before) => ({ ...before, cancelled: true }));
+export async function cancelShift(context: Context, id: string, version?: number): Promise<void> {
+  await changeShift(context, id, (before) => {
+    if (!before.cancelled) assertVersion(before, version);
+    return { ...before, cancelled: true };
+  });
 }

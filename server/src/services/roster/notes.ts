@@ -1,4 +1,4 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import type { ActiveMember } from '@tanawub/shared/accounts';
 import { ApiError } from '@tanawub/shared/api-errors';
 import type { Note, NoteInput } from '@tanawub/shared/roster';
@@ -7,8 +7,16 @@ import { publishChanges } from '../../db/changes';
 import { getFirstOrThrow } from '../../db/rows';
 import { notes, releasedShifts, shifts } from '../../db/schema/roster';
 
-export function listNotes({ db }: Context, user: ActiveMember): Promise<Note[]> {
-  return db.select().from(notes).where(eq(notes.userId, user.id));
+export function listNotes({ db }: Context, user: ActiveMember) {
+  const { id, date, start, end, startsAt, endsAt, location, version, cancelled } = shifts;
+  return db
+    .select({
+      ...getTableColumns(notes),
+      shift: { id, date, start, end, startsAt, endsAt, location, version, cancelled },
+    })
+    .from(notes)
+    .innerJoin(shifts, eq(shifts.id, notes.shiftId))
+    .where(eq(notes.userId, user.id));
 }
 
 /** A member annotates their group's shifts, any that is or was theirs, and any they already did. */

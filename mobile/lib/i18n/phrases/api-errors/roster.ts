@@ -11,6 +11,11 @@ export const rosterErrors = {
     fr: 'Cette garde a été annulée',
     ar: 'أُلغيت هذه المناوبة',
   },
+  shift_duplicate: {
+    en: 'This person already has exactly this shift',
+    fr: 'Cette personne a déjà exactement cette garde',
+    ar: 'هذه المناوبة نفسها مسندة إلى هذا العضو من قبل',
+  },
   note_conflict: {
     en: 'This note was changed on another phone',
     fr: 'Cette note a été modifiée sur un autre téléphone',
