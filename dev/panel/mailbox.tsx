@@ -26,7 +26,7 @@ export function Mailbox({ address }: { address: string }) {
                 <summary>
                   <b>{mail.subject}</b> to {mail.to}
                 </summary>
-                <p dir="auto">{mail.text}</p>
+                <iframe title={mail.subject} sandbox="" srcDoc={mail.html} />
               </details>
             </li>
           ))

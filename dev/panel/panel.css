@@ -89,6 +89,16 @@
   padding: 6px 0;
   border-top: 1px solid #e2e8f0;
 }
+.panel ul:has(iframe) {
+  max-height: 440px;
+}
+.panel details {
+  flex: 1;
+}
+.panel iframe {
+  width: 100%;
+  height: 380px;
+}
 .panel summary {
   cursor: pointer;
 }

@@ -31,7 +31,7 @@ export async function openContext(settings: Settings, overrides: Partial<Context
     changeListener: createChangeListener(db, log),
     clock: () => new Date(),
     zone: createZone(settings.TIME_ZONE),
-    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM, settings.PUBLIC_URL),
     media: createMediaStore(settings.MEDIA_DIR),
     apple: appleCredentials && createAppleClient(appleCredentials),
     ...overrides,
@@ -69,6 +69,7 @@ export async function launchServer(
     stopWorker,
     async stop() {
       await Promise.all([closeHttpServer(httpServer), stopChangeListener(), stopWorker()]);
+      context.mailer.close();
       await context.db.$client.end();
     },
   };

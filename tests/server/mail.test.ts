@@ -1,5 +1,7 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { askSwap } from '../support/builders';
+import { issueCard } from '../support/cards';
+import { publishActivity } from '../support/publishing';
 import { test } from '../support/server-test';
 
 const takeSubjects = async (testServer) =>
@@ -87,3 +89,74 @@ test('a reassignment tells both people once, and a past shift tells nobody', asy
     { to: bilal.email, text: expect.stringMatching(/^New: Monday,? 15 February/) },
   ]);
 });
+
+test('the Notifications switch does not silence account, card or activity mail', async ({
+  testServer,
+  groupFixture: { amina, officer },
+}) => {
+  await amina.patch('/account', { pushEnabled: false }).expect(200);
+  await issueCard(amina, officer);
+  const activity = await publishActivity(officer, { title: { en: 'ECG' }, date: '2027-03-01' });
+  await amina.post(`/activities/${activity.id}/register`).expect(200);
+  await officer.delete(`/activities/${activity.id}`).expect(204);
+  await officer.post(`/users/${amina.id}/suspend`).expect(200);
+  expect(await takeSubjects(testServer)).toEqual([
+    `${amina.email}: ECG is cancelled · Mon 1 Mar`,
+    `${amina.email}: Your account is suspended`,
+    `${amina.email}: Your member card is ready`,
+  ]);
+});
+
+describe('the HTML part', () => {
+  test('escapes names, locations and messages', async ({
+    testServer,
+    groupFixture: { group, bilal },
+  }) => {
+    const markup = '<img src="x.png">';
+    const sender = await testServer.member(group, markup);
+    const shift = await testServer.shift(sender, '2027-02-20', { location: markup });
+    await askSwap(sender, shift, bilal, undefined, { message: markup }).expect(201);
+    const [{ html }] = await testServer.takeMail();
+    expect(html).not.toContain('<img');
+    expect(html).toContain('&lt;img src=&quot;x.png&quot;&gt;');
+  });
+
+  test('is right to left in Arabic', async ({
+    testServer,
+    groupFixture: { amina, aminaShift, bilal },
+  }) => {
+    await bilal.patch('/account', { locale: 'ar' }).expect(200);
+    await askSwap(amina, aminaShift, bilal).expect(201);
+    expect((await testServer.takeMail())[0].html).toContain('<div lang="ar" dir="rtl"');
+  });
+
+  test('has no URL without PUBLIC_URL', async ({
+    testServer,
+    groupFixture: { amina, aminaShift, bilal },
+  }) => {
+    await askSwap(amina, aminaShift, bilal).expect(201);
+    expect((await testServer.takeMail())[0].html).not.toMatch(/href|src|url\(/);
+  });
+});
+
+test.extend({ settings: { PUBLIC_URL: 'https://tanawub.test/' } })(
+  'with PUBLIC_URL, the link leads to a page that opens the request',
+  async ({ testServer, groupFixture: { amina, aminaShift, bilal } }) => {
+    const { body: swap } = await askSwap(amina, aminaShift, bilal).expect(201);
+    const pagePath = `/open?lang=en&path=/swaps/${swap.id}`;
+    const [{ text, html }] = await testServer.takeMail();
+    expect(text).toContain(`https://tanawub.test${pagePath}`);
+    expect(html).toContain(`href="https://tanawub.test${pagePath.replace('&', '&amp;')}"`);
+
+    const page = await testServer.guest.get(pagePath).expect(200);
+    expect(page.text).toContain(`href="tanawub://swaps/${swap.id}"`);
+  },
+);
+
+test.for(['"><script>', '//example.org', '/swaps\r\nX: 1', ''])(
+  'the page opens the app itself for the invalid path %j',
+  async (path, { testServer }) => {
+    const page = await testServer.guest.get('/open').query({ path }).expect(200);
+    expect(page.text).toContain('href="tanawub://"');
+  },
+);

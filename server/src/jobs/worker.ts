@@ -1,9 +1,10 @@
 import { addAbortListener } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
-import { Logger, run, type Runner } from 'graphile-worker';
+import { Logger, run, type Runner, type Task, type TaskList } from 'graphile-worker';
 import { SECOND } from '@tanawub/shared/time';
 import type { Context } from '../context';
+import { RecipientRejectedError } from '../mail/mailer';
 import { sweepMedia } from '../services/media/access';
 import { createAccountTasks } from './accounts';
 import { createLegacyMailTasks } from './legacy-mail';
@@ -28,6 +29,21 @@ export async function freeAbandonedJobs({ db }: Context, timeoutSeconds = 180): 
     from graphile_worker.jobs where locked_at < now() - make_interval(secs => ${timeoutSeconds})`);
 }
 
+/** Makes each of `tasks` complete, instead of retrying, when its recipient is rejected. */
+function skipRejectedRecipients({ log }: Context, tasks: TaskList): TaskList {
+  const wrapTask =
+    (task?: Task): Task =>
+    async (payload, helpers) => {
+      try {
+        await task?.(payload, helpers);
+      } catch (error) {
+        if (!(error instanceof RecipientRejectedError)) throw error;
+        log.warn({ task: helpers.job.task_identifier, payload }, error.message);
+      }
+    };
+  return Object.fromEntries(Object.entries(tasks).map(([name, task]) => [name, wrapTask(task)]));
+}
+
 function startRunner(context: Context): Promise<Runner> {
   return run({
     pgPool: context.db.$client,
@@ -40,14 +56,14 @@ function startRunner(context: Context): Promise<Runner> {
       if (level === 'error') context.log.warn(message.split('\n')[0]);
     }),
     crontab,
-    taskList: {
+    taskList: skipRejectedRecipients(context, {
       ...createAccountTasks(context),
       ...createLegacyMailTasks(context),
       ...createNotificationTasks(context),
       ...createSwapTasks(context),
       sweep_media: () => sweepMedia(context),
       free_abandoned_jobs: () => freeAbandonedJobs(context),
-    },
+    }),
   });
 }
 
