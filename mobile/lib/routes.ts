@@ -42,6 +42,7 @@ export type Routes = {
   MemberForm: { member?: MemberWithAccount; groupId?: string };
   MemberAccount: { memberId: string };
   MergeMember: { member: MemberWithAccount };
+  RegisterImport: undefined;
   MoveMembers: undefined;
   Groups: undefined;
   /** `initialValues` fills the form of a new group. */

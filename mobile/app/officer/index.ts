@@ -23,6 +23,7 @@ import {
   PublishedDocumentsScreen,
   PublishedNewsScreen,
 } from './published';
+import { RegisterImportScreen } from './register-import';
 import { RegistrationsScreen } from './registrations';
 import { ScannerScreen } from './scanner';
 import { ShiftFormScreen } from './shift-form';
@@ -51,6 +52,7 @@ export const officerScreens = {
   PublishedActivities: PublishedActivitiesScreen,
   PublishedDocuments: PublishedDocumentsScreen,
   PublishedNews: PublishedNewsScreen,
+  RegisterImport: RegisterImportScreen,
   Registrations: RegistrationsScreen,
   Scanner: ScannerScreen,
   ShiftForm: ShiftFormScreen,

@@ -28,7 +28,10 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>) {
       icon="people-outline"
       title={t('register.noMember')}
       text={t('register.noMemberText')}
-      action={addAction}
+      action={{
+        label: t('registerImport.title'),
+        onPress: () => navigation.navigate('RegisterImport'),
+      }}
     />
   );
 

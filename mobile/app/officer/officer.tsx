@@ -25,6 +25,7 @@ interface MenuRowProps {
     | 'GroupShifts'
     | 'Members'
     | 'Groups'
+    | 'RegisterImport'
     | 'MoveMembers'
     | 'Officers';
   icon: IconName;
@@ -140,6 +141,12 @@ export function OfficerScreen({ navigation }: ScreenProps<'Officer'>) {
               icon="business-outline"
               title={t('members.groups')}
               detail={t('register.groupsText')}
+            />
+            <MenuRow
+              screen="RegisterImport"
+              icon="document-attach-outline"
+              title={t('registerImport.title')}
+              detail={t('registerImport.menuText')}
             />
             <MenuRow
               screen="MoveMembers"

@@ -14,6 +14,7 @@ import { notifications } from './phrases/notifications';
 import { officer } from './phrases/officer';
 import { publish } from './phrases/publish';
 import { register } from './phrases/register';
+import { registerImport } from './phrases/register-import';
 import { roster } from './phrases/roster';
 import { settings } from './phrases/settings';
 import { swaps } from './phrases/swaps';
@@ -36,6 +37,7 @@ export const catalog = {
   publish,
   apiError,
   register,
+  registerImport,
   roster,
   settings,
   swaps,

@@ -17,9 +17,9 @@ export const register = {
   editMember: { en: 'Edit the record', fr: 'Modifier la fiche', ar: 'تعديل السجل' },
   noMember: { en: 'The register is empty', fr: 'Le registre est vide', ar: 'السجل فارغ' },
   noMemberText: {
-    en: 'Importing a roster adds its names. You can also add members one by one.',
-    fr: 'L’import d’un planning ajoute ses noms. Vous pouvez aussi ajouter les membres un par un.',
-    ar: 'استيراد جدول يضيف أسماءه، ويمكنك أيضًا إضافة الأعضاء واحدًا واحدًا.',
+    en: 'Import the association’s list, or add members one by one.',
+    fr: 'Importez la liste de l’association, ou ajoutez les membres un par un.',
+    ar: 'استورد قائمة الجمعية، أو أضف الأعضاء واحدًا واحدًا.',
   },
   noAccountText: {
     en: 'Once this member signs up, link them under Accounts to verify.',
@@ -126,6 +126,24 @@ export const register = {
       other: '{{count}} مناوبة هذا الشهر',
     },
   },
+  spellings: {
+    en: 'Spellings in roster files',
+    fr: 'Graphies des plannings',
+    ar: 'صيغ الاسم في الجداول',
+  },
+  spellingsAside: {
+    en: 'Recognised on import',
+    fr: 'Reconnues à l’import',
+    ar: 'تُعرَف عند الاستيراد',
+  },
+  since: { en: 'Since {{day}}', fr: 'Depuis le {{day}}', ar: 'منذ {{day}}' },
+  removeSpelling: { en: 'Forget this spelling', fr: 'Oublier cette graphie', ar: 'حذف هذه الصيغة' },
+  removeSpellingText: {
+    en: 'The next import will ask who this is. Imported shifts do not change.',
+    fr: 'Le prochain import demandera de qui il s’agit. Les gardes importées ne changent pas.',
+    ar: 'سيسألك الاستيراد القادم عن صاحب هذا الاسم. لن تتغيّر المناوبات المستوردة.',
+  },
+  spellingRemoved: { en: 'Spelling forgotten', fr: 'Graphie oubliée', ar: 'تم حذف الصيغة' },
   namesake: {
     en: '{{name}} is already in the register.',
     fr: '{{name}} figure déjà au registre.',

@@ -1,0 +1,26 @@
+import { ApiError } from '@tanawub/shared/api-errors';
+import { IMPORT_MAX_BYTES } from '@tanawub/shared/imports';
+import {
+  registerFile,
+  registerPreview,
+  type RegisterDraft,
+  type RegisterImportInput,
+} from '@tanawub/shared/register-import';
+import { nothing, type Api } from './client';
+import { formWith, uploadRequestConfig, type PickedFile } from './upload';
+
+export async function readRegisterFile(api: Api, file: PickedFile) {
+  if ((file.size ?? 0) > IMPORT_MAX_BYTES) throw new ApiError('file_too_large');
+  return api.post(
+    registerFile,
+    '/members/import/read',
+    await formWith(file, {}),
+    uploadRequestConfig,
+  );
+}
+
+export const previewRegisterImport = (api: Api, draft: RegisterDraft) =>
+  api.post(registerPreview, '/members/import/preview', draft, uploadRequestConfig);
+
+export const applyRegisterImport = (api: Api, input: RegisterImportInput) =>
+  api.post(nothing, '/members/import', input, uploadRequestConfig);
