@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { utils, write } from '@e965/xlsx';
 import * as fc from 'fast-check';
 import { describe, expect } from 'vitest';
 import { issueCard } from '../support/cards';
+import { createWorkbook } from '../support/imports';
 import {
   createRegisterCsv,
   importRegister,
@@ -26,13 +26,6 @@ async function dumpRegister(testServer) {
     select concat(full_name, ',', member_number, ',', member_status, ',', name) as line
     from members join groups on groups.id = group_id`);
   return rows.map((row) => row.line).sort();
-}
-
-function createWorkbook(rowsBySheet, bookType = 'xlsx') {
-  const workbook = utils.book_new();
-  for (const [name, rows] of Object.entries(rowsBySheet))
-    utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), name);
-  return write(workbook, { type: 'buffer', bookType });
 }
 
 const SONIA = 'Sonia Karoui,26-2,assistant,Group B';
@@ -72,7 +65,7 @@ describe('reading', () => {
             ['Sonia Karoui', '26-2', 'Assistant'],
           ],
         },
-        bookType,
+        { bookType },
       ),
     ]),
     [

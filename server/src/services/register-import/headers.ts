@@ -1,5 +1,4 @@
-import { groupBy } from '@tanawub/shared/collections';
-import { plainWords } from '@tanawub/shared/spelling';
+import { createTitleReader } from '../imports/column-titles';
 
 /** For each field: its usual titles, then those that count only when no better one is there. */
 const TITLES = {
@@ -26,25 +25,4 @@ export type Field = keyof typeof TITLES;
 /** The rank of the number titles that often head a mere count of the rows. */
 export const COUNTER_TITLE_RANK = 2;
 
-/** Drops hints in brackets, and the spaces and underscores between words. */
-const getTitleKey = (title: string) => plainWords(title.replace(/[([].*/s, '')).join('');
-
-const meanings = new Map(
-  Object.entries(TITLES).flatMap(([field, ranks]) =>
-    ranks.flatMap((titles, rank) =>
-      titles.split(',').map((title) => [getTitleKey(title), { field, rank }] as const),
-    ),
-  ),
-);
-
-/** Returns the columns that `header` gives to each field, best title first. */
-export function findTitledColumns(header: string[]) {
-  const columns = header.flatMap((title, column) => {
-    const meaning = meanings.get(getTitleKey(title));
-    return meaning ? { ...meaning, title, column } : [];
-  });
-  return groupBy(
-    columns.sort((a, b) => a.rank - b.rank),
-    ({ field }) => field,
-  );
-}
+export const { findTitledColumns } = createTitleReader(TITLES);

@@ -1,5 +1,4 @@
-import { groupBy } from '@tanawub/shared/collections';
-import { plainWords } from '@tanawub/shared/spelling';
+import { createTitleReader } from '../column-titles';
 
 /** For each field: its usual titles, then those that count only when no better one is there. */
 const TITLES = {
@@ -42,29 +41,6 @@ export type Field = keyof typeof TITLES;
 /** The rank of the name titles that can also head a post in a grid, such as "Interne". */
 export const ROLE_TITLE_RANK = 2;
 
-/** Drops hints such as "(jj/mm/aaaa)", and the spaces and underscores between words. */
-const getTitleKey = (title: string) => plainWords(title.replace(/[([].*/s, '')).join('');
-
-const meanings = new Map(
-  Object.entries(TITLES).flatMap(([field, ranks]) =>
-    ranks.flatMap((titles, rank) =>
-      titles.split(',').map((title) => [getTitleKey(title), { field, rank }] as const),
-    ),
-  ),
-);
-
-export const getTitleMeaning = (title: string) => meanings.get(getTitleKey(title));
+export const { getTitleMeaning, findTitledColumns } = createTitleReader(TITLES);
 
 export const getTitleField = (title: string) => getTitleMeaning(title)?.field;
-
-/** Returns the columns that `header` gives to each field, best title first. */
-export function findTitledColumns(header: string[]) {
-  const columns = header.flatMap((title, column) => {
-    const meaning = getTitleMeaning(title);
-    return meaning ? { ...meaning, title, column } : [];
-  });
-  return groupBy(
-    columns.sort((a, b) => a.rank - b.rank),
-    ({ field }) => field,
-  );
-}
