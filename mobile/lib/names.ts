@@ -1,5 +1,5 @@
 import type { Group } from '@tanawub/shared/members';
-import { plainText, plainWords } from '@tanawub/shared/spelling';
+import { getSearchPattern, plainText, plainWords } from '@tanawub/shared/spelling';
 
 const wordsOf = (fullName: string) => fullName.trim().split(/\s+/);
 
@@ -32,13 +32,15 @@ export const groupTitle = (group?: Group) => joinWithDots(group?.service, group?
 export const formatGroupWithHospital = (group?: Group) =>
   joinWithDots(groupTitle(group), group?.hospital);
 
-/** Returns a search that ignores case, accents and word order. */
-export function createSearch<Item>(items: Item[], textOf: (item: Item) => string) {
+/** Returns a search that ignores case, accents, word order and the spaces inside a name. */
+export function createSearch<Item>(items: Item[], getText: (item: Item) => string) {
   let texts: string[] | undefined;
-  return (typed: string): Item[] => {
-    const words = plainWords(typed);
-    if (words.length === 0) return items;
-    texts ??= items.map((item) => plainText(textOf(item)));
-    return items.filter((_, index) => words.every((word) => texts?.[index]?.includes(word)));
+  return (query: string): Item[] => {
+    const patterns = plainWords(query).map((word) => new RegExp(getSearchPattern(word)));
+    if (patterns.length === 0) return items;
+    texts ??= items.map((item) => plainText(getText(item)));
+    return items.filter((_, index) =>
+      patterns.every((pattern) => pattern.test(texts?.[index] ?? '')),
+    );
   };
 }
