@@ -2,7 +2,6 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Shift } from '@tanawub/shared/roster';
-import { useLook } from '@/hooks/look';
 import { useHasNote } from '@/hooks/roster';
 import { useMember } from '@/hooks/runtime';
 import { useDateFormatter, useToday } from '@/hooks/time';
@@ -15,6 +14,7 @@ import { Chip } from '../ui/chip';
 import { Chevron, Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touch } from '../ui/touch';
+import { DateBlock } from './date-block';
 import { Hours, Sky } from './hours';
 
 /** Below this width, the hours wrap under the name. */
@@ -29,8 +29,6 @@ interface RowProps {
 /** A row of "My shifts". `held` means that it is in a pending request. */
 export function OwnShiftRow({ shift, roster, held, onOpen }: RowProps & { held: boolean }) {
   const { t } = useTranslation();
-  const words = useDateFormatter();
-  const arabic = useLook().locale === 'ar';
   const hasNote = useHasNote(shift.id);
 
   return (
@@ -39,15 +37,7 @@ export function OwnShiftRow({ shift, roster, held, onOpen }: RowProps & { held: 
         stripe={held ? 'waiting' : 'yours'}
         className="min-h-16 flex-row items-center gap-2 py-2 pe-3 ps-2"
       >
-        <View className={clsx('items-center', arabic ? 'min-w-14' : 'min-w-12')}>
-          <Text variant="eyebrow" tone="muted">
-            {words.day(shift.date, 'weekday')}
-          </Text>
-          <Text variant="title" direction="ltr">
-            {Number(shift.date.slice(8))}
-          </Text>
-        </View>
-        <View className="me-1 h-9 w-px bg-border" />
+        <DateBlock date={shift.date} />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             <Hours of={shift} />
