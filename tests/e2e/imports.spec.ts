@@ -112,7 +112,7 @@ test('the next month imports in at most 6 taps from the Officer area', async ({
 test('unreadable values are corrected in place', async ({ testServer, openPhone }) => {
   const { officer, roster } = await sampleGroup(testServer);
   const file = csv('2027-02-30,8,20,Bloc,Amina Benali', '2027-03-02,8:00,5:00,Bloc,Amina Benali');
-  const { tap, field, text } = await openFile(await openPhone(officer), toUpload(file));
+  const { tap, radio, field, text } = await openFile(await openPhone(officer), toUpload(file));
 
   await tap('Continue');
   await expect(text('2 points to check')).toBeVisible();
@@ -122,7 +122,7 @@ test('unreadable values are corrected in place', async ({ testServer, openPhone 
   await tap('Apply to this shift');
   await tap('Correct');
   await tap('Date');
-  await tap('28 February');
+  await radio('28 February').click();
   await tap('Apply to this shift');
   await tap('Continue');
   await tap('Import and tell');
