@@ -48,7 +48,8 @@ export type Routes = {
   /** `initialValues` fills the form of a new group. */
   GroupForm: { group?: Group; initialValues?: GroupInput };
   Officers: undefined;
-  GroupShifts: undefined;
+  /** With `date`, the month view opens on that day. */
+  GroupShifts: { groupId: string; date?: string } | undefined;
   ShiftForm: { groupId: string; shift?: Shift };
   Import: undefined;
   Cards: Pick<CardFilter, 'status'> | undefined;

@@ -14,7 +14,13 @@ import { useRoster } from '@/hooks/roster';
 import { useMember } from '@/hooks/runtime';
 import type { ScreenProps } from '@/lib/routes';
 
-function Shifts({ groupId, monthly }: { groupId: string; monthly: boolean }) {
+interface ShiftsProps {
+  groupId: string;
+  monthly: boolean;
+  initialDay?: string;
+}
+
+function Shifts({ groupId, monthly, initialDay }: ShiftsProps) {
   const navigation = useNavigation();
   const query = useRoster({ groupId });
   const onOpen = useCallback(
@@ -25,7 +31,7 @@ function Shifts({ groupId, monthly }: { groupId: string; monthly: boolean }) {
     <Loaded query={query}>
       {(roster) =>
         monthly ? (
-          <MonthView recent={roster} groupId={groupId} onOpen={onOpen} />
+          <MonthView recent={roster} groupId={groupId} initialDay={initialDay} onOpen={onOpen} />
         ) : (
           <ServiceList roster={roster} onOpen={onOpen} onRefresh={query.refetch} />
         )
@@ -35,10 +41,11 @@ function Shifts({ groupId, monthly }: { groupId: string; monthly: boolean }) {
 }
 
 /** Any group's roster, in which a tap edits a shift. */
-export function GroupShiftsScreen({ navigation }: ScreenProps<'GroupShifts'>) {
+export function GroupShiftsScreen({ navigation, route }: ScreenProps<'GroupShifts'>) {
   const { t } = useTranslation();
-  const [groupId, setGroupId] = useState(useMember()?.groupId);
-  const [monthly, setMonthly] = useState(false);
+  const ownGroupId = useMember()?.groupId;
+  const [groupId, setGroupId] = useState(route.params?.groupId ?? ownGroupId);
+  const [monthly, setMonthly] = useState(Boolean(route.params?.date));
   const add = groupId && (
     <Button
       icon="add"
@@ -56,7 +63,7 @@ export function GroupShiftsScreen({ navigation }: ScreenProps<'GroupShifts'>) {
         {groupId && <LayoutButton monthly={monthly} onChange={setMonthly} />}
       </View>
       {groupId ? (
-        <Shifts key={groupId} groupId={groupId} monthly={monthly} />
+        <Shifts key={groupId} groupId={groupId} monthly={monthly} initialDay={route.params?.date} />
       ) : (
         <EmptyState icon="people-outline" title={t('roster.whichGroup')} />
       )}
