@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 import { startWorker } from '@tanawub/server/jobs/worker';
+import { sendCodeEmail } from '@tanawub/server/services/accounts/codes';
 import { askSwap, codeIn } from '../support/builders';
 import { drainJobQueue } from '../support/database';
 import { outcome, test } from '../support/server-test';
@@ -22,7 +23,7 @@ async function takeRetriedMail(testServer) {
 }
 
 describe('after an outage', () => {
-  test('a cancelled request is not announced', async ({
+  test('a cancelled request is not sent', async ({
     testServer,
     groupFixture: { amina, aminaShift, bilal },
   }) => {
@@ -82,6 +83,19 @@ describe('codes', () => {
     await requestCode(testServer, amina);
     const [mail] = await testServer.takeMail();
     await runDuringOutage(testServer, () => requestCode(testServer, amina));
+    expect(outcome(await resetPassword(testServer, amina, mail))).toBe('200');
+  });
+
+  test('a first code is valid although its send reported a failure', async ({
+    testServer,
+    groupFixture: { amina },
+  }) => {
+    const { context } = testServer;
+    const send = (...args) =>
+      context.mailer.send(...args).then(() => Promise.reject(new Error('Timeout')));
+    const job = { userId: amina.id, purpose: 'reset' };
+    await expect(sendCodeEmail({ ...context, mailer: { send } }, job)).rejects.toThrow('Timeout');
+    const [mail] = await testServer.takeMail();
     expect(outcome(await resetPassword(testServer, amina, mail))).toBe('200');
   });
 

@@ -50,13 +50,20 @@ export async function sendCodeEmail({ db, clock, mailer }: Context, job: CodeJob
 
   const locale = job.locale ?? user.locale;
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  await mailer.send({ ...user, locale }, buildCodeEmail(code, purpose, locale));
-  // Stored after the send, so that a failed send leaves the previous code valid.
   const values = {
     codeHash: hashCode(user, code),
     expiresAt: new Date(clock().getTime() + CODE_MINUTES * MINUTE).toISOString(),
     tries: 0,
   };
+  const [insertedRow] = await db
+    .insert(emailCodes)
+    .values({ userId, purpose, ...values })
+    .onConflictDoNothing()
+    .returning();
+  await mailer.send({ ...user, locale }, buildCodeEmail(code, purpose, locale));
+  if (insertedRow) return;
+
+  // A previous code is replaced only after the send, so that a failed send leaves it valid.
   await db
     .insert(emailCodes)
     .values({ userId, purpose, ...values })
