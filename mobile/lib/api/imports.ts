@@ -9,7 +9,7 @@ import {
   type ReadOptions,
 } from '@tanawub/shared/imports';
 import type { Api } from './client';
-import { formWith, uploadRequestConfig, type PickedFile } from './upload';
+import { uploadRequestConfig, type PickedFile } from './upload';
 
 export const getImports = async (api: Api) => (await api.get(importList, '/imports')).imports;
 
@@ -21,8 +21,8 @@ export async function previewFile(
 ) {
   if ((file.size ?? 0) > IMPORT_MAX_BYTES) throw new ApiError('file_too_large');
   // React Native percent-encodes the name of the file part, so `fileName` is a separate field.
-  const form = await formWith(file, { ...options, groupId, fileName: file.name });
-  return api.post(importPreview, '/imports/preview', form, uploadRequestConfig);
+  const fields = { ...options, groupId, fileName: file.name };
+  return api.upload(importPreview, '/imports/preview', { file, fields });
 }
 
 export const previewDraft = (api: Api, draft: ImportDraft) =>

@@ -1,4 +1,5 @@
-import { MINUTE } from '@tanawub/shared/time';
+import { IMPORT_MAX_BYTES } from '@tanawub/shared/imports';
+import { getUploadTimeout } from '@tanawub/shared/media';
 
 /** A file as Expo's pickers return it. */
 export interface PickedFile {
@@ -20,21 +21,5 @@ export interface Upload {
   onProgress?: (progress: number) => void;
 }
 
-export const uploadRequestConfig = { timeout: 5 * MINUTE };
-
-export async function formWith(
-  { uri, name, mimeType }: PickedFile,
-  fields: Record<string, string>,
-) {
-  const form = new FormData();
-  for (const [field, value] of Object.entries(fields)) form.append(field, value);
-  // A browser holds the file in memory. React Native streams it from its address.
-  if (/^(blob|data):/.test(uri)) form.append('file', await (await fetch(uri)).blob(), name);
-  else
-    form.append('file', {
-      uri,
-      name,
-      type: mimeType ?? 'application/octet-stream',
-    } as unknown as Blob);
-  return form;
-}
+/** For a JSON body that holds the rows of a file. */
+export const uploadRequestConfig = { timeout: getUploadTimeout(IMPORT_MAX_BYTES) };
