@@ -1,24 +1,11 @@
-import { request } from 'node:http';
-import { buffer } from 'node:stream/consumers';
-import axios from 'axios';
 import { Platform } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 import { createDevicePorts } from '@/lib/device';
 import { createCalendarAdapter } from '@/lib/device/calendar';
+import { createFileAdapter } from '@/lib/device/files';
 import { createCalendarDevice } from '../../dev/stand-ins/calendar/device';
 import { createFakeCalendarModule } from '../../dev/stand-ins/calendar/module';
-
-/** An axios adapter over node:http, because Jest has no native networking module. */
-async function sendWithNodeHttp(config) {
-  const options = { method: config.method, headers: config.headers.toJSON() };
-  const response = await new Promise((resolve, reject) => {
-    const clientRequest = request(axios.getUri(config), options, resolve).on('error', reject);
-    config.signal?.addEventListener('abort', () => clientRequest.destroy());
-    clientRequest.end(config.data);
-  });
-  const body = await buffer(response);
-  const data = config.responseType === 'arraybuffer' ? body : body.toString();
-  return { config, data, status: response.statusCode, headers: response.headers };
-}
+import { downloadsThrough, fileSystemOver } from '../../dev/stand-ins/file-system';
 
 /** Returns the release ports, with fakes for the native modules that jest-expo does not mock. */
 export function createNativeTestPorts(baseURL) {
@@ -26,10 +13,15 @@ export function createNativeTestPorts(baseURL) {
     createCalendarDevice(Platform.OS),
     (_call, effect) => effect(),
   );
+  const fileSystem = fileSystemOver({
+    index: createStore(() => ({ files: {} })),
+    contents: new Map(),
+    fetch: downloadsThrough({ baseURL }),
+  });
   return {
     ...createDevicePorts(baseURL),
-    server: { baseURL, adapter: sendWithNodeHttp },
     calendar: createCalendarAdapter(calendarModule, Platform.OS),
+    files: createFileAdapter(fileSystem),
     setDirection() {},
   };
 }

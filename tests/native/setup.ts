@@ -14,7 +14,7 @@ jest.mock(
 
 // The real adapter runs, over sql.js in place of the native module.
 jest.mock('expo-sqlite', () => ({
-  async openDatabaseAsync() {
+  openDatabaseAsync: jest.fn(async () => {
     const sqlite = new (await jest.requireActual('sql.js/dist/sql-wasm-inline.js')()).Database();
     const { run, all } = jest.requireActual('../../dev/stand-ins/database').databaseOver(sqlite);
     return {
@@ -22,12 +22,25 @@ jest.mock('expo-sqlite', () => ({
       runSync: run,
       getAllSync: all,
     };
-  },
+  }),
 }));
+
+// Requests go through React Native's own XMLHttpRequest and FormData, as they do on a phone.
+jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
+  __esModule: true,
+  default: jest.requireActual('./networking').nativeNetworking,
+}));
+for (const name of ['XMLHttpRequest', 'FormData'])
+  globalThis[name] = jest.requireActual(`react-native/Libraries/Network/${name}`).default;
 
 jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'en' }] }));
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+
+jest.mock('expo-camera', () => ({
+  ...jest.requireActual('expo-camera'),
+  useCameraPermissions: () => [{ granted: false, canAskAgain: true, status: 'undetermined' }],
+}));
 
 jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
 
