@@ -86,6 +86,7 @@ export const screenCases = {
   Officers: (_api, user) => ({ text: user.fullName }),
   GroupShifts: () => ({ text: 'Urgences' }),
   Import: () => ({ phraseKey: 'imports.acceptedFiles' }),
+  RegisterImport: () => ({ phraseKey: 'registerImport.formats' }),
   Cards: () => ({ text: 'Mehdi Trabelsi' }),
   Scanner: () => ({ phraseKey: 'cards.allowCamera' }),
   PublishedActivities: async (api) => ({ text: (await loadActivity(api)).title }),

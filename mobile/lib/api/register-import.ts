@@ -7,16 +7,11 @@ import {
   type RegisterImportInput,
 } from '@tanawub/shared/register-import';
 import { nothing, type Api } from './client';
-import { formWith, uploadRequestConfig, type PickedFile } from './upload';
+import { uploadRequestConfig, type PickedFile } from './upload';
 
 export async function readRegisterFile(api: Api, file: PickedFile) {
   if ((file.size ?? 0) > IMPORT_MAX_BYTES) throw new ApiError('file_too_large');
-  return api.post(
-    registerFile,
-    '/members/import/read',
-    await formWith(file, {}),
-    uploadRequestConfig,
-  );
+  return api.upload(registerFile, '/members/import/read', { file });
 }
 
 export const previewRegisterImport = (api: Api, draft: RegisterDraft) =>

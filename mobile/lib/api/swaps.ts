@@ -1,4 +1,10 @@
-import { swap, swapList, type Swap, type SwapResponse, type SwapInput } from '@tanawub/shared/swaps';
+import {
+  swap,
+  swapList,
+  type Swap,
+  type SwapResponse,
+  type SwapInput,
+} from '@tanawub/shared/swaps';
 import type { Api, Tagged } from './client';
 
 export const getSwaps = (api: Api, previous?: Tagged<{ swaps: Swap[] }>) =>
