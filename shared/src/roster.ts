@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { clockTime, day, id, instant, line, locale, month, text } from './fields';
+import { memberStatus } from './members';
 
 const LOCATION_MAX = 120;
 export const NOTE_MAX = 2000;
@@ -28,8 +29,13 @@ export type Shift = z.infer<typeof shift>;
 export const rosterMember = z.object({
   id,
   fullName: z.string(),
-  /** Set for those who can be asked to swap: members of the group with an active account. */
+  /** Set for those who can be asked to swap: people on the roster with an active account. */
   userId: id.nullable(),
+  /** Set for someone who is registered in another group. */
+  isVisitor: z.boolean().optional(),
+  /** Both are set only to tell namesakes apart. */
+  memberStatus: memberStatus.optional(),
+  memberNumber: z.string().nullish(),
 });
 export type RosterMember = z.infer<typeof rosterMember>;
 
@@ -47,10 +53,12 @@ export const roster = z.object({
   /** The first day that this answer covers. */
   from: day,
   members: z.array(rosterMember),
-  /** When the group's members are on duty in other groups. */
+  /** When the people on the roster are on duty in other groups. */
   busy: z.array(shift.pick({ assigneeId: true, startsAt: true, endsAt: true })),
   /** Absent from a roster that release 1.0 cached. */
   takeovers: z.array(takeover).optional(),
+  /** The shifts that are in a pending request. Absent from a roster that release 1.0 cached. */
+  heldShiftIds: z.array(id).optional(),
   /** The group's shifts by start, then the reader's own shifts in other groups. */
   shifts: z.array(shift),
 });

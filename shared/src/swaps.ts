@@ -45,6 +45,8 @@ export const swapInput = z.object({
   /** The versions that the requester saw, so that an old roster cannot offer other hours. */
   fromShiftVersion: z.int32().optional(),
   toShiftVersion: z.int32().optional(),
+  /** The requester's pending request for `fromShiftId`, which this one cancels. */
+  replacesId: id.optional(),
   message: text(MESSAGE_MAX).trim().default(''),
 });
 export type SwapInput = z.infer<typeof swapInput>;

@@ -5,8 +5,6 @@ import { askSwap } from '../support/builders';
 import { test } from '../support/server-test';
 import { clientFor } from '../support/test-server';
 
-const CACHED_PATHS = ['/shifts', '/swaps'];
-
 /** Each write can be refused, which is also a valid step. */
 const writes = {
   addShift: ({ officer, user, group }) =>
@@ -75,7 +73,7 @@ test('cached rosters and swap lists equal uncached ones after every write', asyn
 
     const uncachedApp = buildApp(testServer.context, 0);
     for (const user of users) {
-      for (const path of CACHED_PATHS) {
+      for (const path of ['/shifts', `/shifts?groupId=${groups[0].id}`, '/swaps']) {
         const expectedResponse = await clientFor(uncachedApp, user.session.token).get(path);
         expect((await user.get(path)).body, `${path} after ${step.writeName}`).toEqual(
           expectedResponse.body,

@@ -177,13 +177,13 @@ describe('moving members', () => {
     });
   });
 
-  test('expires their pending swaps', async ({
+  test('keeps a swap between their remaining shifts pending', async ({
     testServer,
     groupFixture: { amina, aminaShift, bilal, officer },
   }) => {
     await askSwap(amina, aminaShift, bilal).expect(201);
     await moveMembers(officer, [amina, bilal], await testServer.group('Group B')).expect(204);
-    expect((await bilal.get('/swaps')).body.swaps).toMatchObject([{ status: 'expired' }]);
+    expect((await bilal.get('/swaps')).body.swaps).toMatchObject([{ status: 'pending' }]);
   });
 
   test('to their current group keeps their pending swaps', async ({

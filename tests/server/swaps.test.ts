@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { expireStartedSwaps } from '@tanawub/server/services/swaps/expiry';
+import { expireOverdueSwaps } from '@tanawub/server/services/swaps/expiry';
 import { askSwap, swapShifts } from '../support/builders';
 import { outcome, test } from '../support/server-test';
 
@@ -98,6 +98,70 @@ describe('requesting', () => {
   });
 });
 
+describe('asking someone else', () => {
+  test('cancels the unanswered request', async ({
+    groupFixture: { amina, aminaShift, bilal, chaima },
+  }) => {
+    const { id } = (await askSwap(amina, aminaShift, bilal)).body;
+    await askSwap(amina, aminaShift, chaima, undefined, { replacesId: id }).expect(201);
+    expect(await statuses(amina)).toEqual(['pending', 'cancelled']);
+  });
+
+  test('keeps the unanswered request if the new one is refused', async ({
+    testServer,
+    groupFixture: { group, amina, aminaShift, bilal, chaima, chaimaShift },
+  }) => {
+    const { id } = (await askSwap(amina, aminaShift, bilal)).body;
+    await askSwap(chaima, chaimaShift, await testServer.member(group, 'Driss Alami'));
+    await askSwap(amina, aminaShift, chaima, chaimaShift, { replacesId: id }).expect(409);
+    expect(await statuses(bilal)).toEqual(['pending']);
+  });
+
+  test('does not cancel a colleague’s request', async ({
+    groupFixture: { amina, aminaShift, bilal, bilalShift, chaima },
+  }) => {
+    const { id } = (await askSwap(bilal, bilalShift, amina, aminaShift)).body;
+    const response = await askSwap(amina, aminaShift, chaima, undefined, { replacesId: id });
+    expect(outcome(response)).toBe('409 shift_held');
+  });
+});
+
+describe('held shifts', () => {
+  test('are listed in the roster', async ({
+    groupFixture: { amina, bilal, bilalShift, chaima },
+  }) => {
+    await askSwap(bilal, bilalShift, chaima);
+    expect((await amina.get('/shifts')).body.heldShiftIds).toEqual([bilalShift.id]);
+  });
+
+  test('are released by an edit that outdates the request', async ({
+    groupFixture: { amina, bilal, bilalShift, chaima, chaimaShift, officer },
+  }) => {
+    await askSwap(bilal, bilalShift, chaima, chaimaShift);
+    await officer.patch(`/shifts/${bilalShift.id}`, { start: '21:00' });
+    expect((await amina.get('/shifts')).body.heldShiftIds).toEqual([]);
+  });
+
+  test('are refused with the name of their assignee', async ({
+    groupFixture: { amina, aminaShift, bilal, bilalShift, chaima },
+  }) => {
+    await askSwap(bilal, bilalShift, chaima);
+    const { body } = await askSwap(amina, aminaShift, bilal, bilalShift).expect(409);
+    expect(body.message).toBe('Bilal Toumi’s shift is already in a pending request');
+  });
+});
+
+test('only namesakes have their status and number in the roster', async ({
+  testServer,
+  groupFixture: { group, amina, bilal },
+}) => {
+  await testServer.record(group, 'Toumi Bilal');
+  const { members } = (await amina.get('/shifts')).body;
+  expect(members.filter((member) => 'memberNumber' in member)).toMatchObject([
+    { id: bilal.memberId, memberStatus: 'resident' },
+  ]);
+});
+
 describe('races', () => {
   test('20 accepts, a cancel and a decline give one outcome', async ({
     testServer,
@@ -163,6 +227,17 @@ describe('expiry', () => {
     ]);
   });
 
+  test('declining an outdated request expires it', async ({
+    groupFixture: { amina, aminaShift, bilal, chaima, officer },
+  }) => {
+    const { id } = (await askSwap(amina, aminaShift, bilal)).body;
+    await officer.patch(`/shifts/${aminaShift.id}`, { assigneeId: chaima.memberId });
+    expect(outcome(await bilal.post(`/swaps/${id}/decline`))).toBe('409 shift_changed');
+    expect((await amina.get('/notifications?type=swap')).body.notifications).toMatchObject([
+      { step: 'expired', expiryReason: 'shift_changed' },
+    ]);
+  });
+
   test('a new request expires an outdated one', async ({
     groupFixture: { amina, aminaShift, bilal, bilalShift, chaima, officer },
   }) => {
@@ -186,7 +261,7 @@ describe('expiry', () => {
   }) => {
     await askSwap(bilal, bilalShift, amina, aminaShift);
     testServer.setTime(Date.parse(aminaShift.startsAt) - 60_000);
-    await expireStartedSwaps(testServer.context);
+    await expireOverdueSwaps(testServer.context);
     expect(await statuses(amina)).toEqual(['pending']);
 
     testServer.setTime(aminaShift.startsAt);

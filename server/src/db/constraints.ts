@@ -11,7 +11,6 @@ const errorCodesByConstraint: Record<string, ApiErrorCode> = {
   users_group_id_groups_id_fk: 'unknown_group',
   users_confirmed_email_unique: 'email_taken',
   shifts_assignee_id_members_id_fk: 'unknown_member',
-  swap_holds_pkey: 'shift_held',
   cards_one_open: 'card_open',
 };
 

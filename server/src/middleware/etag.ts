@@ -6,14 +6,12 @@ export function getClientTag(req: Request): string | undefined {
   return /"(.+)"/.exec(req.headers['if-none-match'] ?? '')?.[1];
 }
 
-export function sendTagged(req: Request, res: Response, { tag, chunks }: TaggedResponse): void {
+export function sendTagged(req: Request, res: Response, { tag, body }: TaggedResponse): void {
   res.setHeader('ETag', `W/"${tag}"`);
-  if (!chunks || tag === getClientTag(req)) {
+  if (!body || tag === getClientTag(req)) {
     res.status(304).end();
     return;
   }
-  const byteCount = chunks.reduce((total, chunk) => total + chunk.length, 0);
-  res.type('json').setHeader('Content-Length', byteCount);
-  for (const chunk of chunks) res.write(chunk);
-  res.end();
+  res.type('json').setHeader('Content-Length', body.length);
+  res.end(body);
 }

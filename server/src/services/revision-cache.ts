@@ -6,7 +6,7 @@ export interface TaggedResponse {
   /** Changes exactly when the content does. */
   tag: string;
   /** The JSON body. It can be absent when `tag` equals the tag that the client sent. */
-  chunks?: Buffer[];
+  body?: Buffer;
 }
 
 /**

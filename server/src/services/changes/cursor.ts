@@ -6,6 +6,7 @@ import { EVERYONE, getAudienceKey } from '../../db/changes';
 import { topicRevisions } from '../../db/schema/changes';
 import { groups } from '../../db/schema/members';
 import { digest } from '../digest';
+import { listRosterGroupIds } from '../roster/participants';
 
 const SEPARATOR = '.';
 const HASH_LENGTH = 10;
@@ -13,15 +14,19 @@ const HASH_LENGTH = 10;
 /** The topics that a user follows, by audience key. */
 export type Subscriptions = Map<string, readonly ChangeTopic[]>;
 
-export async function findSubscriptions({ db }: Context, user: User): Promise<Subscriptions> {
+export async function findSubscriptions(context: Context, user: User): Promise<Subscriptions> {
   const subscriptions: Subscriptions = new Map([[getAudienceKey(user.id), changeTopics]]);
   subscriptions.set(getAudienceKey(EVERYONE), changeTopics);
   if (isOfficer(user)) {
-    for (const group of await db.select({ id: groups.id }).from(groups))
+    for (const group of await context.db.select({ id: groups.id }).from(groups))
       subscriptions.set(getAudienceKey(group.id), ['roster']);
   }
   if (user.memberId) subscriptions.set(getAudienceKey(user.memberId), changeTopics);
-  if (isActiveMember(user)) subscriptions.set(getAudienceKey(user.groupId), changeTopics);
+  if (isActiveMember(user)) {
+    for (const groupId of await listRosterGroupIds(context, user))
+      subscriptions.set(getAudienceKey(groupId), ['roster']);
+    subscriptions.set(getAudienceKey(user.groupId), changeTopics);
+  }
   return subscriptions;
 }
 

@@ -6,7 +6,7 @@ import { users } from '../../db/schema/accounts';
 import { cards } from '../../db/schema/cards';
 import { groups, members, type MemberRow } from '../../db/schema/members';
 import { notifyMembers } from '../notifications/store';
-import { expireSwapsOf } from '../swaps/expiry';
+import { expireIneligibleSwaps, matchParties } from '../swaps/expiry';
 import { addDerivedColumns } from './search';
 import type { RegisterWrite } from './write';
 
@@ -42,10 +42,7 @@ async function applyGroupChanges(write: RegisterWrite, changes: RecordChange[]):
     return { memberId: move.after.id, content: { type: 'group' as const, before, after } };
   });
   await notifyMembers(write, notifications);
-  await expireSwapsOf(
-    write,
-    moves.map(({ after }) => after.id),
-  );
+  await expireIneligibleSwaps(write, matchParties(moves.map(({ after }) => after.id)));
   for (const { before } of moves) write.previousGroupIds.add(before.groupId);
 }
 

@@ -11,7 +11,7 @@ import { releaseSeats } from '../activities/seats';
 import { assertOfficerRemains } from '../members/officers';
 import { writeRegister, type RegisterWrite } from '../members/write';
 import { deleteMemberNotifications, storeNotifications } from '../notifications/store';
-import { expireSwapsOf } from '../swaps/expiry';
+import { expireMemberSwaps } from '../swaps/expiry';
 import { detachAccount } from './detach';
 
 /** Every handler is idempotent: it changes nothing if `account` is already in the target state. */
@@ -60,7 +60,7 @@ const unlinkAccount: ActionHandler = async (write, account) => {
   const isOfficer = account.role === 'officer' && account.status === 'active';
   await updateAccess(write, account, { memberId: null, isOfficer, isSuspended: false });
   await deleteMemberNotifications(write.tx, account.id);
-  await expireSwapsOf(write, [account.memberId]);
+  await expireMemberSwaps(write, account.memberId);
   await detachAccount(write, account);
   await releaseSeats(write, account.id);
 };
@@ -69,7 +69,7 @@ const suspendAccount: ActionHandler = async (write, account) => {
   if (account.status === 'suspended') return;
   if (account.role === 'officer') await assertOfficerRemains(write.tx, account.id);
   await updateAccess(write, account, { isSuspended: true });
-  if (account.memberId) await expireSwapsOf(write, [account.memberId]);
+  if (account.memberId) await expireMemberSwaps(write, account.memberId);
   await releaseSeats(write, account.id);
   await notifyAccount(write, account, 'suspended');
 };

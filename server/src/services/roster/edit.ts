@@ -8,6 +8,7 @@ import type { Executor } from '../../db/connection';
 import { getFirstOrThrow } from '../../db/rows';
 import { shifts, type ShiftRow } from '../../db/schema/roster';
 import { expireSwapsHolding } from '../swaps/expiry';
+import { expireDependents } from './dependents';
 import { notifyShiftChanges } from './notifications';
 import { storeShifts, type ShiftChange } from './store';
 import { writeRoster, type RosterWrite } from './write';
@@ -20,6 +21,7 @@ export async function publishShifts(write: RosterWrite, changes: ShiftChange[]) 
     write,
     rows.filter((row) => row.cancelled),
   );
+  await expireDependents(write, stored);
   await notifyShiftChanges(write, stored);
   return rows;
 }

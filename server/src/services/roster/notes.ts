@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import { publishChanges } from '../../db/changes';
 import { getFirstOrThrow } from '../../db/rows';
 import { notes, releasedShifts, shifts } from '../../db/schema/roster';
+import { listRosterGroupIds } from './participants';
 
 export function listNotes({ db }: Context, user: ActiveMember) {
   const { id, date, start, end, startsAt, endsAt, location, version, cancelled } = shifts;
@@ -19,10 +20,10 @@ export function listNotes({ db }: Context, user: ActiveMember) {
     .where(eq(notes.userId, user.id));
 }
 
-/** A member annotates their group's shifts, any that is or was theirs, and any they already did. */
-async function refuseIfUnseen({ db }: Context, user: ActiveMember, shiftId: string) {
+/** A member annotates their rosters' shifts, any that is or was theirs, and any they already did. */
+async function assertCanAnnotate(context: Context, user: ActiveMember, shiftId: string) {
   const { shift, released, note } = getFirstOrThrow(
-    await db
+    await context.db
       .select({ shift: shifts, released: releasedShifts.shiftId, note: notes.id })
       .from(shifts)
       .leftJoin(
@@ -32,8 +33,9 @@ async function refuseIfUnseen({ db }: Context, user: ActiveMember, shiftId: stri
       .leftJoin(notes, and(eq(notes.shiftId, shifts.id), eq(notes.userId, user.id)))
       .where(eq(shifts.id, shiftId)),
   );
-  const seen = shift.groupId === user.groupId || shift.assigneeId === user.memberId;
-  if (!seen && !released && !note) throw new ApiError('not_found');
+  if (shift.assigneeId === user.memberId || released || note) return;
+  const groupIds = await listRosterGroupIds(context, user);
+  if (!groupIds.includes(shift.groupId)) throw new ApiError('not_found');
 }
 
 export async function saveNote(
@@ -42,7 +44,7 @@ export async function saveNote(
   shiftId: string,
   { text, baseVersion }: NoteInput,
 ): Promise<Note> {
-  await refuseIfUnseen(context, user, shiftId);
+  await assertCanAnnotate(context, user, shiftId);
   const updatedAt = context.clock().toISOString();
   const saved = await context.db.transaction(async (tx) => {
     const [row] = await tx

@@ -1,109 +1,88 @@
-import { and, eq, getTableColumns, gte, lt, ne, not, or } from 'drizzle-orm';
+import { and, eq, exists } from 'drizzle-orm';
 import { isActiveMember, isOfficer } from '@tanawub/shared/accounts';
 import { ApiError } from '@tanawub/shared/api-errors';
 import { groupBy } from '@tanawub/shared/collections';
-import type { Roster, RosterFilter } from '@tanawub/shared/roster';
+import type { Roster, RosterFilter, Shift } from '@tanawub/shared/roster';
 import { getMonth, plusMonths } from '@tanawub/shared/time';
 import type { Context } from '../../context';
-import { matchAny, getFirstOrThrow } from '../../db/rows';
-import { users } from '../../db/schema/accounts';
-import { groupRevisions, groups, members } from '../../db/schema/members';
+import { getFirstOrThrow } from '../../db/rows';
+import { groupRevisions, groups } from '../../db/schema/members';
 import { shifts } from '../../db/schema/roster';
 import type { Caller } from '../accounts/sessions';
 import { digest } from '../digest';
 import { createRevisionCache, type TaggedResponse } from '../revision-cache';
-import { listTakeovers } from './takeovers';
+import { loadRoster, type RosterQuery } from './load';
+import { getEarliestUnendedDate, matchUnendedShifts } from './participants';
 
-const CACHE_MEGABYTES = 24;
-const JSON_END = ']}';
+const GROUP_CACHE_MEGABYTES = 24;
+const MEMBER_CACHE_MEGABYTES = 8;
 
-const { cancelled, imported, ...shiftColumns } = getTableColumns(shifts);
-
-interface Period {
+interface RosterScope {
   groupId: string;
-  from: string;
-  until?: string;
+  revision: string | null;
+  /** The member whose shifts in other groups are added to the group's. */
+  memberId?: string;
 }
 
-async function loadRoster({ db }: Context, { groupId, from, until }: Period) {
-  const within = and(
-    not(cancelled),
-    gte(shifts.date, from),
-    until ? lt(shifts.date, until) : undefined,
-  );
-  const [inGroup, otherGroupShifts] = await Promise.all([
+/** Officers read any group, and members the rosters that they are on. */
+async function requireRosterScope(
+  { db, clock }: Context,
+  { user, revision }: Caller,
+  groupId?: string,
+): Promise<RosterScope> {
+  const selectScope = () =>
     db
-      .select(shiftColumns)
-      .from(shifts)
-      .where(and(eq(shifts.groupId, groupId), within))
-      .orderBy(shifts.startsAt, shifts.location, shifts.id),
-    db
-      .select(shiftColumns)
-      .from(shifts)
-      .innerJoin(members, eq(members.id, shifts.assigneeId))
-      .where(and(eq(members.groupId, groupId), ne(shifts.groupId, groupId), within))
-      .orderBy(shifts.startsAt, shifts.id),
-  ]);
-  const belongs = eq(members.groupId, groupId);
-  const people = await db
-    .select({ id: members.id, fullName: members.fullName, userId: users.id })
-    .from(members)
-    .leftJoin(users, and(eq(users.memberId, members.id), eq(users.status, 'active'), belongs))
-    .where(or(belongs, matchAny(members.id, new Set(inGroup.map((shift) => shift.assigneeId)))))
-    .orderBy(members.fullName, members.id);
+      .select({ groupId: groups.id, revision: groupRevisions.revision })
+      .from(groups)
+      .leftJoin(groupRevisions, eq(groupRevisions.groupId, groups.id));
 
-  const busy = otherGroupShifts.map(({ assigneeId, startsAt, endsAt }) => ({
-    assigneeId,
-    startsAt,
-    endsAt,
-  }));
-  const takeovers = await listTakeovers(db, inGroup);
-  const roster: Roster = { groupId, from, members: people, busy, takeovers, shifts: inGroup };
-  return { roster, otherGroupShifts };
+  if (groupId && isOfficer(user))
+    return getFirstOrThrow(await selectScope().where(eq(groups.id, groupId)), 'unknown_group');
+  if (!isActiveMember(user)) throw new ApiError('members_only');
+  if (!groupId || groupId === user.groupId)
+    return { groupId: user.groupId, revision, memberId: user.memberId };
+
+  const heldShifts = db
+    .select({ id: shifts.id })
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.assigneeId, user.memberId),
+        eq(shifts.groupId, groupId),
+        matchUnendedShifts(clock().toISOString()),
+      ),
+    );
+  const scopes = await selectScope().where(and(eq(groups.id, groupId), exists(heldShifts)));
+  return getFirstOrThrow(scopes, 'officers_only');
 }
 
-/**
- * Serializes a roster once for all members of its group. `prefix` ends inside the `shifts` array,
- * and each member's suffix appends their shifts in other groups and closes the JSON.
- */
-async function encodeRoster(context: Context, period: Period) {
-  const { roster, otherGroupShifts } = await loadRoster(context, period);
+async function encodeGroupRoster({ db }: Context, query: RosterQuery) {
+  const { roster, otherGroupShifts } = await loadRoster(db, query);
   const json = JSON.stringify(roster);
   const otherGroupJson = JSON.stringify(otherGroupShifts);
-  const separator = roster.shifts.length > 0 ? ',' : '';
-
-  const suffixesByMemberId = new Map<string, string>();
-  for (const [memberId, memberShifts] of groupBy(otherGroupShifts, (shift) => shift.assigneeId)) {
-    suffixesByMemberId.set(
-      memberId,
-      separator + JSON.stringify(memberShifts).slice(1, -1) + JSON_END,
-    );
-  }
   return {
     tag: digest(json + otherGroupJson),
     size: json.length + 2 * otherGroupJson.length,
-    prefix: Buffer.from(json.slice(0, -JSON_END.length)),
-    suffixesByMemberId,
+    body: Buffer.from(json),
+    otherShiftsByMember: groupBy(otherGroupShifts, (shift) => shift.assigneeId),
   };
 }
 
-/** Members read their own group. Officers name any group, and get it without their own shifts. */
-async function scopeOf({ db }: Context, { user, revision }: Caller, groupId?: string) {
-  if (groupId && isOfficer(user)) {
-    const group = await db
-      .select({ revision: groupRevisions.revision })
-      .from(groups)
-      .leftJoin(groupRevisions, eq(groupRevisions.groupId, groups.id))
-      .where(eq(groups.id, groupId));
-    return { groupId, memberId: '', ...getFirstOrThrow(group, 'unknown_group') };
-  }
-  if (!isActiveMember(user)) throw new ApiError('members_only');
-  if (groupId && groupId !== user.groupId) throw new ApiError('officers_only');
-  return { groupId: user.groupId, memberId: user.memberId, revision };
+/** Parses `groupBody` again, which costs less than keeping every group's objects in memory. */
+function encodeMemberRoster(groupBody: Buffer, otherGroupShifts: Shift[]): Buffer {
+  const roster = JSON.parse(groupBody.toString()) as Roster;
+  return Buffer.from(
+    JSON.stringify({ ...roster, shifts: [...roster.shifts, ...otherGroupShifts] }),
+  );
 }
 
+/** A group's members share one cached body. A member with shifts in other groups has their own. */
 export function createRosterReader(context: Context) {
-  const cache = createRevisionCache<Awaited<ReturnType<typeof encodeRoster>>>(CACHE_MEGABYTES);
+  const groupCache =
+    createRevisionCache<Awaited<ReturnType<typeof encodeGroupRoster>>>(GROUP_CACHE_MEGABYTES);
+  const memberCache = createRevisionCache<TaggedResponse & { size: number }>(
+    MEMBER_CACHE_MEGABYTES,
+  );
 
   /** Reads `filter.month`, or by default everything from the first day of last month. */
   return async (
@@ -111,23 +90,32 @@ export function createRosterReader(context: Context) {
     filter: RosterFilter,
     clientTag?: string,
   ): Promise<TaggedResponse> => {
-    const { groupId, memberId, revision } = await scopeOf(context, caller, filter.groupId);
-    const firstMonth =
-      filter.month ?? plusMonths(getMonth(context.zone.dayOf(context.clock())), -1);
+    const scope = await requireRosterScope(context, caller, filter.groupId);
+    const { groupId, memberId = '' } = scope;
+    const now = context.clock();
+    const firstMonth = filter.month ?? plusMonths(getMonth(context.zone.dayOf(now)), -1);
+    const visitorCutoff = getEarliestUnendedDate(now.toISOString());
     const cacheKey = `${groupId} ${filter.month}`;
-    const cacheRevision = `${revision} ${firstMonth}`;
+    const cacheRevision = `${scope.revision} ${firstMonth} ${visitorCutoff}`;
 
-    const cachedTag = cache.findTag(cacheKey, cacheRevision);
+    const cachedTag = groupCache.findTag(cacheKey, cacheRevision);
     if (cachedTag && cachedTag + memberId === clientTag) return { tag: clientTag };
 
-    const { tag, prefix, suffixesByMemberId } = await cache.loadValue(cacheKey, cacheRevision, () =>
-      encodeRoster(context, {
+    const groupRoster = await groupCache.loadValue(cacheKey, cacheRevision, () =>
+      encodeGroupRoster(context, {
         groupId,
         from: `${firstMonth}-01`,
         until: filter.month && `${plusMonths(firstMonth, 1)}-01`,
+        visitorCutoff,
       }),
     );
-    const suffix = Buffer.from(suffixesByMemberId.get(memberId) ?? JSON_END);
-    return { tag: tag + memberId, chunks: [prefix, suffix] };
+    const tag = groupRoster.tag + memberId;
+    const otherGroupShifts = groupRoster.otherShiftsByMember.get(memberId);
+    if (!otherGroupShifts) return { tag, body: groupRoster.body };
+
+    return memberCache.loadValue(`${cacheKey} ${memberId}`, tag, async () => {
+      const body = encodeMemberRoster(groupRoster.body, otherGroupShifts);
+      return { tag, body, size: body.length };
+    });
   };
 }

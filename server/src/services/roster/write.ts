@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { inArray, or, sql } from 'drizzle-orm';
+import { and, gte, inArray, not, sql } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
 import { ApiError } from '@tanawub/shared/api-errors';
 import type { Zone } from '../../config/zone';
 import type { Context } from '../../context';
@@ -8,13 +9,15 @@ import type { Transaction } from '../../db/connection';
 import { lockRegisterShared } from '../../db/locks';
 import { matchAny } from '../../db/rows';
 import { groupRevisions, groups, members } from '../../db/schema/members';
+import { shifts } from '../../db/schema/roster';
+import { getEarliestUnendedDate } from './participants';
 
 export interface RosterWrite {
   tx: Transaction;
   zone: Zone;
   /** Read once the lock was held, as ISO text. */
   now: string;
-  /** Members whose own group must learn of this write too, though it was not locked. */
+  /** Members whose other rosters this write invalidates too, though those groups are not locked. */
   touchedMemberIds: Set<string>;
 }
 
@@ -45,19 +48,25 @@ export function writeRoster<Result>(
 }
 
 /** One statement, in id order and last in its transaction, so that two writes cannot deadlock. */
-export async function renewRevisions({ tx, touchedMemberIds }: RosterWrite, groupIds: string[]) {
+export async function renewRevisions(write: RosterWrite, groupIds: string[]) {
+  const { tx, now, touchedMemberIds } = write;
   const revision = randomUUID();
-  const homes = tx
-    .select({ id: members.groupId })
-    .from(members)
-    .where(matchAny(members.id, touchedMemberIds));
+  const isRecentShift = and(gte(shifts.date, getEarliestUnendedDate(now)), not(shifts.cancelled));
+  const affectedGroupIds = union(
+    tx.select({ id: groups.id }).from(groups).where(matchAny(groups.id, groupIds)),
+    tx.select({ id: members.groupId }).from(members).where(matchAny(members.id, touchedMemberIds)),
+    tx
+      .select({ id: shifts.groupId })
+      .from(shifts)
+      .where(and(matchAny(shifts.assigneeId, touchedMemberIds), isRecentShift)),
+  );
   const renewed = await tx
     .insert(groupRevisions)
     .select(
       tx
         .select({ groupId: groups.id, revision: sql<string>`${revision}::uuid`.as('revision') })
         .from(groups)
-        .where(or(matchAny(groups.id, groupIds), inArray(groups.id, homes)))
+        .where(inArray(groups.id, affectedGroupIds))
         .orderBy(groups.id),
     )
     .onConflictDoUpdate({ target: groupRevisions.groupId, set: { revision } })

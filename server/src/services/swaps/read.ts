@@ -12,7 +12,7 @@ import { digest } from '../digest';
 import { createRevisionCache, type TaggedResponse } from '../revision-cache';
 
 const CACHE_MEGABYTES = 1;
-const MOST_LISTED = 200;
+const MAX_SWAP_COUNT = 200;
 
 const requester = alias(members, 'requester');
 const colleague = alias(members, 'colleague');
@@ -50,18 +50,18 @@ export async function getSwap({ db, zone }: Context, id: string): Promise<Swap> 
 
 export function createSwapsReader(context: Context) {
   const cache = createRevisionCache<TaggedResponse & { size: number }>(CACHE_MEGABYTES);
-  const reader = sql.placeholder('userId');
+  const viewerId = sql.placeholder('userId');
   const statement = selectSwaps(context.db)
-    .where(or(eq(swaps.fromUserId, reader), eq(swaps.toUserId, reader)))
-    // Descending order puts nulls first: the pending requests, then the latest answers.
+    .where(or(eq(swaps.fromUserId, viewerId), eq(swaps.toUserId, viewerId)))
+    // Descending order puts nulls first: the pending requests, then the latest responses.
     .orderBy(desc(swaps.respondedAt), desc(swaps.createdAt), swaps.id)
-    .limit(MOST_LISTED)
+    .limit(MAX_SWAP_COUNT)
     .prepare('list_swaps');
 
   async function encodeSwaps(userId: string) {
     const rows = await statement.execute({ userId });
     const json = JSON.stringify({ swaps: rows.map((row) => toResponse(context.zone, row)) });
-    return { tag: digest(json), size: json.length, chunks: [Buffer.from(json)] };
+    return { tag: digest(json), size: json.length, body: Buffer.from(json) };
   }
 
   return async ({ user, revision }: Caller, clientTag?: string): Promise<TaggedResponse> => {

@@ -1,77 +1,116 @@
-import { eq } from 'drizzle-orm';
-import { isActiveMember, type ActiveMember } from '@tanawub/shared/accounts';
-import { ApiError, type ApiErrorCode } from '@tanawub/shared/api-errors';
+import { and, eq } from 'drizzle-orm';
+import type { ActiveMember } from '@tanawub/shared/accounts';
+import { ApiError } from '@tanawub/shared/api-errors';
+import { byId } from '@tanawub/shared/collections';
+import { canTakeShift } from '@tanawub/shared/rotation';
 import type { Swap, SwapInput } from '@tanawub/shared/swaps';
 import type { Context } from '../../context';
-import { getFirstOrThrow } from '../../db/rows';
+import { getFirstOrThrow, matchAny } from '../../db/rows';
+import { members } from '../../db/schema/members';
 import { shifts, type ShiftRow } from '../../db/schema/roster';
-import { swapHolds, swaps, type RecordedShift, type SwapRow } from '../../db/schema/swaps';
-import { findUser } from '../accounts/users';
+import { swapHolds, swaps, type SwapRow } from '../../db/schema/swaps';
+import { loadParticipants, type Participant } from '../roster/participants';
 import { writeRoster, type RosterWrite } from '../roster/write';
 import { expireSwapsHolding } from './expiry';
 import { getSwap } from './read';
-import { notifySwapStep } from './steps';
+import { getShiftGroupId, recordShift, requireSwappableShift } from './shifts';
+import { closeSwaps, notifySwapStep, touchParties } from './steps';
 
-function record({ id, date, start, end, location, version }: ShiftRow): RecordedShift {
-  return { id, date, start, end, location, version };
+export interface SwapTerms {
+  from: Participant;
+  to: Participant;
+  fromShift: ShiftRow;
+  toShift?: ShiftRow;
 }
 
-/** Read under the group's lock, so that a move or a suspension cannot slip in between. */
-async function activeIn({ tx }: RosterWrite, groupId: string, userId: string) {
-  const user = await findUser(tx, userId);
-  return isActiveMember(user) && user.groupId === groupId ? user : undefined;
+export function toSwapColumns({ from, to, fromShift, toShift }: SwapTerms) {
+  return {
+    groupId: fromShift.groupId,
+    fromUserId: from.userId,
+    toUserId: to.userId,
+    fromMemberId: from.memberId,
+    toMemberId: to.memberId,
+    fromShiftId: fromShift.id,
+    toShiftId: toShift?.id,
+    fromShift: recordShift(fromShift),
+    toShift: toShift && recordShift(toShift),
+  };
 }
 
-async function offeredShift(
-  { tx, now }: RosterWrite,
-  owner: ActiveMember,
-  seen: { id: string; version?: number },
-  notTheirs: ApiErrorCode,
-): Promise<ShiftRow> {
-  const [shift] = await tx.select().from(shifts).where(eq(shifts.id, seen.id));
-  if (shift?.assigneeId !== owner.memberId) throw new ApiError(notTheirs);
-  if (shift.cancelled) throw new ApiError('shift_cancelled');
-  if (shift.groupId !== owner.groupId) throw new ApiError('other_group');
-  if (shift.startsAt <= now) throw new ApiError('shift_started');
-  if (shift.version !== (seen.version ?? shift.version)) throw new ApiError('shift_outdated');
-  return shift;
+/** Runs under the group's lock, so that no move or suspension commits before the request does. */
+async function requireValidTerms(
+  write: RosterWrite,
+  { groupId, userId }: { groupId: string; userId: string },
+  input: SwapInput,
+): Promise<SwapTerms> {
+  const now = Date.parse(write.now);
+  const participants = await loadParticipants(write.tx, groupId, write.now);
+  const [from, to] = [participants.get(userId), participants.get(input.toUserId)];
+  if (!from) throw new ApiError('not_your_shift');
+  if (!to && from.isVisitor) throw new ApiError('other_group');
+  if (!to || to === from) throw new ApiError('colleague_unavailable');
+
+  const fromShift = await requireSwappableShift(
+    write,
+    { id: input.fromShiftId, assigneeId: from.memberId, version: input.fromShiftVersion },
+    'not_your_shift',
+  );
+  if (!canTakeShift(to, fromShift, now)) throw new ApiError('after_their_rotation');
+  if (!input.toShiftId) return { from, to, fromShift };
+
+  const toShift = await requireSwappableShift(
+    write,
+    { id: input.toShiftId, assigneeId: to.memberId, version: input.toShiftVersion },
+    'not_their_shift',
+  );
+  if (toShift.groupId !== groupId) throw new ApiError('other_group');
+  if (!canTakeShift(from, toShift, now)) throw new ApiError('after_your_rotation');
+  return { from, to, fromShift, toShift };
 }
 
-async function createRequest(write: RosterWrite, { id, groupId }: ActiveMember, input: SwapInput) {
-  const from = await activeIn(write, groupId, id);
-  if (!from) throw new ApiError('other_group');
-  const to = await activeIn(write, groupId, input.toUserId);
-  if (!to || to.id === from.id) throw new ApiError('colleague_unavailable');
+/** Does nothing unless `replacesId` is the requester's pending request for the same shift. */
+async function cancelReplacedSwap(write: RosterWrite, replacesId: string, terms: SwapTerms) {
+  const requests = await write.tx
+    .select()
+    .from(swaps)
+    .where(
+      and(
+        eq(swaps.id, replacesId),
+        eq(swaps.status, 'pending'),
+        eq(swaps.fromUserId, terms.from.userId),
+        eq(swaps.fromShiftId, terms.fromShift.id),
+      ),
+    );
+  await closeSwaps(write, requests, 'cancelled');
+}
 
-  const mine = { id: input.fromShiftId, version: input.fromShiftVersion };
-  const given = await offeredShift(write, from, mine, 'not_your_shift');
-  const theirs = input.toShiftId ? { id: input.toShiftId, version: input.toShiftVersion } : null;
-  const taken = theirs && (await offeredShift(write, to, theirs, 'not_their_shift'));
-  const held = taken ? [given, taken] : [given];
-  await expireSwapsHolding(write, held);
+async function assertNotHeld({ tx }: RosterWrite, requestedShifts: ShiftRow[]): Promise<void> {
+  const [hold] = await tx
+    .select({ shiftId: swapHolds.shiftId, name: members.fullName })
+    .from(swapHolds)
+    .innerJoin(shifts, eq(shifts.id, swapHolds.shiftId))
+    .innerJoin(members, eq(members.id, shifts.assigneeId))
+    .where(matchAny(swapHolds.shiftId, byId(requestedShifts).keys()));
+  if (hold) throw new ApiError('shift_held', hold);
+}
 
+async function createRequest(write: RosterWrite, terms: SwapTerms, input: SwapInput) {
+  const requestedShifts = terms.toShift ? [terms.fromShift, terms.toShift] : [terms.fromShift];
+  await expireSwapsHolding(write, requestedShifts);
+  if (input.replacesId) await cancelReplacedSwap(write, input.replacesId, terms);
+  await assertNotHeld(write, requestedShifts);
+
+  const values = { id: input.id, message: input.message, createdAt: write.now };
   const request = getFirstOrThrow(
     await write.tx
       .insert(swaps)
-      .values({
-        id: input.id,
-        groupId,
-        fromUserId: from.id,
-        toUserId: to.id,
-        fromMemberId: from.memberId,
-        toMemberId: to.memberId,
-        fromShiftId: given.id,
-        toShiftId: taken?.id,
-        fromShift: record(given),
-        toShift: taken && record(taken),
-        message: input.message,
-        createdAt: write.now,
-      })
+      .values({ ...toSwapColumns(terms), ...values })
       .returning(),
   );
   await write.tx
     .insert(swapHolds)
-    .values(held.map((shift) => ({ shiftId: shift.id, swapId: request.id })));
+    .values(requestedShifts.map((shift) => ({ shiftId: shift.id, swapId: request.id })));
+  touchParties(write, [request]);
   await notifySwapStep(write, [request.id], 'pending');
   return request;
 }
@@ -90,13 +129,17 @@ export async function requestSwap(
   user: ActiveMember,
   input: SwapInput,
 ): Promise<Swap> {
-  const request = await writeRoster(context, [user.groupId], async (write) => {
+  const groupId = await getShiftGroupId(context, input.fromShiftId);
+  const request = await writeRoster(context, [groupId], async (write) => {
     const [repeated] = input.id
       ? await write.tx.select().from(swaps).where(eq(swaps.id, input.id))
       : [];
     if (repeated && repeated.fromUserId !== user.id) throw new ApiError('id_taken');
     if (repeated && !matchesInput(repeated, input)) throw new ApiError('already_sent');
-    return repeated ?? createRequest(write, user, input);
+    if (repeated) return repeated;
+
+    const terms = await requireValidTerms(write, { groupId, userId: user.id }, input);
+    return createRequest(write, terms, input);
   });
   return getSwap(context, request.id);
 }

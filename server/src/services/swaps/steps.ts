@@ -39,6 +39,12 @@ export async function notifySwapStep(write: RosterWrite, swapIds: string[], step
   );
 }
 
+/** Invalidates both parties' cached swap lists, which follow the groups they are registered in. */
+export function touchParties({ touchedMemberIds }: RosterWrite, requests: SwapRow[]): void {
+  for (const request of requests)
+    touchedMemberIds.add(request.fromMemberId).add(request.toMemberId);
+}
+
 /** Sets the final `status` of pending `requests`, releases their holds and notifies the parties. */
 export async function closeSwaps(
   write: RosterWrite,
@@ -53,5 +59,6 @@ export async function closeSwaps(
     .set({ status, expiryReason, respondedAt: write.now })
     .where(matchAny(swaps.id, ids));
   await write.tx.delete(swapHolds).where(matchAny(swapHolds.swapId, ids));
+  touchParties(write, requests);
   await notifySwapStep(write, ids, status);
 }

@@ -26,10 +26,20 @@ export const swapErrors = {
     fr: 'Seules les gardes à venir peuvent être échangées',
     ar: 'لا يمكن تبادل إلا المناوبات القادمة',
   },
+  after_your_rotation: {
+    en: 'This shift is after your last month in this group',
+    fr: 'Cette garde tombe après votre dernier mois dans ce groupe',
+    ar: 'هذه المناوبة تأتي بعد آخر شهر لك في هذه المجموعة',
+  },
+  after_their_rotation: {
+    en: 'This shift is after this colleague’s last month in the group',
+    fr: 'Cette garde tombe après le dernier mois de ce collègue dans le groupe',
+    ar: 'هذه المناوبة تأتي بعد آخر شهر لهذا الزميل في المجموعة',
+  },
   shift_held: {
-    en: 'This shift is already in a pending request',
-    fr: 'Cette garde fait déjà l’objet d’une demande',
-    ar: 'هذه المناوبة ضمن طلب معلّق',
+    en: '{{name}}’s shift is already in a pending request',
+    fr: '{{name}} a déjà une demande en attente pour sa garde',
+    ar: 'مناوبة {{name}} ضمن طلب آخر معلّق',
   },
   shift_changed: {
     en: 'Shift changed, request expired',
