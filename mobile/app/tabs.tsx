@@ -8,6 +8,7 @@ import { useOwnCard } from '@/hooks/cards';
 import { useDocuments } from '@/hooks/documents';
 import { useGroups } from '@/hooks/members';
 import { usePushChannel } from '@/hooks/push';
+import { useRosters } from '@/hooks/rotation';
 import { useRuntime } from '@/hooks/runtime';
 import type { ScreenProps, TabRoutes } from '@/lib/routes';
 import { CardScreen } from './member/card';
@@ -29,6 +30,7 @@ function Upkeep({ navigation }: Pick<ScreenProps<'Tabs'>, 'navigation'>) {
   useOwnCard();
   useAssociation();
   useGroups();
+  useRosters();
   // Kept current, so that a replaced download is marked even if Community is next opened offline.
   useDocuments();
   useEffect(() => {

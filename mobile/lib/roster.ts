@@ -14,6 +14,7 @@ export const rosterQuery = (core: Core, filter: RosterFilter = {}) =>
 
 function buildIndex(roster: Roster) {
   const members = byId(roster.members);
+  const shifts = byId(roster.shifts);
   const service = roster.shifts.filter((shift) => shift.groupId === roster.groupId);
   const byAssignee = groupBy(roster.shifts, (shift) => shift.assigneeId);
   for (const own of byAssignee.values()) own.sort((a, b) => (a.startsAt < b.startsAt ? -1 : 1));
@@ -24,7 +25,7 @@ function buildIndex(roster: Roster) {
     service,
     nameOf: (memberId: string) => members.get(memberId)?.fullName ?? '',
     shiftsOf: (memberId: string): Shift[] => byAssignee.get(memberId) ?? [],
-    find: (shiftId: string) => roster.shifts.find((shift) => shift.id === shiftId),
+    find: (shiftId: string) => shifts.get(shiftId),
     alongside: (shift: Shift) =>
       service.filter(
         (other) =>

@@ -4,16 +4,16 @@ import type { Shift } from '@tanawub/shared/roster';
 import { hasStarted } from '@tanawub/shared/shift-rules';
 import { MESSAGE_MAX } from '@tanawub/shared/swaps';
 import { ColleagueChoice } from '@/components/swaps/colleague-choice';
+import { ConflictNotices } from '@/components/swaps/conflict-notices';
 import { ShiftPanel } from '@/components/swaps/exchange';
 import { ReturnChoice } from '@/components/swaps/return-choice';
-import { ConflictNotices } from '@/components/swaps/conflict-notices';
 import { Card } from '@/components/ui/card';
 import { FormPage } from '@/components/ui/form-page';
 import { Scroll, StackPage } from '@/components/ui/page';
 import { Section } from '@/components/ui/section';
 import { EmptyState } from '@/components/ui/states';
 import { TextField } from '@/components/ui/text-field';
-import { useRoster } from '@/hooks/roster';
+import { useShiftRoster } from '@/hooks/rotation';
 import { useNewId } from '@/hooks/server';
 import { useRequestSwap, useSwapHolding } from '@/hooks/swaps';
 import { useNow } from '@/hooks/time';
@@ -124,7 +124,7 @@ function RequestForm({
 
 export function RequestSwapScreen({ navigation, route }: ScreenProps<'RequestSwap'>) {
   const { t } = useTranslation();
-  const { data: roster } = useRoster();
+  const { data: roster } = useShiftRoster(route.params.shiftId);
   const shift = roster?.find(route.params.shiftId);
   if (roster && shift) {
     return (

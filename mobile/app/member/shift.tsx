@@ -15,7 +15,7 @@ import { Section } from '@/components/ui/section';
 import { Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useGroup } from '@/hooks/members';
-import { useRoster } from '@/hooks/roster';
+import { useShiftRoster } from '@/hooks/rotation';
 import { useMember } from '@/hooks/runtime';
 import { useNow, useDateFormatter } from '@/hooks/time';
 import { joinWithDots } from '@/lib/names';
@@ -47,10 +47,10 @@ function Summary({ shift, roster, own }: { shift: Shift; roster: RosterIndex; ow
 
 export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>) {
   const { t } = useTranslation();
-  const { shiftId, month } = route.params;
+  const { shiftId, ...filter } = route.params;
   const member = useMember();
   const now = useNow();
-  const { data: roster, isFetching, isFetchedAfterMount } = useRoster({ month });
+  const { data: roster, isFetching, isFetchedAfterMount } = useShiftRoster(shiftId, filter);
   const shift = roster?.find(shiftId);
   const own = shift?.assigneeId === member?.memberId;
   const team = (shift && roster?.alongside(shift)) ?? [];
@@ -84,7 +84,7 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>) {
                   key={other.id}
                   shift={other}
                   roster={roster}
-                  onOpen={() => navigation.push('Shift', { shiftId: other.id, month })}
+                  onOpen={() => navigation.push('Shift', { ...filter, shiftId: other.id })}
                 />
               ))}
             </RowCard>

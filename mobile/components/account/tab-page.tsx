@@ -14,11 +14,13 @@ const MIN_FULL_TITLE_WIDTH = 360;
 interface Props {
   title: string;
   subtitle?: string;
+  /** A row of 44 dp controls, rendered in place of a subtitle and at the same total height. */
+  controls?: ReactNode;
   children: ReactNode;
 }
 
 /** One of the five tabs: the account's banner, the large title, the bell and Settings. */
-export function TabPage({ children, ...titles }: Props) {
+export function TabPage({ children, controls, ...titles }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
@@ -27,10 +29,13 @@ export function TabPage({ children, ...titles }: Props) {
     <Page>
       <StandingBanner />
       <View className="flex-row justify-between gap-3 px-4 pt-3">
-        <LargeTitle
-          {...titles}
-          titleProps={{ style, numberOfLines: 1, adjustsFontSizeToFit: true }}
-        />
+        <View className="flex-1">
+          <LargeTitle
+            {...titles}
+            titleProps={{ style, numberOfLines: 1, adjustsFontSizeToFit: true }}
+          />
+          {controls && <View className="-mb-1 -mt-[18px]">{controls}</View>}
+        </View>
         <View className="flex-row items-start gap-2 pt-2">
           {user && <NotificationBell />}
           <IconButton

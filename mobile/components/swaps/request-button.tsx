@@ -28,15 +28,13 @@ export function RequestSwapButton({ shift }: { shift: Shift }) {
     return <Button icon="time-outline" label={t('swaps.seeRequest')} onPress={open} />;
   }
 
-  const reason =
-    shift.groupId === member.groupId ? offline && t('swaps.requestOffline') : t('swaps.otherGroup');
   return (
     <>
-      {reason ? <Hint text={reason} className="justify-center" /> : null}
+      {offline && <Hint text={t('swaps.requestOffline')} className="justify-center" />}
       <Button
         icon="swap-horizontal"
         label={t('swaps.request')}
-        disabled={Boolean(reason)}
+        disabled={offline}
         onPress={() => navigation.navigate('RequestSwap', { shiftId: shift.id })}
       />
     </>

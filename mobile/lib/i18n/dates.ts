@@ -15,6 +15,7 @@ const patterns = {
   date: ['d MMM yyyy', 'd MMMM yyyy'],
   longDate: ['d MMMM yyyy', 'd MMMM yyyy'],
   month: ['LLLL yyyy', 'LLLL yyyy'],
+  shortMonth: ['LLL', 'LLLL'],
   weekday: ['EEE', 'EEEE'],
   weekdayInitials: ['EEE', 'EEEEE'],
 } as const;

@@ -90,11 +90,6 @@ export const swaps = {
     fr: 'Reconnectez-vous pour demander un échange',
     ar: 'أعد الاتصال لطلب تبادل',
   },
-  otherGroup: {
-    en: 'This shift is in another group than yours',
-    fr: 'Cette garde relève d’un autre groupe que le vôtre',
-    ar: 'هذه المناوبة تابعة لمجموعة غير مجموعتك',
-  },
   withWhom: { en: 'With whom', fr: 'Avec qui', ar: 'مع من' },
   colleagues: {
     en: { one: '{{count}} colleague', other: '{{count}} colleagues' },
