@@ -12,6 +12,9 @@ export function plusDays(day: string, count: number): string {
   return new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);
 }
 
+/** Returns the Monday of the week that contains `day`. */
+export const getMonday = (day: string) => plusDays(day, -((new Date(day).getUTCDay() + 6) % 7));
+
 export const getMonth = (day: string) => day.slice(0, 7);
 
 export function plusMonths(month: string, count: number): string {

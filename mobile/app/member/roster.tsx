@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { ActiveMember } from '@tanawub/shared/accounts';
 import { MembersOnly } from '@/components/account/members-only';
 import { TabPage } from '@/components/account/tab-page';
-import { SyncAlert } from '@/components/calendar/sync-status';
+import { SyncAlert } from '@/components/calendar/sync-alert';
 import { ShiftChangesBanner } from '@/components/notifications/shift-changes-banner';
 import { LayoutButton, MonthView } from '@/components/roster/month-view';
 import { OwnList } from '@/components/roster/own-list';

@@ -119,5 +119,3 @@ export function SyncStatus() {
     </View>
   );
 }
-
-export { SyncAlert } from './sync-alert';

@@ -3,13 +3,11 @@ import { View } from 'react-native';
 import { groupBy } from '@tanawub/shared/collections';
 import type { Slot } from '@tanawub/shared/roster';
 import { endsNextDay } from '@tanawub/shared/shift-rules';
-import { plusDays } from '@tanawub/shared/time';
+import { getMonday, plusDays } from '@tanawub/shared/time';
 import { useUpcomingShifts } from '@/hooks/calendar';
 import { useDateFormatter, useToday } from '@/hooks/time';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
-
-const getMonday = (day: string) => plusDays(day, -((new Date(day).getUTCDay() + 6) % 7));
 
 /** Returns the Monday of the week with the most `shifts`, of the first two weeks that have any. */
 function findPreviewWeek(shifts: Slot[]): string | undefined {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { chunks } from '@tanawub/shared/collections';
-import { getMonth, plusDays, plusMonths } from '@tanawub/shared/time';
+import { getMonday, getMonth, plusDays, plusMonths } from '@tanawub/shared/time';
 import type { Tone } from '@/constants/palette';
 import { useDateFormatter, useToday } from '@/hooks/time';
 import { joinWithDots } from '@/lib/names';
@@ -16,7 +16,7 @@ import { Touch } from './touch';
 /** The month's weeks from Monday to Sunday, with the days of its neighbours that fill them. */
 function weeksOf(month: string): string[][] {
   const first = `${month}-01`;
-  const monday = plusDays(first, -((new Date(first).getUTCDay() + 6) % 7));
+  const monday = getMonday(first);
   const days = Array.from({ length: 42 }, (_, index) => plusDays(monday, index));
   return [...chunks(days, 7)].filter((week) => week.some((day) => getMonth(day) === month));
 }
