@@ -3,6 +3,16 @@ import { tabStore } from '../tab-storage';
 import { createCalendarDevice, type CalendarDevice } from './device';
 import { createFakeCalendarModule } from './module';
 
+/** React Native Web derives `AppState` from the document's visibility. */
+function simulateAppSwitch(): void {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+  setTimeout(() => {
+    Reflect.deleteProperty(document, 'visibilityState');
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+}
+
 /** The real calendar adapter over a stand-in device that the tab keeps and the panel shows. */
 export function createTabCalendar(platform: CalendarDevice['platform']) {
   const store = tabStore('calendar', { device: createCalendarDevice(platform) });
@@ -22,7 +32,7 @@ export function createTabCalendar(platform: CalendarDevice['platform']) {
   /** Applies a change made in another app, after which the user returns to this one. */
   function changeExternally(effect: () => unknown): void {
     change(effect);
-    document.dispatchEvent(new Event('visibilitychange'));
+    simulateAppSwitch();
   }
 
   const permit = (granted: boolean) =>
