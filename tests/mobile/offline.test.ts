@@ -58,7 +58,7 @@ describe('notes', () => {
       rival: { text: 'Tablet' },
     });
 
-    notes.settle(aminaShift.id, 'Phone');
+    notes.resolveConflict(aminaShift.id, 'Phone');
     await notes.flush();
     expect(await notesOf(amina)).toEqual(['Phone']);
   });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { NOTE_MAX } from '@tanawub/shared/roster';
+import { NOTE_MAX, type Slot } from '@tanawub/shared/roster';
 import { useNote } from '@/hooks/roster';
 import { useRuntime } from '@/hooks/runtime';
 import { BareInput } from '../ui/bare-input';
@@ -44,7 +44,7 @@ function Conflict({ mine, theirs, onKeep }: ConflictProps) {
 }
 
 /** Typing renders only this component, since nothing else on the screen reads the text. */
-export function NoteEditor({ shiftId }: { shiftId: string }) {
+export function NoteEditor({ shiftId, shift }: { shiftId: string; shift?: Slot }) {
   const { t } = useTranslation();
   const { notes } = useRuntime();
   const note = useNote(shiftId);
@@ -56,7 +56,7 @@ export function NoteEditor({ shiftId }: { shiftId: string }) {
         <Conflict
           mine={text}
           theirs={note.rival.text}
-          onKeep={(kept) => notes.settle(shiftId, kept)}
+          onKeep={(kept) => notes.resolveConflict(shiftId, kept)}
         />
       ) : (
         <Card>
@@ -66,7 +66,9 @@ export function NoteEditor({ shiftId }: { shiftId: string }) {
             placeholder={t('roster.notePlaceholder')}
             maxLength={NOTE_MAX}
             value={text}
-            onChangeText={(typed) => notes.edit(shiftId, typed)}
+            onChangeText={(input) =>
+              notes.edit(shiftId, input, shift && { ...shift, cancelled: false })
+            }
             className="max-h-64 min-h-[92px] px-4 py-3"
           />
           <View className="min-h-8 flex-row items-center gap-2 px-4 pb-2">
@@ -81,6 +83,9 @@ export function NoteEditor({ shiftId }: { shiftId: string }) {
             <Counter length={text.length} max={NOTE_MAX} />
           </View>
         </Card>
+      )}
+      {note?.isRejected && text !== '' && (
+        <Notice tint="red" text={t('roster.noteRejected')} className="mt-2" />
       )}
     </Section>
   );

@@ -1,41 +1,52 @@
 import { createStore } from 'zustand/vanilla';
 import { isApiError } from '@tanawub/shared/api-errors';
-import { note as serverNote, type Note } from '@tanawub/shared/roster';
+import { note as serverNote, type Note, type NotedShift } from '@tanawub/shared/roster';
 import { getNotes, saveNote } from '../api/roster';
 import type { Core } from '../core';
+import { logError } from '../log';
 import { oneAtATime } from '../one-at-a-time';
 import { followUser, selectDataOwner } from '../stores/session';
 import { createKeyValueStore } from './key-value-store';
 
-const PAUSE_BEFORE_SENDING = 700;
+const SEND_DEBOUNCE_MS = 700;
 
-interface LocalNote {
+/** These concern the session, the account or the app, so the same note can succeed later. */
+const TEMPORARY_STATUSES = [401, 403, 426, 429];
+
+export interface LocalNote {
   text: string;
-  /** The server's version that this text grew from. */
+  /** The server's version that `text` is based on. */
   baseVersion: number;
   unsent: boolean;
-  /** Sent with no answer yet. It is sent again first, so that our own write is never a conflict. */
+  /** Sent without a response. It is sent again first, so that our own write is never a conflict. */
   inFlight?: string;
-  /** What another phone wrote meanwhile. Nothing is sent until the user has chosen. */
+  /** The conflicting note from another phone. Nothing is sent until `resolveConflict`. */
   rival?: Pick<Note, 'text' | 'version'>;
+  /** The server permanently refused `text`. Nothing is sent until the next edit. */
+  isRejected?: boolean;
+  /** The last known state of the shift, which keeps the note reachable once no roster has it. */
+  shift?: NotedShift;
 }
+
+const isPermanentError = (error: unknown) =>
+  isApiError(error) && !TEMPORARY_STATUSES.includes(error.status);
 
 /** The signed-in user's notes: written to SQLite as they are typed, and sent when possible. */
 export function createNoteQueue({ api, db, session }: Core) {
   const store = createStore<Record<string, LocalNote>>(() => ({}));
   let authorId: string | undefined;
-  let pause: ReturnType<typeof setTimeout> | undefined;
+  let sendTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const readStoredNotes = (userId: string | undefined) =>
+    userId ? createKeyValueStore(db, `notes:${userId}`).readAll<LocalNote>() : {};
 
   followUser(session, (userId) => {
     authorId = userId;
-    clearTimeout(pause);
-    store.setState(
-      userId ? createKeyValueStore(db, `notes:${userId}`).readAll<LocalNote>() : {},
-      true,
-    );
+    clearTimeout(sendTimer);
+    store.setState(readStoredNotes(userId), true);
   });
 
-  function change(shiftId: string, changes: Partial<LocalNote>): void {
+  function updateNote(shiftId: string, changes: Partial<LocalNote>): void {
     if (!authorId) return;
     const note = {
       text: '',
@@ -48,33 +59,43 @@ export function createNoteQueue({ api, db, session }: Core) {
     store.setState({ [shiftId]: note });
   }
 
-  async function send(shiftId: string, sender: string | undefined): Promise<void> {
+  function updateShift(shift: NotedShift): void {
+    const knownVersion = store.getState()[shift.id]?.shift?.version ?? 0;
+    if (knownVersion < shift.version) updateNote(shift.id, { shift });
+  }
+
+  async function sendNote(shiftId: string, senderId: string | undefined): Promise<void> {
     const note = store.getState()[shiftId];
-    if (sender !== authorId || !note?.unsent || note.rival) return;
+    if (senderId !== authorId || !note?.unsent || note.rival || note.isRejected) return;
     const text = note.inFlight ?? note.text;
-    change(shiftId, { inFlight: text });
+    const isEditedSince = () => store.getState()[shiftId]?.text !== text;
+    updateNote(shiftId, { inFlight: text });
+
+    let outcome: Partial<LocalNote>;
     try {
       const { version } = await saveNote(api, shiftId, { text, baseVersion: note.baseVersion });
-      if (sender !== authorId) return;
-      const typedSince = store.getState()[shiftId]?.text !== text;
-      change(shiftId, { baseVersion: version, unsent: typedSince, inFlight: undefined });
-      await send(shiftId, sender);
+      outcome = { baseVersion: version, unsent: isEditedSince() };
     } catch (error) {
-      // Any other failure leaves the note queued.
-      if (sender !== authorId || !isApiError(error, 'note_conflict')) return;
-      change(shiftId, { rival: serverNote.parse(error.details?.note), inFlight: undefined });
+      if (!isPermanentError(error)) return logError('send a note', error);
+      outcome = isApiError(error, 'note_conflict')
+        ? { rival: serverNote.parse(error.details?.note) }
+        : { isRejected: !isEditedSince() };
     }
+    if (senderId !== authorId) return;
+    updateNote(shiftId, { ...outcome, inFlight: undefined });
+    await sendNote(shiftId, senderId);
   }
 
   const flush = oneAtATime(async () => {
-    const sender = authorId;
-    for (const shiftId of Object.keys(store.getState())) await send(shiftId, sender);
+    const senderId = authorId;
+    for (const shiftId of Object.keys(store.getState())) await sendNote(shiftId, senderId);
   });
 
-  function edit(shiftId: string, text: string): void {
-    change(shiftId, { text, unsent: true });
-    clearTimeout(pause);
-    pause = setTimeout(() => void flush(), PAUSE_BEFORE_SENDING);
+  function edit(shiftId: string, text: string, shift?: NotedShift): void {
+    updateNote(shiftId, { text, unsent: true, isRejected: undefined });
+    if (shift) updateShift(shift);
+    clearTimeout(sendTimer);
+    sendTimer = setTimeout(() => void flush(), SEND_DEBOUNCE_MS);
   }
 
   return {
@@ -84,27 +105,28 @@ export function createNoteQueue({ api, db, session }: Core) {
 
     /** Reads SQLite, because `store` is empty while the session is interrupted. */
     countUnsent(): number {
-      const owner = selectDataOwner(session.getState());
-      const notes = owner ? createKeyValueStore(db, `notes:${owner.id}`).readAll<LocalNote>() : {};
-      return Object.values(notes).filter((note) => note.unsent).length;
+      const notes = Object.values(readStoredNotes(selectDataOwner(session.getState())?.id));
+      // Emptying a rejected note is how the user discards it.
+      return notes.filter((note) => note.unsent && !(note.isRejected && note.text === '')).length;
     },
 
-    /** Ends a conflict with the text that the user chose. */
-    settle(shiftId: string, text: string): void {
-      const rival = store.getState()[shiftId]?.rival;
-      if (rival) change(shiftId, { baseVersion: rival.version, rival: undefined });
+    /** Ends a conflict with the `text` that the user chose. */
+    resolveConflict(shiftId: string, text: string): void {
+      const serverVersion = store.getState()[shiftId]?.rival?.version;
+      if (serverVersion) updateNote(shiftId, { baseVersion: serverVersion, rival: undefined });
       edit(shiftId, text);
     },
 
-    /** Takes in what the user wrote on other phones. */
+    /** Fetches what the user wrote on other phones, and the current state of each note's shift. */
     async pull(): Promise<void> {
-      const reader = authorId;
+      const requesterId = authorId;
       const notes = await getNotes(api);
-      if (reader !== authorId) return;
-      for (const { shiftId, text, version } of notes) {
+      if (requesterId !== authorId) return;
+      for (const { shiftId, text, version, shift } of notes) {
         const local = store.getState()[shiftId];
         if (!local || (!local.unsent && local.baseVersion < version))
-          change(shiftId, { text, baseVersion: version });
+          updateNote(shiftId, { text, baseVersion: version });
+        updateShift(shift);
       }
     },
   };

@@ -99,6 +99,11 @@ export const roster = {
     fr: 'Une note a deux versions. Choisissez laquelle garder.',
     ar: 'لإحدى الملاحظات نسختان. اختر ما تحتفظ به.',
   },
+  noteRejected: {
+    en: 'The server refused this note, so it is only on this phone. Edit it to try again.',
+    fr: 'Le serveur a refusé cette note : elle n’existe que sur ce téléphone. Modifiez-la pour réessayer.',
+    ar: 'رفض الخادم هذه الملاحظة، فهي محفوظة على هذا الهاتف فقط. عدّلها لإعادة المحاولة.',
+  },
   onThisPhone: { en: 'On this phone', fr: 'Sur ce téléphone', ar: 'على هذا الهاتف' },
   onAnotherPhone: { en: 'On the other phone', fr: 'Sur l’autre téléphone', ar: 'على الهاتف الآخر' },
   emptyNote: { en: '(empty)', fr: '(vide)', ar: '(فارغة)' },
