@@ -1,5 +1,9 @@
+import * as z from 'zod';
+import * as fields from './fields';
+import type { Group } from './members';
 import type { Slot } from './roster';
 import { getDuration, isNightShift, isWeekendShift, type Hours, type Span } from './shift-rules';
+import { plainWords } from './spelling';
 import { getMonth } from './time';
 
 export interface MonthTotals {
@@ -23,4 +27,18 @@ export function getMonthTotals(
     nightCount: monthShifts.filter(isNightShift).length,
     weekendCount: monthShifts.filter((shift) => isWeekendShift(shift, weekendDays)).length,
   };
+}
+
+export const groupMonth = z.object({ groupId: fields.id, month: fields.month });
+export type GroupMonth = z.infer<typeof groupMonth>;
+
+const FILE_STEM_MAX_LENGTH = 80;
+
+/** Returns a name such as `cardiologie-groupe-a-2027-01.csv`, which every file system accepts. */
+export function getExportFileName(
+  { service, name }: Pick<Group, 'service' | 'name'>,
+  month: string,
+) {
+  const stem = plainWords(`${service} ${name}`).join('-');
+  return `${[...stem].slice(0, FILE_STEM_MAX_LENGTH).join('')}-${month}.csv`;
 }

@@ -30,3 +30,26 @@ test('instants agree with moment’s own parser, across clock changes too', () =
     { seed: 1, numRuns: 500 },
   );
 });
+
+test('a shift inside the skipped hour keeps its length', () => {
+  const shift = { date: '2027-03-28', start: '02:30', end: '03:00' };
+  expect(createZone('Europe/Paris').spanOf(shift)).toEqual({
+    startsAt: '2027-03-28T01:30:00.000Z',
+    endsAt: '2027-03-28T02:00:00.000Z',
+  });
+});
+
+test.for([
+  ['Europe/Paris', '2027-03-27'],
+  ['Europe/Paris', '2027-03-28'],
+  ['Europe/Paris', '2027-10-31'],
+  ['Africa/Cairo', '2027-04-29'],
+  ['Africa/Cairo', '2027-04-30'],
+])('every shift in %s on %s has a positive duration', ([name, date]) => {
+  const zone = createZone(name);
+  const times = Array.from({ length: 96 }, (_, index) =>
+    new Date(index * 900_000).toISOString().slice(11, 16),
+  );
+  const spans = times.flatMap((start) => times.map((end) => zone.spanOf({ date, start, end })));
+  expect(spans.filter((span) => span.endsAt <= span.startsAt)).toEqual([]);
+});

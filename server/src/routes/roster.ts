@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { groupMonth } from '@tanawub/shared/month-totals';
 import {
   newShiftInput,
   noteInput,
@@ -6,11 +7,14 @@ import {
   shiftCancelInput,
   shiftEditInput,
 } from '@tanawub/shared/roster';
+import { candidateFilter } from '@tanawub/shared/shift-candidates';
 import type { Context } from '../context';
 import { requireCaller, requireMember, requireOfficer, createGuard } from '../middleware/caller';
 import { getClientTag, sendTagged } from '../middleware/etag';
 import { parseInput, requireId } from '../middleware/input';
+import { listCandidates } from '../services/roster/candidates';
 import { addShift, cancelShift, editShift } from '../services/roster/edit';
+import { exportMonth } from '../services/roster/export';
 import { listNotes, saveNote } from '../services/roster/notes';
 import { readOwnShifts } from '../services/roster/own-shifts';
 import { createRosterReader } from '../services/roster/read';
@@ -30,6 +34,16 @@ export function createRosterRouter(context: Context): Router {
 
   router.get('/shifts/mine', async (req, res) => {
     res.json(await readOwnShifts(context, requireMember(req)));
+  });
+
+  router.get('/shifts/candidates', createGuard(requireOfficer), async (req, res) => {
+    res.json({ candidates: await listCandidates(context, parseInput(candidateFilter, req.query)) });
+  });
+
+  router.get('/shifts/export', async (req, res) => {
+    const { locale } = requireOfficer(req);
+    const { fileName, csv } = await exportMonth(context, parseInput(groupMonth, req.query), locale);
+    res.attachment(fileName).send(csv);
   });
 
   router.post('/shifts', createGuard(requireOfficer), async (req, res) => {

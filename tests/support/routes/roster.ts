@@ -13,6 +13,11 @@ function createRosterFile() {
   return Buffer.from(csv(`${date},08:00,20:00,Emergency,Unknown Name`));
 }
 
+const getCurrentMonth = (testServer) => getMonth(testServer.context.clock().toISOString());
+
+/** A location of its own keeps a shift from being refused as a duplicate. */
+const createLocation = () => `Ward ${randomUUID()}`;
+
 const createShift = (testServer, assignee) => testServer.shift(assignee, FUTURE_DATE);
 
 async function createSwap(testServer, requester, recipient) {
@@ -36,10 +41,29 @@ export const rosterRoutes = [
     'GET /shifts',
     'ownerOrOfficer',
     ({ testServer, group }) => ({
-      query: { groupId: group.id, month: getMonth(testServer.context.clock().toISOString()) },
+      query: { groupId: group.id, month: getCurrentMonth(testServer) },
     }),
   ],
   ['GET /shifts/mine', 'member'],
+  [
+    'GET /shifts/candidates',
+    'officer',
+    ({ testServer, group }) => ({
+      query: {
+        groupId: group.id,
+        date: `${getCurrentMonth(testServer)}-15`,
+        start: '20:00',
+        end: '08:00',
+      },
+    }),
+  ],
+  [
+    'GET /shifts/export',
+    'officer',
+    ({ testServer, group }) => ({
+      query: { groupId: group.id, month: getCurrentMonth(testServer) },
+    }),
+  ],
   [
     'POST /shifts',
     'officer',
@@ -51,7 +75,7 @@ export const rosterRoutes = [
         date: FUTURE_DATE,
         start: '08:00',
         end: '20:00',
-        location: 'Emergency',
+        location: createLocation(),
       },
     }),
   ],
@@ -60,7 +84,7 @@ export const rosterRoutes = [
     'officer',
     async ({ testServer, member }) => ({
       id: (await createShift(testServer, member)).id,
-      body: { location: 'Ward 2', version: 1 },
+      body: { location: createLocation(), version: 1 },
     }),
   ],
   [
