@@ -3,7 +3,13 @@ import type { Session } from '@tanawub/shared/accounts';
 import { hoursText } from '@tanawub/shared/shift-rules';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { formatSwapHeadline } from '@tanawub/shared/swap-headlines';
-import { getRecipientIds, swapList, type Swap, type SwapStatus } from '@tanawub/shared/swaps';
+import {
+  getRecipientIds,
+  isTakenOffer,
+  swapList,
+  type Swap,
+  type SwapStatus,
+} from '@tanawub/shared/swaps';
 import { SECOND } from '@tanawub/shared/time';
 import { formatDay } from '@/lib/i18n/dates';
 import { joinWithDots } from '@/lib/names';
@@ -36,7 +42,8 @@ function getNotifications(swap: Swap, { user }: Session): LocalNotification[] {
     leftToRight(hoursText(swap.fromShift)),
     location,
   );
-  return [...new Set<SwapStatus>(['pending', swap.status])]
+  const steps: SwapStatus[] = isTakenOffer(swap) ? ['accepted'] : ['pending', swap.status];
+  return [...new Set(steps)]
     .filter((step) => getRecipientIds(swap, step).includes(user.id))
     .map((step) => ({
       id: `${swap.id} ${step}`,

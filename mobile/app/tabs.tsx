@@ -7,6 +7,7 @@ import { useCalendarFollowing } from '@/hooks/calendar';
 import { useOwnCard } from '@/hooks/cards';
 import { useDocuments } from '@/hooks/documents';
 import { useGroups } from '@/hooks/members';
+import { useOffers } from '@/hooks/offers';
 import { usePushChannel } from '@/hooks/push';
 import { useRosters } from '@/hooks/rotation';
 import { useRuntime } from '@/hooks/runtime';
@@ -31,6 +32,7 @@ function Upkeep({ navigation }: Pick<ScreenProps<'Tabs'>, 'navigation'>) {
   useAssociation();
   useGroups();
   useRosters();
+  useOffers();
   // Kept current, so that a replaced download is marked even if Community is next opened offline.
   useDocuments();
   useEffect(() => {

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { Topic } from '@/lib/offline/persisted-query';
 import { useRuntime } from './runtime';
 
-const REFRESHED_TOPICS: Topic[] = ['swaps', 'roster', 'notifications'];
+const REFRESHED_TOPICS: Topic[] = ['swaps', 'offers', 'roster', 'notifications'];
 
 /** Handles the messages of the push channel, if the build has one. */
 export function usePushChannel(): void {

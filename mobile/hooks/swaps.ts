@@ -5,6 +5,7 @@ import type { Slot } from '@tanawub/shared/roster';
 import type { Swap } from '@tanawub/shared/swaps';
 import type { Api } from '@/lib/api/client';
 import { respondToSwap, requestSwap } from '@/lib/api/swaps';
+import { storeSwap } from '@/lib/swap-results';
 import { asOf, swapsQuery } from '@/lib/swaps';
 import { useRoster } from './roster';
 import { useMember, useRuntime } from './runtime';
@@ -47,15 +48,10 @@ export function useSwapHolding() {
 function useSwapStep<Input>(send: (api: Api, input: Input) => Promise<Swap>) {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const { queryKey } = swapsQuery(runtime);
   return useApiMutation(send, {
     invalidates: ['swaps', 'roster'],
     success: (swap) => t(`swaps.${swap.status}Toast`),
-    apply: (swap) =>
-      runtime.queries.setQueryData(
-        queryKey,
-        (list) => list && { swaps: [swap, ...list.swaps.filter(({ id }) => id !== swap.id)] },
-      ),
+    apply: (swap) => storeSwap(runtime, swap),
   });
 }
 

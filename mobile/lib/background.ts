@@ -1,4 +1,5 @@
 import { isActiveMember } from '@tanawub/shared/accounts';
+import { createOffersQuery } from './offers';
 import type { Ports } from './ports';
 import { rosterQuery } from './roster';
 import { runtimeFor } from './runtime';
@@ -13,5 +14,6 @@ export async function refreshInBackground(ports: Ports): Promise<void> {
     runtime.notes.flush(),
     runtime.queries.prefetchQuery(rosterQuery(runtime)),
     runtime.queries.prefetchQuery(swapsQuery(runtime)),
+    runtime.queries.prefetchQuery(createOffersQuery(runtime)),
   ]);
 }

@@ -25,7 +25,12 @@ export function asOf(swap: Swap, now: number): Swap {
     : swap;
 }
 
-function strainOn(roster: RosterIndex, memberId: string, takes: Slot | null, gives: Slot | null) {
+export function getMemberConflict(
+  roster: RosterIndex,
+  memberId: string,
+  takes: Slot | null,
+  gives?: Slot | null,
+) {
   if (!takes) return undefined;
   const kept = roster.shiftsOf(memberId).filter(({ id }) => id !== gives?.id && id !== takes.id);
   return getScheduleConflict(takes, [
@@ -37,8 +42,8 @@ function strainOn(roster: RosterIndex, memberId: string, takes: Slot | null, giv
 /** What an exchange would do to the rest of the reader and of the other person. */
 export function strainsOf(roster: RosterIndex, memberId: string, side: SwapSide) {
   return {
-    mine: strainOn(roster, memberId, side.takes, side.gives),
-    theirs: strainOn(roster, side.otherMemberId, side.gives, side.takes),
+    mine: getMemberConflict(roster, memberId, side.takes, side.gives),
+    theirs: getMemberConflict(roster, side.otherMemberId, side.gives, side.takes),
   };
 }
 
@@ -53,7 +58,7 @@ export function colleaguesFor(roster: RosterIndex, memberId: string, shift: Slot
   return roster.members
     .flatMap(({ userId, ...member }) =>
       userId && member.id !== memberId
-        ? { ...member, userId, strain: strainOn(roster, member.id, shift, null) }
+        ? { ...member, userId, strain: getMemberConflict(roster, member.id, shift, null) }
         : [],
     )
     .sort((a, b) => rank(a) - rank(b));

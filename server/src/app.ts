@@ -23,6 +23,7 @@ import { mediaRoutes } from './routes/media';
 import { createMemberRouter } from './routes/members';
 import { newsRoutes } from './routes/news';
 import { createNotificationRouter } from './routes/notifications';
+import { createOfferRouter } from './routes/offers';
 import { createPrivacyRouter } from './routes/privacy';
 import { createRegisterImportRouter } from './routes/register-import';
 import { createRosterRouter } from './routes/roster';
@@ -50,6 +51,7 @@ export function buildApp(
   app.use(parseJsonBody(MAX_JSON_BYTES));
   app.use(createRosterRouter(context));
   app.use(createSwapRouter(context));
+  app.use(createOfferRouter(context));
   app.use(createNotificationRouter(context));
   app.use(createChangeRouter(context));
   app.use(createAuthRouter(context));

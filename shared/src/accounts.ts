@@ -27,6 +27,8 @@ export const user = z.object({
   groupId: id.nullable(),
   locale,
   pushEnabled: z.boolean(),
+  /** Silences the e-mail about colleagues' offers, and nothing else. */
+  offersMuted: z.boolean(),
   calendarSync: z.boolean(),
   calendarId: z.string().nullable(),
   calendarReminder: z.int().nullable(),
@@ -101,6 +103,7 @@ export const preferencesInput = z
   .object({
     locale,
     pushEnabled: z.boolean(),
+    offersMuted: z.boolean(),
     calendarSync: z.boolean(),
     calendarId: text(500).nullable(),
     calendarReminder,

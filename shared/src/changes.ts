@@ -11,6 +11,7 @@ export const changeTopics = [
   'documents',
   'news',
   'association',
+  'offers',
 ] as const;
 export type ChangeTopic = (typeof changeTopics)[number];
 

@@ -14,6 +14,12 @@ const en = {
     expired: `Your request to ${name} has expired`,
     incomingExpired: `The request from ${name} has expired`,
   }),
+  offer: (name: string) => `${name} offers a shift`,
+  ownOffer: (takerName?: string) => ({
+    taken: `${takerName} took your shift`,
+    expired: 'Your offer has ended',
+    reminder: 'Nobody has taken your shift yet',
+  }),
   roster: 'Your shifts have changed',
   group: 'You are in a new group',
   account: {
@@ -45,6 +51,12 @@ const translations: Record<Locale, typeof en> = {
       expired: `Votre demande à ${name} a expiré`,
       incomingExpired: `La demande envoyée par ${name} a expiré`,
     }),
+    offer: (name) => `${name} propose une garde`,
+    ownOffer: (takerName) => ({
+      taken: `${takerName} a pris votre garde`,
+      expired: 'Votre proposition a pris fin',
+      reminder: 'Personne n’a encore pris votre garde',
+    }),
     roster: 'Vos gardes ont changé',
     group: 'Vous avez changé de groupe',
     account: {
@@ -72,6 +84,12 @@ const translations: Record<Locale, typeof en> = {
       cancelledByServer: `أُلغي الطلب بينك وبين ${name}`,
       expired: `انتهت صلاحية طلبك إلى ${name}`,
       incomingExpired: `انتهت صلاحية طلب ${name}`,
+    }),
+    offer: (name) => `مناوبة معروضة من ${name}`,
+    ownOffer: (takerName) => ({
+      taken: `انتقلت مناوبتك إلى ${takerName}`,
+      expired: 'انتهى عرضك',
+      reminder: 'لم يأخذ أحد مناوبتك بعد',
     }),
     roster: 'تغيّرت مناوباتك',
     group: 'تم نقلك إلى مجموعة جديدة',
@@ -102,12 +120,21 @@ export function formatSwapTitle(
   return titles[swap.step];
 }
 
+export const formatOwnOfferTitle = (
+  { event, takerName }: Pick<NotificationContent<'own_offer'>, 'event' | 'takerName'>,
+  locale: Locale,
+) => translations[locale].ownOffer(takerName)[event];
+
 /** Returns the title that the inbox and the e-mail share. */
 export function formatNotificationTitle(content: NotificationContent, locale: Locale): string {
   const titles = translations[locale];
   switch (content.type) {
     case 'swap':
       return formatSwapTitle(content, locale);
+    case 'offer':
+      return titles.offer(content.fromName);
+    case 'own_offer':
+      return formatOwnOfferTitle(content, locale);
     case 'roster':
     case 'group':
       return titles[content.type];

@@ -3,6 +3,7 @@ import { activity } from './activities';
 import { day, id, instant } from './fields';
 import { localized } from './localized';
 import { group } from './members';
+import { offerExpiryReasons } from './offers';
 import { pageFilter } from './paging';
 import { slot } from './roster';
 import { expiryReasons, swapStatuses } from './swaps';
@@ -37,6 +38,28 @@ const swapContent = z.object({
   expiryReason: z.enum(expiryReasons).nullable(),
 });
 
+const offeredShift = shiftSnapshot.extend({ id, version: z.int() });
+
+/** A colleague offers a shift for which the recipient is free. */
+const offerContent = z.object({
+  type: z.literal('offer'),
+  offerId: id,
+  fromName: z.string(),
+  shift: offeredShift,
+  message: z.string(),
+});
+
+/** The recipient's offer was taken, has expired, or is still open shortly before its shift. */
+const ownOfferContent = z.object({
+  type: z.literal('own_offer'),
+  event: z.enum(['taken', 'expired', 'reminder']),
+  offerId: id,
+  shift: offeredShift,
+  takerName: z.string().optional(),
+  swapId: id.nullable(),
+  expiryReason: z.enum(offerExpiryReasons).nullable(),
+});
+
 const rosterContent = z.object({ type: z.literal('roster'), changes: z.array(ownShiftChange) });
 
 /** The recipient's member record was moved to another group. */
@@ -68,6 +91,8 @@ const activityContent = z.object({
 
 export const notificationContent = z.discriminatedUnion('type', [
   swapContent,
+  offerContent,
+  ownOfferContent,
   rosterContent,
   groupContent,
   accountContent,
@@ -111,6 +136,12 @@ export function getNotificationPath(content: NotificationContent): string {
   switch (content.type) {
     case 'swap':
       return `/swaps/${content.swapId}`;
+    case 'offer':
+      return `/swaps/${content.offerId}`;
+    case 'own_offer':
+      if (content.expiryReason === 'member_left') return '/roster';
+      if (content.event === 'expired') return `/shifts/${content.shift.id}`;
+      return `/swaps/${content.swapId ?? content.offerId}`;
     case 'roster':
     case 'group':
     case 'account':

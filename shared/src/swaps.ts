@@ -37,6 +37,10 @@ export const swap = z.object({
 export type Swap = z.infer<typeof swap>;
 export const swapList = z.object({ swaps: z.array(swap) });
 
+/** True for the hand-over that taking an offer creates. It was never pending. */
+export const isTakenOffer = ({ createdAt, respondedAt, status }: Swap) =>
+  status === 'accepted' && respondedAt === createdAt;
+
 export const swapInput = z.object({
   id: id.optional(),
   toUserId: id,

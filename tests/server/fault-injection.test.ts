@@ -85,6 +85,20 @@ test('the workload reached every final status of a swap', async () => {
   );
 });
 
+test('the workload reached every final status of an offer', async () => {
+  const rows = await testServer.sql('select distinct status from offers');
+  expect(rows.map((row) => row.status)).toEqual(
+    expect.arrayContaining(['taken', 'withdrawn', 'expired']),
+  );
+});
+
+test('every open offer has the current version of its shift', async () => {
+  const outdatedOffers = await testServer.sql(`
+    select offers.id from offers join shifts on shifts.id = shift_id
+    where status = 'open' and version <> (shift ->> 'version')::int`);
+  expect(outdatedOffers).toEqual([]);
+});
+
 test('every shift has the assignee of its last acknowledged operation', async () => {
   const byVersion = workload.acknowledged.assignments.toSorted((a, b) => a.version - b.version);
   const storedShifts = await testServer.sql(

@@ -44,20 +44,42 @@ export function createWorkload({ servers, group, members, activities, randomValu
     });
   }
 
-  async function respondToSwap(member, answer) {
+  async function respondToSwap(member, action) {
     const { swaps } = (await sendWithRetry(member, 'get', '/swaps')).body;
-    const partyField = answer === 'cancel' ? 'fromUserId' : 'toUserId';
+    const partyField = action === 'cancel' ? 'fromUserId' : 'toUserId';
     const swap = pickRandom(
       swaps.filter((item) => item.status === 'pending' && item[partyField] === member.id),
     );
     if (!swap) return requestSwap(member);
 
-    const response = await sendWithRetry(member, 'post', `/swaps/${swap.id}/${answer}`);
-    if (!response.ok || answer !== 'accept') return;
+    const response = await sendWithRetry(member, 'post', `/swaps/${swap.id}/${action}`);
+    if (!response.ok || action !== 'accept') return;
     const { fromShift, toShift, fromMemberId, toMemberId } = swap;
     recordAssignment({ id: fromShift.id, version: fromShift.version + 1, assigneeId: toMemberId });
     if (toShift)
       recordAssignment({ id: toShift.id, version: toShift.version + 1, assigneeId: fromMemberId });
+  }
+
+  async function offerShift(member) {
+    const shifts = (await readShifts(member)).filter(
+      (shift) => shift.assigneeId === member.memberId,
+    );
+    await sendWithRetry(member, 'post', '/offers', {
+      id: randomUUID(),
+      shiftId: pickRandom(shifts)?.id,
+    });
+  }
+
+  /** Picks the first offer, so that members race for it. Its owner withdraws it. */
+  async function closeOffer(member) {
+    const [offer] = (await sendWithRetry(member, 'get', '/offers')).body.offers;
+    if (!offer) return offerShift(member);
+
+    const action = offer.fromUserId === member.id ? 'withdraw' : 'take';
+    const response = await sendWithRetry(member, 'post', `/offers/${offer.id}/${action}`);
+    if (!response.ok || action !== 'take') return;
+    const { id, version } = offer.shift;
+    recordAssignment({ id, version: version + 1, assigneeId: member.memberId });
   }
 
   async function toggleRegistration(member) {
@@ -111,9 +133,11 @@ export function createWorkload({ servers, group, members, activities, randomValu
   const memberOperations = [
     requestSwap,
     requestSwap,
+    offerShift,
+    closeOffer,
     toggleRegistration,
     ...['accept', 'accept', 'decline', 'cancel'].map(
-      (answer) => (member) => respondToSwap(member, answer),
+      (action) => (member) => respondToSwap(member, action),
     ),
   ];
   const officerOperations = [reassignShift, reassignShift, reassignShift, importShift];

@@ -109,6 +109,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
                 on={user.pushEnabled}
                 onChange={(pushEnabled) => account.prefer({ pushEnabled })}
               />
+              {user.pushEnabled && (
+                <SwitchRow
+                  title={t('offers.setting')}
+                  detail={t('offers.settingText')}
+                  leading={<Icon name="megaphone-outline" tone="primaryText" />}
+                  on={!user.offersMuted}
+                  onChange={(isOn) => account.prefer({ offersMuted: !isOn })}
+                />
+              )}
               <CalendarRow />
             </RowCard>
           </Section>

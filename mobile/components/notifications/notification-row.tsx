@@ -21,6 +21,7 @@ import type { IconName } from '../ui/icon';
 import { Passage, Text } from '../ui/text';
 import { Touch } from '../ui/touch';
 import { ComparisonLine, DetailLine } from './detail-lines';
+import { OfferDetails, OwnOfferDetails } from './offer-details';
 import { ShiftChangeList } from './shift-change-list';
 import { AskSomeoneElseButton, SwapDetails } from './swap-details';
 
@@ -39,6 +40,10 @@ function getTile(content: NotificationContent): Tile {
   switch (content.type) {
     case 'swap':
       return swapTiles[content.step];
+    case 'offer':
+      return ['megaphone-outline', 'green'];
+    case 'own_offer':
+      return swapTiles[content.event === 'taken' ? 'accepted' : content.event];
     case 'roster':
       return ['calendar-outline', 'gold'];
     case 'group':
@@ -88,6 +93,10 @@ function renderDetails(content: NotificationContent): ReactElement | null {
   switch (content.type) {
     case 'swap':
       return <SwapDetails content={content} />;
+    case 'offer':
+      return <OfferDetails {...content} />;
+    case 'own_offer':
+      return <OwnOfferDetails {...content} />;
     case 'group':
       return (
         <ComparisonLine before={groupTitle(content.before)} after={groupTitle(content.after)} />

@@ -11,6 +11,7 @@ import { imports } from './phrases/imports';
 import { members } from './phrases/members';
 import { news } from './phrases/news';
 import { notifications } from './phrases/notifications';
+import { offers } from './phrases/offers';
 import { officer } from './phrases/officer';
 import { publish } from './phrases/publish';
 import { register } from './phrases/register';
@@ -33,6 +34,7 @@ export const catalog = {
   members,
   news,
   notifications,
+  offers,
   officer,
   publish,
   apiError,

@@ -7,6 +7,7 @@ import { createKeyValueStore } from './key-value-store';
 export type Topic =
   | 'roster'
   | 'swaps'
+  | 'offers'
   | 'notifications'
   | 'groups'
   | 'members'
@@ -50,4 +51,20 @@ export function createPersistedQuery<Data>({ db, session }: Core, read: Read<Dat
       return data;
     },
   });
+}
+
+/** Applies `update` to the user's loaded responses on `topic`, in memory and in SQLite. */
+export function updatePersistedQueries<Data>(
+  { db, queries, session }: Core,
+  topic: Topic,
+  update: (data: Data) => Data,
+): void {
+  const { user } = session.getState();
+  const storage = createKeyValueStore(db, `answers:${user?.id}`);
+  for (const [queryKey, data] of queries.getQueriesData<Data>({ queryKey: [topic] })) {
+    if (data === undefined || queryKey.at(-1) !== getCacheScope(user)) continue;
+    const updatedData = update(data);
+    queries.setQueryData(queryKey, updatedData);
+    storage.write(queryKey.slice(0, -1).join('/'), updatedData);
+  }
 }

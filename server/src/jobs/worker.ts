@@ -18,6 +18,7 @@ const crontab = [
   '* * * * * expire_swaps ?max=1',
   '* * * * * free_abandoned_jobs ?max=1',
   '* * * * * remind_swaps ?max=1',
+  '* * * * * sweep_offers ?max=1',
   '17 * * * * sweep_media ?max=1',
   '47 * * * * sweep_notifications ?max=1',
 ].join('\n');

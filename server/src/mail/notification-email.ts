@@ -55,6 +55,28 @@ function buildSwapBody(swap: NotificationContent<'swap'>, locale: Locale): Email
   };
 }
 
+function buildOfferBody(
+  { shift, message }: NotificationContent<'offer'>,
+  locale: Locale,
+): EmailBody {
+  const texts = notificationTranslations[locale];
+  const paragraphs = [buildPanel(texts.offer.shift, formatShift(shift, locale), true)];
+  if (message) paragraphs.push(buildPanel(texts.swap.message, message));
+  paragraphs.push(texts.offer.respond);
+  return { paragraphs, subjectDate: formatShortDate(shift.date, locale) };
+}
+
+function buildOwnOfferBody(
+  { shift, event, expiryReason }: NotificationContent<'own_offer'>,
+  locale: Locale,
+): EmailBody {
+  const texts = notificationTranslations[locale].offer;
+  const paragraphs = [buildPanel(texts.shift, formatShift(shift, locale))];
+  if (expiryReason) paragraphs.push(texts[expiryReason]);
+  if (event !== 'expired') paragraphs.push(texts[event]);
+  return { paragraphs, subjectDate: formatShortDate(shift.date, locale) };
+}
+
 function buildRosterBody(changes: OwnShiftChange[], locale: Locale): EmailBody {
   const { roster: texts, before: beforeLabel } = notificationTranslations[locale];
   const paragraphs = changes.map(({ before, after }) => {
@@ -106,6 +128,10 @@ function buildBody(content: NotificationContent, locale: Locale): EmailBody {
   switch (content.type) {
     case 'swap':
       return buildSwapBody(content, locale);
+    case 'offer':
+      return buildOfferBody(content, locale);
+    case 'own_offer':
+      return buildOwnOfferBody(content, locale);
     case 'roster':
       return buildRosterBody(content.changes, locale);
     case 'group': {

@@ -16,6 +16,17 @@ const en = {
     shift_started: 'The shift started before the request was answered.',
     member_left: 'One of you is no longer an active member of the group.',
   },
+  offer: {
+    shift: 'Offered shift:',
+    respond: 'You are free then. The first to accept in Tanawub takes it.',
+    taken: 'The shift is no longer yours. The roster is up to date.',
+    reminder: 'The shift is still yours. The offer stays open until it starts.',
+    shift_started: 'Nobody took the shift before it started. It is still yours.',
+    shift_changed: 'The shift was changed, and is still yours. You can offer it again.',
+    shift_cancelled: 'The shift was cancelled.',
+    shift_reassigned: 'The shift went to someone else.',
+    member_left: 'Your access to the roster has ended. Nobody took the shift.',
+  },
   roster: {
     added: 'New:',
     removed: 'No longer yours:',
@@ -59,6 +70,20 @@ export const notificationTranslations: Record<Locale, typeof en> = {
       shift_changed: 'Une garde a été modifiée après la demande.',
       shift_started: 'La garde a commencé avant toute réponse.',
       member_left: 'L’un de vous n’est plus membre actif du groupe.',
+    },
+    offer: {
+      shift: 'Garde proposée :',
+      respond:
+        'Vous êtes libre à ce moment-là. Elle revient au premier qui l’accepte dans Tanawub.',
+      taken: 'Cette garde n’est plus la vôtre. Le planning est à jour.',
+      reminder:
+        'Cette garde est toujours la vôtre. La proposition reste ouverte jusqu’à son début.',
+      shift_started: 'Personne n’a pris la garde avant son début. Elle reste la vôtre.',
+      shift_changed:
+        'La garde a été modifiée et reste la vôtre. Vous pouvez la proposer à nouveau.',
+      shift_cancelled: 'La garde a été annulée.',
+      shift_reassigned: 'La garde est passée à quelqu’un d’autre.',
+      member_left: 'Votre accès au planning a pris fin. Personne n’a pris la garde.',
     },
     roster: {
       added: 'Nouvelle :',
@@ -104,6 +129,17 @@ export const notificationTranslations: Record<Locale, typeof en> = {
       shift_changed: 'تغيّرت إحدى المناوبتين بعد إرسال الطلب.',
       shift_started: 'بدأت المناوبة قبل الرد على الطلب.',
       member_left: 'أحدكما لم يعد عضوًا نشطًا في المجموعة.',
+    },
+    offer: {
+      shift: 'المناوبة المعروضة:',
+      respond: 'وقتك متاح حينها. يأخذها أول من يقبلها في تطبيق تناوب.',
+      taken: 'لم تعد هذه المناوبة لك، وتم تحديث جدول المناوبات.',
+      reminder: 'ما زالت المناوبة لك، ويبقى العرض مفتوحًا حتى بدايتها.',
+      shift_started: 'لم يأخذ أحد المناوبة قبل بدايتها، وما زالت لك.',
+      shift_changed: 'عُدّلت المناوبة وما زالت لك. يمكنك عرضها من جديد.',
+      shift_cancelled: 'أُلغيت المناوبة.',
+      shift_reassigned: 'انتقلت المناوبة إلى شخص آخر.',
+      member_left: 'توقّف وصولك إلى جدول المناوبات، ولم يأخذ أحد المناوبة.',
     },
     roster: {
       added: 'جديدة:',

@@ -11,4 +11,9 @@ export const swapErrors = {
   swap_expired: [409, 'This request has expired'],
   swap_closed: [409, 'This request has already been answered or cancelled'],
   not_your_answer: [403, 'This step is for the other person to take'],
+  already_offered: [409, 'This shift is already offered to the group'],
+  offer_taken: [409, 'Already taken'],
+  offer_closed: [409, 'This shift is no longer on offer'],
+  own_offer: [409, 'You cannot take your own offer'],
+  not_your_offer: [403, 'You can only withdraw your own offers'],
 } as const;

@@ -3,6 +3,7 @@
 import { accountRoutes } from './accounts';
 import { cardRoutes } from './cards';
 import { notificationRoutes } from './notifications';
+import { offerRoutes } from './offers';
 import { publishingRoutes } from './publishing';
 import { registerRoutes } from './register';
 import { rosterRoutes } from './roster';
@@ -11,6 +12,7 @@ export const routes = [
   accountRoutes,
   registerRoutes,
   rosterRoutes,
+  offerRoutes,
   notificationRoutes,
   cardRoutes,
   publishingRoutes,

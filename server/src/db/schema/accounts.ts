@@ -44,6 +44,7 @@ export const users = pgTable(
     groupId: uuid().references(() => groups.id),
     locale: locale().notNull().default('fr'),
     pushEnabled: boolean().notNull().default(true),
+    offersMuted: boolean().notNull().default(false),
     calendarSync: boolean().notNull().default(false),
     calendarId: text(),
     /** Minutes before a shift, or null for no reminder. */

@@ -26,6 +26,7 @@ export const userColumns = {
   groupId: recorded<string | null>(members.groupId, users.groupId),
   locale: users.locale,
   pushEnabled: users.pushEnabled,
+  offersMuted: users.offersMuted,
   calendarSync: users.calendarSync,
   calendarId: users.calendarId,
   calendarReminder: users.calendarReminder,

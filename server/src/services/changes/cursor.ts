@@ -24,7 +24,7 @@ export async function findSubscriptions(context: Context, user: User): Promise<S
   if (user.memberId) subscriptions.set(getAudienceKey(user.memberId), changeTopics);
   if (isActiveMember(user)) {
     for (const groupId of await listRosterGroupIds(context, user))
-      subscriptions.set(getAudienceKey(groupId), ['roster']);
+      subscriptions.set(getAudienceKey(groupId), ['roster', 'offers']);
     subscriptions.set(getAudienceKey(user.groupId), changeTopics);
   }
   return subscriptions;

@@ -11,6 +11,7 @@ import { releaseSeats } from '../activities/seats';
 import { assertOfficerRemains } from '../members/officers';
 import { writeRegister, type RegisterWrite } from '../members/write';
 import { deleteMemberNotifications, storeNotifications } from '../notifications/store';
+import { expireMemberOffers } from '../offers/expiry';
 import { expireMemberSwaps } from '../swaps/expiry';
 import { detachAccount } from './detach';
 
@@ -47,6 +48,11 @@ const notifyAccount = (
   event: NotificationContent<'account'>['event'],
 ) => storeNotifications(write, [{ userId: account.id, content: { type: 'account', event } }]);
 
+async function expireSwapsAndOffers(write: RegisterWrite, memberId: string): Promise<void> {
+  await expireMemberSwaps(write, memberId);
+  await expireMemberOffers(write, memberId);
+}
+
 const refuseAccount: ActionHandler = async (write, account) => {
   if (account.role !== 'guest') throw new ApiError('account_already_linked');
   if (account.status === 'suspended') return;
@@ -60,7 +66,7 @@ const unlinkAccount: ActionHandler = async (write, account) => {
   const isOfficer = account.role === 'officer' && account.status === 'active';
   await updateAccess(write, account, { memberId: null, isOfficer, isSuspended: false });
   await deleteMemberNotifications(write.tx, account.id);
-  await expireMemberSwaps(write, account.memberId);
+  await expireSwapsAndOffers(write, account.memberId);
   await detachAccount(write, account);
   await releaseSeats(write, account.id);
 };
@@ -69,7 +75,7 @@ const suspendAccount: ActionHandler = async (write, account) => {
   if (account.status === 'suspended') return;
   if (account.role === 'officer') await assertOfficerRemains(write.tx, account.id);
   await updateAccess(write, account, { isSuspended: true });
-  if (account.memberId) await expireMemberSwaps(write, account.memberId);
+  if (account.memberId) await expireSwapsAndOffers(write, account.memberId);
   await releaseSeats(write, account.id);
   await notifyAccount(write, account, 'suspended');
 };

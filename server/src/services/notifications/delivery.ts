@@ -11,12 +11,16 @@ import type { Executor } from '../../db/connection';
 import { matchAny } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { notifications, type NotificationRow } from '../../db/schema/notifications';
+import { offers } from '../../db/schema/offers';
 import { shifts } from '../../db/schema/roster';
 import { swaps } from '../../db/schema/swaps';
 
 /** Whether a recipient gets each type by e-mail. The inbox has every type regardless. */
 const emailRules: Record<NotificationType, (recipient: User) => boolean> = {
   swap: (recipient) => recipient.pushEnabled,
+  offer: (recipient) =>
+    recipient.pushEnabled && !recipient.offersMuted && isActiveMember(recipient),
+  own_offer: (recipient) => recipient.pushEnabled,
   roster: (recipient) => recipient.pushEnabled && isActiveMember(recipient),
   group: isActiveMember,
   account: () => true,
@@ -41,6 +45,15 @@ async function hasLaterMatch(
   return (await executor.$count(notifications, isLaterMatch)) > 0;
 }
 
+/** Matches by shift and not by offer, because offering a shift again notifies nobody again. */
+async function isOnOffer(executor: Executor, shift: { id: string; version: number }) {
+  const rows = await executor
+    .select({ shift: offers.shift })
+    .from(offers)
+    .where(and(eq(offers.shiftId, shift.id), eq(offers.status, 'open')));
+  return rows.some((offer) => offer.shift.version === shift.version);
+}
+
 async function isSuperseded(executor: Executor, row: NotificationRow): Promise<boolean> {
   const { content } = row;
   switch (content.type) {
@@ -49,6 +62,10 @@ async function isSuperseded(executor: Executor, row: NotificationRow): Promise<b
       const isStillPending = and(eq(swaps.id, content.swapId), eq(swaps.status, 'pending'));
       return (await executor.$count(swaps, isStillPending)) === 0;
     }
+    case 'offer':
+      return !(await isOnOffer(executor, content.shift));
+    case 'own_offer':
+      return content.event === 'reminder' && !(await isOnOffer(executor, content.shift));
     case 'activity':
       return hasLaterMatch(executor, row, { activityId: content.activityId });
     default:

@@ -71,5 +71,7 @@ export async function renewRevisions(write: RosterWrite, groupIds: string[]) {
     )
     .onConflictDoUpdate({ target: groupRevisions.groupId, set: { revision } })
     .returning({ groupId: groupRevisions.groupId });
-  publishChanges(tx, ['roster', 'swaps'], { groupIds: renewed.map((row) => row.groupId) });
+  publishChanges(tx, ['roster', 'swaps', 'offers'], {
+    groupIds: renewed.map((row) => row.groupId),
+  });
 }

@@ -61,4 +61,25 @@ export const swapErrors = {
     fr: 'Cette action revient à l’autre personne',
     ar: 'هذا الإجراء يخصّ الطرف الآخر',
   },
+  already_offered: {
+    en: 'This shift is already offered to the group',
+    fr: 'Cette garde est déjà proposée au groupe',
+    ar: 'سبق عرض هذه المناوبة على المجموعة',
+  },
+  offer_taken: { en: 'Already taken', fr: 'Déjà prise', ar: 'سبق أن أُخذت' },
+  offer_closed: {
+    en: 'This shift is no longer on offer',
+    fr: 'Cette garde n’est plus proposée',
+    ar: 'لم تعد هذه المناوبة معروضة',
+  },
+  own_offer: {
+    en: 'You cannot take your own offer',
+    fr: 'Cette garde est déjà la vôtre',
+    ar: 'هذه المناوبة لك أصلًا',
+  },
+  not_your_offer: {
+    en: 'You can only withdraw your own offers',
+    fr: 'Vous ne pouvez retirer que vos propres propositions',
+    ar: 'لا يمكنك سحب إلا عروضك',
+  },
 } satisfies Phrases;
