@@ -7,6 +7,7 @@ import {
   createMember,
   deleteGroup,
   deleteMember,
+  deleteSpelling,
   getGroupMembers,
   getMember,
   getMemberOverview,
@@ -113,5 +114,13 @@ export function useDeleteMember() {
   return useApiMutation(deleteMember, {
     invalidates: ['members', 'roster'],
     success: t('register.memberDeleted'),
+  });
+}
+
+export function useDeleteSpelling(memberId: string) {
+  const { t } = useTranslation();
+  return useApiMutation((api, spelling: string) => deleteSpelling(api, memberId, spelling), {
+    invalidates: ['members'],
+    success: t('register.spellingRemoved'),
   });
 }

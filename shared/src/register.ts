@@ -56,10 +56,13 @@ export const memberOverview = z.object({
   nextShifts: z.array(shift),
   /** Of the current month, in all groups. */
   monthTotal: z.object({ shiftCount: z.int(), minutes: z.int() }),
+  /** The names in roster files that imports resolve to this record. */
+  spellings: z.array(z.object({ spelling: z.string(), createdAt: instant })),
   isDeletable: z.boolean(),
 });
 export type MemberOverview = z.infer<typeof memberOverview>;
 
+export const spellingFilter = z.object({ spelling: text(500) });
 export const nameFilter = z.object({ fullName: text(200) });
 
 export const accountFilters = ['active', 'none', 'suspended'] as const;

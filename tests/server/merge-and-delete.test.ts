@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 import { swapShifts } from '../support/builders';
+import { csv, importerFor } from '../support/imports';
 import { outcome, test } from '../support/server-test';
 
 const merge = (officer, sourceId, intoId) => officer.post(`/members/${sourceId}/merge`, { intoId });
@@ -72,6 +73,54 @@ describe('a merge', () => {
     const { id } = await testServer.record(group, 'A. Benali');
     await merge(officer, id, amina.memberId).expect(200);
     expect(outcome(await merge(officer, id, bilal.memberId))).toBe('404 unknown_member');
+  });
+});
+
+describe('after the merge of a record that a roster file names', () => {
+  const createRosterFile = (date) => csv(`${date},08:00,20:00,Ward,Amina Benaly`);
+
+  async function importThenMerge(testServer, { amina, group, officer }) {
+    const importer = importerFor(officer, group);
+    const { id } = await testServer.record(group, 'Amina Benaly');
+    await importer.importFile(createRosterFile('2027-04-01'));
+    await merge(officer, id, amina.memberId).expect(200);
+    return importer;
+  }
+
+  test('the same file changes nothing', async ({ testServer, groupFixture }) => {
+    const { preview } = await importThenMerge(testServer, groupFixture);
+    expect((await preview(createRosterFile('2027-04-01'))).rows).toMatchObject([
+      { outcome: 'unchanged' },
+    ]);
+  });
+
+  test('the stored file rows name the kept record', async ({ testServer, groupFixture }) => {
+    await importThenMerge(testServer, groupFixture);
+    const assignees = await testServer.sql(`
+      select imported ->> 'assigneeId' as id from shifts where imported is not null
+      union select "values" ->> 'assigneeId' from imported_shifts`);
+    expect(assignees).toEqual([{ id: groupFixture.amina.memberId }]);
+  });
+
+  test('the next month’s file resolves the old name', async ({ testServer, groupFixture }) => {
+    const { importFile, roster } = await importThenMerge(testServer, groupFixture);
+    await importFile(createRosterFile('2027-05-01'));
+    expect((await roster()).at(-1)).toMatchObject({
+      date: '2027-05-01',
+      assigneeId: groupFixture.amina.memberId,
+    });
+  });
+
+  test('the old name is asked about once its spelling is removed', async ({
+    testServer,
+    groupFixture,
+  }) => {
+    const { amina, officer } = groupFixture;
+    const { preview } = await importThenMerge(testServer, groupFixture);
+    const [{ spelling }] = (await officer.get(`/members/${amina.memberId}/overview`)).body
+      .spellings;
+    await officer.delete(`/members/${amina.memberId}/spellings`).query({ spelling }).expect(204);
+    expect((await preview(createRosterFile('2027-05-01'))).rows[0].problems).toHaveLength(1);
   });
 });
 

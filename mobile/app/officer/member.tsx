@@ -6,6 +6,7 @@ import { CardRow } from '@/components/cards/card-row';
 import { AccountChip } from '@/components/members/account-chip';
 import { NextShifts } from '@/components/members/next-shifts';
 import { PersonCard } from '@/components/members/person-card';
+import { Spellings } from '@/components/members/spellings';
 import { IconTile } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -76,7 +77,12 @@ function MemberDetails({ member }: { member: MemberWithAccount }) {
         {member.account && <CardRow card={overviewQuery.data?.card} />}
       </PersonCard>
       <Loaded query={overviewQuery} className="mt-5">
-        {(overview) => <NextShifts overview={overview} />}
+        {(overview) => (
+          <>
+            <NextShifts overview={overview} />
+            <Spellings memberId={member.id} spellings={overview.spellings} />
+          </>
+        )}
       </Loaded>
       <Card className="mt-5">
         <LinkRow

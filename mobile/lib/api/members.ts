@@ -46,3 +46,6 @@ export const mergeMember = (api: Api, { id, intoId }: { id: string; intoId: stri
   api.post(memberWithAccount, `/members/${id}/merge`, { intoId });
 
 export const deleteMember = (api: Api, id: string) => api.delete(nothing, `/members/${id}`);
+
+export const deleteSpelling = (api: Api, memberId: string, spelling: string) =>
+  api.delete(nothing, `/members/${memberId}/spellings`, undefined, { params: { spelling } });

@@ -6,12 +6,14 @@ import {
   mergeInput,
   moveInput,
   nameFilter,
+  spellingFilter,
 } from '@tanawub/shared/register';
 import type { Context } from '../context';
 import { requireOfficer, createGuard } from '../middleware/caller';
 import { parseInput, requireId } from '../middleware/input';
 import { createMember, moveMembers, updateMember } from '../services/members/edit';
 import { findSimilarMembers, getMember, searchMembers } from '../services/members/read';
+import { deleteSpelling } from '../services/members/spellings';
 import { mergeMember } from '../services/membership/merge';
 import { getMemberOverview } from '../services/membership/overview';
 import { deleteMember } from '../services/membership/record-deletion';
@@ -55,6 +57,11 @@ export function createMemberRouter(context: Context): Router {
 
   router.delete('/members/:id', createGuard(requireOfficer), async (req, res) => {
     await deleteMember(context, requireId(req));
+    res.status(204).end();
+  });
+
+  router.delete('/members/:id/spellings', createGuard(requireOfficer), async (req, res) => {
+    await deleteSpelling(context, requireId(req), parseInput(spellingFilter, req.query).spelling);
     res.status(204).end();
   });
 

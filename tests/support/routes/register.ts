@@ -82,6 +82,11 @@ export const registerRoutes = [
     'officer',
     async ({ testServer, group }) => ({ id: (await testServer.record(group, 'Vacant')).id }),
   ],
+  [
+    'DELETE /members/:id/spellings',
+    'officer',
+    ({ member }) => ({ id: member.memberId, query: { spelling: 'A. Benali' } }),
+  ],
   ['POST /members/import/read', 'officer', () => ({ body: {}, file: createRegisterFile() })],
   ['POST /members/import/preview', 'officer', prepareRegisterImport],
   ['POST /members/import', 'officer', prepareRegisterImport],

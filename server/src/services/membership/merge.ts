@@ -1,28 +1,24 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { ApiError } from '@tanawub/shared/api-errors';
 import { byId } from '@tanawub/shared/collections';
 import type { MemberWithAccount } from '@tanawub/shared/register';
 import type { Context } from '../../context';
 import { matchAny } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
-import { members, type MemberRow } from '../../db/schema/members';
+import { members } from '../../db/schema/members';
 import { releasedShifts, shifts, takeovers } from '../../db/schema/roster';
 import { swaps } from '../../db/schema/swaps';
 import { getMember } from '../members/read';
 import { updateRecords } from '../members/store';
 import { writeRegister, type RegisterWrite } from '../members/write';
 import { publishShifts } from '../roster/edit';
-
-interface Merge {
-  /** The record that is deleted. */
-  source: MemberRow;
-  target: MemberRow;
-}
+import { mergeImportHistory, type Merge } from './merge-import-history';
 
 const hasAccount = async ({ tx }: RegisterWrite, memberId: string) =>
   (await tx.$count(users, eq(users.memberId, memberId))) > 0;
 
-async function moveShifts(write: RegisterWrite, { source, target }: Merge): Promise<void> {
+/** Returns the ids of the groups in which the source has, or had, a shift. */
+async function moveShifts(write: RegisterWrite, { source, target }: Merge): Promise<string[]> {
   const { tx } = write;
   const heldShifts = await tx.select().from(shifts).where(eq(shifts.assigneeId, source.id));
   await publishShifts(
@@ -34,29 +30,19 @@ async function moveShifts(write: RegisterWrite, { source, target }: Merge): Prom
     })),
   );
 
+  const isSourceRelease = eq(releasedShifts.memberId, source.id);
   const releases = await tx
-    .delete(releasedShifts)
-    .where(eq(releasedShifts.memberId, source.id))
-    .returning();
-  if (releases.length === 0) return;
+    .select({ shiftId: shifts.id, groupId: shifts.groupId })
+    .from(releasedShifts)
+    .innerJoin(shifts, eq(shifts.id, releasedShifts.shiftId))
+    .where(isSourceRelease);
+  if (releases.length === 0) return [];
+  await tx.delete(releasedShifts).where(isSourceRelease);
   await tx
     .insert(releasedShifts)
-    .values(releases.map((release) => ({ ...release, memberId: target.id })))
+    .values(releases.map(({ shiftId }) => ({ shiftId, memberId: target.id })))
     .onConflictDoNothing();
-  await tx
-    .update(shifts)
-    .set({
-      imported: sql`${shifts.imported} || jsonb_build_object('assigneeId', ${target.id}::text)`,
-    })
-    .where(
-      and(
-        matchAny(
-          shifts.id,
-          releases.map((release) => release.shiftId),
-        ),
-        eq(sql`${shifts.imported} ->> 'assigneeId'`, source.id),
-      ),
-    );
+  return releases.map((release) => release.groupId);
 }
 
 async function moveTakeovers({ tx }: RegisterWrite, { source, target }: Merge): Promise<void> {
@@ -115,7 +101,8 @@ export function mergeMember(
     if (await hasAccount(write, sourceId)) throw new ApiError('merge_has_account');
 
     const merge = { source, target };
-    await moveShifts(write, merge);
+    const shiftGroupIds = await moveShifts(write, merge);
+    await mergeImportHistory(write, merge, new Set([source.groupId, ...shiftGroupIds]));
     await moveTakeovers(write, merge);
     await moveSwaps(write, merge);
     await replaceRecord(write, merge);

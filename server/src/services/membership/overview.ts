@@ -8,6 +8,7 @@ import { releasedShifts, shifts } from '../../db/schema/roster';
 import { swaps } from '../../db/schema/swaps';
 import { findMemberCard } from '../cards/read';
 import { getMember } from '../members/read';
+import { listSpellings } from '../members/spellings';
 
 const NEXT_SHIFT_COUNT = 3;
 
@@ -45,11 +46,12 @@ export async function getMemberOverview(
   context: Context,
   memberId: string,
 ): Promise<MemberOverview> {
-  const [member, card, shiftSummary] = await Promise.all([
+  const [member, card, shiftSummary, spellings] = await Promise.all([
     getMember(context.db, memberId),
     findMemberCard(context, memberId),
     summarizeShifts(context, memberId),
+    listSpellings(context, memberId),
   ]);
   const isDeletable = !member.account && !(await hasRosterHistory(context, memberId));
-  return { card, ...shiftSummary, isDeletable };
+  return { card, ...shiftSummary, spellings, isDeletable };
 }
