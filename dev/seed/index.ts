@@ -6,6 +6,7 @@ import { seedDocuments } from './documents';
 import { seedNotifications } from './notifications';
 import { seedPeople } from './people';
 import { seedPublishing } from './publishing';
+import { seedRegister } from './register';
 import { seedRoster } from './roster';
 import { seedSwaps } from './swaps';
 
@@ -14,6 +15,7 @@ export async function seedOnce(context: Context): Promise<void> {
   if ((await context.db.$count(users)) > 0) return;
   const people = await seedPeople(context);
   await seedRoster(context, people);
+  await seedRegister(context, people);
   await seedCards(context, people);
   await seedSwaps(context, people);
   await seedNotifications(context, people);

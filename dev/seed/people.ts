@@ -31,7 +31,8 @@ const REGISTER = [
   },
 ];
 
-const APPLICANTS = ['Ines Rahmani', 'Othmane Sefrioui'];
+// Maha signs up as a resident, and the register has her as an assistant.
+const APPLICANTS = ['Ines Rahmani', 'Maha Chraïbi', 'Othmane Sefrioui'];
 
 const emailOf = (fullName: string) => `${plainWords(fullName).join('.')}@tanawub.test`;
 
