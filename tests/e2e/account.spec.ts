@@ -81,3 +81,26 @@ test('Apple sign-in leads to the profile form with the name filled in', async ({
   await tap('Continue with Apple');
   await expect(field('Full name')).toHaveValue('Nadia Mernissi');
 });
+
+test('a member who signs up again reaches their account from the code screen', async ({
+  testServer,
+  groupFixture: { amina },
+  openPhone,
+}) => {
+  const { tab, tap, field, all } = await openPhone();
+  await tab('Roster').click();
+  await tap('Create an account');
+  await field('E-mail address').fill(amina.email);
+  await field('Password').fill('a forgotten password');
+  await tap('Create an account');
+  await field('6-digit code').waitFor();
+  await testServer.takeMail();
+
+  await tap('Forgot your password?');
+  await expect(field('E-mail address')).toHaveValue(amina.email);
+  await tap('Send the code');
+  await field('New password').fill('a forgotten password');
+  await field('6-digit code').fill(codeIn((await testServer.takeMail())[0]));
+  await tap('Save and sign in');
+  await expect(all('shift-row')).toBeVisible();
+});

@@ -3,7 +3,14 @@ import sharp from 'sharp';
 import { portrait } from '../../dev/seed/drawings';
 import { openBrowserPhone } from '../support/browser-phone';
 import { test as base } from '../support/browser-test';
-import { askForCard, cameraFilming, issueCard, readQrCode } from '../support/cards';
+import {
+  askForCard,
+  cameraFilming,
+  issueCard,
+  issueExpiredCard,
+  readQrCode,
+  requestRenewal,
+} from '../support/cards';
 import { launchOptions } from '../support/chromium';
 
 const test = base.extend({
@@ -145,7 +152,7 @@ test('a rejection and a revocation show their reason, and offer a new request', 
   openPhone,
 }) => {
   await askForCard(amina);
-  await issueCard(bilal, officer);
+  await issueCard(bilal, officer, '26-04817');
   const desk = await openPhone(officer);
   await desk.openOfficerArea();
   await desk.tap('Card requests');
@@ -178,4 +185,83 @@ test('with no camera, the scanner reads a card shown in another tab', async ({
   await tap('Scan a card');
   await tap('Allow the camera');
   await expect(all('scan-result')).toContainText(/Valid.*Amina Benali/);
+});
+
+test('a valid result whose photo fails offers a retry', async ({
+  groupFixture: { amina, officer },
+  openPhone,
+}) => {
+  await issueCard(amina, officer);
+  const holder = await openPhone(amina);
+  await showCard(holder);
+  const { openOfficerArea, tap, text, page } = await openPhone(officer, { beside: holder });
+  await page.route('**/media/**', async (route) =>
+    route.fulfill({ response: await route.fetch(), status: 404, json: { code: 'not_found' } }),
+  );
+  await openOfficerArea();
+  await tap('Scan a card');
+  await tap('Allow the camera');
+  await expect(text('The photo did not load')).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
+  await tap('Retry');
+  await expect(page.getByRole('img', { name: 'Photo' })).toBeVisible();
+});
+
+const LONG_NAME = 'Abderrahmane Mohamed Amine Benabdeljalil El Fassi Fihri';
+
+for (const [locale, width, height, fullName] of [
+  ['ar', 375, 812, 'Yasmine Belkacem'],
+  ['fr', 360, 800, 'Yasmine Belkacem'],
+  ['en', 390, 844, LONG_NAME],
+  ['ar', 320, 568, LONG_NAME],
+]) {
+  test(`the code of ${fullName} decodes in ${locale} at ${width}×${height}, online and offline`, async ({
+    testServer,
+    groupFixture: { group, officer },
+    openPhone,
+  }) => {
+    const member = await testServer.member(group, fullName);
+    const { id } = await issueCard(member, officer);
+    const { page, tab, text, words, cutNetwork } = await openPhone(member, {
+      locale,
+      viewport: { width, height },
+    });
+    const readVisibleCode = async () => (await readQrCode(await page.screenshot())) ?? '';
+    await tab(words('common.cardTab')).click();
+    await expect.poll(readVisibleCode).toContain(id);
+
+    await cutNetwork();
+    await expect(text(words('common.offline'), true)).toBeVisible();
+    await expect.poll(readVisibleCode).toContain(id);
+  });
+}
+
+test('a card is renewed in one tap, and approved with the other renewals', async ({
+  testServer,
+  groupFixture: { amina, bilal, officer },
+  openPhone,
+}) => {
+  await issueExpiredCard(testServer, amina, officer);
+  await requestRenewal(testServer, bilal, officer);
+  const phone = await openPhone(amina);
+  await phone.tab('Card').click();
+  await phone.tap('Renew my card');
+  await expect(phone.text('Awaiting approval')).toBeVisible();
+
+  const officerPhone = await openPhone(officer);
+  await officerPhone.openOfficerArea();
+  await officerPhone.tap('Card requests');
+  await officerPhone.tap('Approve the renewals');
+  await officerPhone.tap('Approve the renewals');
+  await expect(officerPhone.text('2 cards renewed')).toBeVisible();
+  await expect(phone.all('member-card')).toContainText('31 Aug 2027');
+});
+
+test('a withdrawn request returns to the form', async ({ groupFixture: { amina }, openPhone }) => {
+  await askForCard(amina);
+  const { tab, tap, button } = await openPhone(amina);
+  await tab('Card').click();
+  await tap('Withdraw my request');
+  await tap('Withdraw my request');
+  await expect(button('Request card')).toBeVisible();
 });
