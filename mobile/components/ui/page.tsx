@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from './banner';
 import { IconButton } from './button';
+import { TapShield } from './tap-shield';
 import { Text, type TextProps } from './text';
 
 /** Keeps a screen clear of the status bar and the keyboard, and says when it is offline. */
@@ -17,6 +18,7 @@ export function Page({ children }: { children: ReactNode }) {
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         {children}
       </KeyboardAvoidingView>
+      <TapShield />
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, type ButtonProps } from './button';
+import { blockSecondTap, TapShield } from './tap-shield';
 import { Text } from './text';
 import { ThemeScope } from './theme-scope';
 
@@ -53,6 +54,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps) {
                 </ScrollView>
               )}
             </View>
+            <TapShield />
           </View>
         </KeyboardAvoidingView>
       </ThemeScope>
@@ -68,6 +70,11 @@ interface ConfirmProps extends SheetProps {
 
 export function ConfirmSheet({ text, actions, children, ...sheet }: ConfirmProps) {
   const { t } = useTranslation();
+  // A double tap must neither confirm as the sheet opens, nor reach the page as it closes.
+  useLayoutEffect(() => {
+    blockSecondTap();
+    return blockSecondTap;
+  }, []);
   return (
     <Sheet {...sheet}>
       {text ? (
