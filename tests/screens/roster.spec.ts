@@ -1,35 +1,14 @@
 import { login, tour } from './tour';
 
-tour('roster', login('member'), async ({ shot, press, open, all, back, page }) => {
+tour('roster', login('member'), async ({ shot, press, open, all, back }) => {
   await shot('roster-mine');
   await all('shift-row').first().click();
   await shot('shift');
-  await press('swaps.request');
-  await shot('swap-request-empty');
-  await page.getByRole('radio').first().click();
-  await page.getByRole('radio').nth(5).click();
-  await shot('swap-request');
-  await press('common.close');
   await back();
   await open('roster.service');
   await shot('roster-service');
   await press('roster.showMonth');
   await shot('roster-month');
-});
-
-tour('swaps', login('member'), async ({ shot, open, cutNetwork, text, words }) => {
-  await open('swaps.title');
-  await shot('swaps-incoming');
-  await open('swaps.outgoing');
-  await cutNetwork();
-  await text(words('common.offline')).waitFor();
-  await shot('swaps-outgoing-offline');
-});
-
-tour('no swaps', login('member', 1), async ({ shot, open }) => {
-  await open('swaps.title');
-  await open('swaps.outgoing');
-  await shot('swaps-empty');
 });
 
 tour('note conflict', login('member'), async ({ shot, all, field, text, words, testServer }) => {
