@@ -31,6 +31,7 @@ export const accountSummary = user.omit({
   authId: true,
   locale: true,
   pushEnabled: true,
+  offersMuted: true,
   calendarSync: true,
   calendarId: true,
   calendarReminder: true,

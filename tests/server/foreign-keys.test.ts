@@ -8,6 +8,7 @@ import {
 } from '@tanawub/server/db/schema/imports';
 import { writeRoster } from '@tanawub/server/services/roster/write';
 import { askSwap } from '../support/builders';
+import { offerShift } from '../support/offers';
 import { publishDocument } from '../support/publishing';
 import { outcome, sharedServerTest } from '../support/server-test';
 
@@ -51,6 +52,13 @@ const memberReferences = {
       const { id } = await testServer.record(group, 'Tarek Ziani');
       await insert(importSpellings, { ...spellingValues, groupId: group.id, memberId: id });
       return id;
+    },
+  },
+  'offers.from_member_id': {
+    async createReference({ amina, aminaShift, officer }) {
+      await offerShift(amina, aminaShift);
+      await officer.post(`/users/${amina.id}/unlink`).expect(200);
+      return amina.memberId;
     },
   },
   'released_shifts.member_id': { createReference: reassignShift },
@@ -109,6 +117,12 @@ const groupReferences = {
   },
   'members.group_id': {
     createReference: ({ testServer }, id) => testServer.record({ id }, 'Tarek Ziani'),
+  },
+  'offers.group_id': {
+    async createReference({ testServer, amina, aminaShift }, groupId) {
+      const { id } = await offerShift(amina, aminaShift);
+      await testServer.sql('update offers set group_id = $1 where id = $2', [groupId, id]);
+    },
   },
   'shifts.group_id': {
     createReference: ({ testServer, amina }, groupId) =>

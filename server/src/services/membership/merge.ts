@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import { matchAny } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { members } from '../../db/schema/members';
+import { offers } from '../../db/schema/offers';
 import { releasedShifts, shifts, takeovers } from '../../db/schema/roster';
 import { swaps } from '../../db/schema/swaps';
 import { getMember } from '../members/read';
@@ -56,10 +57,14 @@ async function moveTakeovers({ tx }: RegisterWrite, { source, target }: Merge): 
     .where(eq(takeovers.previousAssigneeId, source.id));
 }
 
-/** None of them is pending, because the source has no account. */
-async function moveSwaps({ tx }: RegisterWrite, { source, target }: Merge): Promise<void> {
+/** None of them is pending or open, because the source has no account. */
+async function moveSwapsAndOffers({ tx }: RegisterWrite, { source, target }: Merge): Promise<void> {
   await tx.update(swaps).set({ fromMemberId: target.id }).where(eq(swaps.fromMemberId, source.id));
   await tx.update(swaps).set({ toMemberId: target.id }).where(eq(swaps.toMemberId, source.id));
+  await tx
+    .update(offers)
+    .set({ fromMemberId: target.id })
+    .where(eq(offers.fromMemberId, source.id));
 }
 
 /** Deletes the source. The target keeps its own values, and takes what it lacks. */
@@ -104,7 +109,7 @@ export function mergeMember(
     const shiftGroupIds = await moveShifts(write, merge);
     await mergeImportHistory(write, merge, new Set([source.groupId, ...shiftGroupIds]));
     await moveTakeovers(write, merge);
-    await moveSwaps(write, merge);
+    await moveSwapsAndOffers(write, merge);
     await replaceRecord(write, merge);
     return getMember(write.tx, targetId);
   });
