@@ -18,7 +18,7 @@ export const privacyTranslations: Record<Locale, PrivacyTranslation> = {
         items: [
           'Your account: e-mail address, hashed password or Apple identifier, profile and settings. Officers see your address and profile.',
           'Your member record: name, status, group and member number. Officers manage it. Your group sees your name and shifts.',
-          'Your swap requests and their messages, which the app shows to you and the colleague concerned.',
+          'Your swap requests and their messages, which the app shows to you and the colleague concerned. A shift that you offer, and its message, are shown to everyone on that roster. If you have a namesake there, they also see your status and member number.',
           'Your shift notes, which the app shows only to you. Whoever runs the server can read its database, so write no patient data in them.',
           'Your card, its photo and your activity registrations, which officers see.',
           'On your phone: a copy of your roster, notes, card and downloads for offline use. Signing out removes it.',
@@ -54,7 +54,7 @@ export const privacyTranslations: Record<Locale, PrivacyTranslation> = {
         items: [
           'Votre compte : adresse e-mail, mot de passe haché ou identifiant Apple, profil et réglages. Le bureau voit votre adresse et votre profil.',
           'Votre fiche de membre : nom, statut, groupe et numéro de membre. Le bureau la gère. Votre groupe voit votre nom et vos gardes.',
-          'Vos demandes d’échange et leurs messages, que l’application montre à vous et au collègue concerné.',
+          'Vos demandes d’échange et leurs messages, que l’application montre à vous et au collègue concerné. Une garde que vous proposez au groupe et son message sont visibles de toutes les personnes du planning. Si vous y avez un homonyme, elles voient aussi votre statut et votre numéro de membre.',
           'Vos notes de garde, que l’application ne montre qu’à vous. La personne qui administre le serveur peut lire sa base de données : n’y inscrivez aucune donnée de patient.',
           'Votre carte, sa photo et vos inscriptions aux activités, que le bureau voit.',
           'Sur votre téléphone : une copie de vos gardes, notes, carte et téléchargements, pour l’usage hors ligne. La déconnexion l’efface.',
@@ -89,7 +89,7 @@ export const privacyTranslations: Record<Locale, PrivacyTranslation> = {
         items: [
           'حسابك: البريد الإلكتروني، وبصمة كلمة المرور أو معرّف Apple، والملف الشخصي والإعدادات. يطّلع المكتب على بريدك وملفك.',
           'سجل عضويتك: الاسم والصفة والمجموعة ورقم العضوية. يديره المكتب، وترى مجموعتك اسمك ومناوباتك.',
-          'طلبات التبادل ورسائلها، ويعرضها التطبيق لك وللزميل المعني.',
+          'طلبات التبادل ورسائلها، ويعرضها التطبيق لك وللزميل المعني. أما المناوبة التي تعرضها على المجموعة ورسالتها فيراها كل من في جدولها. وإن كان فيه من يحمل اسمك نفسه، ظهرت لهم أيضًا صفتك ورقم عضويتك.',
           'ملاحظات مناوباتك، ولا يعرضها التطبيق إلا لك. يستطيع من يدير الخادم قراءة قاعدة بياناته، فلا تكتب فيها بيانات المرضى.',
           'بطاقتك وصورتها وتسجيلاتك في الأنشطة، ويطّلع عليها المكتب.',
           'على هاتفك: نسخة من مناوباتك وملاحظاتك وبطاقتك وتنزيلاتك للاستعمال دون اتصال. تُمحى عند تسجيل الخروج.',
