@@ -23,6 +23,11 @@ async function openSyncedPhone(openPhone, user, options = wide) {
   return phone;
 }
 
+async function openSignOutSheet(phone) {
+  await phone.tap('Settings');
+  await phone.tap('Sign out');
+}
+
 async function setCalendarState({ page }, title, state) {
   const calendars = page.getByRole('region', { name: 'Phone calendar' }).locator('details');
   await calendars.evaluate((details) => (details.open = true));
@@ -58,7 +63,6 @@ test('events follow a swap for both people, and an officer’s edit', async ({
   await expect(getEvents(aminaPhone)).toHaveText([/18 Feb Shift 20:00–08:00/]);
 
   await officer.patch(`/shifts/${bilalShift.id}`, { date: '2027-02-19' });
-  await aminaPhone.setVisible(true);
   await expect(getEvents(aminaPhone)).toHaveText([/19 Feb/]);
 });
 
@@ -154,8 +158,7 @@ test('after a default sign-out, the next member sees only their own events', asy
 }) => {
   const phone = await openSyncedPhone(openPhone, amina);
   await phone.back();
-  await phone.tap('Settings');
-  await phone.tap('Sign out');
+  await openSignOutSheet(phone);
   await expect(getRemovalCheckbox(phone)).toBeChecked();
   await phone.tap('Sign out');
   await phone.signIn(bilal);
@@ -169,12 +172,30 @@ test('sign-out keeps the events of a member who opts out', async ({
 }) => {
   const phone = await openSyncedPhone(openPhone, amina);
   await phone.back();
-  await phone.tap('Settings');
-  await phone.tap('Sign out');
+  await openSignOutSheet(phone);
   await getRemovalCheckbox(phone).click();
   await phone.tap('Sign out');
   await expect(phone.tab('Home')).toBeVisible();
   await expect(getEvents(phone)).toHaveCount(1);
+});
+
+test('signing out after a 401 removes the events', async ({
+  groupFixture: { amina },
+  openPhone,
+  testServer,
+}) => {
+  const phone = await openSyncedPhone(openPhone, amina);
+  const token = await phone.page.evaluate(() => sessionStorage['secret:session-token']);
+  await testServer.as(token).post('/auth/signout');
+  await phone.page.reload();
+  await expect(phone.field(phone.words('account.password'))).toBeVisible();
+  await expect(getEvents(phone)).toHaveCount(1);
+
+  await phone.tap(/^(Back|Close)$/);
+  await openSignOutSheet(phone);
+  await expect(getRemovalCheckbox(phone)).toBeChecked();
+  await phone.tap('Sign out');
+  await expect(getEvents(phone)).toHaveCount(0);
 });
 
 test('deleting the account after a reinstall removes the events', async ({

@@ -68,6 +68,21 @@ describeEachPlatform((platformTest, platform) => {
       expect([second.events(MAIN).length, second.events(GARDES).length]).toEqual([0, 4]);
     });
 
+    test('and the other refills the old one first, removing the copies once settles both', async ({
+      twoPhones: { first, second, propagate },
+    }) => {
+      await first.target(GARDES);
+      // Google delivers the deletions before the events of the new calendar.
+      second.device.events = {};
+      await second.sync();
+      propagate();
+      await first.sync();
+      await first.app.calendar.removeCopies(first.state().copies[0].calendar);
+      propagate();
+      expect(await second.sync()).toEqual([]);
+      expect([second.events(MAIN).length, second.events(GARDES).length]).toEqual([0, 3]);
+    });
+
     test('to a calendar that the other lacks, neither deletes the other’s events', async ({
       twoPhones: { first, second, propagate },
     }) => {
