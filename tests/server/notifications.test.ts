@@ -60,6 +60,17 @@ describe('swaps', () => {
     },
   );
 
+  test('a response marks the request as read', async ({
+    groupFixture: { amina, aminaShift, bilal, chaima, chaimaShift },
+  }) => {
+    const { body } = await askSwap(amina, aminaShift, bilal);
+    await askSwap(chaima, chaimaShift, bilal);
+    await bilal.post(`/swaps/${body.id}/accept`).expect(200);
+    expect(await listNotifications(bilal, { unread: true })).toMatchObject([
+      { otherName: chaima.fullName },
+    ]);
+  });
+
   test('an expiry notifies both parties', async ({
     groupFixture: { amina, aminaShift, bilal, officer },
   }) => {

@@ -1,4 +1,4 @@
-import { and, eq, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, ne, sql } from 'drizzle-orm';
 import { chunks } from '@tanawub/shared/collections';
 import { notificationContent, type NotificationContent } from '@tanawub/shared/notifications';
 import { DAY } from '@tanawub/shared/time';
@@ -9,6 +9,7 @@ import { addJobs } from '../../db/queue';
 import { matchAny, ROWS_PER_STATEMENT } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { notifications, notificationType } from '../../db/schema/notifications';
+import type { SwapRow } from '../../db/schema/swaps';
 
 export const MAIL_NOTIFICATION_TASK = 'mail_notification';
 
@@ -72,6 +73,26 @@ export async function notifyMembers(
       return userId ? { userId, content } : [];
     }),
   );
+}
+
+/** Marks as read the notifications that asked for a response to `requests`. */
+export async function markRequestsRead(
+  { tx, now }: NotificationWrite,
+  requests: SwapRow[],
+): Promise<void> {
+  const userIds = requests.flatMap(({ toUserId }) => toUserId ?? []);
+  const swapIds = requests.map(({ id }) => id);
+  await tx
+    .update(notifications)
+    .set({ readAt: now })
+    .where(
+      and(
+        matchAny(notifications.userId, userIds),
+        isNull(notifications.readAt),
+        sql`${notifications.content}->>'swapId' = any(${sql.param(swapIds)})`,
+      ),
+    );
+  publishChanges(tx, ['notifications'], { userIds });
 }
 
 /** Erases the messages of `authorId` from other users' notifications. */

@@ -8,7 +8,7 @@ import {
 } from '@tanawub/shared/swaps';
 import { matchAny } from '../../db/rows';
 import { swapHolds, swaps, type RecordedShift, type SwapRow } from '../../db/schema/swaps';
-import { storeNotifications } from '../notifications/store';
+import { markRequestsRead, storeNotifications } from '../notifications/store';
 import type { RosterWrite } from '../roster/write';
 import { findSwaps } from './read';
 
@@ -60,5 +60,6 @@ export async function closeSwaps(
     .where(matchAny(swaps.id, ids));
   await write.tx.delete(swapHolds).where(matchAny(swapHolds.swapId, ids));
   touchParties(write, requests);
+  await markRequestsRead(write, requests);
   await notifySwapStep(write, ids, status);
 }
