@@ -1,7 +1,8 @@
 /** A labelled value, such as "You give:" and a shift. */
 export interface Detail {
   label: string;
-  value: string;
+  /** The HTML part shows a pair on two lines, the first in bold. */
+  value: string | [primary: string, secondary: string];
 }
 
 /** A sentence, a panel of details, or a one-time code. All strings are plain text. */

@@ -21,11 +21,15 @@ interface EmailBody {
   subjectDate?: string;
 }
 
-function buildPanel(label: string, value: string, isHighlighted = false): Paragraph {
+function buildPanel(label: string, value: Detail['value'], isHighlighted = false): Paragraph {
   return { details: [{ label, value }], isHighlighted };
 }
 
-function buildComparison(before: string, after: string, locale: Locale): Paragraph[] {
+function buildComparison(
+  before: Detail['value'],
+  after: Detail['value'],
+  locale: Locale,
+): Paragraph[] {
   const texts = notificationTranslations[locale];
   return [buildPanel(texts.now, after, true), buildPanel(texts.before, before)];
 }

@@ -25,7 +25,9 @@ const styles = {
 function renderParagraphText(paragraph: Paragraph): string {
   if (typeof paragraph === 'string') return paragraph;
   if ('code' in paragraph) return paragraph.code;
-  return paragraph.details.map(({ label, value }) => `${label} ${value}`).join('\n');
+  return paragraph.details
+    .map(({ label, value }) => `${label} ${[value].flat().join(' · ')}`)
+    .join('\n');
 }
 
 export function renderText({ paragraphs }: EmailMessage, link?: Link): string {
@@ -35,8 +37,13 @@ export function renderText({ paragraphs }: EmailMessage, link?: Link): string {
 
 const escapeLines = (text: string) => escapeHtml(text).replace(/\r?\n/g, '<br>');
 
-const renderDetailHtml = ({ label, value }: Detail) =>
-  `<div style="margin:6px 0"><div style="${styles.label}">${escapeHtml(label)}</div><span dir="auto">${escapeLines(value)}</span></div>`;
+function renderDetailHtml({ label, value }: Detail): string {
+  const valueHtml =
+    typeof value === 'string'
+      ? `<span dir="auto">${escapeLines(value)}</span>`
+      : `<b>${escapeHtml(value[0])}</b><br>${escapeHtml(value[1])}`;
+  return `<div style="margin:6px 0"><div style="${styles.label}">${escapeHtml(label)}</div>${valueHtml}</div>`;
+}
 
 function renderParagraphHtml(paragraph: Paragraph): string {
   if (typeof paragraph === 'string')
