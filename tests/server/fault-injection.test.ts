@@ -142,6 +142,14 @@ test('no activity exceeds its capacity', async () => {
   expect(overbooked).toEqual([]);
 });
 
+test('no step of a swap is notified twice', async () => {
+  const duplicates = await testServer.sql(
+    `select user_id, content->>'swapId', content->>'step' from notifications
+     where content->>'type' = 'swap' group by 1, 2, 3 having count(*) > 1`,
+  );
+  expect(duplicates).toEqual([]);
+});
+
 test('the last step of every swap is e-mailed', { timeout: RUN_TIMEOUT }, async () => {
   // The jobs of the killed server are still locked. The test skips the three-minute timeout.
   await freeAbandonedJobs(testServer.context, 0);
