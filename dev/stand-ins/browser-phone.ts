@@ -1,6 +1,6 @@
 import { getAdapter } from 'axios';
 import { createAppleSignIn } from '@/lib/device/apple-sign-in';
-import { brightnessOver } from '@/lib/device/brightness';
+import { createBrightnessAdapter } from '@/lib/device/brightness';
 import { createFileAdapter } from '@/lib/device/files';
 import type { Ports } from '@/lib/ports';
 import { createFakeAppleModule } from './apple-authentication';
@@ -51,7 +51,7 @@ export function createBrowserPhone() {
     files: createFileAdapter(fileSystemOver({ ...tabDisk(), fetch: downloadsThrough(server) })),
     shareFile: downloadSharedFile,
     DocumentViewer: FrameViewer,
-    brightness: brightnessOver(
+    brightness: createBrightnessAdapter(
       {
         getBrightnessAsync: async () => screen.getState().brightness,
         setBrightnessAsync: async (brightness) => void screen.setState({ brightness }),

@@ -87,7 +87,7 @@ export function useDeleteAccount(beforeSignOut: () => Promise<void>) {
 export function useOpenPrivacyPage() {
   const { api } = useRuntime();
   const { locale } = useLook();
-  return () => openLink(api.sourceOf(`/privacy?lang=${locale}`).uri);
+  return () => openLink(api.getSource(`/privacy?lang=${locale}`).uri);
 }
 
 export function useChooseLocale() {

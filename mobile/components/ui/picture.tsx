@@ -34,7 +34,7 @@ interface MediaProps extends Props {
 export function MediaPicture({ mediaKey, size, restricted, ...props }: MediaProps) {
   const { api } = useRuntime();
   const source = useMemo(() => {
-    const { uri, headers } = api.sourceOf(`/media/${mediaKey}?size=${size}`);
+    const { uri, headers } = api.getSource(`/media/${mediaKey}?size=${size}`);
     return mediaKey ? { uri, headers: restricted ? headers : undefined } : undefined;
   }, [api, mediaKey, size, restricted]);
   return (

@@ -133,7 +133,7 @@ export function createClient(server: Ports['server'], listeners: Listeners) {
       new Uint8Array((await sendRequest({ url, responseType: 'arraybuffer' })).data as ArrayBuffer),
 
     /** For what the phone fetches by itself: images and downloads. */
-    sourceOf: (url: string) => ({
+    getSource: (url: string) => ({
       uri: server.baseURL + url,
       headers: getAuthHeaders(listeners.token()),
     }),

@@ -7,7 +7,10 @@ type BrightnessModule = Pick<
   'getBrightnessAsync' | 'setBrightnessAsync' | 'restoreSystemBrightnessAsync'
 >;
 
-export function brightnessOver(expo: BrightnessModule, platform: 'ios' | 'android'): Brightness {
+export function createBrightnessAdapter(
+  expo: BrightnessModule,
+  platform: 'ios' | 'android',
+): Brightness {
   let before: number | undefined;
   let last = Promise.resolve();
   // In turn, or a quick restore could overtake its raise and leave the screen at full.

@@ -8,7 +8,7 @@ import { APP_LINK_PREFIX } from '@tanawub/shared/notifications';
 import type { Ports } from '../ports';
 import { createAppleSignIn } from './apple-sign-in';
 import { backgroundTask } from './background-task';
-import { brightnessOver } from './brightness';
+import { createBrightnessAdapter } from './brightness';
 import { createCalendarAdapter } from './calendar';
 import { createDatabaseOpener } from './database';
 import { setDirection } from './direction';
@@ -25,7 +25,7 @@ export const createDevicePorts = (baseURL: string): Ports => ({
   openDatabase: createDatabaseOpener(),
   secureStore,
   calendar: createCalendarAdapter(ExpoCalendar, platform),
-  brightness: brightnessOver(ExpoBrightness, platform),
+  brightness: createBrightnessAdapter(ExpoBrightness, platform),
   files: createFileAdapter<File>({ Directory, File, Paths }),
   shareFile,
   DocumentViewer,

@@ -62,7 +62,7 @@ export function createDownloads({ api, db, ports, queries, session }: Core) {
     let stallTimer = startStallTimer();
     try {
       await ports.files.download(localPath, {
-        ...api.sourceOf(`/media/${fileKey}`),
+        ...api.getSource(`/media/${fileKey}`),
         sizeBytes,
         signal: controller.signal,
         onProgress(progress) {
