@@ -91,11 +91,16 @@ export const shiftValues = z.object({
 });
 export type ShiftValues = z.infer<typeof shiftValues>;
 
-export const newShiftInput = shiftValues.extend({ id: id.optional(), groupId: id });
+/** With `false`, a change that leaves the assignee with overlapping shifts is refused. */
+const allowOverlap = z.boolean().optional();
+
+export const newShiftInput = shiftValues.extend({ id: id.optional(), groupId: id, allowOverlap });
 export type NewShiftInput = z.infer<typeof newShiftInput>;
 
 /** `version` is the one that the officer saw; without it the edit applies whatever happened. */
-export const shiftEditInput = shiftValues.partial().extend({ version: z.int32().optional() });
+export const shiftEditInput = shiftValues
+  .partial()
+  .extend({ version: z.int32().optional(), allowOverlap });
 export type ShiftEditInput = z.infer<typeof shiftEditInput>;
 
 export const shiftCancelInput = z.object({

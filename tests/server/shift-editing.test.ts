@@ -52,6 +52,29 @@ test('an overlap is accepted', async ({ groupFixture: { officer, aminaShift } })
   expect(outcome(await officer.post('/shifts', input))).toBe('201');
 });
 
+test('an overlap is refused with allowOverlap false', async ({
+  groupFixture: { officer, bilalShift },
+}) => {
+  const input = {
+    ...copyShift(bilalShift),
+    date: '2027-02-19',
+    start: '07:00',
+    end: '12:00',
+    allowOverlap: false,
+  };
+  expect(outcome(await officer.post('/shifts', input))).toBe('409 shift_overlap');
+});
+
+test('an edited shift does not overlap itself', async ({
+  groupFixture: { officer, aminaShift },
+}) => {
+  const response = await officer.patch(`/shifts/${aminaShift.id}`, {
+    end: '18:00',
+    allowOverlap: false,
+  });
+  expect(outcome(response)).toBe('200');
+});
+
 describe('a cancellation with a version', () => {
   test('is refused after a swap', async ({
     groupFixture: { officer, amina, aminaShift, bilal },

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, not } from 'drizzle-orm';
+import { and, between, eq, ne, not } from 'drizzle-orm';
 import { ApiError } from '@tanawub/shared/api-errors';
 import { shift, type NewShiftInput, type Shift, type ShiftEditInput } from '@tanawub/shared/roster';
-import { sameValues } from '@tanawub/shared/shift-rules';
+import { overlaps, sameValues } from '@tanawub/shared/shift-rules';
+import { plusDays } from '@tanawub/shared/time';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/connection';
 import { getFirstOrThrow } from '../../db/rows';
@@ -29,25 +30,43 @@ export async function publishShifts(write: RosterWrite, changes: ShiftChange[]) 
 const selectShift = (executor: Executor, id: string) =>
   executor.select().from(shifts).where(eq(shifts.id, id));
 
-/** Not a unique index, because release 1.0 stored duplicates and a swap is never blocked. */
-async function assertNotDuplicate({ tx }: RosterWrite, values: ShiftChange['after']) {
-  const sameDayShifts = await tx
+/** No unique index can refuse duplicates: release 1.0 stored some, and a swap is never blocked. */
+async function assertAssignable(
+  { tx, zone }: RosterWrite,
+  values: ShiftChange['after'],
+  allowOverlap: boolean,
+) {
+  const nearbyShifts = await tx
     .select()
     .from(shifts)
     .where(
-      and(eq(shifts.groupId, values.groupId), eq(shifts.date, values.date), not(shifts.cancelled)),
+      and(
+        eq(shifts.assigneeId, values.assigneeId),
+        between(shifts.date, plusDays(values.date, -1), plusDays(values.date, 1)),
+        ne(shifts.id, values.id),
+        not(shifts.cancelled),
+      ),
     );
-  if (sameDayShifts.some((other) => sameValues(other, values)))
+  if (nearbyShifts.some((other) => other.groupId === values.groupId && sameValues(other, values)))
     throw new ApiError('shift_duplicate');
+  if (!allowOverlap && nearbyShifts.some((other) => overlaps(other, zone.spanOf(values))))
+    throw new ApiError('shift_overlap');
 }
 
-async function publishShift(write: RosterWrite, change: ShiftChange): Promise<Shift> {
+async function publishShift(
+  write: RosterWrite,
+  change: ShiftChange,
+  allowOverlap = true,
+): Promise<Shift> {
   const { before, after } = change;
-  if (!before || !sameValues(before, after)) await assertNotDuplicate(write, after);
+  if (!before || !sameValues(before, after)) await assertAssignable(write, after, allowOverlap);
   return shift.parse(getFirstOrThrow(await publishShifts(write, [change])));
 }
 
-export function addShift(context: Context, input: NewShiftInput): Promise<Shift> {
+export function addShift(
+  context: Context,
+  { allowOverlap, ...input }: NewShiftInput,
+): Promise<Shift> {
   const id = input.id ?? randomUUID();
   return writeRoster(context, [input.groupId], async (write) => {
     const [before] = await selectShift(write.tx, id);
@@ -58,15 +77,20 @@ export function addShift(context: Context, input: NewShiftInput): Promise<Shift>
       return shift.parse(before);
     }
     const after = { ...input, id, cancelled: false, importBatchId: null, imported: null };
-    return publishShift(write, { before, after });
+    return publishShift(write, { before, after }, allowOverlap);
   });
 }
 
-async function changeShift(context: Context, id: string, change: (before: ShiftRow) => ShiftRow) {
+async function changeShift(
+  context: Context,
+  id: string,
+  change: (before: ShiftRow) => ShiftRow,
+  allowOverlap?: boolean,
+) {
   const { groupId } = getFirstOrThrow(await selectShift(context.db, id));
   return writeRoster(context, [groupId], async (write) => {
     const before = getFirstOrThrow(await selectShift(write.tx, id));
-    return publishShift(write, { before, after: change(before) });
+    return publishShift(write, { before, after: change(before) }, allowOverlap);
   });
 }
 
@@ -74,13 +98,15 @@ function assertVersion(stored: ShiftRow, expected: number | undefined): void {
   if (expected !== undefined && expected !== stored.version) throw new ApiError('shift_outdated');
 }
 
-export function editShift(context: Context, id: string, { version, ...values }: ShiftEditInput) {
-  return changeShift(context, id, (before) => {
+export function editShift(context: Context, id: string, input: ShiftEditInput) {
+  const { version, allowOverlap, ...values } = input;
+  function applyEdit(before: ShiftRow): ShiftRow {
     if (before.cancelled) throw new ApiError('shift_cancelled');
     const after = { ...before, ...values };
     if (!sameValues(before, after)) assertVersion(before, version);
     return after;
-  });
+  }
+  return changeShift(context, id, applyEdit, allowOverlap);
 }
 
 export async function cancelShift(context: Context, id: string, version?: number): Promise<void> {

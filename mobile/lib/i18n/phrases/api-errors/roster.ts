@@ -16,6 +16,11 @@ export const rosterErrors = {
     fr: 'Cette personne a déjà exactement cette garde',
     ar: 'هذه المناوبة نفسها مسندة إلى هذا العضو من قبل',
   },
+  shift_overlap: {
+    en: 'Not saved: this person is already on duty then',
+    fr: 'Non enregistrée : cette personne est déjà de garde à ce moment-là',
+    ar: 'لم تُحفظ: لدى هذا العضو مناوبة في الوقت نفسه',
+  },
   note_conflict: {
     en: 'This note was changed on another phone',
     fr: 'Cette note a été modifiée sur un autre téléphone',
