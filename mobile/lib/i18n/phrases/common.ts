@@ -106,9 +106,9 @@ export const common = {
   },
   discard: { en: 'Leave', fr: 'Quitter', ar: 'مغادرة' },
   today: { en: 'Today', fr: 'Aujourd’hui', ar: 'اليوم' },
-  todayAt: { en: 'Today at {{time}}', fr: 'Aujourd’hui à {{time}}', ar: 'اليوم في {{time}}' },
-  yesterdayAt: { en: 'Yesterday at {{time}}', fr: 'Hier à {{time}}', ar: 'أمس في {{time}}' },
-  dayAt: { en: '{{day}} at {{time}}', fr: '{{day}} à {{time}}', ar: '{{day}} في {{time}}' },
+  todayAt: { en: 'Today at {{time}}', fr: 'Aujourd’hui à {{time}}', ar: 'اليوم، الساعة {{time}}' },
+  yesterdayAt: { en: 'Yesterday at {{time}}', fr: 'Hier à {{time}}', ar: 'أمس، الساعة {{time}}' },
+  dayAt: { en: '{{day}} at {{time}}', fr: '{{day}} à {{time}}', ar: '{{day}}، الساعة {{time}}' },
   previousMonth: { en: 'Previous month', fr: 'Mois précédent', ar: 'الشهر السابق' },
   nextMonth: { en: 'Next month', fr: 'Mois suivant', ar: 'الشهر التالي' },
   hours: {
