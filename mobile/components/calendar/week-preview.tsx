@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { groupBy } from '@tanawub/shared/collections';
 import type { Slot } from '@tanawub/shared/roster';
-import { endsNextDay } from '@tanawub/shared/shift-rules';
+import { isNightShift } from '@tanawub/shared/shift-rules';
 import { getMonday, plusDays } from '@tanawub/shared/time';
 import { useUpcomingShifts } from '@/hooks/calendar';
 import { useDateFormatter, useToday } from '@/hooks/time';
@@ -16,15 +16,15 @@ function findPreviewWeek(shifts: Slot[]): string | undefined {
 }
 
 function ShiftBlock({ shift }: { shift: Slot }) {
-  const isOvernight = endsNextDay(shift);
+  const isNight = isNightShift(shift);
   return (
     <View
       className={clsx(
         'h-[60px] items-center justify-center gap-0.5 rounded-tile',
-        isOvernight ? 'mt-[60px] bg-on-primary' : 'bg-hero-gold',
+        isNight ? 'mt-[60px] bg-on-primary' : 'bg-hero-gold',
       )}
     >
-      <Icon name={isOvernight ? 'moon' : 'sunny'} size={15} tone="hero" />
+      <Icon name={isNight ? 'moon' : 'sunny'} size={15} tone="hero" />
       <Text variant="tab" weight="bold" tone="hero" direction="ltr" allowFontScaling={false}>
         {shift.start}
       </Text>

@@ -1,12 +1,12 @@
-import { endsNextDay, type Hours as ShiftHours } from '@tanawub/shared/shift-rules';
+import { endsNextDay, isNightShift, type Hours as ShiftHours } from '@tanawub/shared/shift-rules';
 import { LEFT_TO_RIGHT_ISOLATE, POP_DIRECTIONAL_ISOLATE } from '@tanawub/shared/spelling';
 import { Icon, type IconName } from '../ui/icon';
 import { Text, type TextProps } from '../ui/text';
 
-export const skyOf = (hours: ShiftHours): IconName => (endsNextDay(hours) ? 'moon' : 'sunny');
+export const skyOf = (hours: ShiftHours): IconName => (isNightShift(hours) ? 'moon' : 'sunny');
 
 export const Sky = ({ of }: { of: ShiftHours }) => (
-  <Icon name={skyOf(of)} size={15} tone={endsNextDay(of) ? 'muted' : 'accent'} />
+  <Icon name={skyOf(of)} size={15} tone={isNightShift(of) ? 'muted' : 'accent'} />
 );
 
 /** Renders `20:00–08:00 +1` in a bidi isolate, because Android ignores `writingDirection`. */
