@@ -44,3 +44,7 @@ export function indexRoster(roster: Roster): RosterIndex {
   indexes.set(roster, index);
   return index;
 }
+
+/** Counts people, so a member with two of `shifts` counts once. */
+export const countAssignees = (shifts: Shift[]) =>
+  new Set(shifts.map((shift) => shift.assigneeId)).size;

@@ -50,7 +50,9 @@ export type Routes = {
   Officers: undefined;
   /** With `date`, the month view opens on that day. */
   GroupShifts: { groupId: string; date?: string } | undefined;
-  ShiftForm: { groupId: string; shift?: Shift };
+  /** `date` preselects the day of a new shift. */
+  ShiftForm: { groupId: string; shift?: Shift; date?: string };
+  MonthTotals: { groupId: string; month: string };
   Import: undefined;
   Cards: Pick<CardFilter, 'status'> | undefined;
   CardReview: { card: ReviewedCard };

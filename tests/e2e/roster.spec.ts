@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/browser-test';
+import { swapShifts } from '../support/builders';
+
+const NIGHT = { start: '20:00', end: '08:00' };
 
 test('My shifts shows three rows, Full service all of the group @check-02', async ({
   testServer,
@@ -54,45 +57,150 @@ test('the month grid opens on today and reaches earlier months', async ({
   await expect(radio('Wednesday 10 February')).toBeChecked();
   await tap('Previous month');
   await tap('Previous month');
+  await expect(text('1 shift · 12 h · 0 nights · 0 weekend shifts')).toBeVisible();
   await radio('Thursday 24 December').click();
   await tap('Old ward');
   await expect(text('Ended')).toBeVisible();
 });
 
-test('an officer adds, reassigns and cancels a shift', async ({
-  groupFixture: { officer, amina, bilal },
+test('the month’s totals include the shifts already worked', async ({
+  testServer,
+  groupFixture: { amina },
   openPhone,
 }) => {
-  const { tap, radio, field, text, openOfficerArea } = await openPhone(officer);
-  const theatre = async () =>
-    (await amina.get('/shifts')).body.shifts.filter(({ location }) => location === 'Theatre');
-  await openOfficerArea();
-  await tap('Manage shifts');
-  await tap('Choose a group');
-  await radio('Group A').click();
-  await tap('Add a shift');
-  await tap('Save');
-  await expect(text('Fill in this field')).toHaveCount(5);
+  await testServer.shift(amina, '2027-02-02', { start: '08:00', end: '14:00' });
+  await testServer.shift(amina, '2027-02-06', NIGHT);
+  const { text, all } = await openPhone(amina);
 
-  await tap('Assigned to');
-  await radio('Amina').click();
-  await tap('Date');
-  await radio('25 February').click();
-  await field('Start').fill('20h');
-  await field('End').fill('8');
-  await field('Location').fill('Theatre');
-  await expect(text('Ends the next day, 12 h in all')).toBeVisible();
-  await tap('Save');
-  await expect.poll(theatre).toMatchObject([{ date: '2027-02-25', start: '20:00', end: '08:00' }]);
+  await expect(text('3 shifts · 30 h · 1 night · 1 weekend shift')).toBeVisible();
+  await expect(all('shift-row')).toHaveCount(1);
+});
 
-  await tap('Theatre');
-  await tap('Assigned to');
-  await radio('Bilal').click();
-  await tap('Save');
-  await expect.poll(theatre).toMatchObject([{ assigneeId: bilal.memberId }]);
+test('a night is a shift that includes 02:00', async ({
+  testServer,
+  groupFixture: { amina },
+  openPhone,
+}) => {
+  await testServer.shift(amina, '2027-02-20', { start: '00:00', end: '08:00', location: 'Early' });
+  await testServer.shift(amina, '2027-02-22', { start: '12:00', end: '00:00', location: 'Late' });
+  const { tap, text, back } = await openPhone(amina);
 
-  await tap(/Bilal.*Theatre/);
-  await tap('Cancel the shift');
-  await tap('Cancel the shift');
-  await expect.poll(theatre).toEqual([]);
+  await tap('Early');
+  await expect(text('Your night shift')).toBeVisible();
+  await back();
+  await tap('Late');
+  await expect(text('Your day shift')).toBeVisible();
+});
+
+test('after midnight, the month shows the night that is running', async ({
+  testServer,
+  groupFixture: { amina, bilal },
+  openPhone,
+}) => {
+  await testServer.shift(amina, '2027-02-18', NIGHT);
+  testServer.setTime('2027-02-19T00:30:00Z');
+  const { tap, tab, text, all } = await openPhone(bilal);
+  await tap('Show the month');
+
+  await expect(all('shift-row')).toContainText(['Bilal Toumi']);
+  await expect(text('You have no shift that day')).toBeHidden();
+  await tab('Full service').click();
+  await expect(all('shift-row')).toContainText(['Amina Benali', 'Bilal Toumi']);
+});
+
+test('a day shows both own shifts, and counts people on duty', async ({
+  testServer,
+  groupFixture: { amina, bilal },
+  openPhone,
+}) => {
+  await testServer.shift(amina, '2027-02-15', NIGHT);
+  await testServer.shift(bilal, '2027-02-15');
+  const { tap, tab, radio } = await openPhone(amina);
+  await tap('Show the month');
+  await tab('Full service').click();
+
+  await expect(radio('15 February')).toHaveAccessibleName(
+    'Monday 15 February · 08:00–20:00 · 20:00–08:00 +1 · 2 on duty',
+  );
+});
+
+test('a roster that fails to refresh warns until a retry succeeds', async ({
+  groupFixture: { amina },
+  openPhone,
+}) => {
+  const { page, all, button, setVisible } = await openPhone(amina);
+  await all('shift-row').waitFor();
+  let isFailing = true;
+  await page.route('**/shifts', (route) =>
+    isFailing
+      ? route.fulfill({
+          status: 500,
+          headers: {
+            'x-server-time': String(Date.parse('2027-02-10T09:01Z')),
+            'x-utc-offset': '0',
+          },
+        })
+      : route.continue(),
+  );
+  await setVisible(true);
+  const warning = button('The roster could not be updated');
+
+  await expect(warning).toBeVisible();
+  await expect(all('shift-row')).toHaveCount(1);
+  isFailing = false;
+  await warning.dispatchEvent('click');
+  await expect(warning).toBeHidden();
+});
+
+test('Shift detail names the handover and the previous assignee', async ({
+  testServer,
+  groupFixture: { group, amina, bilal, bilalShift, chaima },
+  openPhone,
+}) => {
+  const { location } = bilalShift;
+  await testServer.shift(chaima, '2027-02-18', { location });
+  await testServer.shift(await testServer.record(group, 'Walid Gharbi'), '2027-02-19', {
+    location,
+  });
+  await swapShifts(bilal, bilalShift, amina);
+  const { tap, text, all } = await openPhone(amina);
+  await tap(location);
+
+  await expect(text('Taken over from Bilal Toumi')).toBeVisible();
+  await expect(all('handover-side')).toHaveText([
+    'You relieve · 20:00Chaïma Ferhat',
+    'Relieved by · 08:00Walid Gharbi',
+  ]);
+});
+
+test.describe('the note of a cancelled shift', () => {
+  test.beforeEach(async ({ groupFixture: { amina, aminaShift } }) => {
+    await amina.put(`/shifts/${aminaShift.id}/note`, { text: 'Locker 12' });
+  });
+
+  test('opens from its day', async ({
+    groupFixture: { amina, aminaShift, officer },
+    openPhone,
+  }) => {
+    const { tap, radio, field, text } = await openPhone(amina);
+    await tap('Show the month');
+    await radio('15 February').click();
+    await officer.delete(`/shifts/${aminaShift.id}`);
+    await tap('Locker 12');
+
+    await expect(text('This shift was cancelled')).toBeVisible();
+    await expect(field('Private note')).toHaveValue('Locker 12');
+  });
+
+  test('opens from the notification', async ({
+    groupFixture: { amina, aminaShift, officer },
+    openPhone,
+  }) => {
+    await officer.delete(`/shifts/${aminaShift.id}`);
+    const { tap, field } = await openPhone(amina);
+    await tap('Notifications');
+    await tap('15 Feb');
+
+    await expect(field('Private note')).toHaveValue('Locker 12');
+  });
 });

@@ -106,6 +106,10 @@ export const screenCases = {
     const shift = (await getRoster(api, { groupId })).shifts.at(-1);
     return { params: { groupId, shift }, value: shift.location };
   },
+  async MonthTotals(api, { groupId }) {
+    const { date } = (await getRoster(api, { groupId })).shifts.at(-1);
+    return { params: { groupId, month: date.slice(0, 7) }, phraseKey: 'manageShifts.nights' };
+  },
   async CardReview(api) {
     const [card] = await getCards(api, {});
     return { params: { card }, text: card.holder.fullName };

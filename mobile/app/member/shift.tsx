@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { isOfficer } from '@tanawub/shared/accounts';
 import type { Shift } from '@tanawub/shared/roster';
-import { endsNextDay, hasEnded } from '@tanawub/shared/shift-rules';
+import { hasEnded, isNightShift } from '@tanawub/shared/shift-rules';
 import { AddToCalendarButton } from '@/components/calendar/add-button';
+import { Handover, TakeoverLine } from '@/components/roster/handover';
+import { MissingShift } from '@/components/roster/missing-shift';
 import { NoteEditor } from '@/components/roster/note-editor';
 import { ShiftHero } from '@/components/roster/shift-hero';
 import { ServiceRow } from '@/components/roster/shift-rows';
+import { StaleRosterNotice } from '@/components/roster/stale-roster-notice';
 import { RequestSwapButton } from '@/components/swaps/request-button';
 import { IconButton } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
 import { LargeTitle, Scroll, StackPage } from '@/components/ui/page';
 import { Section } from '@/components/ui/section';
 import { Skeleton } from '@/components/ui/states';
@@ -34,13 +36,15 @@ function Summary({ shift, roster, own }: { shift: Shift; roster: RosterIndex; ow
       />
       <ShiftHero
         shift={shift}
-        eyebrow={t(`roster.${own ? 'own' : 'any'}${endsNextDay(shift) ? 'Night' : 'Day'}`)}
+        eyebrow={t(`roster.${own ? 'own' : 'any'}${isNightShift(shift) ? 'Night' : 'Day'}`)}
         trailing={
           <Text variant="small" tone="heroMuted" align="end" className="shrink">
             {group?.hospital}
           </Text>
         }
       />
+      <TakeoverLine shift={shift} roster={roster} />
+      <Handover shift={shift} roster={roster} isOwn={own} />
     </>
   );
 }
@@ -50,7 +54,8 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>) {
   const { shiftId, ...filter } = route.params;
   const member = useMember();
   const now = useNow();
-  const { data: roster, isFetching, isFetchedAfterMount } = useShiftRoster(shiftId, filter);
+  const query = useShiftRoster(shiftId, filter);
+  const { data: roster, isFetching, isFetchedAfterMount } = query;
   const shift = roster?.find(shiftId);
   const own = shift?.assigneeId === member?.memberId;
   const team = (shift && roster?.alongside(shift)) ?? [];
@@ -72,10 +77,11 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>) {
   return (
     <StackPage title={t('roster.detail')} action={edit} footer={footer}>
       <Scroll>
+        <StaleRosterNotice query={query} className="mb-3" />
         {shift && roster && <Summary {...{ shift, roster, own }} />}
         {!shift &&
-          (isFetching && !isFetchedAfterMount ? <Skeleton /> : <Notice text={t('roster.gone')} />)}
-        <NoteEditor shiftId={shiftId} />
+          (isFetching && !isFetchedAfterMount ? <Skeleton /> : <MissingShift shiftId={shiftId} />)}
+        <NoteEditor shiftId={shiftId} shift={shift} />
         {roster && team.length > 0 && (
           <Section title={t(own ? 'roster.withYou' : 'roster.atTheSameTime')}>
             <RowCard>

@@ -3,6 +3,7 @@ import { ABOUT_MAX, associationInput, type Association } from '@tanawub/shared/a
 import { TITLE_MAX } from '@tanawub/shared/localized';
 import { keyboards } from '@/components/account/keyboards';
 import { AssociationDetails } from '@/components/association/about';
+import { WeekendDaysField } from '@/components/association/weekend-days-field';
 import { FormLoader } from '@/components/publishing/form-loader';
 import { FormSection } from '@/components/publishing/form-section';
 import { LanguageFields, useEditedLanguage } from '@/components/publishing/language-fields';
@@ -44,6 +45,9 @@ function AssociationForm({ initialAssociation }: { initialAssociation?: Associat
         <FormField control={control} name="email" label={t('account.email')} {...keyboards.email} />
         <FormField control={control} name="phone" label={t('association.phone')} inputMode="tel" />
         <FormField control={control} name="address" label={t('association.address')} />
+      </FormSection>
+      <FormSection title={t('roster.title')}>
+        <WeekendDaysField control={control} name="weekendDays" />
       </FormSection>
     </PublishPage>
   );

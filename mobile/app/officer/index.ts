@@ -14,6 +14,7 @@ import { MemberAccountScreen } from './member-account';
 import { MemberFormScreen } from './member-form';
 import { MembersScreen } from './members';
 import { MergeMemberScreen } from './merge-member';
+import { MonthTotalsScreen } from './month-totals';
 import { MoveMembersScreen } from './move-members';
 import { NewsFormScreen } from './news-form';
 import { OfficerScreen } from './officer';
@@ -45,6 +46,7 @@ export const officerScreens = {
   MemberForm: MemberFormScreen,
   Members: MembersScreen,
   MergeMember: MergeMemberScreen,
+  MonthTotals: MonthTotalsScreen,
   MoveMembers: MoveMembersScreen,
   NewsForm: NewsFormScreen,
   Officer: OfficerScreen,

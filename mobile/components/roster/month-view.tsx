@@ -1,111 +1,121 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { Shift } from '@tanawub/shared/roster';
+import { groupBy } from '@tanawub/shared/collections';
+import type { RosterFilter } from '@tanawub/shared/roster';
 import { hoursText } from '@tanawub/shared/shift-rules';
-import { getMonth } from '@tanawub/shared/time';
-import { useRoster } from '@/hooks/roster';
-import { useMember } from '@/hooks/runtime';
-import { useToday } from '@/hooks/time';
-import type { RosterIndex } from '@/lib/roster';
-import { IconButton } from '../ui/button';
+import { useDaySelection, useMonthRoster } from '@/hooks/month';
+import { useNotedShifts } from '@/hooks/roster';
+import { joinWithDots } from '@/lib/names';
+import { countAssignees } from '@/lib/roster';
 import { RowCard } from '../ui/card';
-import { MonthGrid } from '../ui/month-grid';
-import { Hint } from '../ui/notice';
+import { LegendItem, MonthGrid, type DayMark } from '../ui/month-grid';
 import { Scroll } from '../ui/page';
+import { Section } from '../ui/section';
 import { Loaded } from '../ui/states';
-import { Text } from '../ui/text';
+import { DayShifts } from './day-shifts';
 import { skyOf } from './hours';
-import { DayHeading, ServiceRow } from './shift-rows';
-
-export function LayoutButton({
-  monthly,
-  onChange,
-}: {
-  monthly: boolean;
-  onChange: (monthly: boolean) => void;
-}) {
-  const { t } = useTranslation();
-  return (
-    <IconButton
-      shape="square"
-      icon={monthly ? 'list-outline' : 'calendar-outline'}
-      label={t(monthly ? 'roster.showList' : 'roster.showMonth')}
-      onPress={() => onChange(!monthly)}
-    />
-  );
-}
-
-function Legend() {
-  const { t } = useTranslation();
-  return (
-    <View className="flex-row flex-wrap justify-center gap-x-4 px-2 py-2">
-      <Hint icon="sunny" text={t('roster.myDays')} />
-      <Hint icon="moon" text={t('roster.myNights')} />
-      <Hint icon="square-outline" tone="accentText" text={t('common.today')} />
-    </View>
-  );
-}
+import { MonthSummary } from './month-summary';
+import { NotedShiftRow } from './noted-shift-row';
+import { ServiceRow } from './shift-rows';
+import { StaleRosterNotice } from './stale-roster-notice';
 
 interface Props {
-  /** What the phone keeps. Earlier months are fetched when they are opened. */
-  recent: RosterIndex;
-  /** Set when an officer looks at a group. */
+  memberId: string;
+  /** Set for a group other than the one that the member is registered in. */
   groupId?: string;
-  onlyOwn?: boolean;
-  /** The day that is selected at first, if not today. */
-  initialDay?: string;
-  onOpen: (shift: Shift, month?: string) => void;
+  onlyOwn: boolean;
+  onOpen: (shift: { id: string }, filter: RosterFilter) => void;
 }
 
-export function MonthView({ recent, groupId, onlyOwn, initialDay, onOpen }: Props) {
+/** A member's month grid, above the shifts of the selected day. */
+export function MonthView({ memberId, groupId, onlyOwn, onOpen }: Props) {
   const { t } = useTranslation();
-  const today = useToday();
-  const memberId = useMember()?.memberId ?? '';
-  const [day, setDay] = useState(initialDay ?? today);
-  const month = day < recent.from ? getMonth(day) : undefined;
-  const query = useRoster({ groupId, month });
-  const own = query.data?.shiftsOf(memberId) ?? [];
+  const selection = useDaySelection();
+  const { filter, query } = useMonthRoster(groupId, selection.month);
+  const notedShifts = useNotedShifts();
+  const listedShifts = onlyOwn ? query.data?.shiftsOf(memberId) : query.data?.service;
+  const shiftsByDate = useMemo(
+    () => groupBy(listedShifts ?? [], (shift) => shift.date),
+    [listedShifts],
+  );
 
-  function markOf(date: string) {
-    const shift = own.findLast((candidate) => candidate.date === date);
-    return shift && { icon: skyOf(shift), label: hoursText(shift) };
+  const getShifts = (day: string) => shiftsByDate.get(day) ?? [];
+  const formatOnDuty = (day: string) =>
+    onlyOwn ? undefined : t('roster.onDutyCount', { count: countAssignees(getShifts(day)) });
+  const getUnlistedNotedShifts = (day: string) =>
+    notedShifts.filter(
+      ({ id, date }) => date === day && !getShifts(day).some((shift) => shift.id === id),
+    );
+
+  function getMark(day: string): DayMark {
+    const ownShifts = getShifts(day).filter((shift) => shift.assigneeId === memberId);
+    const hasNote = getUnlistedNotedShifts(day).length > 0;
+    return {
+      label: joinWithDots(
+        ...ownShifts.map(hoursText),
+        formatOnDuty(day),
+        hasNote && t('roster.note'),
+      ),
+      tint: ownShifts.length > 0 ? 'green' : undefined,
+      icons: ownShifts.map(skyOf).concat(hasNote ? ['document-text-outline'] : []),
+      count: onlyOwn
+        ? undefined
+        : { value: countAssignees(getShifts(day)), icon: 'person-outline' },
+    };
   }
+
+  const legend = (
+    <>
+      {!onlyOwn && <LegendItem icon="person-outline" tone="muted" label={t('roster.onDuty')} />}
+      <LegendItem icon="sunny" tone="primaryText" label={t('roster.myDays')} />
+      <LegendItem icon="moon" tone="primaryText" label={t('roster.myNights')} />
+    </>
+  );
+  const selectedNotedShifts = getUnlistedNotedShifts(selection.selected);
 
   return (
     <Scroll>
-      <MonthGrid
-        month={getMonth(day)}
-        onMonth={(next) => setDay(next === getMonth(today) ? today : `${next}-01`)}
-        selected={day}
-        onSelect={setDay}
-        markOf={markOf}
-        legend={own.length > 0 && <Legend />}
-      />
+      {filter.month && <StaleRosterNotice query={query} className="mb-3" />}
+      <MonthGrid {...selection} getMark={listedShifts && getMark} legend={legend} />
       <Loaded query={query} className="mt-4">
-        {(roster) => {
-          const shifts = (onlyOwn ? own : roster.service).filter((shift) => shift.date === day);
-          return (
-            <>
-              <DayHeading day={day} count={shifts.length} />
-              <RowCard>
-                {shifts.map((shift) => (
+        {(roster) => (
+          <>
+            {onlyOwn && <MonthSummary shifts={roster.shiftsOf(memberId)} month={selection.month} />}
+            <DayShifts
+              day={selection.selected}
+              shiftsByDate={shiftsByDate}
+              aside={formatOnDuty(selection.selected)}
+              emptyText={t(onlyOwn ? 'roster.dayOff' : 'roster.emptyDay')}
+              renderRows={(shifts) =>
+                shifts.map((shift) => (
                   <ServiceRow
                     key={shift.id}
                     shift={shift}
                     roster={roster}
-                    onOpen={() => onOpen(shift, month)}
+                    onOpen={() => onOpen(shift, filter)}
                   />
-                ))}
-                {shifts.length === 0 && (
-                  <Text tone="muted" align="center" className="p-4">
-                    {t(onlyOwn ? 'roster.dayOff' : 'roster.emptyDay')}
-                  </Text>
-                )}
-              </RowCard>
-            </>
-          );
-        }}
+                ))
+              }
+            />
+            {selectedNotedShifts.length > 0 && (
+              <Section
+                title={t('roster.otherNotes')}
+                aside={t('roster.onlyYou')}
+                asideIcon="lock-closed"
+              >
+                <RowCard>
+                  {selectedNotedShifts.map((shift) => (
+                    <NotedShiftRow
+                      key={shift.id}
+                      shift={shift}
+                      onPress={() => onOpen(shift, filter)}
+                    />
+                  ))}
+                </RowCard>
+              </Section>
+            )}
+          </>
+        )}
       </Loaded>
     </Scroll>
   );

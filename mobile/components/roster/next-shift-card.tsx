@@ -13,6 +13,7 @@ import { Text } from '../ui/text';
 import { Touch } from '../ui/touch';
 import { Hours, skyOf } from './hours';
 import { Countdown } from './shift-hero';
+import { StaleRosterNotice } from './stale-roster-notice';
 
 const EVENING_START = '18:00';
 
@@ -23,8 +24,8 @@ export function NextShiftCard({ memberId }: { memberId: string }) {
   const formatter = useDateFormatter();
   const now = useNow();
   const today = useToday();
-  const { data: roster } = useRoster();
-  const shift = roster?.shiftsOf(memberId).find((candidate) => !hasEnded(candidate, now));
+  const query = useRoster();
+  const shift = query.data?.shiftsOf(memberId).find((candidate) => !hasEnded(candidate, now));
   if (!shift) return null;
 
   function formatStartDay(slot: Slot): string {
@@ -37,34 +38,37 @@ export function NextShiftCard({ memberId }: { memberId: string }) {
   }
 
   return (
-    <Touch
-      testID="next-shift"
-      onPress={() => navigation.navigate('Shift', { shiftId: shift.id })}
-      className="mx-4 mb-3"
-    >
-      <Card stripe="yours" className="min-h-[60px] flex-row items-center gap-3 py-2 pe-3 ps-4">
-        <View className="h-9 w-9 items-center justify-center rounded-tile bg-hero">
-          <Icon name={skyOf(shift)} size={18} tone="heroGold" />
-        </View>
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-1">
-          <View className="shrink">
-            <Text weight="bold">
-              {`${formatStartDay(shift)} · `}
-              <Hours of={shift} />
-            </Text>
-            <Text variant="small" tone="muted">
-              {joinWithDots(
-                t(hasStarted(shift, now) ? 'roster.currentShift' : 'roster.nextShift'),
-                shift.location,
-              )}
-            </Text>
+    <>
+      <StaleRosterNotice query={query} className="mx-4 mb-2" />
+      <Touch
+        testID="next-shift"
+        onPress={() => navigation.navigate('Shift', { shiftId: shift.id })}
+        className="mx-4 mb-3"
+      >
+        <Card stripe="yours" className="min-h-[60px] flex-row items-center gap-3 py-2 pe-3 ps-4">
+          <View className="h-9 w-9 items-center justify-center rounded-tile bg-hero">
+            <Icon name={skyOf(shift)} size={18} tone="heroGold" />
           </View>
-          <Countdown shift={shift} tint="green" />
-        </View>
-        <View className="-ms-2">
-          <Chevron />
-        </View>
-      </Card>
-    </Touch>
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-1">
+            <View className="shrink">
+              <Text weight="bold">
+                {`${formatStartDay(shift)} · `}
+                <Hours of={shift} />
+              </Text>
+              <Text variant="small" tone="muted">
+                {joinWithDots(
+                  t(hasStarted(shift, now) ? 'roster.currentShift' : 'roster.nextShift'),
+                  shift.location,
+                )}
+              </Text>
+            </View>
+            <Countdown shift={shift} tint="green" />
+          </View>
+          <View className="-ms-2">
+            <Chevron />
+          </View>
+        </Card>
+      </Touch>
+    </>
   );
 }

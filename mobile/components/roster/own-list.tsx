@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { groupBy } from '@tanawub/shared/collections';
-import { getDuration, hasEnded, hasStarted } from '@tanawub/shared/shift-rules';
+import { hasEnded, hasStarted } from '@tanawub/shared/shift-rules';
 import { getMonth } from '@tanawub/shared/time';
 import { useSwapHolding } from '@/hooks/swaps';
-import { useNow, useDateFormatter, useToday } from '@/hooks/time';
+import { useNow, useToday } from '@/hooks/time';
 import { Icon } from '../ui/icon';
 import { LineList, linesOf } from '../ui/list';
-import { Section } from '../ui/section';
 import { EmptyState } from '../ui/states';
 import { Touch } from '../ui/touch';
+import { MonthSummary } from './month-summary';
 import type { RosterListProps } from './service-list';
 import { ShiftHero } from './shift-hero';
 import { OwnShiftRow } from './shift-rows';
@@ -21,29 +21,21 @@ export function OwnList({
   onRefresh,
 }: RosterListProps & { memberId: string }) {
   const { t } = useTranslation();
-  const words = useDateFormatter();
   const now = useNow();
   const today = useToday();
   const holderOf = useSwapHolding();
-  const shifts = roster
-    .shiftsOf(memberId)
-    .filter((shift) => shift.date >= today || !hasEnded(shift, now));
+  const allShifts = roster.shiftsOf(memberId);
+  const shifts = allShifts.filter((shift) => shift.date >= today || !hasEnded(shift, now));
   const next = shifts.find((shift) => !hasEnded(shift, now));
 
-  const lines = [...groupBy(shifts, (shift) => getMonth(shift.date))].flatMap(([month, items]) =>
+  const shiftsByMonth = groupBy(shifts, (shift) => getMonth(shift.date));
+  const lines = [...shiftsByMonth].flatMap(([month, items]) =>
     linesOf({
       id: month,
       kind: 'shift',
       items,
       apart: true,
-      heading() {
-        const length = words.length(items.reduce((total, shift) => total + getDuration(shift), 0));
-        const aside = t('roster.load', {
-          shifts: t('roster.shifts', { count: items.length }),
-          length,
-        });
-        return <Section title={words.day(month, 'month')} aside={aside} />;
-      },
+      heading: () => <MonthSummary shifts={allShifts} month={month} />,
       draw: (shift) => (
         <OwnShiftRow {...{ shift, roster, onOpen }} held={holderOf(shift) !== undefined} />
       ),
@@ -59,6 +51,15 @@ export function OwnList({
       />
     </Touch>
   );
+  // The current month keeps its totals after its last shift.
+  const header = (
+    <>
+      {hero}
+      {!shiftsByMonth.has(getMonth(today)) && (
+        <MonthSummary shifts={allShifts} month={getMonth(today)} />
+      )}
+    </>
+  );
   const empty = (
     <EmptyState
       icon="cafe-outline"
@@ -66,5 +67,5 @@ export function OwnList({
       text={t('roster.noOwnShiftText')}
     />
   );
-  return <LineList items={lines} header={hero} empty={empty} onRefresh={onRefresh} />;
+  return <LineList items={lines} header={header} empty={empty} onRefresh={onRefresh} />;
 }

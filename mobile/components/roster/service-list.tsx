@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupBy } from '@tanawub/shared/collections';
 import type { Shift } from '@tanawub/shared/roster';
+import type { Booking } from '@tanawub/shared/shift-rules';
 import { useNow, useToday } from '@/hooks/time';
 import type { RosterIndex } from '@/lib/roster';
 import { LineList, linesOf } from '../ui/list';
@@ -15,7 +16,12 @@ export interface RosterListProps {
 }
 
 /** A group's shifts day by day from today on, after last night's if they are still running. */
-export function ServiceList({ roster, onOpen, onRefresh }: RosterListProps) {
+export function ServiceList({
+  roster,
+  doubleBookings,
+  onOpen,
+  onRefresh,
+}: RosterListProps & { doubleBookings?: ReadonlySet<Booking> }) {
   const { t } = useTranslation();
   const now = new Date(useNow()).toISOString();
   const today = useToday();
@@ -27,11 +33,17 @@ export function ServiceList({ roster, onOpen, onRefresh }: RosterListProps) {
         id: day,
         kind: 'shift',
         items,
-        heading: () => <DayHeading day={day} count={items.length} first={index === 0} />,
-        draw: (shift) => <ServiceRow {...{ shift, roster, onOpen }} />,
+        heading: () => (
+          <DayHeading
+            day={day}
+            aside={t('roster.shifts', { count: items.length })}
+            first={index === 0}
+          />
+        ),
+        draw: (shift) => <ServiceRow {...{ shift, roster, doubleBookings, onOpen }} />,
       }),
     );
-  }, [roster, today, now, onOpen]);
+  }, [t, roster, doubleBookings, today, now, onOpen]);
 
   const empty = (
     <EmptyState

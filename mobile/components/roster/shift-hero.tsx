@@ -26,14 +26,13 @@ export function Countdown({ shift, tint }: { shift: Slot; tint: Tint }) {
 }
 
 function Timeline({ shift }: { shift: Slot }) {
-  const { t } = useTranslation();
   const { heroGold, hero } = useLook().palette;
   const words = useDateFormatter();
   const lastDay = plusDays(shift.date, endsNextDay(shift) ? 1 : 0);
   const captions = [
-    t('roster.fromDay', { day: words.day(shift.date, 'short') }),
+    words.day(shift.date, 'short'),
     words.length(getDuration(shift)),
-    t('roster.toDay', { day: words.day(lastDay, 'short') }),
+    words.day(lastDay, 'short'),
   ];
 
   return (

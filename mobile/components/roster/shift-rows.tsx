@@ -2,13 +2,14 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Shift } from '@tanawub/shared/roster';
+import type { Booking } from '@tanawub/shared/shift-rules';
 import { useHasNote } from '@/hooks/roster';
 import { useMember } from '@/hooks/runtime';
 import { useDateFormatter, useToday } from '@/hooks/time';
 import { joinWithDots, shortName } from '@/lib/names';
 import type { RosterIndex } from '@/lib/roster';
 import { UnseenChangeChip } from '../notifications/shift-change-chip';
-import { Avatar } from '../ui/avatar';
+import { Avatar, IconTile } from '../ui/avatar';
 import { Card, Stripe } from '../ui/card';
 import { Chip } from '../ui/chip';
 import { Chevron, Icon } from '../ui/icon';
@@ -62,10 +63,15 @@ export function OwnShiftRow({ shift, roster, held, onOpen }: RowProps & { held: 
   );
 }
 
-/** A row of "Full service". */
-export function ServiceRow({ shift, roster, onOpen }: RowProps) {
+interface ServiceRowProps extends RowProps {
+  /** Set for an officer's view, which marks these shifts in place of the viewer's own. */
+  doubleBookings?: ReadonlySet<Booking>;
+}
+
+/** A row of "Full service" or "Manage shifts". */
+export function ServiceRow({ shift, roster, doubleBookings, onOpen }: ServiceRowProps) {
   const { t } = useTranslation();
-  const own = useMember()?.memberId === shift.assigneeId;
+  const own = useMember()?.memberId === shift.assigneeId && !doubleBookings;
   const name = roster.nameOf(shift.assigneeId);
   const { fontScale } = useWindowDimensions();
 
@@ -78,7 +84,13 @@ export function ServiceRow({ shift, roster, onOpen }: RowProps) {
         own ? 'bg-primary-soft' : 'bg-surface',
       )}
     >
-      <Avatar name={name} kind={own ? 'marked' : 'plain'} />
+      {doubleBookings?.has(shift) ? (
+        <View role="img" aria-label={t('roster.doubleBooking')}>
+          <IconTile icon="alert-circle" tint="red" />
+        </View>
+      ) : (
+        <Avatar name={name} kind={own ? 'marked' : 'plain'} />
+      )}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
         <View className="grow" style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
           <Text weight="medium">{name}</Text>
@@ -99,11 +111,12 @@ export function ServiceRow({ shift, roster, onOpen }: RowProps) {
         {own && <UnseenChangeChip shiftId={shift.id} />}
       </View>
       {own && <Stripe kind="yours" />}
+      {doubleBookings?.has(shift) && <Stripe kind="danger" />}
     </Touch>
   );
 }
 
-export function DayHeading({ day, count, first }: { day: string; count: number; first?: boolean }) {
+export function DayHeading({ day, aside, first }: { day: string; aside: string; first?: boolean }) {
   const { t } = useTranslation();
   const words = useDateFormatter();
   const today = useToday();
@@ -114,7 +127,7 @@ export function DayHeading({ day, count, first }: { day: string; count: number; 
       </Text>
       {day === today && <Chip tint="gold" label={t('common.today')} />}
       <Text variant="caption" tone="muted" align="end" className="grow">
-        {t('roster.shifts', { count })}
+        {aside}
       </Text>
     </View>
   );

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-const stripes = { yours: 'bg-primary', waiting: 'bg-accent' };
+const stripes = { yours: 'bg-primary', waiting: 'bg-accent', danger: 'bg-danger' };
 
 type StripeKind = keyof typeof stripes;
 

@@ -9,100 +9,164 @@ import { useDateFormatter, useToday } from '@/hooks/time';
 import { joinWithDots } from '@/lib/names';
 import { IconButton } from './button';
 import { Card, Divider } from './card';
+import { tints, type Tint } from './chip';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touch } from './touch';
 
-/** The month's weeks from Monday to Sunday, with the days of its neighbours that fill them. */
-function weeksOf(month: string): string[][] {
-  const first = `${month}-01`;
-  const monday = getMonday(first);
+/** Returns the weeks of `month` from Monday to Sunday, padded with days of the adjacent months. */
+function getWeeks(month: string): string[][] {
+  const monday = getMonday(`${month}-01`);
   const days = Array.from({ length: 42 }, (_, index) => plusDays(monday, index));
   return [...chunks(days, 7)].filter((week) => week.some((day) => getMonth(day) === month));
 }
 
-interface DayMark {
-  icon: IconName;
+export interface DayMark {
+  /** What a screen reader says after the date. */
   label: string;
+  tint?: Tint;
+  icons?: IconName[];
+  /** Rendered under the day's number, which moves `icons` beside it. */
+  count?: { value: number; icon?: IconName };
 }
 
 interface CellProps {
   day: string;
   today: string;
-  selected: boolean;
+  isSelected: boolean;
   mark?: DayMark;
   onPress: () => void;
 }
 
-function DayCell({ day, today, selected, mark, onPress }: CellProps) {
-  const words = useDateFormatter();
-  let [ground, tone]: [string, Tone] = ['bg-surface', day < today ? 'muted' : 'text'];
-  if (mark) [ground, tone] = ['bg-primary-soft', 'primaryText'];
-  if (selected) [ground, tone] = ['bg-primary', 'onPrimary'];
+function getCellColors({ day, today, isSelected, mark }: CellProps): [string, Tone] {
+  if (isSelected) return ['bg-primary', 'onPrimary'];
+  if (mark?.tint) return tints[mark.tint];
+  return ['bg-surface', day < today ? 'muted' : 'text'];
+}
+
+function DayCell(props: CellProps) {
+  const { day, today, isSelected, mark, onPress } = props;
+  const formatter = useDateFormatter();
+  const [background, tone] = getCellColors(props);
+  const isEmphasized = isSelected || mark?.tint !== undefined;
+  const countTone = isEmphasized ? tone : 'muted';
+  const icons = mark?.icons?.map((name, index) => (
+    <Icon key={index} name={name} size={12} tone={tone} />
+  ));
 
   return (
     <Touch
       role="radio"
-      aria-checked={selected}
-      aria-label={joinWithDots(words.day(day, 'heading'), mark?.label)}
+      aria-checked={isSelected}
+      aria-label={joinWithDots(formatter.day(day, 'heading'), mark?.label)}
       onPress={onPress}
-      className="p-0.5"
+      className="grow p-0.5"
     >
       <View
         className={clsx(
-          'min-h-11 items-center rounded-tile border-2',
-          ground,
+          'min-h-11 grow items-center rounded-tile border-2',
+          background,
           day === today ? 'border-accent' : 'border-transparent',
         )}
       >
-        <Text
-          weight={mark || selected ? 'bold' : 'regular'}
-          tone={tone}
-          direction="ltr"
-          maxFontSizeMultiplier={1.4}
-        >
-          {Number(day.slice(8))}
-        </Text>
-        {mark && <Icon name={mark.icon} size={13} tone={tone} />}
+        <View className="flex-row flex-wrap items-center justify-center gap-x-px">
+          <Text
+            weight={isEmphasized ? 'bold' : 'regular'}
+            tone={tone}
+            direction="ltr"
+            maxFontSizeMultiplier={1.4}
+          >
+            {Number(day.slice(8))}
+          </Text>
+          {mark?.count && icons}
+        </View>
+        <View className="flex-row flex-wrap items-center justify-center gap-x-0.5">
+          {mark?.count?.icon && <Icon name={mark.count.icon} size={11} tone={countTone} />}
+          {mark?.count ? (
+            <Text variant="caption" tone={countTone} direction="ltr" maxFontSizeMultiplier={1.4}>
+              {mark.count.value}
+            </Text>
+          ) : (
+            icons
+          )}
+        </View>
       </View>
     </Touch>
   );
 }
 
-interface Props {
+interface MonthStepperProps {
   month: string;
   onMonth: (month: string) => void;
+}
+
+/** The name of `month`, with buttons for the previous and the next one. */
+export function MonthStepper({ month, onMonth }: MonthStepperProps) {
+  const { t } = useTranslation();
+  const formatter = useDateFormatter();
+  return (
+    <View className="flex-row items-center py-0.5 pe-1 ps-4">
+      <Text role="heading" aria-level={2} variant="headline" className="flex-1">
+        {formatter.day(month, 'month')}
+      </Text>
+      <IconButton
+        icon="chevron-back"
+        tone="primaryText"
+        label={t('common.previousMonth')}
+        onPress={() => onMonth(plusMonths(month, -1))}
+      />
+      <IconButton
+        icon="chevron-forward"
+        tone="primaryText"
+        label={t('common.nextMonth')}
+        onPress={() => onMonth(plusMonths(month, 1))}
+      />
+    </View>
+  );
+}
+
+interface LegendItemProps {
+  label: string;
+  tone: Tone;
+  icon?: IconName;
+  /** An example of a cell's count, shown if there is no `icon`. */
+  count?: number;
+}
+
+export function LegendItem({ label, tone, icon, count }: LegendItemProps) {
+  return (
+    <View className="flex-row items-center gap-1">
+      {icon ? (
+        <Icon name={icon} size={13} tone={tone} />
+      ) : (
+        <Text variant="caption" weight="bold" tone={tone}>
+          {count}
+        </Text>
+      )}
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface Props extends MonthStepperProps {
   selected?: string;
   onSelect: (day: string) => void;
-  markOf?: (day: string) => DayMark | undefined;
+  getMark?: (day: string) => DayMark | undefined;
+  /** LegendItems for the marks. The one for today is appended. */
   legend?: ReactNode;
 }
 
-export function MonthGrid({ month, onMonth, selected, onSelect, markOf, legend }: Props) {
+export function MonthGrid({ month, onMonth, selected, onSelect, getMark, legend }: Props) {
   const { t } = useTranslation();
-  const words = useDateFormatter();
+  const formatter = useDateFormatter();
   const today = useToday();
-  const weeks = weeksOf(month);
+  const weeks = getWeeks(month);
 
   return (
     <Card>
-      <View className="flex-row items-center pe-1 ps-4 pt-1">
-        <Text role="heading" aria-level={2} variant="headline" className="flex-1">
-          {words.day(month, 'month')}
-        </Text>
-        <IconButton
-          icon="chevron-back"
-          tone="primaryText"
-          label={t('common.previousMonth')}
-          onPress={() => onMonth(plusMonths(month, -1))}
-        />
-        <IconButton
-          icon="chevron-forward"
-          tone="primaryText"
-          label={t('common.nextMonth')}
-          onPress={() => onMonth(plusMonths(month, 1))}
-        />
-      </View>
+      <MonthStepper month={month} onMonth={onMonth} />
       <View className="px-1.5 pb-1.5">
         <View aria-hidden className="flex-row pb-1">
           {weeks[0]?.map((day) => (
@@ -114,7 +178,7 @@ export function MonthGrid({ month, onMonth, selected, onSelect, markOf, legend }
               className="flex-1"
               maxFontSizeMultiplier={1.3}
             >
-              {words.day(day, 'weekdayInitials')}
+              {formatter.day(day, 'weekdayInitials')}
             </Text>
           ))}
         </View>
@@ -126,8 +190,8 @@ export function MonthGrid({ month, onMonth, selected, onSelect, markOf, legend }
                   <DayCell
                     day={day}
                     today={today}
-                    selected={day === selected}
-                    mark={markOf?.(day)}
+                    isSelected={day === selected}
+                    mark={getMark?.(day)}
                     onPress={() => onSelect(day)}
                   />
                 )}
@@ -139,7 +203,10 @@ export function MonthGrid({ month, onMonth, selected, onSelect, markOf, legend }
       {legend ? (
         <>
           <Divider />
-          {legend}
+          <View className="flex-row flex-wrap justify-center gap-x-3 gap-y-1 px-2 py-2">
+            {legend}
+            <LegendItem icon="square-outline" tone="accentText" label={t('common.today')} />
+          </View>
         </>
       ) : null}
     </Card>

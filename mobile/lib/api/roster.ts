@@ -1,3 +1,4 @@
+import type { GroupMonth } from '@tanawub/shared/month-totals';
 import {
   note,
   noteList,
@@ -8,8 +9,10 @@ import {
   type NoteInput,
   type Roster,
   type RosterFilter,
+  type Shift,
   type ShiftEditInput,
 } from '@tanawub/shared/roster';
+import { candidateList, type CandidateFilter } from '@tanawub/shared/shift-candidates';
 import { nothing, type Api, type Tagged } from './client';
 
 export const getRoster = (api: Api, filter: RosterFilter, previous?: Tagged<Roster>) =>
@@ -22,7 +25,14 @@ export const addShift = (api: Api, input: NewShiftInput) => api.post(shift, '/sh
 export const editShift = (api: Api, id: string, input: ShiftEditInput) =>
   api.patch(shift, `/shifts/${id}`, input);
 
-export const cancelShift = (api: Api, id: string) => api.delete(nothing, `/shifts/${id}`);
+export const cancelShift = (api: Api, { id, version }: Shift) =>
+  api.delete(nothing, `/shifts/${id}?version=${version}`);
+
+export const getCandidates = async (api: Api, filter: Partial<CandidateFilter>) =>
+  (await api.get(candidateList, '/shifts/candidates', filter)).candidates;
+
+export const exportMonth = (api: Api, { groupId, month }: GroupMonth) =>
+  api.getBytes(`/shifts/export?groupId=${groupId}&month=${month}`);
 
 export const getNotes = async (api: Api) => (await api.get(noteList, '/notes')).notes;
 

@@ -8,6 +8,7 @@ import { common } from './phrases/common';
 import { deletion } from './phrases/deletion';
 import { documents } from './phrases/documents';
 import { imports } from './phrases/imports';
+import { manageShifts } from './phrases/manage-shifts';
 import { members } from './phrases/members';
 import { news } from './phrases/news';
 import { notifications } from './phrases/notifications';
@@ -31,6 +32,7 @@ export const catalog = {
   deletion,
   documents,
   imports,
+  manageShifts,
   members,
   news,
   notifications,

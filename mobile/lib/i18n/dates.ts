@@ -15,8 +15,10 @@ const patterns = {
   date: ['d MMM yyyy', 'd MMMM yyyy'],
   longDate: ['d MMMM yyyy', 'd MMMM yyyy'],
   month: ['LLLL yyyy', 'LLLL yyyy'],
+  monthName: ['LLLL', 'LLLL'],
   shortMonth: ['LLL', 'LLLL'],
   weekday: ['EEE', 'EEEE'],
+  weekdayName: ['EEEE', 'EEEE'],
   weekdayInitials: ['EEE', 'EEEEE'],
 } as const;
 

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Candidate } from '@tanawub/shared/shift-candidates';
+import { useDateFormatter } from '@/hooks/time';
+import { joinWithDots } from '@/lib/names';
+import { Avatar } from '../ui/avatar';
+import { Chip } from '../ui/chip';
+import { Notice } from '../ui/notice';
+import { ChoiceRow } from '../ui/row';
+
+const CONFLICT_ICONS = { rest: 'time-outline', overlap: 'alert-circle' } as const;
+
+interface Props {
+  candidate: Candidate;
+  /** Tells namesakes and members of other groups apart. */
+  identity?: string;
+  isChosen: boolean;
+  onPress: () => void;
+}
+
+export function CandidateRow({ candidate, identity, isChosen, onPress }: Props) {
+  const { t } = useTranslation();
+  const formatter = useDateFormatter();
+  const { fullName, shiftCount, conflict } = candidate;
+  const formatRest = (rest: number) =>
+    rest === 0
+      ? t('manageShifts.noRest')
+      : t('manageShifts.rest', { length: formatter.length(rest) });
+  const load = joinWithDots(
+    t('roster.shifts', { count: shiftCount }),
+    conflict?.kind === 'rest' && formatRest(conflict.rest),
+  );
+  const chip = conflict ? (
+    <Chip tint="gold" icon={CONFLICT_ICONS[conflict.kind]} label={t(`swaps.${conflict.kind}`)} />
+  ) : (
+    <Chip tint={isChosen ? 'raised' : 'green'} label={t('swaps.free')} />
+  );
+
+  return (
+    <ChoiceRow
+      testID="candidate-row"
+      title={fullName}
+      detail={identity ? `${load}\n${identity}` : load}
+      chosen={isChosen}
+      leading={<Avatar name={fullName} kind={isChosen ? 'marked' : 'plain'} />}
+      trailing={<View className="max-w-[37%]">{chip}</View>}
+      onPress={onPress}
+    />
+  );
+}
+
+/** Warns of the overlap or the short rest that the shift would give `candidate`. */
+export function CandidateWarning({ candidate }: { candidate: Candidate | undefined }) {
+  const { t } = useTranslation();
+  const formatter = useDateFormatter();
+  if (!candidate?.conflict) return null;
+
+  const { conflict, fullName: name } = candidate;
+  if (conflict.kind === 'overlap')
+    return <Notice icon="warning" text={t('swaps.theirOverlap', { name })} />;
+  const key = conflict.rest === 0 ? 'swaps.theirNoRest' : 'swaps.theirShortRest';
+  return <Notice icon="warning" text={t(key, { name, length: formatter.length(conflict.rest) })} />;
+}
