@@ -52,6 +52,7 @@ tour(
     for (const date of [TODAY, '2027-02-23', '2027-02-23'])
       await testServer.shift(firstShift, date, { location: 'Bloc' });
     await openOfficerArea();
+    await shot('officer');
     await press('roster.manage');
     await shot('manage-month');
 

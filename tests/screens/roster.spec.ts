@@ -19,18 +19,3 @@ tour('note conflict', login('member'), async ({ shot, all, field, text, words, t
   await text(words('roster.keepBoth')).waitFor();
   await shot('shift-note-conflict');
 });
-
-tour(
-  'officer shifts',
-  login('officer'),
-  async ({ shot, press, all, tap, words, openOfficerArea }) => {
-    await openOfficerArea();
-    await shot('officer');
-    await press('roster.manage');
-    await shot('officer-shifts');
-    await all('shift-row').first().click();
-    await shot('officer-shift-form');
-    await tap(`${words('roster.assignee')},`);
-    await shot('member-picker');
-  },
-);
