@@ -72,6 +72,19 @@ export default defineConfig([
     rules: forbid('node:*', 'react', 'react-native', 'drizzle-orm', 'express'),
   },
   { files: ['server/src/{services,db}/**'], rules: forbid('express') },
+  {
+    files: ['server/src/{routes,middleware}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "CallExpression[callee.property.name='parse'] MemberExpression[object.name='req']",
+          message: 'Use parseInput: a ZodError from parse() is a 500.',
+        },
+      ],
+    },
+  },
   // A fixture that needs no other one must still destructure its first argument.
   { files: ['tests/support/**'], rules: { 'no-empty-pattern': 'off' } },
 ]);

@@ -3,6 +3,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, vi } from 'vitest';
 import { prepareMediaDirectory } from '@tanawub/server/services/media/store';
+import { storedMedia } from '@tanawub/shared/media';
 import { medicinesList } from '../../dev/seed/documents';
 import { cover } from '../../dev/seed/drawings';
 import { upload } from '../support/cards';
@@ -58,6 +59,12 @@ test('a disk that fills during an upload is left with no file', async ({ testSer
   await upload(await testServer.officer(), await cover(0), 'image').expect(500);
   expect(readdirSync(media.directory)).toEqual([]);
   expect(testServer.takeLogs()).toEqual([expect.stringContaining('ENOSPC')]);
+});
+
+test('a zod failure on the server’s own data is a logged 500', async ({ testServer }) => {
+  vi.spyOn(testServer.context.media, 'write').mockImplementation(async () => storedMedia.parse({}));
+  await upload(await testServer.officer(), await cover(0), 'image').expect(500);
+  expect(testServer.takeLogs()).toEqual([expect.stringContaining('ZodError')]);
 });
 
 describe('GET /media/:key', () => {

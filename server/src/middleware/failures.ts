@@ -9,10 +9,6 @@ const unreadable = z.object({ status: z.int().min(400).max(499) });
 
 function toApiError(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) return error;
-  if (error instanceof z.ZodError) {
-    const issues = error.issues.slice(0, 5).map(({ path, message }) => ({ path, message }));
-    return new ApiError('invalid_input', { issues });
-  }
   const status = unreadable.safeParse(error).data?.status;
   if (status) return new ApiError(status === 413 ? 'too_large' : 'invalid_input');
   return mapConstraintError(error);
