@@ -36,13 +36,15 @@ export async function seedPublishing(context: Context, { named, officer }: Peopl
       }),
     );
   }
+  // Today's activity may have started by now.
+  const yesterday = earlier(context, 24);
   for (const [index, { inDays, attendees, ...activity }] of activities.entries()) {
     const date = plusDays(today, inDays);
-    const { id } = await publishActivity(context, officer, {
+    const { id } = await publishActivity(yesterday, officer, {
       ...activity,
       date,
       imageKey: keys.get(2 + 4 * index) ?? null,
     });
-    for (const name of attendees) await setRegistered(context, named(name), id, true);
+    for (const name of attendees) await setRegistered(yesterday, named(name), id, true);
   }
 }
