@@ -39,8 +39,8 @@ export function useDownload({ id, version }: GroupDocument) {
   function getState(): DownloadState {
     if (typeof transfer === 'number') return 'running';
     if (!copy) return transfer ?? 'absent';
-    if (transfer === 'failed') return 'updateFailed';
-    return copy.version < version ? 'outdated' : 'current';
+    if (copy.version >= version) return transfer ?? 'current';
+    return transfer === 'failed' ? 'updateFailed' : 'outdated';
   }
 
   return { copy, state: getState(), progress: typeof transfer === 'number' ? transfer : 0 };

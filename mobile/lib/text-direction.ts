@@ -1,9 +1,14 @@
 import type { Locale } from '@tanawub/shared/fields';
-import { leftToRight } from '@tanawub/shared/spelling';
+import {
+  LEFT_TO_RIGHT_ISOLATE,
+  leftToRight,
+  POP_DIRECTIONAL_ISOLATE,
+} from '@tanawub/shared/spelling';
 
 export type TextDirection = 'ltr' | 'rtl';
 
 const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' };
+const DIRECTION_ISOLATES = { ltr: LEFT_TO_RIGHT_ISOLATE, rtl: '\u2067' };
 
 const ARABIC_LETTER = /[\u0621-\u064a]/;
 const LATIN_LETTER = /[a-zà-öø-ÿ]/i;
@@ -44,4 +49,12 @@ export function getDirectionMark(line: string, direction: TextDirection): string
 export function formatBidiText(text: string, direction: TextDirection): string {
   const lines = (direction === 'rtl' ? isolateNumbers(text) : text).split('\n');
   return lines.map((line) => getDirectionMark(line, direction) + line).join('\n');
+}
+
+/** Formats `text` for a label laid out in `layoutDirection`, where it keeps its own word order. */
+export function embedText(text: string, layoutDirection: TextDirection): string {
+  const direction = getTextDirection(text) ?? layoutDirection;
+  const formatted = formatBidiText(text, direction);
+  if (direction === layoutDirection) return formatted;
+  return DIRECTION_ISOLATES[direction] + formatted + POP_DIRECTIONAL_ISOLATE;
 }

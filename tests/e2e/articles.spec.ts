@@ -59,6 +59,11 @@ test('Arabic that starts with a Latin word runs right to left', async ({ openArt
   await expectLeftToRight(text('للأطباء'), ['للأطباء', 'ECG']);
 });
 
+test('an Arabic place keeps its word order in an English app', async ({ openArticle }) => {
+  const { text } = await openArticle({ kind: 'event', place: 'CHU ابن رشد' });
+  await expectLeftToRight(text('ابن رشد'), ['رشد', 'CHU']);
+});
+
 test('a phone number inside Arabic keeps its order', async ({ openArticle }) => {
   const { text } = await openArticle({ body: { ar: 'اتصل بالرقم 06 61 23 45 67 مساء' } });
   await expectLeftToRight(text('بالرقم'), ['مساء', '06', '61', '23', '45', '67', 'اتصل']);

@@ -156,6 +156,16 @@ test('a password-protected replacement is refused with its cause', async ({
   expect((await amina.get('/documents')).body.documents).toEqual([document]);
 });
 
+test('Save is disabled until the picker has returned the file', async ({
+  formPhone: { tap, button, page },
+}) => {
+  const chooser = page.waitForEvent('filechooser');
+  await tap('Current file');
+  await expect(button('Save')).toBeDisabled();
+  await (await chooser).setFiles(toPdfFile(await createEdition('Second edition')));
+  await expect(button('Save')).toBeEnabled();
+});
+
 test('Preview shows the published file, then a picked one', async ({ formPhone }) => {
   const { pick, tap } = formPhone;
   await tap('Preview');

@@ -9,10 +9,12 @@ import { Bar, percent } from '@/components/ui/progress';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useDocument, useDownload } from '@/hooks/documents';
+import { useLook } from '@/hooks/look';
 import { useOffline, useRuntime } from '@/hooks/runtime';
 import { useRefreshOnFocus } from '@/hooks/server';
 import type { LocalDownload } from '@/lib/offline/downloads';
 import type { ScreenProps } from '@/lib/routes';
+import { embedText } from '@/lib/text-direction';
 
 function LocalReader({ title, copy }: { title: string; copy: LocalDownload }) {
   const { downloads, ports } = useRuntime();
@@ -66,7 +68,7 @@ function DocumentContent({ document }: { document: GroupDocument }) {
           <Bar share={progress} />
         </View>
       )}
-      {(state === 'outdated' || state === 'updateFailed') && (
+      {(state === 'outdated' || state === 'updateFailed' || state === 'failed') && (
         <Notice
           icon="sync-circle"
           text={t(`documents.${state}`)}
@@ -81,10 +83,11 @@ function DocumentContent({ document }: { document: GroupDocument }) {
 
 export function DocumentScreen({ route }: ScreenProps<'Document'>) {
   const { t } = useTranslation();
+  const { direction } = useLook();
   const query = useDocument(route.params.documentId);
   useRefreshOnFocus('documents');
   return (
-    <StackPage title={query.data?.title ?? t('documents.one')}>
+    <StackPage title={query.data ? embedText(query.data.title, direction) : t('documents.one')}>
       <Loaded query={query}>
         {(document) =>
           document ? (

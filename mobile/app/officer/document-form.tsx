@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { documentInput, type GroupDocument } from '@tanawub/shared/documents';
@@ -70,6 +71,7 @@ function DocumentForm({ initialDocument }: { initialDocument?: GroupDocument }) 
     },
     initialDocument,
   );
+  const [isPicking, setIsPicking] = useState(false);
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'file' });
   const fileName =
@@ -80,6 +82,7 @@ function DocumentForm({ initialDocument }: { initialDocument?: GroupDocument }) 
       title={t('documents.one')}
       publication={publication}
       form={form}
+      blocked={isPicking && t('documents.waitingForFile')}
       renderPreview={({ title, file }) => <Preview title={title} file={file} document={item} />}
     >
       <FormSection title={t('documents.file')}>
@@ -93,6 +96,7 @@ function DocumentForm({ initialDocument }: { initialDocument?: GroupDocument }) 
             <FileRow
               name={fileName}
               detail={t('documents.formats')}
+              onPickingChange={setIsPicking}
               onPick={(file) => field.onChange(createAttachment(file))}
             />
           </Card>

@@ -14,10 +14,12 @@ import { EmptyState, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useAllActivities } from '@/hooks/activities';
 import { useAllDocuments } from '@/hooks/documents';
+import { useLook } from '@/hooks/look';
 import { useGroupsSummary } from '@/hooks/members';
 import { useDateFormatter } from '@/hooks/time';
 import { joinWithDots } from '@/lib/names';
 import type { ScreenProps } from '@/lib/routes';
+import { embedText } from '@/lib/text-direction';
 
 /** What was published of one kind: a tap edits an item, and the button adds one. */
 function Published({
@@ -80,14 +82,15 @@ export function PublishedDocumentsScreen({ navigation }: ScreenProps<'PublishedD
   const { t } = useTranslation();
   const formatGroups = useGroupsSummary();
   const formatter = useDateFormatter();
+  const { direction } = useLook();
   const query = useAllDocuments();
 
   const renderRow = ({ id, title, folder, groupIds, updatedAt }: GroupDocument) => (
     <LinkRow
-      title={title}
+      title={embedText(title, direction)}
       detail={joinWithDots(folder, formatGroups(groupIds))}
       leading={<IconTile icon="document-text-outline" />}
-      trailing={
+      titleAccessory={
         <Text variant="caption" tone="muted">
           {formatter.day(formatter.wall(updatedAt).day, 'dayMonth')}
         </Text>

@@ -9,6 +9,7 @@ import { Chip } from '../ui/chip';
 import { DateTile } from '../ui/date-tile';
 import { LocalizedPassage } from '../ui/localized-text';
 import { Hint } from '../ui/notice';
+import { PlaceHint } from '../ui/place-hint';
 import { Bar } from '../ui/progress';
 import { Text } from '../ui/text';
 import { Touch } from '../ui/touch';
@@ -36,7 +37,7 @@ export function ActivitySummary({
           {registered && <Chip tint="green" icon="checkmark" label={t('activities.registered')} />}
         </View>
         <Hint icon="time-outline" text={t('common.dayAt', { day, time })} />
-        <Hint icon="location-outline" text={place} />
+        <PlaceHint place={place} />
       </View>
     </View>
   );

@@ -6,13 +6,14 @@ import { readIn } from '@tanawub/shared/localized';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { useLook } from '@/hooks/look';
 import { joinWithDots } from '@/lib/names';
+import { embedText } from '@/lib/text-direction';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
 /** Says, in the scan result's fixed colours, whether the holder has a seat in each activity. */
 export function ScannedSeats({ seats }: { seats: ActivitySeat[] }) {
   const { t } = useTranslation();
-  const { locale } = useLook();
+  const { locale, direction } = useLook();
   return seats.map(({ id, title, time, registered }) => {
     const tone = registered ? 'valid' : 'invalid';
     return (
@@ -30,7 +31,7 @@ export function ScannedSeats({ seats }: { seats: ActivitySeat[] }) {
             {t(registered ? 'activities.holderRegistered' : 'activities.holderNotRegistered')}
           </Text>
           <Text variant="small" tone="inkMuted">
-            {joinWithDots(readIn(title, locale), leftToRight(time))}
+            {joinWithDots(embedText(readIn(title, locale), direction), leftToRight(time))}
           </Text>
         </View>
       </View>

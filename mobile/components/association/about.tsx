@@ -8,7 +8,7 @@ import { useAssociation } from '@/hooks/association';
 import { useLook } from '@/hooks/look';
 import { useRefreshOnFocus } from '@/hooks/server';
 import { openLink } from '@/lib/links';
-import { formatBidiText, getTextDirection } from '@/lib/text-direction';
+import { embedText } from '@/lib/text-direction';
 import { IconTile } from '../ui/avatar';
 import { HeroCard, RowCard } from '../ui/card';
 import { LocalizedMarkdown, LocalizedPassage } from '../ui/localized-text';
@@ -63,7 +63,7 @@ export function AssociationDetails({ association, locale }: Props) {
             )}
             {address !== '' && (
               <Row
-                title={formatBidiText(address, getTextDirection(address) ?? direction)}
+                title={embedText(address, direction)}
                 leading={<IconTile icon="location-outline" />}
               />
             )}

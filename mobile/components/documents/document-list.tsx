@@ -10,6 +10,7 @@ import { useDocuments, useDownload, type DownloadState } from '@/hooks/documents
 import { useLook } from '@/hooks/look';
 import { useRuntime } from '@/hooks/runtime';
 import { useRefreshOnFocus } from '@/hooks/server';
+import { embedText } from '@/lib/text-direction';
 import { IconTile } from '../ui/avatar';
 import { Stripe } from '../ui/card';
 import { Icon, type IconName } from '../ui/icon';
@@ -43,6 +44,7 @@ function DocumentRow({ document, onRemove }: { document: GroupDocument; onRemove
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { downloads } = useRuntime();
+  const { direction } = useLook();
   const { copy, state, progress } = useDownload(document);
   const { icon, tone, action } = appearances[state];
 
@@ -55,7 +57,7 @@ function DocumentRow({ document, onRemove }: { document: GroupDocument; onRemove
   return (
     <View testID="document" className="min-h-[62px] flex-row items-center pe-1">
       <Row
-        title={document.title}
+        title={embedText(document.title, direction)}
         detail={
           <>
             {`${useFileSize(document.sizeBytes)} · `}

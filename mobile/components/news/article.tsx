@@ -9,6 +9,7 @@ import { DateTile } from '../ui/date-tile';
 import { LocalizedMarkdown, LocalizedPassage } from '../ui/localized-text';
 import { Hint } from '../ui/notice';
 import { AttachedPicture } from '../ui/picture';
+import { PlaceHint } from '../ui/place-hint';
 import { Poster } from '../ui/poster';
 import { Text } from '../ui/text';
 import { Touch } from '../ui/touch';
@@ -49,7 +50,7 @@ export function EventSchedule({ item: { date, place } }: { item: NewsContent }) 
       {date ? (
         <Hint icon="calendar-outline" tone="primaryText" text={formatter.day(date, 'longDate')} />
       ) : null}
-      {place ? <Hint icon="location-outline" text={place} /> : null}
+      {place ? <PlaceHint place={place} /> : null}
     </>
   );
 }

@@ -17,6 +17,8 @@ interface Props<Values> {
   form: { handleSubmit: (onValid: (values: Values) => void) => () => Promise<unknown> };
   /** Saving and previewing wait for the images that it is converting. */
   imagePicker?: ImagePicker;
+  /** Why the form cannot be sent yet. */
+  blocked?: string | false;
   /** Renders the item as readers would see it. */
   renderPreview?: (values: Values) => ReactNode;
   /** Shown in the confirmation of a removal. */
@@ -30,6 +32,7 @@ export function PublishPage<Values>({
   publication,
   form,
   imagePicker,
+  blocked,
   renderPreview,
   removalWarning,
   children,
@@ -49,6 +52,7 @@ export function PublishPage<Values>({
     <FormPage
       title={title}
       dirty={publication.isDirty || Boolean(imagePicker?.pendingCount)}
+      blocked={blocked}
       done={publication.isDone}
       warnings={
         <>

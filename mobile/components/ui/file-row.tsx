@@ -12,14 +12,19 @@ interface Props {
   name?: string;
   detail?: string;
   onPick: (file: PickedFile) => void;
+  /** The picker can take seconds to copy a large file after its sheet has closed. */
+  onPickingChange?: (isPicking: boolean) => void;
 }
 
-export function FileRow({ name, detail, onPick }: Props) {
+export function FileRow({ name, detail, onPick, onPickingChange }: Props) {
   const { t } = useTranslation();
 
   async function pick() {
+    onPickingChange?.(true);
     // Every type is offered, since Android greys out a CSV that it gives another type.
-    const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
+    const { assets } = await getDocumentAsync({ type: '*/*', base64: false }).finally(() =>
+      onPickingChange?.(false),
+    );
     if (assets?.[0]) onPick(assets[0]);
   }
 

@@ -114,4 +114,9 @@ export const documents = {
     ar: 'أدخل رقمًا من 1 إلى {{pages}}',
   },
   showPage: { en: 'Show the page', fr: 'Afficher la page', ar: 'عرض الصفحة' },
+  waitingForFile: {
+    en: 'Waiting for the file…',
+    fr: 'En attente du fichier…',
+    ar: 'في انتظار الملف…',
+  },
 } as const satisfies Phrases;
