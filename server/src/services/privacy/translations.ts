@@ -39,7 +39,7 @@ export const privacyTranslations: Record<Locale, PrivacyTranslation> = {
         items: [
           'In the app, open Settings, then Delete account. If you no longer have the app, write to the association from your account’s address.',
           'Your account, notes, registrations, swap messages and card photo are erased at once. Your card is revoked and your pending swaps are cancelled. Backups hold a copy until the association replaces them.',
-          'Your member record and its shifts stay, because they are the association’s register and the service’s roster.',
+          'Your member record and its shifts stay, because they are the association’s register and the service’s roster. If your account was suspended, the record says so.',
         ],
       },
     ],
@@ -76,7 +76,7 @@ export const privacyTranslations: Record<Locale, PrivacyTranslation> = {
         items: [
           'Dans l’application, ouvrez Réglages, puis Supprimer le compte. Si vous n’avez plus l’application, écrivez à l’association depuis l’adresse de votre compte.',
           'Votre compte, vos notes, vos inscriptions, vos messages d’échange et la photo de votre carte sont effacés aussitôt. Votre carte est révoquée et vos échanges en attente sont annulés. Les sauvegardes en gardent une copie jusqu’à leur remplacement.',
-          'Votre fiche de membre et ses gardes restent, car elles forment le registre de l’association et le planning du service.',
+          'Votre fiche de membre et ses gardes restent, car elles forment le registre de l’association et le planning du service. Si votre compte était suspendu, la fiche l’indique.',
         ],
       },
     ],
@@ -112,7 +112,7 @@ export const privacyTranslations: Record<Locale, PrivacyTranslation> = {
         items: [
           'افتح «الإعدادات» في التطبيق ثم «حذف الحساب». إن لم يعد التطبيق لديك فراسل الجمعية من بريد حسابك.',
           'يُمحى فورًا حسابك وملاحظاتك وتسجيلاتك ورسائل التبادل وصورة بطاقتك، وتُسحب بطاقتك وتُلغى تبادلاتك المعلّقة. تبقى نسخة في النسخ الاحتياطية إلى أن تستبدلها الجمعية.',
-          'يبقى سجل عضويتك ومناوباته، لأنهما جزء من سجل الجمعية وجدول القسم.',
+          'يبقى سجل عضويتك ومناوباته، لأنهما جزء من سجل الجمعية وجدول القسم. وإن كان حسابك موقوفًا بقي ذلك مدوَّنًا في السجل.',
         ],
       },
     ],
