@@ -141,6 +141,7 @@ export const rowProblems = [
   'bad_date',
   'wrong_weekday',
   'distant_date',
+  'transposed_date',
   'bad_time',
   'bad_end_date',
   'long_shift',
@@ -293,6 +294,10 @@ export const importBatch = z.object({
 });
 export type ImportBatch = z.infer<typeof importBatch>;
 export const importList = z.object({ imports: z.array(importBatch) });
+
+/** Exchanges the day and the month of an ISO date. */
+export const transposeDate = (date: string) =>
+  `${date.slice(0, 4)}-${date.slice(8)}-${date.slice(5, 7)}`;
 
 /** Cancelling a worked shift, or many shifts, needs a confirmation of its own. */
 export const needsCancellationConfirmed = (cancelled: MissingShift[]) =>

@@ -217,6 +217,16 @@ describe('a suspect date', () => {
     },
   );
 
+  test('whose day and month seem transposed is flagged', async ({ team }) => {
+    expect(
+      getOwnVerdicts(
+        await team.preview(
+          createFile(`03/05/2027,8,20,Bloc,${AMINA}`, `14/03/2027,8,20,Bloc,${AMINA}`),
+        ),
+      ),
+    ).toEqual(['transposed_date', 'added']);
+  });
+
   test('that alone reads month-first does not set the order', async ({ team }) => {
     const file = csv(
       ...['01/03', '02/03', '03/14'].map((date) => `${date}/2027,8,20,Bloc,${AMINA}`),
@@ -250,6 +260,13 @@ describe('an end date', () => {
     const preview = await team.preview(file.toString().replace('2027-03-03', '2027-03-02'));
     expect(getVerdicts(preview)[0]).toBe('bad_end_date');
   });
+});
+
+test('the shift of a skipped row is not given to another row unasked', async ({ team }) => {
+  await team.importFile(createFile(dayRow('03-01', AMINA)));
+  const corrected = createFile(dayRow('03-01', 'Amna'), dayRow('03-01', YOUSSEF));
+  const preview = await team.preview(corrected, { names: { amna: { action: 'skip' } } });
+  expect(getOwnVerdicts(preview)).toEqual(['skipped', 'ambiguous_shift']);
 });
 
 test('a repeated request with a changed choice is refused', async ({ team }) => {

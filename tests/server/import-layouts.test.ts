@@ -216,6 +216,36 @@ test.for([
     ['Quand;Entrée;Sortie;Où;Qui', '14/03/2027;8h;20h;Bloc;@A'],
     ['03-14 08:00-20:00 Bloc @A'],
   ],
+  [
+    'a post named Service',
+    ['Date;Urgences;Service', '14/03/2027;@A;@H'],
+    ['03-14 Urgences @A', '03-14 Service @H'],
+  ],
+  [
+    '"Nom" under each post',
+    [';Bloc;Réa', 'Date;Nom;Nom', '14/03/2027;@A;@H'],
+    ['03-14 Bloc @A', '03-14 Réa @H'],
+  ],
+  [
+    'hours in the title of its only post',
+    ['Date;Interne (20h-8h)', '14/03/2027;@A'],
+    ['03-14 20:00-08:00 Interne @A'],
+  ],
+  [
+    'a date as its title',
+    ['Mois;01/03/2027', 'Jour;Date;Bloc', 'lundi;1;@A', 'mardi;2;@H', 'mercredi;3;'],
+    ['03-01 Bloc @A', '03-02 Bloc @H'],
+  ],
+  [
+    'a list with two header rows',
+    ['Date;Horaires;;Lieu;Nom', ';Début;Fin;;', '14/03/2027;8h;20h;Bloc;@A'],
+    ['03-14 08:00-20:00 Bloc @A'],
+  ],
+  [
+    'no header, a duration and a remark',
+    ['14/03/2027;08:30;20:30;12;@A;Bloc;vu par le chef'],
+    ['03-14 08:30-20:30 Bloc @A'],
+  ],
 ])('a file with %s is read', async ([, lines, expected], { team }) => {
   expect(summarizeRows(await team.preview(createFile(...lines)))).toEqual(expected);
 });
@@ -253,6 +283,15 @@ describe('a workbook', () => {
       sheet: 'Mar',
       sheets: ['Jan', 'Mar', 'Jun'],
     });
+  });
+
+  test.for([
+    ['Gardes', '2027-04'],
+    ['Gardes de mars', undefined],
+  ])('named "Avril" and titled "%s" has the month %s', async ([title, month], { team }) => {
+    const days = [1, 2, 3].map((day) => [day, AMINA]);
+    const file = createWorkbook({ Avril: [[title], ['Date', 'Bloc'], ...days] });
+    expect((await team.preview(file)).source.month).toBe(month);
   });
 
   test('opens on the sheet that the officer names', async ({ team }) => {

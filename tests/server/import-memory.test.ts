@@ -56,6 +56,12 @@ test('confirmed hours apply in the next month', async ({ team }) => {
   expect(rows).toMatchObject([{ start: '08:30', end: '17:00', problems: [] }]);
 });
 
+test('a date order applies to the same rows again, and not to new ones', async ({ team }) => {
+  const [first, second] = ['03/04', '05/04'].map((date) => `${date}/2027,8,20,Bloc,Amina Benali`);
+  await team.importFile(csv(first), { dateOrder: 'month-first' });
+  expect(getVerdicts(await team.preview(csv(first, second)))).toEqual(['unchanged', 'date_order']);
+});
+
 test('a layout that the officer chose is picked in the next month', async ({ team }) => {
   const createFile = (month) =>
     `Date;Zoé\n2027-${month}-05;Bloc 8h-20h\n2027-${month}-06;Amina Benali`;

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dateOrders, type PreviewRow, type RowChoice } from '@tanawub/shared/imports';
+import {
+  dateOrders,
+  transposeDate,
+  type PreviewRow,
+  type RowChoice,
+} from '@tanawub/shared/imports';
 import { endsNextDay, getWallDuration, type Hours } from '@tanawub/shared/shift-rules';
 import { useImportFormatter } from '@/hooks/import-text';
 import type { ImportSession } from '@/hooks/imports';
@@ -24,6 +29,7 @@ export const EDITABLE_FIELDS = {
   distant_date: ['date'],
   bad_time: ['start', 'end'],
   bad_location: ['location'],
+  transposed_date: [],
   bad_end_date: [],
   long_shift: [],
   repeated_row: [],
@@ -38,15 +44,7 @@ export function DateOrderQuestion({ session, row }: { session: ImportSession; ro
   const { formatDate, formatReferences } = useImportFormatter();
   const isOpen = row.problems.includes('date_order');
   return (
-    <QuestionCard
-      title={t('imports.whichDate')}
-      detail={
-        isOpen || session.choices.dateOrder
-          ? formatReferences([row])
-          : t('imports.rememberedOrigin')
-      }
-      isOpen={isOpen}
-    >
+    <QuestionCard title={t('imports.whichDate')} detail={formatReferences([row])} isOpen={isOpen}>
       {dateOrders.map((dateOrder, index) => (
         <ChoiceRow
           key={dateOrder}
@@ -126,7 +124,8 @@ export function ValueQuestion({ session, rows, problem }: Props & { problem: Val
   const answerRows = (choice: RowChoice) => session.addAnswer(createRowChoices(rows, choice));
 
   function getTitle(): string {
-    if (fields[0] === 'date') return formatDate(row.date, 'longDate');
+    if (fields[0] === 'date' || problem === 'transposed_date')
+      return formatDate(row.date, 'longDate');
     if (fields[0] === 'start') return formatHours(row);
     if (problem === 'repeated_row' || !row.endDate) return formatSlot(row);
     const [from, to] = [
@@ -136,14 +135,23 @@ export function ValueQuestion({ session, rows, problem }: Props & { problem: Val
     return t('imports.change', { from, to });
   }
 
-  const keepDate = { label: t('imports.keepDate'), onPress: () => answerRows({ date: row.date }) };
-  const offers: Partial<Record<ValueProblem, Action>> = {
-    wrong_weekday: keepDate,
-    distant_date: keepDate,
-    long_shift: { label: t('imports.splitDays'), onPress: () => answerRows({ splitDays: true }) },
-    bad_end_date: { label: t('imports.ignoreEndDate'), onPress: () => answerRows({ endDate: '' }) },
+  const setDates = (getDate: (date: string) => string) =>
+    session.addAnswer({
+      rows: Object.fromEntries(rows.map(({ key, date }) => [key, { date: getDate(date) }])),
+    });
+  const keepDate = { label: t('imports.keepDate'), onPress: () => setDates((date) => date) };
+  const offers: Partial<Record<ValueProblem, Action[]>> = {
+    wrong_weekday: [keepDate],
+    distant_date: [keepDate],
+    transposed_date: [
+      { label: t('imports.transpose'), onPress: () => setDates(transposeDate) },
+      keepDate,
+    ],
+    long_shift: [{ label: t('imports.splitDays'), onPress: () => answerRows({ splitDays: true }) }],
+    bad_end_date: [
+      { label: t('imports.ignoreEndDate'), onPress: () => answerRows({ endDate: '' }) },
+    ],
   };
-  const offer = offers[problem];
   const skip = {
     label: t('imports.skip', { count: rows.length }),
     onPress: () => answerRows({ skip: true }),
@@ -159,7 +167,9 @@ export function ValueQuestion({ session, rows, problem }: Props & { problem: Val
         detail={t(`imports.${problem}`)}
         actions={fields.length > 0 ? [correct, skip] : [skip]}
       >
-        {offer && <ChoiceRow title={offer.label} onPress={offer.onPress} />}
+        {offers[problem]?.map(({ label, onPress }) => (
+          <ChoiceRow key={label} title={label} onPress={onPress} />
+        ))}
       </QuestionCard>
       {isEditing && (
         <ValuesSheet

@@ -22,6 +22,7 @@ const GROUPINGS: Record<RowProblem, [ImportStep, (row: PreviewRow) => string | u
   bad_date: ['shifts', (row) => row.date || row.key],
   wrong_weekday: ['shifts', (row) => row.date],
   distant_date: ['shifts', (row) => row.date],
+  transposed_date: ['shifts', () => ''],
   bad_time: ['shifts', (row) => (row.start && row.end ? `${row.start} ${row.end}` : row.key)],
   bad_end_date: ['shifts', () => ''],
   long_shift: ['shifts', (row) => `${row.start} ${row.end}`],

@@ -22,12 +22,17 @@ function excludeItems<Item>(items: Item[], excluded: Iterable<Item>): Item[] {
 }
 
 /** Pairs the rows that equal no shift, and flags those for which the officer must choose. */
-function pairCorrections(rows: CompleteRow[], unpaired: ShiftHistory[], scope: Scope) {
+function pairCorrections(
+  rows: CompleteRow[],
+  skippedRows: ReadRow[],
+  unpaired: ShiftHistory[],
+  scope: Scope,
+) {
   const { seriesIds, correctsUnlisted } = scope;
   const listed = unpaired.filter((history) => findListing(history, seriesIds));
   const unlisted = scope.others.filter(({ listings }) => listings.length === 0);
   const corrected = correctsUnlisted ? [...listed, ...unlisted] : listed;
-  const pairs = pairChangedRows(rows, corrected, seriesIds);
+  const pairs = pairChangedRows([...rows, ...skippedRows], corrected, seriesIds);
   const findCandidates = createCandidateSearch(
     excludeItems(corrected, pairs.values()),
     correctsUnlisted ? [] : unlisted,
@@ -116,18 +121,20 @@ export function compareRows(
   const { relation, seriesIds } = scope;
 
   const changedRows = excludeItems(activeRows, equalPairs.keys());
+  const changedSkippedRows = excludeItems<ReadRow>(skippedRows, equalPairs.keys());
   if (!relation) for (const { row } of changedRows) row.problems.push('unknown_relation');
   const { pairs, absent } =
     relation === 'correct'
-      ? pairCorrections(changedRows, excludeItems(histories, equalPairs.values()), scope)
+      ? pairCorrections(
+          changedRows,
+          changedSkippedRows,
+          excludeItems(histories, equalPairs.values()),
+          scope,
+        )
       : { pairs: [], absent: [] };
 
   const uncancelled = absent.filter(({ shift }) => !shift.cancelled);
-  const shielded = findShiftsOfSkippedRows(
-    excludeItems<ReadRow>(skippedRows, equalPairs.keys()),
-    uncancelled,
-    seriesIds,
-  );
+  const shielded = findShiftsOfSkippedRows(changedSkippedRows, uncancelled, seriesIds);
   const missing = excludeItems(
     uncancelled,
     shielded.flatMap((each) => each.histories),

@@ -62,7 +62,7 @@ export function parseLabel(label: string): { hours?: Hours; location?: string } 
   const [previous, last] = [words.at(-2), words.at(-1)].map((word) => plainText(word ?? ''));
   if (PERIOD_WORDS.has(last ?? '') && previous !== 'de' && previous !== 'on') words.pop();
   const location = words.join(' ');
-  const isCode = location.length <= 2 || /^(de garde|on.call)$/i.test(location);
+  const isCode = location.replace(/\d/g, '').length <= 2 || /^(de garde|on.call)$/i.test(location);
 
   return {
     hours: ranges.length === 1 ? ranges.map(readRange)[0] : undefined,

@@ -3,7 +3,7 @@ import type { ShiftValues } from '@tanawub/shared/roster';
 import { endsNextDay } from '@tanawub/shared/shift-rules';
 import type { Pairs } from './equal-pairing';
 import { findListing, type ShiftHistory } from './history';
-import type { CompleteRow, ReadRow } from './read-rows';
+import { isComplete, isSkipped, type CompleteRow, type ReadRow } from './read-rows';
 import { countDays } from './row-dates';
 
 const MAX_CANDIDATES = 8;
@@ -71,23 +71,26 @@ function createLookup(histories: Iterable<ShiftHistory>, seriesIds: string[], li
 
 const isActive = ({ shift }: ShiftHistory) => !shift.cancelled;
 
-/** Pairs changed rows with the shifts of the corrected import, by slot before person. */
-export function pairChangedRows(rows: CompleteRow[], free: ShiftHistory[], seriesIds: string[]) {
+/**
+ * Pairs changed rows with the shifts of the corrected import, by slot before person. A skipped row
+ * is not paired, but keeps another row from taking its shift unasked.
+ */
+export function pairChangedRows(rows: ReadRow[], free: ShiftHistory[], seriesIds: string[]) {
   const pairs: Pairs = new Map();
+  const pending = new Set(rows);
   const unpaired = new Set(free);
 
   for (const likeness of STRONG_LIKENESSES) {
     const findAlike = createLookup(unpaired, seriesIds, likeness);
-    const links = rows
-      .filter((row) => !pairs.has(row))
-      .flatMap((row) => {
-        const alike = findAlike(row.values);
-        const options = alike.some(isActive) ? alike.filter(isActive) : alike;
-        return options.map((history) => ({ row, history, isOnlyOption: options.length === 1 }));
-      });
+    const links = [...pending].flatMap((row) => {
+      const alike = findAlike(row.values);
+      const options = alike.some(isActive) ? alike.filter(isActive) : alike;
+      return options.map((history) => ({ row, history, isOnlyOption: options.length === 1 }));
+    });
     for (const [history, [link, duplicate]] of groupBy(links, (each) => each.history)) {
       if (duplicate || !link.isOnlyOption) continue;
-      pairs.set(link.row, history);
+      if (isComplete(link.row) && !isSkipped(link.row)) pairs.set(link.row, history);
+      pending.delete(link.row);
       unpaired.delete(history);
     }
   }

@@ -44,9 +44,8 @@ export async function planImport(executor: Executor, draft: ImportDraft, now: st
   const inputRows = buildInputRows(draft.fileRows, labels, getChoice);
   const people = await identifyPeople(executor, draft, inputRows, memory);
 
-  const remembered = memory.template?.choices;
   const readRows = readInputRows(inputRows, {
-    dates: createDateReader(inputRows, choices.dateOrder ?? remembered?.dateOrder, now),
+    dates: createDateReader(inputRows, choices.dateOrder, now),
     readHours: createHoursReader([choices, memory.confirmedHours], weekendDays),
     getChoice,
     people,
@@ -59,7 +58,7 @@ export async function planImport(executor: Executor, draft: ImportDraft, now: st
     JSON.stringify([
       histories.map(({ shift, listings }) => [shift.id, shift.version, shift.imported, listings]),
       readRows.map(({ row }) => row.memberId),
-      [remembered?.labels ?? {}, remembered?.dateOrder, memory.confirmedHours],
+      [memory.template?.choices.labels ?? {}, memory.confirmedHours],
       readRows.flatMap(({ row }) => memory.rowChoices.get(row.key) ?? []),
       [service, weekendDays],
     ]),

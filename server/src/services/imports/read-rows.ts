@@ -83,8 +83,10 @@ export function readInputRows(inputRows: InputRow[], readers: Readers): ReadRow[
   const readRows: ReadRow[] = [];
 
   for (const inputRow of inputRows) {
-    const { key, fileRow, nameKey, label, choice } = inputRow;
-    const cells = { ...fileRow, ...choice };
+    const { key, fileRow, nameKey, label } = inputRow;
+    const cells = { ...fileRow, ...inputRow.choice };
+    // The date order is remembered row by row, since the next file may use the other one.
+    const choice = { ...inputRow.choice, ...dates.getOrderedDates(inputRow) };
     const { date, readings, problem: dateProblem } = dates.readRow(inputRow);
     const { start, end, hoursKey, areDaily, problem: hoursProblem } = readHours(inputRow, date);
     const labelLocation = label?.choice.action === 'import' ? label.choice.location : undefined;

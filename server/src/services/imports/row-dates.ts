@@ -1,5 +1,11 @@
-import type { DateOrder, RowProblem } from '@tanawub/shared/imports';
-import { DAY } from '@tanawub/shared/time';
+import { groupBy } from '@tanawub/shared/collections';
+import {
+  transposeDate,
+  type DateOrder,
+  type RowChoice,
+  type RowProblem,
+} from '@tanawub/shared/imports';
+import { DAY, getMonth } from '@tanawub/shared/time';
 import { detectDateOrder, getWeekday, readDate } from './dates';
 import type { InputRow } from './input-rows';
 import { memoize } from './memoize';
@@ -7,6 +13,7 @@ import { memoize } from './memoize';
 const MAX_GAP_IN_CLUSTER_DAYS = 120;
 /** A year less a month: the least by which a mistyped year sets a row apart in a monthly file. */
 const YEAR_GAP_DAYS = 335;
+const MIN_FULL_MONTH_DATES = 14;
 
 export const countDays = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY;
 
@@ -34,6 +41,15 @@ function findDistantDates(dates: string[], today: string): Set<string> {
   return new Set(others.flat().filter((date) => isYearAway(date) || isInsideInAnotherYear(date)));
 }
 
+/** Finds the dates that are alone in their month, and would be in the file's month if transposed. */
+function findTransposedDates(dates: string[]): Set<string> {
+  const distinct = new Set(dates);
+  const months = [...groupBy(distinct, getMonth)];
+  const mainMonth = months.find(([, { length }]) => length > Math.max(2, distinct.size / 2))?.[0];
+  const loneDates = months.flatMap(([, group]) => (group.length === 1 ? group : []));
+  return new Set(loneDates.filter((date) => getMonth(transposeDate(date)) === mainMonth));
+}
+
 /** Returns the functions that read a file's dates, all in one order. */
 export function createDateReader(
   rows: InputRow[],
@@ -42,7 +58,9 @@ export function createDateReader(
 ) {
   const getText = ({ fileRow, choice }: InputRow) => choice.date ?? fileRow.date;
   const getReadings = memoize(readDate);
-  const texts = new Set(rows.flatMap((row) => [getText(row), row.fileRow.endDate ?? '']));
+  const texts = new Set(
+    rows.flatMap((row) => [getText(row), row.choice.endDate ?? row.fileRow.endDate ?? '']),
+  );
   const detected = detectDateOrder([...texts].map(getReadings));
   const order = detected.isCertain ? detected.order : (chosenOrder ?? detected.order);
 
@@ -53,23 +71,35 @@ export function createDateReader(
     return { readings, date: readings && !chosenOrder ? undefined : getReadings(text)[order] };
   });
   const isOrderOpen = !chosenOrder && [...texts].some((text) => readText(text).readings);
-  const distantDates = findDistantDates(
-    rows.flatMap((row) => readText(getText(row)).date ?? []),
-    today,
-  );
+  const dates = rows.flatMap((row) => readText(getText(row)).date ?? []);
+  const distantDates = findDistantDates(dates, today);
+  const transposedDates = findTransposedDates(dates);
 
   function findProblem(row: InputRow): RowProblem | undefined {
     const { date, readings } = readText(getText(row));
-    const { weekday, 'day-first': dayFirst } = getReadings(getText(row));
+    const { weekday, 'day-first': dayFirst, 'month-first': monthFirst } = getReadings(getText(row));
     if (!date) return readings ? 'date_order' : 'bad_date';
     if (isOrderOpen && !dayFirst) return 'date_order';
     if (row.choice.date !== undefined) return undefined;
     if (weekday !== undefined && weekday !== getWeekday(date)) return 'wrong_weekday';
+    // A spreadsheet can transpose a typed date too, but only a full month makes that likely.
+    const mayBeTransposed = dayFirst !== monthFirst || texts.size > MIN_FULL_MONTH_DATES;
+    if (mayBeTransposed && transposedDates.has(date)) return 'transposed_date';
     return distantDates.has(date) ? 'distant_date' : undefined;
   }
 
   return {
     readText,
+    /** Returns the row's dates that depend on `chosenOrder`. */
+    getOrderedDates({ fileRow, choice }: InputRow): RowChoice {
+      const cells = { ...fileRow, ...choice };
+      const ordered: RowChoice = {};
+      for (const field of ['date', 'endDate'] as const) {
+        const { date, readings } = readText(cells[field] ?? '');
+        if (readings) ordered[field] = date;
+      }
+      return ordered;
+    },
     readRow: (row: InputRow) => ({ ...readText(getText(row)), problem: findProblem(row) }),
   };
 }

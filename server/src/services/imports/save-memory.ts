@@ -20,8 +20,7 @@ async function saveTemplate({ tx, now }: RosterWrite, draft: ImportDraft, plan: 
     [starts[row.hoursKey], ends[row.hoursKey]] = [values.start, values.end];
   }
 
-  const dateOrder = draft.choices.dateOrder ?? previous.dateOrder;
-  const values = { ...signature, choices: { labels, starts, ends, dateOrder }, updatedAt: now };
+  const values = { ...signature, choices: { labels, starts, ends }, updatedAt: now };
   await tx
     .insert(importTemplates)
     .values({ ...values, id: template?.id, groupId: draft.groupId })

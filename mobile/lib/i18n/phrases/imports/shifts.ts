@@ -90,14 +90,14 @@ export const shiftsPhrases = {
     },
   },
   emptyCell: { en: 'Empty cell', fr: 'Case vide', ar: 'خانة فارغة' },
-  becomes: { en: '→ {{text}}', fr: '→ {{text}}', ar: '\u200F← {{text}}' },
+  becomes: { en: '→ {{text}}', fr: '→ {{text}}', ar: '\u200F← {{text}}\u200F' },
   change: { en: '{{from}} → {{to}}', fr: '{{from}} → {{to}}', ar: '\u200F{{from}}\u200F ← {{to}}' },
   allShifts: {
     en: 'Shifts without a heading',
     fr: 'Gardes sans intitulé',
     ar: 'مناوبات بلا عنوان',
   },
-  fileOrigin: { en: 'From the header', fr: 'D’après l’en-tête', ar: 'من العنوان' },
+  fileOrigin: { en: 'From the header', fr: 'En-tête', ar: 'من العنوان' },
   rememberedOrigin: { en: 'As last time', fr: 'Comme la dernière fois', ar: 'كالمرة السابقة' },
   chosenOrigin: { en: 'Your answer', fr: 'Votre réponse', ar: 'إجابتك' },
   needsHours: { en: 'Needs hours', fr: 'À compléter', ar: 'بلا توقيت' },
@@ -164,6 +164,16 @@ export const shiftsPhrases = {
     en: 'This date is about a year or more from the others.',
     fr: 'Cette date est à environ un an ou plus des autres.',
     ar: 'يبعد هذا التاريخ عن البقية نحو سنة أو أكثر.',
+  },
+  transposed_date: {
+    en: 'This is outside the file’s month, unless the day and the month are the other way round.',
+    fr: 'Cette date sort du mois du fichier, sauf si le jour et le mois sont inversés.',
+    ar: 'هذا التاريخ خارج شهر الملف، إلا إذا كان اليوم والشهر معكوسين.',
+  },
+  transpose: {
+    en: 'Exchange the day and the month',
+    fr: 'Inverser le jour et le mois',
+    ar: 'عكس اليوم والشهر',
   },
   bad_time: {
     en: 'One of the hours is not a time, such as 08:00.',

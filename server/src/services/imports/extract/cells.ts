@@ -1,8 +1,11 @@
 import { utils } from '@e965/xlsx';
+import { groupBy } from '@tanawub/shared/collections';
 import { latinDigits } from '@tanawub/shared/spelling';
 import { parseDateParts, readDate } from '../dates';
 import { toSingleLine, type SheetRow } from '../decode/sheet';
 import { hasPeriodWord, parseLabel } from '../label-text';
+
+const MAX_SAMPLE_SIZE = 150;
 
 export const getCell = (row: SheetRow | undefined, column: number | undefined) =>
   row?.cells[column ?? -1] ?? '';
@@ -15,9 +18,12 @@ export const joinDistinct = (texts: string[]) => toSingleLine(getDistinct(texts)
 
 /** Returns the fraction of `items` that match, from an even sample if they are many. */
 export function measureFraction<Item>(items: Item[], matches: (item: Item) => unknown): number {
-  const step = Math.ceil(items.length / 400);
+  const step = Math.ceil(items.length / MAX_SAMPLE_SIZE);
   const sample = items.filter((_, index) => index % step === 0);
-  return sample.filter((item) => matches(item)).length / (sample.length || 1);
+  const matching = [...groupBy(sample, (item) => item)].flatMap(([item, copies]) =>
+    matches(item) ? copies : [],
+  );
+  return matching.length / (sample.length || 1);
 }
 
 export const isMostly = <Item>(items: Item[], matches: (item: Item) => unknown) =>

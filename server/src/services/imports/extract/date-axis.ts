@@ -119,13 +119,16 @@ function resolveMonth({ title, dates }: Section, titleOffset: number, origin: st
   );
 }
 
+/** Finds the month of the first dates. A title that contradicts the sheet's name gives none. */
 function findFirstTitle(titles: string[], sheetName: string, firstDate?: PartialDate) {
-  const fromTitles = findTitleMonth(titles);
-  const title = fromTitles?.isFromDate === false ? fromTitles : findTitleMonth([sheetName]);
-  const month = (title ?? fromTitles)?.month ?? firstDate?.month;
+  const [fromTitles, fromName] = [findTitleMonth(titles), findTitleMonth([sheetName])];
+  const preferred = fromTitles?.isFromDate ? (fromName ?? fromTitles) : (fromTitles ?? fromName);
+  const isContradicted = fromName && !preferred?.startsRange && preferred?.month !== fromName.month;
+  const title = isContradicted ? undefined : preferred;
+  const month = title?.month ?? firstDate?.month;
   if (!month) return undefined;
-  const found = { month, startsRange: false, isFromDate: false, ...(title ?? fromTitles) };
-  return { ...found, year: found.year ?? findTitleYear([...titles, sheetName]) };
+  const year = title?.year ?? findTitleYear([...titles, sheetName]);
+  return { startsRange: false, isFromDate: false, ...title, month, year };
 }
 
 /**

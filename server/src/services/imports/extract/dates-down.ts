@@ -15,15 +15,12 @@ import {
   isMostly,
   isNumeric,
   isPeriod,
-  joinDistinct,
 } from './cells';
+import { findHeaderRows, getPost, readHeadings } from './column-headings';
 import { completeDates, type DateCell } from './date-axis';
 import { getTitleField, getTitleMeaning } from './headers';
-import { findTitleMonth } from './title-months';
 import type { ExtractionContext, Grid, GridCell } from './types';
 
-const MAX_HEADER_ROWS = 3;
-const MAX_GROUP_HEADER_WORDS = 3;
 const PERIOD_FIELDS = ['start', 'end', 'hours', 'location'];
 
 type UndatedCell = Omit<GridCell, 'date'> & { dateCell: DateCell };
@@ -68,7 +65,11 @@ function splitBlocks(
   const isDatedRow = (row: SheetRow) => isDated(getCell(row, dateColumn));
   const hasContent = (row: SheetRow) => getDistinct(row.cells).length > 1;
   const datedRows = rows.filter(isDatedRow);
-  const firstLine = datedRows.find(hasContent)?.line ?? Infinity;
+  // A date above the first header is part of the title.
+  const header = rows.find((row) => getTitleField(getCell(row, dateColumn)) === 'date');
+  const headerLine = header && header.line < (datedRows[2]?.line ?? 0) ? header.line : 0;
+  const firstLine =
+    datedRows.find((row) => row.line > headerLine && hasContent(row))?.line ?? Infinity;
   const lastLine = datedRows.at(-1)?.line ?? 0;
   const bodyTexts = new Set(datedRows.flatMap(({ cells }) => cells));
 
@@ -101,47 +102,6 @@ function splitBlocks(
     pending = [];
   }
   return { blocks, ignored: [...ignored, ...pending.flatMap(({ cells }) => getDistinct(cells))] };
-}
-
-/** Returns the header rows among `rowsAbove`, top first, without the titles above them. */
-function findHeaderRows(rowsAbove: SheetRow[], dateColumn: number): SheetRow[] {
-  const headerRows: SheetRow[] = [];
-  for (const row of rowsAbove.toReversed()) {
-    const texts = getDistinct(row.cells);
-    const leadingTexts = getDistinct(row.cells.slice(0, dateColumn + 1));
-    const [below] = headerRows;
-    if (!below) {
-      if (texts.length > 1 || leadingTexts.length === 0) headerRows.push(row);
-      continue;
-    }
-    const hasDateTitle = leadingTexts.some((text) => getTitleField(text));
-    const isTitle =
-      leadingTexts.length > 0 ||
-      findTitleMonth(texts) ||
-      (texts.length === 1 && joinDistinct(texts).split(' ').length > MAX_GROUP_HEADER_WORDS);
-    if (row.line !== below.line - 1 || (isTitle && !hasDateTitle)) break;
-    if (headerRows.unshift(row) === MAX_HEADER_ROWS) break;
-  }
-  return headerRows;
-}
-
-/** Returns each column's header cells. Saving as CSV leaves a merged header in its first cell only. */
-function readHeadings(headerRows: SheetRow[], columns: number[]): Map<number, string[]> {
-  const headings = new Map<number, string[]>();
-  const hasSubheading = (column: number, depth: number) =>
-    headerRows.slice(depth + 1).some((row) => getCell(row, column));
-  const hasMergedCells = headerRows.map(({ cells }) =>
-    cells.some((cell, column) => cell && cell === cells[column + 1]),
-  );
-  for (const column of columns) {
-    const cells = headerRows.map((row, depth) => {
-      const continuesGroup =
-        !hasMergedCells[depth] && hasSubheading(column, depth) && hasSubheading(column - 1, depth);
-      return getCell(row, column) || (continuesGroup && headings.get(column - 1)?.[depth]) || '';
-    });
-    headings.set(column, cells);
-  }
-  return headings;
 }
 
 /** True if one number of `next` is one more than in `previous`, and the others are equal. */
@@ -192,6 +152,11 @@ function readBlock(
     [...collectColumns(headerRows).keys()].filter((column) => !axisColumns.includes(column)),
   );
 
+  const postColumns = [...cellsByColumn.keys()].map((column) => {
+    const headings = headingsByColumn.get(column) ?? [];
+    return { column, headings, post: getPost(headings) || getColumnName(column) };
+  });
+
   const dateCells: DateCell[] = [];
   const cells: UndatedCell[] = [];
   for (const [index, { row, titles }] of body.entries()) {
@@ -207,16 +172,16 @@ function readBlock(
     dateCells.push(dateCell);
     const periodTexts = getDistinct(periodColumns.map((column) => getCell(row, column)));
     const endDate = getCell(row, endDateColumn);
-    for (const column of cellsByColumn.keys()) {
+    for (const { column, headings, post } of postColumns) {
       if (!getCell(row, column)) continue;
-      const headings = headingsByColumn.get(column) ?? [];
+
       cells.push({
         reference: getColumnName(column) + row.line,
         text: getCell(row, column),
         dateCell,
         endDate: endDate && endDate !== text ? endDate : undefined,
         headings,
-        post: joinDistinct(headings) || getColumnName(column),
+        post,
         period: periodTexts.join(' - '),
       });
     }

@@ -41,10 +41,13 @@ function clearEmptyMarks(rows: SheetRow[]): SheetRow[] {
 /** Reads `sheet` in every layout that gives an entry, best fit first. */
 function extractSheet(sheet: Sheet, context: ExtractionContext): Extraction[] {
   const rows = clearEmptyMarks(sheet.rows);
+  const list = extractList(rows, context);
+  if (list?.isDefinite && list.entries.length > 0) return [list];
+
   const downLayouts = { nameCells: 'dates-by-posts', codeCells: 'dates-by-names' } as const;
   const acrossLayouts = { nameCells: 'posts-by-dates', codeCells: 'names-by-days' } as const;
   const extractions = [
-    extractList(rows, context) ?? [],
+    list ?? [],
     extractGrid(scanDatesDown(rows, context), downLayouts, context.register),
     extractGrid(scanDatesAcross(rows, context), acrossLayouts, context.register),
   ].flat();

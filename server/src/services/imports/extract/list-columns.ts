@@ -1,5 +1,5 @@
 import { ApiError } from '@tanawub/shared/api-errors';
-import { readEndTime } from '@tanawub/shared/typed-time';
+import { readEndTime, readStartTime } from '@tanawub/shared/typed-time';
 import type { SheetRow } from '../decode/sheet';
 import { isCommentTitle, parseLabel } from '../label-text';
 import {
@@ -30,6 +30,15 @@ function checkAmbiguity(titled: ReturnType<typeof findTitledColumns>): void {
   const areRoles = first?.field === 'memberName' && first.rank === ROLE_TITLE_RANK;
   if (ties.length === 1 && !areRoles && titled.has('start') && titled.has('end'))
     throw new ApiError('columns_ambiguous', { first: first?.title, second: second?.title });
+}
+
+/** Bare numbers can also count rows or hours, so they are times only if two columns have them. */
+function findTimeColumns(columns: number[], getCells: (column: number) => string[]): number[] {
+  const timeColumns = columns.filter((column) => isMostly(getCells(column), readEndTime));
+  const explicit = timeColumns.filter((column) =>
+    getCells(column).some((cell) => !/^\d\d?$/.test(cell)),
+  );
+  return explicit.length < 2 && timeColumns.length === 2 ? timeColumns : explicit;
 }
 
 /** Assigns a list's columns to fields by their titles, then by their content. */
@@ -70,15 +79,20 @@ export function findListColumns(
     columns.date ??= takeMostly(isOnlyDate) ?? takeMostly(isDate);
   if (!header) columns.endDate = takeMostly(isOnlyDate);
   columns.month = takeMostly(isMonthName);
+  // "Horaires" can be merged over a start column and an end column.
+  if (columns.start === undefined && isMostly(getCells(columns.hours), readStartTime))
+    [columns.start, columns.hours] = [columns.hours, undefined];
   if (columns.start === undefined) {
     // Several columns of hours belong to a grid with names across.
     const [hours, ...otherHours] = [...unassigned].filter((column) =>
       isMostly(getCells(column), (cell) => parseLabel(cell).hours),
     );
     if (otherHours.length === 0) columns.hours ??= takeColumn(hours);
-    const timeColumns = [...unassigned].filter((column) => isMostly(getCells(column), readEndTime));
-    const [start, end] = [...timeColumns, columns.end].flatMap((column) => column ?? []).slice(-2);
-    if (end !== undefined) [columns.start, columns.end] = [takeColumn(start), takeColumn(end)];
+    const [start, end] = findTimeColumns([...unassigned], getCells);
+    if ((columns.end ?? end) !== undefined) {
+      columns.start = takeColumn(start);
+      columns.end ??= takeColumn(end);
+    }
   } else columns.end ??= takeMostly(readEndTime);
   columns.label ??= takeMostly(isPeriod);
 
@@ -94,23 +108,26 @@ export function findListColumns(
   columns.memberName ??= textColumns.shift();
 
   const names = new Set(getCells(columns.memberName));
-  const hasOtherNames = textColumns.some(
-    (column) =>
-      getTitleField(getCell(header, column)) === 'memberName' ||
-      measureFraction(getCells(column), (cell) => hasKnownName(cell) || names.has(cell)) > 0.3,
-  );
-  if (!header && !hasOtherNames) columns.location = textColumns.shift();
+  const hasNames = (column?: number) =>
+    getTitleField(getCell(header, column)) === 'memberName' ||
+    measureFraction(getCells(column), (cell) => hasKnownName(cell) || names.has(cell)) > 0.3;
+  const unreadColumns = textColumns.toSorted((a, b) => a - b);
+  if (!header && !unreadColumns.some(hasNames)) columns.location = unreadColumns.shift();
 
   const hasNameTitle = (titled.get('memberName')?.[0].rank ?? Infinity) < ROLE_TITLE_RANK;
   const hasHours = (columns.start ?? columns.hours) !== undefined;
   const hasSecondTable = titled.get('date')?.[1]?.rank === 0;
+  const hasOtherPosts = hasNameTitle
+    ? !hasHours && unreadColumns.some(hasNames)
+    : [...unreadColumns, columns.location, columns.label].some(hasNames) ||
+      (!hasHours && unreadColumns.length > 0);
+  const hasHoursInTitle = Boolean(parseLabel(getCell(header, columns.memberName)).hours);
   return {
     columns,
     hasHours,
     hasNameTitle,
-    unreadColumns: textColumns,
-    /** Other columns may hold names too, so reading the sheet as a list could lose shifts. */
-    resemblesGrid:
-      hasSecondTable || (!hasNameTitle && (hasOtherNames || (!hasHours && textColumns.length > 0))),
+    unreadColumns,
+    /** Reading the sheet as a list could lose shifts or hours. */
+    resemblesGrid: hasSecondTable || hasOtherPosts || hasHoursInTitle,
   };
 }

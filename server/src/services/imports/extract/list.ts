@@ -5,9 +5,9 @@ import { toSingleLine, type SheetRow } from '../decode/sheet';
 import { parseLabel } from '../label-text';
 import { memoize } from '../memoize';
 import { splitNames } from '../name-text';
-import { getCell, getDistinct, isDate, isDayNumber, joinDistinct } from './cells';
+import { getCell, getDistinct, isDate, isDayNumber, isDaySequence, joinDistinct } from './cells';
 import { completeDates, type DateCell } from './date-axis';
-import { findTitledColumns } from './headers';
+import { findTitledColumns, getTitleField } from './headers';
 import { findListColumns, type ListColumns } from './list-columns';
 import type { Extraction, ExtractionContext } from './types';
 
@@ -22,11 +22,13 @@ function splitAtHeader(rows: SheetRow[]) {
   const bodyIndex = headerIndex >= 0 ? headerIndex + 1 : Math.max(0, topRows.findIndex(isDataRow));
   const header = rows[headerIndex];
   const headerText = header?.cells.join('');
+  const isHeaderRow = ({ cells }: SheetRow) =>
+    cells.join('') === headerText || cells.every((cell) => !cell || getTitleField(cell));
   return {
     header,
     rowsAbove: rows.slice(0, bodyIndex),
     // A printed roster repeats its header on each page.
-    body: rows.slice(bodyIndex).filter(({ cells }) => cells.join('') !== headerText),
+    body: rows.slice(bodyIndex).filter((row) => !isHeaderRow(row)),
   };
 }
 
@@ -100,7 +102,8 @@ export function extractList(rows: SheetRow[], context: ExtractionContext): Extra
 
   const hasNamesAcross =
     !header && getDistinct(rowsAbove.at(-1)?.cells ?? []).filter(register.hasKnownName).length > 1;
-  const hasDatesAcross = getDistinct((header ?? body[0])?.cells ?? []).filter(isDate).length > 2;
+  const topCells = getDistinct((header ?? body[0])?.cells ?? []);
+  const hasDatesAcross = topCells.filter(isDate).length > 2 || isDaySequence(topCells);
   const resemblesGrid = found.resemblesGrid || hasNamesAcross || hasDatesAcross;
   const isCertain = !resemblesGrid && (found.hasHours || found.hasNameTitle);
   if (isCertain && header && context.isCsv) {
@@ -129,7 +132,9 @@ export function extractList(rows: SheetRow[], context: ExtractionContext): Extra
 
   const hasUnknownHeader = getDistinct(rowsAbove.at(-1)?.cells ?? []).length > 1;
   const isLikely = isCertain || (!resemblesGrid && (header || !hasUnknownHeader));
-  return { layout: 'list', entries, month, ignored, confidence: isLikely ? 1 : 0.1 };
+  const isDefinite =
+    isCertain && found.hasHours && found.hasNameTitle && found.unreadColumns.length === 0;
+  return { layout: 'list', entries, month, ignored, isDefinite, confidence: isLikely ? 1 : 0.1 };
 }
 
 const joinNameCells = (row: SheetRow, { firstName, memberName }: ListColumns) =>

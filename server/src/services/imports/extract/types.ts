@@ -22,6 +22,8 @@ export interface Extraction {
   ignored: string[];
   /** From 0 to 1: how well the sheet's structure fits the layout. */
   confidence: number;
+  /** Every column has a known role, so no other layout needs to be tried. */
+  isDefinite?: boolean;
 }
 
 /** A filled cell in the body of a grid. */
