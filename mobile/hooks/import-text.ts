@@ -5,10 +5,17 @@ import { hoursText, type Hours } from '@tanawub/shared/shift-rules';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { getMonth } from '@tanawub/shared/time';
 import type { DayStyle } from '@/lib/i18n/dates';
-import { joinWithDots } from '@/lib/names';
+import { isArabic, joinWithDots } from '@/lib/names';
 import { useDateFormatter } from './time';
 
 const MAX_LISTED_REFERENCES = 4;
+
+/** Keeps hours or a member number left to right, and on one line. */
+export const keepTogether = (text: string) =>
+  leftToRight(text.replace(/[-–]/g, '$&\u2060').replace(/ /g, '\u00A0'));
+
+/** Keeps the dot of "BENALI A." at its end in an Arabic layout. */
+export const isolateLatin = (text: string) => (isArabic(text) ? text : leftToRight(text));
 
 /** Returns a formatter of what an import did: "12 added, 1 changed". */
 export function useBatchSummary() {
@@ -31,13 +38,14 @@ export function useImportFormatter() {
   function formatHours({ start, end }: Hours): string {
     if (!start && !end) return '';
     const areValid = [start, end].every((time) => clockTime.safeParse(time).success);
-    return leftToRight(areValid ? hoursText({ start, end }) : `${start}–${end}`);
+    return areValid ? keepTogether(hoursText({ start, end })) : leftToRight(`${start}–${end}`);
   }
 
   return {
     formatDate,
     formatHours,
-    quoteText: (text: string) => (text ? t('common.quoted', { text }) : t('imports.emptyCell')),
+    quoteText: (text: string) =>
+      text ? t('common.quoted', { text: isolateLatin(text) }) : t('imports.emptyCell'),
     formatSlot: (slot: Omit<Cells, 'memberName'>) =>
       joinWithDots(formatDate(slot.date), formatHours(slot), slot.location),
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { needsCancellationConfirmed, type ReadOptions } from '@tanawub/shared/imports';
 import { useImport } from '@/hooks/imports';
@@ -26,6 +26,18 @@ interface Props {
 
 const QUESTION_STEPS = { shifts: ShiftsStep, names: NamesStep, review: ReviewStep };
 
+const DOUBLE_TAP_INTERVAL = 400;
+
+/** False just after `step` changes, so that a double tap on Continue cannot import unseen. */
+function useIsSettled(step: ImportStep): boolean {
+  const [settledStep, setSettledStep] = useState(step);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledStep(step), DOUBLE_TAP_INTERVAL);
+    return () => clearTimeout(timer);
+  }, [step]);
+  return settledStep === step;
+}
+
 export function ImportWizard({ file, groupId, options, selection }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,6 +46,7 @@ export function ImportWizard({ file, groupId, options, selection }: Props) {
   const preview = query.error ? undefined : query.data;
   const [chosenStep, setStep] = useState<ImportStep>('file');
   const [isConfirming, setIsConfirming] = useState(false);
+  const isSettled = useIsSettled(chosenStep);
 
   if (mutation.isSuccess)
     return <ImportResult session={session} preview={mutation.variables} batch={mutation.data} />;
@@ -87,7 +100,7 @@ export function ImportWizard({ file, groupId, options, selection }: Props) {
       blocked={!query.isLoading && getBlockingReason(step)}
       submit={{
         label: getSubmitLabel(),
-        busy: query.isFetching || mutation.isPending,
+        busy: query.isFetching || mutation.isPending || (isLastStep && !isSettled),
         onPress: submitStep,
       }}
     >

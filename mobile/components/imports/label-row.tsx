@@ -51,7 +51,7 @@ export function LabelRow({ session, label, cellCount }: Props) {
           needsHours ? (
             <Chip tint="gold" icon="alert-circle" label={t('imports.needsHours')} />
           ) : (
-            <Text variant="caption" tone="muted" align="end" className="max-w-[88px] shrink">
+            <Text variant="caption" tone="muted" align="end" className="max-w-[100px] shrink">
               {t(`imports.${origin}Origin`)}
             </Text>
           )

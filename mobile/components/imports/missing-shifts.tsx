@@ -77,7 +77,7 @@ export function MissingRow({ session, shift }: { session: ImportSession; shift: 
         }))}
         value={decision}
         onChange={(action) => session.decideMissing([shift], action)}
-        className="my-2 me-2 w-[184px]"
+        className="my-2 me-2 w-[184px] border border-border"
       />
       {!decision && <Stripe kind="waiting" />}
     </View>

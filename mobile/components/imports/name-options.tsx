@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { NameChoice, PreviewMember } from '@tanawub/shared/imports';
-import { leftToRight } from '@tanawub/shared/spelling';
-import { useImportFormatter } from '@/hooks/import-text';
+import { keepTogether, useImportFormatter } from '@/hooks/import-text';
 import type { StepProps } from '@/hooks/imports';
 import { useMemberDetails, useNamesakeDetail } from '@/hooks/members';
 import { createNameChoices, type NameItem } from '@/lib/imports/names';
@@ -33,7 +32,7 @@ export function useNameAnswer({ session, preview, item }: NameProps) {
     const member = session.members.get(choice.memberId);
     return joinWithDots(
       member?.fullName,
-      member?.memberNumber && leftToRight(member.memberNumber),
+      member?.memberNumber && keepTogether(member.memberNumber),
       member && member.groupId !== session.groupId && t('imports.otherGroup'),
     );
   }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ImportPreview, Layout } from '@tanawub/shared/imports';
 import type { Tone } from '@/constants/palette';
-import { useImportFormatter } from '@/hooks/import-text';
+import { isolateLatin, useImportFormatter } from '@/hooks/import-text';
 import { buildSample, dimensions, GRID_AXES, type SampleCell } from '@/lib/imports/sample';
 import { Card, Divider } from '../ui/card';
 import { Text } from '../ui/text';
@@ -14,18 +14,19 @@ const STYLES = {
   name: { background: 'bg-fill', border: 'border-control', tone: 'text' },
 } satisfies Record<string, { background: string; border: string; tone: Tone }>;
 
-function Cell({ text, dimension }: SampleCell) {
+function Cell({ text, dimension, isNarrow }: SampleCell & { isNarrow: boolean }) {
   const { formatDate } = useImportFormatter();
   const style = STYLES[(text && dimension) || 'name'];
   return (
     <View
       className={clsx(
-        'flex-1 justify-center px-1 py-1',
+        'justify-center p-1',
+        isNarrow ? 'flex-[2]' : 'flex-[3]',
         dimension ? style.background : 'bg-surface',
       )}
     >
       <Text variant="tab" tone={style.tone}>
-        {dimension === 'date' ? formatDate(text) : text}
+        {dimension === 'date' ? formatDate(text) : isolateLatin(text)}
       </Text>
     </View>
   );
@@ -41,6 +42,7 @@ export function SampleTable({ preview, layout }: { preview: ImportPreview; layou
     label: labelTexts.get(row.labelKey ?? '') || row.location,
     name: row.memberName,
   }));
+  const hasDatesDown = layout === 'list' || GRID_AXES[layout].down === 'date';
   const hasCodes = layout !== 'list' && GRID_AXES[layout].cell === 'label';
 
   return (
@@ -57,7 +59,7 @@ export function SampleTable({ preview, layout }: { preview: ImportPreview; layou
         {buildSample(entries, layout).map((cells, rowIndex) => (
           <View key={rowIndex} className="flex-row gap-0.5">
             {cells.map((cell, index) => (
-              <Cell key={index} {...cell} />
+              <Cell key={index} {...cell} isNarrow={hasDatesDown && index === 0} />
             ))}
           </View>
         ))}
