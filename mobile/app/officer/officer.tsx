@@ -63,7 +63,7 @@ export function OfficerScreen({ navigation }: ScreenProps<'Officer'>) {
     : t('cards.queueText');
   const importDetail = lastImport
     ? t('officer.lastImport', { date: timeFormat.date(lastImport.createdAt) })
-    : t('imports.fromCsv');
+    : t('imports.fromFile');
 
   return (
     <StackPage>

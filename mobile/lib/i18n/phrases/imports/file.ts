@@ -36,7 +36,7 @@ export const filePhrases = {
     ar: { one: 'إلغاء واحد', two: 'إلغاءان', few: '{{count}} إلغاءات', other: '{{count}} إلغاء' },
   },
   noChange: { en: 'no change', fr: 'aucun changement', ar: 'لا تغيير' },
-  fromCsv: {
+  fromFile: {
     en: 'From an Excel or CSV file',
     fr: 'À partir d’un fichier Excel ou CSV',
     ar: 'من ملف Excel أو CSV',
