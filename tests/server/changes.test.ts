@@ -189,15 +189,18 @@ test('waiting requests hold no database connection', async ({
 /** Starts a poll on `server`, and resolves with its pending response once the server waits. */
 async function startRemotePoll(testServer, server, user) {
   const cursor = await getCursor(user);
-  const [{ now }] = await testServer.sql('select now()::text');
+  const lockHolder = await testServer.context.db.$client.connect();
+  await lockHolder.query('begin; lock table topic_revisions');
   const response = poll(clientFor(server.url, user.session.token), cursor);
-  const findRevisionReads = () =>
+  const findBlockedReads = () =>
     testServer.sql(
-      `select 1 from pg_stat_activity where datname = current_database() and state = 'idle'
-       and query like 'select "audience_key"%' and query_start > $1`,
-      [now],
+      `select 1 from pg_stat_activity where datname = current_database()
+       and wait_event_type = 'Lock' and query like 'select "audience_key"%'`,
     );
-  await expect.poll(findRevisionReads).not.toEqual([]);
+  await expect.poll(findBlockedReads).not.toEqual([]);
+  // The second lock is granted only after the server has read the revisions.
+  await lockHolder.query('commit; begin; lock table topic_revisions; commit');
+  lockHolder.release();
   return { response };
 }
 
