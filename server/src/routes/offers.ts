@@ -14,7 +14,7 @@ export function createOfferRouter(context: Context): Router {
 
   router.get('/offers', async (req, res) => {
     const json = JSON.stringify({ offers: await listOffers(context, requireMember(req)) });
-    sendTagged(req, res, { tag: digest(json), body: Buffer.from(json) });
+    await sendTagged(req, res, { tag: digest(json), body: Buffer.from(json) });
   });
 
   router.post('/offers', async (req, res) => {

@@ -29,7 +29,7 @@ export function createRosterRouter(context: Context): Router {
       parseInput(rosterFilter, req.query),
       getClientTag(req),
     );
-    sendTagged(req, res, roster);
+    await sendTagged(req, res, roster);
   });
 
   router.get('/shifts/mine', async (req, res) => {

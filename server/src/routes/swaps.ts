@@ -4,16 +4,16 @@ import type { Context } from '../context';
 import { requireCaller, requireMember, createGuard } from '../middleware/caller';
 import { getClientTag, sendTagged } from '../middleware/etag';
 import { parseInput, requireId } from '../middleware/input';
-import { respondToSwap } from '../services/swaps/respond';
 import { createSwapsReader } from '../services/swaps/read';
 import { requestSwap } from '../services/swaps/request';
+import { respondToSwap } from '../services/swaps/respond';
 
 export function createSwapRouter(context: Context): Router {
   const router = Router();
   const readSwaps = createSwapsReader(context);
 
   router.get('/swaps', createGuard(requireMember), async (req, res) => {
-    sendTagged(req, res, await readSwaps(requireCaller(req), getClientTag(req)));
+    await sendTagged(req, res, await readSwaps(requireCaller(req), getClientTag(req)));
   });
 
   router.post('/swaps', async (req, res) => {
