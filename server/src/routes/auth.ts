@@ -15,6 +15,9 @@ import { requestPasswordReset, resetPassword } from '../services/accounts/passwo
 import { signIn, signUp } from '../services/accounts/passwords';
 import { closeSession } from '../services/accounts/sessions';
 
+/** A whole hospital can sign up from one address on launch day, and some requests are retries. */
+const NETWORK_LIMIT = 3000;
+
 const failuresOnly = { skipSuccessfulRequests: true };
 
 /** The routes that open and close sessions. None of them requires a session. */
@@ -22,10 +25,14 @@ export function createAuthRouter(context: Context): Router {
   const router = Router();
   // Shared by sign-in and sign-up, because a repeated sign-up also checks the password.
   const passwordLimiter = throttle(10, byEmail, failuresOnly);
-  const signUpLimiters = [throttle(300, byNetwork), throttle(5, byEmail), passwordLimiter];
+  const signUpLimiters = [
+    throttle(NETWORK_LIMIT, byNetwork),
+    throttle(5, byEmail),
+    passwordLimiter,
+  ];
   // Each code allows five attempts, so the daily limit bounds the guesses per address.
   const resetMailLimiters = [
-    throttle(300, byNetwork),
+    throttle(NETWORK_LIMIT, byNetwork),
     throttle(5, byEmail),
     throttle(10, byEmail, { windowMs: DAY }),
   ];
@@ -38,7 +45,7 @@ export function createAuthRouter(context: Context): Router {
     res.json(await signIn(context, parseInput(signInInput, req.body)));
   });
 
-  router.post('/auth/apple', throttle(300, byNetwork, failuresOnly), async (req, res) => {
+  router.post('/auth/apple', throttle(NETWORK_LIMIT, byNetwork, failuresOnly), async (req, res) => {
     res.json(await signInWithApple(context, parseInput(appleSignInInput, req.body)));
   });
 
