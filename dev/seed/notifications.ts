@@ -23,7 +23,7 @@ export async function seedNotifications(context: Context, { named }: People): Pr
   if (!cancelledShift || !movedShift) throw new Error(`memberId=${memberId} needs two free shifts`);
 
   const newDate = plusDays(zone.dayOf(clock()), 2);
-  await writeRoster(earlier(context, 0.2), [groupId], (write) =>
+  await writeRoster(earlier(context, 0.2), groupId, (write) =>
     publishShifts(write, [
       { before: movedShift, after: { ...movedShift, date: plusDays(movedShift.date, 1) } },
       { before: cancelledShift, after: { ...cancelledShift, cancelled: true } },

@@ -45,6 +45,6 @@ export async function seedRoster(context: Context, { teams }: People): Promise<v
         };
       }),
     );
-    await writeRoster(context, [groupId], (write) => storeShifts(write, changes));
+    await writeRoster(context, groupId, (write) => storeShifts(write, changes));
   }
 }

@@ -2,12 +2,14 @@ import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { ApiError } from '@tanawub/shared/api-errors';
+import type { Settings } from './config/settings';
 import type { Context } from './context';
 import { stampAnswers } from './middleware/answers';
 import { requireAppVersion } from './middleware/app-version';
 import { identifyCaller } from './middleware/caller';
 import { answerFailures } from './middleware/failures';
 import { parseJsonBody } from './middleware/input';
+import { isLoopbackPeer } from './middleware/proxy';
 import { createAccountRouter } from './routes/accounts';
 import { activityRoutes } from './routes/activities';
 import { createAppLinkRouter } from './routes/app-link';
@@ -34,15 +36,14 @@ const MAX_JSON_BYTES = 256 * 1024;
 
 export function buildApp(
   context: Context,
-  trustedProxies: number,
-  minAppVersion?: string,
+  { TRUST_PROXY, MIN_APP_VERSION }: Pick<Settings, 'TRUST_PROXY' | 'MIN_APP_VERSION'> = {},
 ): Express {
   const app = express();
-  app.set('trust proxy', trustedProxies);
+  app.set('trust proxy', TRUST_PROXY ?? isLoopbackPeer);
   app.set('etag', false);
 
   app.use(helmet(), compression(), stampAnswers(context));
-  if (minAppVersion) app.use(requireAppVersion(minAppVersion));
+  if (MIN_APP_VERSION) app.use(requireAppVersion(MIN_APP_VERSION));
   app.use(healthRoutes(context));
   app.use(identifyCaller(context));
   // Imports read their own, larger bodies, once they know that the sender is an officer.

@@ -4,11 +4,14 @@ import type { MediaStore } from './config/media-store';
 import type { Zone } from './config/zone';
 import type { ChangeListener } from './db/change-listener';
 import type { Database } from './db/connection';
+import type { WaitQueue } from './db/wait-queue';
 import type { Mailer } from './mail/mailer';
 
 /** The dependencies of the routes, services and jobs. */
 export interface Context {
   db: Database;
+  /** Serializes the writes that need the same lock, before they take a connection. */
+  writeQueue: WaitQueue;
   changeListener: ChangeListener;
   clock: () => Date;
   zone: Zone;

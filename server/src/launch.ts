@@ -3,6 +3,7 @@ import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import { DOCUMENT_MAX_BYTES, getUploadTimeout } from '@tanawub/shared/media';
+import { SECOND } from '@tanawub/shared/time';
 import { buildApp } from './app';
 import { createAppleClient, readAppleCredentials } from './config/apple';
 import { createLog } from './config/log';
@@ -13,21 +14,24 @@ import type { Context } from './context';
 import { createChangeListener } from './db/change-listener';
 import { connectDatabase } from './db/connection';
 import { migrateDatabase } from './db/migrate';
+import { createWaitQueue } from './db/wait-queue';
 import { startWorker } from './jobs/worker';
 import { createSmtpMailer } from './mail/mailer';
 import { prepareMediaDirectory } from './services/media/store';
 import { realignShifts } from './services/roster/realign';
 
 const IDLE_CHECK_INTERVAL = 50;
+const SHUTDOWN_GRACE_PERIOD = 20 * SECOND;
 
 /** Builds the context from `settings` and `overrides`, and migrates the database. */
 export async function openContext(settings: Settings, overrides: Partial<Context> = {}) {
   const log = overrides.log ?? createLog(settings.LOG_LEVEL);
   const appleCredentials = readAppleCredentials(settings);
-  const db = connectDatabase(settings.DATABASE_URL, log);
+  const db = connectDatabase(settings.DATABASE_URL, settings.LOCK_TIMEOUT_MS, log);
   const context: Context = {
     log,
     db,
+    writeQueue: createWaitQueue(1, settings.LOCK_TIMEOUT_MS),
     changeListener: createChangeListener(db, log),
     clock: () => new Date(),
     zone: createZone(settings.TIME_ZONE),
@@ -42,12 +46,14 @@ export async function openContext(settings: Settings, overrides: Partial<Context
   return context;
 }
 
-/** Stops accepting connections, and resolves when the running requests have finished. */
+/** Stops accepting connections, and gives running requests `SHUTDOWN_GRACE_PERIOD` to finish. */
 async function closeHttpServer(httpServer: Server): Promise<void> {
   // close() leaves a keep-alive connection open if it is busy at that moment.
-  const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL);
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL);
+  const graceTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_GRACE_PERIOD);
   await once(httpServer.close(), 'close');
-  clearInterval(timer);
+  clearInterval(idleTimer);
+  clearTimeout(graceTimer);
 }
 
 /** Starts the HTTP server and the worker. `wrapApi` can add handlers in front of the API. */
@@ -58,7 +64,7 @@ export async function launchServer(
 ) {
   const httpServer = createServer(
     { requestTimeout: getUploadTimeout(DOCUMENT_MAX_BYTES) },
-    wrapApi(buildApp(context, settings.TRUST_PROXY, settings.MIN_APP_VERSION)),
+    wrapApi(buildApp(context, settings)),
   );
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
   const stopWorker = startWorker(context);

@@ -22,7 +22,7 @@ function listRouteNames(router) {
 const isDenied = (response) => /^(401|403|404|409 colleague_unavailable)/.test(outcome(response));
 
 test('every route of the API has an entry', ({ testServer }) => {
-  const servedNames = listRouteNames(buildApp(testServer.context, 0).router);
+  const servedNames = listRouteNames(buildApp(testServer.context).router);
   expect(routes.map((route) => route.name).sort()).toEqual(servedNames.sort());
 });
 

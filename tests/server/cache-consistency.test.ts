@@ -71,7 +71,7 @@ test('cached rosters and swap lists equal uncached ones after every write', asyn
       group: groups[step.groupIndex],
     });
 
-    const uncachedApp = buildApp(testServer.context, 0);
+    const uncachedApp = buildApp(testServer.context);
     for (const user of users) {
       for (const path of ['/shifts', `/shifts?groupId=${groups[0].id}`, '/swaps']) {
         const expectedResponse = await clientFor(uncachedApp, user.session.token).get(path);

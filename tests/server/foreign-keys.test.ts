@@ -80,7 +80,7 @@ const groupReferences = {
   'group_revisions.group_id': {
     isDeletable: true,
     createReference: ({ testServer }, groupId) =>
-      writeRoster(testServer.context, [groupId], async () => {}),
+      writeRoster(testServer.context, groupId, async () => {}),
   },
   'import_batches.group_id': {
     createReference: ({ insert }, groupId) =>

@@ -77,7 +77,7 @@ export function createBuilders(context, clientFor) {
       cancelled: false,
     };
     const changes = list.map((values) => ({ after: { id: randomUUID(), ...usual, ...values } }));
-    const stored = await writeRoster(context, [inGroup.id], (write) => storeShifts(write, changes));
+    const stored = await writeRoster(context, inGroup.id, (write) => storeShifts(write, changes));
     return stored.map(({ after }) => after);
   }
 

@@ -18,7 +18,8 @@ const settings = z.object({
   MEDIA_DIR: z.string().min(1, 'is missing'),
   HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
-  TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  TRUST_PROXY: z.coerce.number().int().min(0).optional(),
+  LOCK_TIMEOUT_MS: z.coerce.number().int().min(1).max(600_000).default(10_000),
   MIN_APP_VERSION: z
     .string()
     .regex(APP_VERSION_PATTERN, 'must be a version such as 1.1.0')

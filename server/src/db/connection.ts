@@ -3,16 +3,29 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '@tanawub/shared/time';
 import { runAndStoreChanges } from './changes';
+import { createWaitQueue } from './wait-queue';
 
 const casing = 'snake_case';
 
-export function connectDatabase(connectionString: string, log: Logger): Database {
+const POOL_SIZE = 12;
+/** Transactions can wait for locks, so they leave the rest of the pool to reads. */
+const MAX_TRANSACTION_COUNT = 8;
+
+/** A statement that waits for a lock for `lockTimeout` ms fails. */
+export function connectDatabase(
+  connectionString: string,
+  lockTimeout: number,
+  log: Logger,
+): Database {
   const pool = new pg.Pool({
     connectionString,
-    max: 12,
+    max: POOL_SIZE,
     connectionTimeoutMillis: 10 * SECOND,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
+    // Not the `lock_timeout` option, which is a startup parameter that a pooler can refuse.
+    onConnect: (client) =>
+      client.query("select set_config('lock_timeout', $1, false)", [lockTimeout]),
   });
   // Without these listeners, a connection that PostgreSQL drops would end the process.
   const logConnectionError = (error: Error) => log.warn({ error }, 'database connection lost');
@@ -20,18 +33,20 @@ export function connectDatabase(connectionString: string, log: Logger): Database
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
   const db = drizzle({ client: pool, casing });
-  // Drizzle 0.45 never releases the client when BEGIN fails, so outages would exhaust the pool.
-  db.transaction = async (operation, config) => {
-    const client = await pool.connect();
-    try {
-      return await drizzle({ client, casing }).transaction(
-        (tx) => runAndStoreChanges(tx, operation),
-        config,
-      );
-    } finally {
-      client.release();
-    }
-  };
+  const transactionQueue = createWaitQueue(MAX_TRANSACTION_COUNT, lockTimeout);
+  db.transaction = (operation, config) =>
+    transactionQueue.run('transaction', async () => {
+      // Drizzle 0.45 never releases the client when BEGIN fails, so outages would exhaust the pool.
+      const client = await pool.connect();
+      try {
+        return await drizzle({ client, casing }).transaction(
+          (tx) => runAndStoreChanges(tx, operation),
+          config,
+        );
+      } finally {
+        client.release();
+      }
+    });
   return db;
 }
 

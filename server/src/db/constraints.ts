@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 import { ApiError, type ApiErrorCode } from '@tanawub/shared/api-errors';
+import { QueueTimeoutError } from './wait-queue';
 
 const errorCodesByConstraint: Record<string, ApiErrorCode> = {
   groups_name_unique: 'group_exists',
@@ -15,6 +16,7 @@ const errorCodesByConstraint: Record<string, ApiErrorCode> = {
 };
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const LOCK_NOT_AVAILABLE = '55P03';
 
 function getDatabaseError(error: unknown): pg.DatabaseError | undefined {
   if (error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError)
@@ -23,6 +25,9 @@ function getDatabaseError(error: unknown): pg.DatabaseError | undefined {
 
 export const isForeignKeyViolation = (error: unknown) =>
   getDatabaseError(error)?.code === FOREIGN_KEY_VIOLATION;
+
+export const isLockTimeout = (error: unknown) =>
+  error instanceof QueueTimeoutError || getDatabaseError(error)?.code === LOCK_NOT_AVAILABLE;
 
 /** Returns the API error for a violation of a known constraint, or undefined for any other error. */
 export function mapConstraintError(error: unknown): ApiError | undefined {

@@ -8,6 +8,7 @@ import type { Database } from './connection';
 export async function migrateDatabase(db: Database): Promise<void> {
   const client = await db.$client.connect();
   try {
+    await client.query('set lock_timeout = 0');
     await client.query("select pg_advisory_lock(hashtext('tanawub migrations'))");
     await migrate(drizzle({ client }), { migrationsFolder });
     await runMigrations({ pgPool: db.$client });

@@ -2,7 +2,7 @@ import type { ErrorRequestHandler } from 'express';
 import * as z from 'zod';
 import { ApiError } from '@tanawub/shared/api-errors';
 import type { Context } from '../context';
-import { mapConstraintError } from '../db/constraints';
+import { isLockTimeout, mapConstraintError } from '../db/constraints';
 
 /** What Express and its body parser throw for a request that they cannot read. */
 const unreadable = z.object({ status: z.int().min(400).max(499) });
@@ -24,5 +24,7 @@ export const answerFailures =
     else if (apiError) {
       const { status, code, message, details } = apiError;
       res.status(status).json({ code, message, details });
-    } else res.status(500).json({ code: 'server_error', message: 'The server failed. Try again' });
+    } else if (isLockTimeout(error))
+      res.status(503).json({ code: 'server_busy', message: 'The server is busy. Try again' });
+    else res.status(500).json({ code: 'server_error', message: 'The server failed. Try again' });
   };

@@ -15,7 +15,7 @@ import { importBatches } from '../../db/schema/imports';
 import { members } from '../../db/schema/members';
 import { digest } from '../digest';
 import { publishShifts } from '../roster/edit';
-import { writeRoster } from '../roster/write';
+import { writeImport } from '../roster/write';
 import { planImport, type Plan } from './plan';
 import { saveMemory } from './save-memory';
 import { saveSeries } from './save-series';
@@ -51,7 +51,7 @@ export function applyImport(
 ): Promise<ImportBatch> {
   const requestHash = digest(JSON.stringify([input.groupId, input.fileRows, input.choices]));
 
-  return writeRoster(context, [input.groupId], async (write) => {
+  return writeImport(context, input.groupId, async (write) => {
     const { tx, now } = write;
     const [earlier] = input.id
       ? await tx.select().from(importBatches).where(eq(importBatches.id, input.id))

@@ -3,7 +3,7 @@ import { union } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import { publishChanges } from '../../db/changes';
 import type { Transaction } from '../../db/connection';
-import { lockRegisterExclusive } from '../../db/locks';
+import { IMPORT_LOCK_QUEUE, lockGroup, lockRegisterExclusive } from '../../db/locks';
 import { matchAny } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { members } from '../../db/schema/members';
@@ -43,13 +43,16 @@ async function findDependentGroupIds(tx: Transaction, memberIds: Set<string>): P
 
 /**
  * Runs `operation` in a transaction that excludes every other register write and roster write,
- * then invalidates the cached rosters and swap lists that contain `touchedMemberIds`.
+ * then invalidates the cached rosters and swap lists that contain `touchedMemberIds`. An operation
+ * that writes a group's own row names it in `lockedGroupId`, because that lock is taken first.
  */
 export function writeRegister<Result>(
-  { db, clock, zone }: Context,
+  { db, writeQueue, clock, zone }: Context,
   operation: (write: RegisterWrite) => Promise<Result>,
+  { lockedGroupId }: { lockedGroupId?: string } = {},
 ): Promise<Result> {
-  return db.transaction(async (tx) => {
+  async function runOperation(tx: Transaction) {
+    if (lockedGroupId) await lockGroup(tx, lockedGroupId);
     await lockRegisterExclusive(tx);
     const write: RegisterWrite = {
       tx,
@@ -64,5 +67,7 @@ export function writeRegister<Result>(
     await renewRevisions(write, [...write.previousGroupIds, ...dependentGroupIds]);
     publishChanges(tx, ['account'], { memberIds: write.touchedMemberIds });
     return result;
-  });
+  }
+
+  return writeQueue.run(IMPORT_LOCK_QUEUE, () => db.transaction(runOperation));
 }

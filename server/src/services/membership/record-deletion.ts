@@ -6,7 +6,7 @@ import { users } from '../../db/schema/accounts';
 import { documents } from '../../db/schema/documents';
 import { groups, members } from '../../db/schema/members';
 import { buildApplicantCondition } from '../members/applicants';
-import { writeRegister } from '../members/write';
+import { writeRegister, type RegisterWrite } from '../members/write';
 
 /** The foreign keys decide whether a row is in use, so a new reference needs no code here. */
 async function refuseIfReferenced<Result>(deletion: Promise<Result>, code: ApiErrorCode) {
@@ -28,7 +28,7 @@ export function deleteMember(context: Context, id: string): Promise<void> {
 
 /** Deletes a group that nothing refers to. An unknown `id` counts as already deleted. */
 export function deleteGroup(context: Context, id: string): Promise<void> {
-  return writeRegister(context, async ({ tx }) => {
+  async function deleteIfUnused({ tx }: RegisterWrite) {
     const namesGroup = eq(users.groupId, id);
     const applicantCount = await tx.$count(
       users,
@@ -40,5 +40,7 @@ export function deleteGroup(context: Context, id: string): Promise<void> {
     // For every other account, the group in its sign-up profile is not in use.
     await tx.update(users).set({ groupId: null }).where(namesGroup);
     await refuseIfReferenced(tx.delete(groups).where(eq(groups.id, id)), 'group_in_use');
-  });
+  }
+
+  return writeRegister(context, deleteIfUnused, { lockedGroupId: id });
 }

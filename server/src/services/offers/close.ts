@@ -80,7 +80,7 @@ export async function takeOffer(
 ): Promise<TakenOffer> {
   const { db, zone } = context;
   const { groupId } = await getOfferRow(db, id);
-  await writeRoster(context, [groupId], (write) => takeIfOpen(write, user, id));
+  await writeRoster(context, groupId, (write) => takeIfOpen(write, user, id));
 
   // Checked after the commit: an expiry must survive its API error, and a retry must succeed.
   const row = await getOfferRow(db, id);
@@ -93,7 +93,7 @@ export async function withdrawOffer(context: Context, user: ActiveMember, id: st
   const { groupId, fromUserId } = await getOfferRow(context.db, id);
   if (fromUserId !== user.id) throw new ApiError('not_your_offer');
 
-  return writeRoster(context, [groupId], async ({ tx, zone, now }) => {
+  return writeRoster(context, groupId, async ({ tx, zone, now }) => {
     await tx
       .update(offers)
       .set({ status: 'withdrawn', closedAt: now })

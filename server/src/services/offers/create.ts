@@ -56,7 +56,7 @@ async function insertOffer(write: RosterWrite, userId: string, input: OfferInput
 
 export async function createOffer(context: Context, user: ActiveMember, input: OfferInput) {
   const groupId = await getShiftGroupId(context, input.shiftId);
-  return writeRoster(context, [groupId], async (write) => {
+  return writeRoster(context, groupId, async (write) => {
     return (await findRepeatedOffer(write, user.id, input)) ?? insertOffer(write, user.id, input);
   });
 }

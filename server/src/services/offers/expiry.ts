@@ -42,7 +42,7 @@ export async function expireStartedOffers(context: Context): Promise<void> {
     .innerJoin(shifts, eq(shifts.id, offers.shiftId))
     .where(and(isOpenOffer, lte(shifts.startsAt, context.clock().toISOString())));
   for (const [groupId, rows] of groupBy(startedOffers, (offer) => offer.groupId)) {
-    await writeRoster(context, [groupId], (write) =>
+    await writeRoster(context, groupId, (write) =>
       expireOffers(write, matchAny(offers.id, byId(rows).keys()), 'shift_started'),
     );
   }

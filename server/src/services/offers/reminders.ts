@@ -18,7 +18,7 @@ export async function remindOfferOwners(context: Context): Promise<void> {
   const isDue = and(isOpenOffer, lte(offers.remindAt, context.clock().toISOString()));
   const groups = await context.db.selectDistinct({ id: offers.groupId }).from(offers).where(isDue);
   for (const group of groups) {
-    await writeRoster(context, [group.id], async (write) => {
+    await writeRoster(context, group.id, async (write) => {
       const dueOffers = await write.tx
         .update(offers)
         .set({ remindAt: null })

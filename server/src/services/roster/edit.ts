@@ -68,7 +68,7 @@ export function addShift(
   { allowOverlap, ...input }: NewShiftInput,
 ): Promise<Shift> {
   const id = input.id ?? randomUUID();
-  return writeRoster(context, [input.groupId], async (write) => {
+  return writeRoster(context, input.groupId, async (write) => {
     const [before] = await selectShift(write.tx, id);
     if (before && before.groupId !== input.groupId) throw new ApiError('id_taken');
     // A repeated request can carry corrected values, but must not undo a later edit or swap.
@@ -88,7 +88,7 @@ async function changeShift(
   allowOverlap?: boolean,
 ) {
   const { groupId } = getFirstOrThrow(await selectShift(context.db, id));
-  return writeRoster(context, [groupId], async (write) => {
+  return writeRoster(context, groupId, async (write) => {
     const before = getFirstOrThrow(await selectShift(write.tx, id));
     return publishShift(write, { before, after: change(before) }, allowOverlap);
   });

@@ -28,7 +28,7 @@ export async function realignShifts(context: Context): Promise<void> {
   const isOutdated = and(isCandidate, matchAny(date, outdatedDates));
   const groups = await db.selectDistinct({ id: shifts.groupId }).from(shifts).where(isOutdated);
   for (const group of groups) {
-    await writeRoster(context, [group.id], async (write) => {
+    await writeRoster(context, group.id, async (write) => {
       const rows = await write.tx
         .select()
         .from(shifts)

@@ -2,15 +2,23 @@ import { randomUUID } from 'node:crypto';
 import { and, gte, inArray, not, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { ApiError } from '@tanawub/shared/api-errors';
+import { MINUTE } from '@tanawub/shared/time';
 import type { Zone } from '../../config/zone';
 import type { Context } from '../../context';
 import { publishChanges } from '../../db/changes';
 import type { Transaction } from '../../db/connection';
-import { lockRegisterShared } from '../../db/locks';
+import {
+  IMPORT_LOCK_QUEUE,
+  lockGroup,
+  lockRegisterForImport,
+  lockRegisterShared,
+} from '../../db/locks';
 import { matchAny } from '../../db/rows';
 import { groupRevisions, groups, members } from '../../db/schema/members';
 import { shifts } from '../../db/schema/roster';
 import { getEarliestUnendedDate } from './participants';
+
+const IMPORT_QUEUE_TIMEOUT = MINUTE;
 
 export interface RosterWrite {
   tx: Transaction;
@@ -21,30 +29,53 @@ export interface RosterWrite {
   touchedMemberIds: Set<string>;
 }
 
+type Operation<Result> = (write: RosterWrite) => Promise<Result>;
+
+function writeGroup<Result>(
+  { db, writeQueue, clock, zone }: Context,
+  groupId: string,
+  lockRegister: (tx: Transaction) => Promise<void>,
+  operation: Operation<Result>,
+): Promise<Result> {
+  return writeQueue.run(groupId, () =>
+    db.transaction(async (tx) => {
+      if (!(await lockGroup(tx, groupId))) throw new ApiError('unknown_group');
+      await lockRegister(tx);
+
+      const write = { tx, zone, now: clock().toISOString(), touchedMemberIds: new Set<string>() };
+      const result = await operation(write);
+      await renewRevisions(write, [groupId]);
+      return result;
+    }),
+  );
+}
+
 /**
- * Runs `operation`, which changes shifts or swaps, in a transaction that locks `groupIds`. It then
- * renews the groups' revisions, which invalidates their cached rosters and swap lists.
+ * Runs `operation`, which changes shifts or swaps, in a transaction that locks `groupId`. It then
+ * renews the group's revision, which invalidates its cached rosters and swap lists.
  */
 export function writeRoster<Result>(
-  { db, clock, zone }: Context,
-  groupIds: string[],
-  operation: (write: RosterWrite) => Promise<Result>,
+  context: Context,
+  groupId: string,
+  operation: Operation<Result>,
 ): Promise<Result> {
-  return db.transaction(async (tx) => {
-    await lockRegisterShared(tx);
-    const lockedGroups = await tx
-      .select({ id: groups.id })
-      .from(groups)
-      .where(matchAny(groups.id, groupIds))
-      .orderBy(groups.id)
-      .for('no key update');
-    if (lockedGroups.length < new Set(groupIds).size) throw new ApiError('unknown_group');
+  return writeGroup(context, groupId, lockRegisterShared, operation);
+}
 
-    const write = { tx, zone, now: clock().toISOString(), touchedMemberIds: new Set<string>() };
-    const result = await operation(write);
-    await renewRevisions(write, groupIds);
-    return result;
-  });
+/**
+ * Like `writeRoster`, for an `operation` that can take seconds. A server runs one at a time. The
+ * others wait in a queue of their own, so that a register write waits for the running one only.
+ */
+export function writeImport<Result>(
+  context: Context,
+  groupId: string,
+  operation: Operation<Result>,
+): Promise<Result> {
+  const runImport = () =>
+    context.writeQueue.run(IMPORT_LOCK_QUEUE, () =>
+      writeGroup(context, groupId, lockRegisterForImport, operation),
+    );
+  return context.writeQueue.run('waiting imports', runImport, IMPORT_QUEUE_TIMEOUT);
 }
 
 /** One statement, in id order and last in its transaction, so that two writes cannot deadlock. */

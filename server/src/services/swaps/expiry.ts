@@ -135,7 +135,7 @@ export async function expireOverdueSwaps(context: Context): Promise<void> {
   const started = (await loadPending(db)).filter((swap) => hasStartedShift(swap, zone, now));
   const due = [...started.map(({ request }) => request), ...(await findIneligibleSwaps(db, now))];
   for (const [groupId, requests] of groupBy(due, (request) => request.groupId)) {
-    await writeRoster(context, [groupId], (write) =>
+    await writeRoster(context, groupId, (write) =>
       expireInvalidSwaps(write, matchAny(swaps.id, byId(requests).keys())),
     );
   }

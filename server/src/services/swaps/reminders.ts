@@ -18,7 +18,7 @@ export async function remindUnansweredSwaps(context: Context): Promise<void> {
   const groups = await context.db.selectDistinct({ id: swaps.groupId }).from(swaps).where(isDue);
 
   for (const group of groups) {
-    await writeRoster(context, [group.id], async (write) => {
+    await writeRoster(context, group.id, async (write) => {
       const dueSwaps = await loadPending(write.tx, and(isDue, eq(swaps.groupId, group.id)));
       const dueIds = dueSwaps.map(({ request }) => request.id);
       await write.tx.update(swaps).set({ remindedAt: write.now }).where(matchAny(swaps.id, dueIds));

@@ -130,7 +130,7 @@ export async function requestSwap(
   input: SwapInput,
 ): Promise<Swap> {
   const groupId = await getShiftGroupId(context, input.fromShiftId);
-  const request = await writeRoster(context, [groupId], async (write) => {
+  const request = await writeRoster(context, groupId, async (write) => {
     const [repeated] = input.id
       ? await write.tx.select().from(swaps).where(eq(swaps.id, input.id))
       : [];

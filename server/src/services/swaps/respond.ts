@@ -39,7 +39,7 @@ export async function respondToSwap(
     throw new ApiError('not_found');
   if (request[party] !== user.id) throw new ApiError('not_your_answer');
 
-  await writeRoster(context, [request.groupId], async (write) => {
+  await writeRoster(context, request.groupId, async (write) => {
     if (response !== 'cancel') await expireInvalidSwaps(write, eq(swaps.id, id));
     const [pending] = await loadPending(write.tx, eq(swaps.id, id));
     if (!pending) return;
