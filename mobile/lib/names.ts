@@ -1,19 +1,19 @@
 import type { Group } from '@tanawub/shared/members';
 import { getSearchPattern, plainText, plainWords } from '@tanawub/shared/spelling';
 
-const wordsOf = (fullName: string) => fullName.trim().split(/\s+/);
+const getWords = (fullName: string) => fullName.trim().split(/\s+/);
 
 export const isArabic = (text: string) => /^[^a-zà-ÿ]*[\u0621-\u064a]/i.test(text);
 
 /** Arabic initials would join into a word, so an Arabic name gives one letter. */
-export function initialsOf(fullName: string): string {
-  const [first = '', ...rest] = wordsOf(fullName).map((word) => [...word][0] ?? '');
+export function getInitials(fullName: string): string {
+  const [first = '', ...rest] = getWords(fullName).map((word) => [...word][0] ?? '');
   return (isArabic(fullName) ? first : first + (rest.at(-1) ?? '')).toUpperCase();
 }
 
 /** `Y. Belkacem`. Arabic names are not shortened. */
 export function shortName(fullName: string): string {
-  const [first = '', ...rest] = wordsOf(fullName);
+  const [first = '', ...rest] = getWords(fullName);
   return rest.length === 0 || isArabic(fullName) ? fullName : `${[...first][0]}. ${rest.join(' ')}`;
 }
 

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/palette';
-import { initialsOf } from '@/lib/names';
+import { getInitials } from '@/lib/names';
 import { tints, type Tint } from './chip';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -22,7 +22,7 @@ export function Avatar({ name, kind = 'plain' }: { name: string; kind?: keyof ty
         tone={tone}
         allowFontScaling={false}
       >
-        {initialsOf(name)}
+        {getInitials(name)}
       </Text>
     </View>
   );
