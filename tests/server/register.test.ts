@@ -65,6 +65,7 @@ describe('member search', () => {
   test.for([
     ['ignores case, accents and word order', { q: 'FERHAT chaima' }, ['Chaïma Ferhat']],
     ['finds a member number', { q: '26-0481' }, ['Tarek Ziani']],
+    ['finds a name with a service', { q: 'cardio bilal' }, ['Bilal Toumi']],
     ['does not interpret SQL wildcards', { q: 'x%' }, []],
     ['filters records without an account', { account: 'none' }, ['Tarek Ziani']],
   ])('%s', async ([, query, expectedNames], { testServer, groupFixture: { group, officer } }) => {

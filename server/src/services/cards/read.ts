@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gte, ilike, isNotNull, min, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gte, ilike, isNotNull, min, sql } from 'drizzle-orm';
 import type { ActiveMember } from '@tanawub/shared/accounts';
 import {
   MAX_RENEWAL_BATCH_SIZE,
@@ -8,10 +8,9 @@ import {
   type ReviewedCard,
 } from '@tanawub/shared/cards';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
-import { plainWords } from '@tanawub/shared/spelling';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/connection';
-import { getFirstOrThrow, matchAny } from '../../db/rows';
+import { getFirstOrThrow } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { cards, type CardRow } from '../../db/schema/cards';
 import { groups, members } from '../../db/schema/members';
@@ -74,25 +73,16 @@ function buildStatusCondition({ clock, zone }: Context, status: CardFilter['stat
   return and(hasActiveHolder, conditions[status]);
 }
 
-/** Searches all that a list row shows: the holder's name, the card's number and the service. */
-async function buildCardSearchCondition({ db }: Context, query: string) {
-  if (!query) return undefined;
-  const serviceRows = await db.selectDistinct({ service: groups.service }).from(groups);
-  const services = serviceRows.map((row) => row.service);
-  return buildSearchCondition(query, (word) => {
-    const matchingServices = services.filter((service) =>
-      plainWords(service).some((serviceWord) => serviceWord.startsWith(word)),
-    );
-    return or(ilike(cards.memberNumber, `%${word}%`), matchAny(groups.service, matchingServices));
-  });
-}
-
 export async function listCards(
   context: Context,
   { status, q, offset }: CardFilter,
 ): Promise<ReviewedCard[]> {
+  // The number of a request can differ from that of the record.
+  const matchesQuery = await buildSearchCondition(context.db, q, (word) =>
+    ilike(cards.memberNumber, `%${word}%`),
+  );
   const rows = await selectHeldCards(context.db)
-    .where(and(buildStatusCondition(context, status), await buildCardSearchCondition(context, q)))
+    .where(and(buildStatusCondition(context, status), matchesQuery))
     .orderBy(cards.requestedAt, cards.id)
     .offset(offset)
     .limit(PAGE_SIZE);

@@ -40,16 +40,15 @@ const accountConditions = {
   suspended: or(eq(users.status, 'suspended'), members.suspended),
 };
 
-function buildFilterCondition({ q, groupId, account }: MemberFilter): SQL | undefined {
-  const conditions = [buildSearchCondition(q)];
-  if (groupId) conditions.push(eq(members.groupId, groupId));
-  if (account) conditions.push(accountConditions[account]);
-  return and(...conditions);
-}
-
-export function searchMembers({ db }: Context, filter: MemberFilter): Promise<MemberWithAccount[]> {
+export async function searchMembers(
+  { db }: Context,
+  filter: MemberFilter,
+): Promise<MemberWithAccount[]> {
+  const conditions = [await buildSearchCondition(db, filter.q)];
+  if (filter.groupId) conditions.push(eq(members.groupId, filter.groupId));
+  if (filter.account) conditions.push(accountConditions[filter.account]);
   return selectMembersWithAccount(db)
-    .where(buildFilterCondition(filter))
+    .where(and(...conditions))
     .orderBy(members.searchText, members.id)
     .offset(filter.offset)
     .limit(PAGE_SIZE);

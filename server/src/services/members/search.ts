@@ -1,7 +1,12 @@
-import { and, like, or, sql, type SQL } from 'drizzle-orm';
+import { and, inArray, like, or, sql, type SQL } from 'drizzle-orm';
 import { getSearchPattern, plainText, plainWords } from '@tanawub/shared/spelling';
-import { members } from '../../db/schema/members';
+import type { Executor } from '../../db/connection';
+import { matchAny } from '../../db/rows';
+import { groups, members } from '../../db/schema/members';
 import { getNameAffixes, nameKey } from './names';
+
+/** A shorter word is more often the start of a name. */
+const MIN_SERVICE_WORD_LENGTH = 4;
 
 /** Returns `record` with the derived columns `searchText`, `nameKey` and `nameAffixes`. */
 export function addDerivedColumns<Values extends { fullName: string; memberNumber: string | null }>(
@@ -25,12 +30,34 @@ function buildWordCondition(word: string): SQL | undefined {
   );
 }
 
-/** Each word of `query` must be in the record's name or number, or satisfy `buildAlternative`. */
-export function buildSearchCondition(
+/**
+ * Each word of `query` must be in the record's name or number, start a word of its group's service,
+ * or satisfy `buildAlternative`.
+ */
+export async function buildSearchCondition(
+  executor: Executor,
   query: string,
-  buildAlternative?: (word: string) => SQL | undefined,
-): SQL | undefined {
+  buildAlternative?: (word: string) => SQL,
+): Promise<SQL | undefined> {
+  const words = plainWords(query);
+  if (words.length === 0) return undefined;
+  const serviceRows = await executor.selectDistinct({ service: groups.service }).from(groups);
+
+  function buildServiceCondition(word: string): SQL | undefined {
+    const services = serviceRows
+      .map((row) => row.service)
+      .filter((service) => plainWords(service).some((serviceWord) => serviceWord.startsWith(word)));
+    if (word.length < MIN_SERVICE_WORD_LENGTH || services.length === 0) return undefined;
+    const groupIds = executor
+      .select({ id: groups.id })
+      .from(groups)
+      .where(matchAny(groups.service, services));
+    return inArray(members.groupId, groupIds);
+  }
+
   return and(
-    ...plainWords(query).map((word) => or(buildWordCondition(word), buildAlternative?.(word))),
+    ...words.map((word) =>
+      or(buildWordCondition(word), buildServiceCondition(word), buildAlternative?.(word)),
+    ),
   );
 }

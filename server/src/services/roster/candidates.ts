@@ -17,7 +17,10 @@ import { matchMonthShifts } from './month';
 const CONFLICT_MARGIN_DAYS = 2;
 const CONFLICT_RANKS = { none: 0, rest: 1, overlap: 2 };
 
-function findMembers({ db }: Context, { groupId, memberId, date, q, offset }: CandidateFilter) {
+async function findMembers(
+  { db }: Context,
+  { groupId, memberId, date, q, offset }: CandidateFilter,
+) {
   const selectRosterMemberIds = (id: string) =>
     union(
       db.select({ id: members.id }).from(members).where(eq(members.groupId, id)),
@@ -26,7 +29,7 @@ function findMembers({ db }: Context, { groupId, memberId, date, q, offset }: Ca
         .from(shifts)
         .where(and(eq(shifts.groupId, id), matchMonthShifts(getMonth(date)))),
     );
-  const conditions = [buildSearchCondition(q)];
+  const conditions = [await buildSearchCondition(db, q)];
   if (groupId) conditions.push(inArray(members.id, selectRosterMemberIds(groupId)));
   if (memberId) conditions.push(eq(members.id, memberId));
 
