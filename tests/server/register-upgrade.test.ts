@@ -1,13 +1,13 @@
 // Release 1.0 stored the groups "n1" and "N1", and two active cards with the number 26-04817.
-import { test as base, expect } from 'vitest';
+import { test as base, describe, expect } from 'vitest';
 import { askForCard } from '../support/cards';
 import { createUpgradedServer } from '../support/release-fixture';
 import { outcome } from '../support/server-test';
 
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern
-  async testServer({}, provide) {
-    const testServer = await createUpgradedServer();
+  extraSql: '',
+  async testServer({ extraSql }, provide) {
+    const testServer = await createUpgradedServer({ extraSql });
     await provide(testServer);
     await testServer.close();
   },
@@ -52,3 +52,30 @@ test.for(['n1', 'N1'])(
     expect(outcome(await officer.put(`/groups/${group.id}`, { ...group, name: 'N2' }))).toBe('200');
   },
 );
+
+const setAminaNumber = (number) =>
+  `update public.members set member_number = '${number}' where full_name = 'Amina Benali'`;
+
+describe('when the register has another number for one holder', () => {
+  test.override({ extraSql: setAminaNumber('25-1') });
+
+  test('that card takes the register’s number', async ({ users: { amina } }) => {
+    expect((await amina.get('/cards/mine')).body.card.memberNumber).toBe('25-1');
+  });
+
+  test('the other record takes its card’s number, and is found by it', async ({
+    users: { officer },
+  }) => {
+    expect((await officer.get('/members?q=26-04817')).body.members).toMatchObject([
+      { fullName: 'Bilal Toumi', memberNumber: '26-04817' },
+    ]);
+  });
+});
+
+describe('when the register gives the number to one holder', () => {
+  test.override({ extraSql: setAminaNumber('26-04817') });
+
+  test('only the other card is listed', async ({ users: { officer } }) => {
+    expect(await listDuplicateHolders(officer)).toEqual(['Bilal Toumi']);
+  });
+});

@@ -14,17 +14,24 @@ export const releaseRecords = JSON.parse(readReleaseFile('records.json').toStrin
 /** Amina's keychain, files and calendar. `systemTime` is her phone's clock when they were saved. */
 export const releasePhone = JSON.parse(readReleaseFile('phone.json').toString());
 
-async function restoreReleaseData({ DATABASE_URL, MEDIA_DIR }) {
+async function restoreReleaseData({ DATABASE_URL, MEDIA_DIR }, extraSql) {
   const client = new pg.Client(DATABASE_URL);
   await client.connect();
   await client.query(readReleaseFile('server.sql').toString());
+  await client.query(extraSql);
   await client.end();
   cpSync(getFixturePath('media'), MEDIA_DIR, { recursive: true });
 }
 
-/** Starts the current server on 1.0's data. `users` call the API with the tokens that 1.0 issued. */
-export async function createUpgradedServer(options = {}) {
-  const testServer = await createTestServer({ ...options, restoreData: restoreReleaseData });
+/**
+ * Starts the current server on 1.0's data, which `extraSql` can change before the migrations run.
+ * `users` call the API with the tokens that 1.0 issued.
+ */
+export async function createUpgradedServer({ extraSql = '', ...options } = {}) {
+  const testServer = await createTestServer({
+    ...options,
+    restoreData: (environment) => restoreReleaseData(environment, extraSql),
+  });
   const users = {};
   for (const [name, user] of Object.entries(releaseRecords.users))
     users[name] = { ...user, ...testServer.as(user.token) };
