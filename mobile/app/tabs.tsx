@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useRemoteDeletionToast } from '@/hooks/account';
 import { useAssociation } from '@/hooks/association';
 import { useAutoRefresh } from '@/hooks/auto-refresh';
 import { useCalendarFollowing } from '@/hooks/calendar';
@@ -27,6 +28,7 @@ function Upkeep({ navigation }: Pick<ScreenProps<'Tabs'>, 'navigation'>) {
   useAutoRefresh();
   usePushChannel();
   useCalendarFollowing();
+  useRemoteDeletionToast();
   // Fetched ahead, so that the card shows at a door with no network.
   useOwnCard();
   useAssociation();

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Session, User } from '@tanawub/shared/accounts';
 import type { Locale } from '@tanawub/shared/fields';
-import { DELETE_ACCOUNT_MUTATION_KEY } from '@/lib/account';
+import { DELETE_ACCOUNT_MUTATION_KEY, isDeletingAccount } from '@/lib/account';
 import {
   confirmEmail,
   correctEmail,
@@ -81,6 +82,19 @@ export function useDeleteAccount(beforeSignOut: () => Promise<void>) {
     onSuccess: () => showToast('success', t('deletion.done')),
     onError: (error) => showToast('error', formatError(error)),
   });
+}
+
+/** Says why the app has signed out, when the account was deleted on another phone. */
+export function useRemoteDeletionToast(): void {
+  const { apiErrors, queries } = useRuntime();
+  useEffect(
+    () =>
+      apiErrors.subscribe(({ last }) => {
+        if (last?.code === 'account_deleted' && !isDeletingAccount(queries))
+          showToast('error', formatError(last));
+      }),
+    [apiErrors, queries],
+  );
 }
 
 /** Returns a function that opens the server's privacy page in the system browser. */

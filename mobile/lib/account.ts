@@ -9,6 +9,9 @@ import { selectDataOwner, signedOut, getCacheScope } from './stores/session';
 
 export const DELETE_ACCOUNT_MUTATION_KEY = ['delete-account'];
 
+export const isDeletingAccount = (queries: Core['queries']) =>
+  queries.isMutating({ mutationKey: DELETE_ACCOUNT_MUTATION_KEY }) > 0;
+
 /** Erases what one feature keeps of a user outside the key-value stores. */
 type Eraser = (userId: string) => void | Promise<void>;
 
@@ -75,8 +78,7 @@ export function createAccount(core: Core, erasers: Eraser[], unregisterPush: () 
   function eraseDeletedAccount(): void {
     const { user } = session.getState();
     // A deletion made on this phone clears the data itself, after it has removed calendar events.
-    const isDeletingHere = queries.isMutating({ mutationKey: DELETE_ACCOUNT_MUTATION_KEY }) > 0;
-    if (user && !isDeletingHere) void clearLocalData(user);
+    if (user && !isDeletingAccount(queries)) void clearLocalData(user);
   }
 
   core.apiErrors.subscribe(({ last }) => {
