@@ -43,6 +43,7 @@ tour(
     await text('Omar Tazi').waitFor();
     await shot('member-form');
     await back();
+    await press('common.discard');
     await back();
     await tap(new RegExp(`^${words('members.group')}$`));
     await radio('Groupe B').click();

@@ -5,6 +5,7 @@ import { Chip } from '@/components/ui/chip';
 import { StackPage } from '@/components/ui/page';
 import { LinkRow } from '@/components/ui/row';
 import { SearchedList } from '@/components/ui/searched-list';
+import { Section } from '@/components/ui/section';
 import { EmptyState } from '@/components/ui/states';
 import { useDuplicateGroupIds, useGroupSearch } from '@/hooks/members';
 import { groupTitle } from '@/lib/names';
@@ -14,6 +15,7 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>) {
   const { t } = useTranslation();
   const listProps = useGroupSearch();
   const duplicateIds = useDuplicateGroupIds();
+  const groupCount = listProps.query.data?.length ?? 0;
   const footer = (
     <Button
       icon="add"
@@ -26,6 +28,11 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>) {
     <StackPage title={t('members.groups')} footer={footer}>
       <SearchedList
         {...listProps}
+        listHeader={
+          groupCount > 0 ? (
+            <Section first title={t('members.groupCount', { count: groupCount })} />
+          ) : undefined
+        }
         empty={
           <EmptyState
             icon="business-outline"

@@ -1,14 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountChip } from '@/components/members/account-chip';
 import { MemberFilters, type MemberFilterValues } from '@/components/members/member-filters';
-import { Avatar } from '@/components/ui/avatar';
+import { MemberRow } from '@/components/members/member-row';
 import { IconButton } from '@/components/ui/button';
 import { StackPage } from '@/components/ui/page';
-import { LinkRow } from '@/components/ui/row';
 import { SearchedList } from '@/components/ui/searched-list';
 import { EmptyState } from '@/components/ui/states';
-import { useMemberDetails } from '@/hooks/members';
 import { useMemberSearch } from '@/hooks/register';
 import type { ScreenProps } from '@/lib/routes';
 
@@ -16,7 +13,6 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<MemberFilterValues>({ groupId: route.params?.groupId });
   const listProps = useMemberSearch(filter);
-  const formatDetails = useMemberDetails(filter.groupId);
   const isFiltered = Boolean(filter.groupId ?? filter.account);
 
   const addAction = {
@@ -44,18 +40,7 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>) {
       <SearchedList
         {...listProps}
         empty={isFiltered ? undefined : emptyRegister}
-        draw={(member) => (
-          <LinkRow
-            testID="member-row"
-            title={member.fullName}
-            detail={formatDetails(member)}
-            leading={<Avatar name={member.fullName} />}
-            titleAccessory={<AccountChip account={member.account} isSuspended={member.suspended} />}
-            onPress={() =>
-              navigation.navigate('Member', { memberId: member.id, initialMember: member })
-            }
-          />
-        )}
+        draw={(member) => <MemberRow member={member} showsGroup={!filter.groupId} />}
       />
     </StackPage>
   );

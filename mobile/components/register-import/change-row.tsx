@@ -3,7 +3,7 @@ import type { RegisterChange } from '@tanawub/shared/register-import';
 import { leftToRight } from '@tanawub/shared/spelling';
 import { useGroup } from '@/hooks/members';
 import { groupTitle, joinWithDots } from '@/lib/names';
-import { Chip } from '../ui/chip';
+import { Avatar } from '../ui/avatar';
 import { Row } from '../ui/row';
 
 function useValueTexts({ fullName, memberStatus, memberNumber, groupId }: RegisterChange['after']) {
@@ -38,14 +38,9 @@ export function ChangeRow({ change: { before, after } }: { change: RegisterChang
       detail={
         before
           ? differences.join('\n')
-          : joinWithDots(newTexts.status, newTexts.number, newTexts.group)
+          : `${joinWithDots(newTexts.status, newTexts.number)}\n${joinWithDots(newTexts.group, newTexts.hospital)}`
       }
-      trailing={
-        <Chip
-          tint={before ? 'gold' : 'green'}
-          label={t(before ? 'registerImport.changedChip' : 'registerImport.addedChip')}
-        />
-      }
+      leading={<Avatar name={after.fullName} />}
     />
   );
 }

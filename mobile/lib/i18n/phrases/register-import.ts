@@ -56,8 +56,6 @@ export const registerImport = {
   changed: { en: 'Changed', fr: 'Modifiées', ar: 'معدَّلة' },
   unchanged: { en: 'Unchanged', fr: 'Inchangées', ar: 'دون تغيير' },
   skipped: { en: 'Skipped', fr: 'Ignorées', ar: 'متجاهَلة' },
-  addedChip: { en: 'New', fr: 'Nouvelle', ar: 'جديد' },
-  changedChip: { en: 'Changed', fr: 'Modifiée', ar: 'معدَّل' },
   difference: {
     en: '{{before}} → {{after}}',
     fr: '{{before}} → {{after}}',

@@ -8,10 +8,15 @@ export const users = {
     ar: 'من يمكنه دخول هذا الفضاء',
   },
   officerChip: { en: 'Officer', fr: 'Bureau', ar: 'المكتب' },
+  addOfficer: {
+    en: 'Add an officer',
+    fr: 'Ajouter quelqu’un au bureau',
+    ar: 'إضافة عضو إلى المكتب',
+  },
   addOfficerHint: {
-    en: 'To add an officer, open their account under Members or Accounts to verify.',
-    fr: 'Pour nommer quelqu’un, ouvrez son compte dans Membres ou Comptes à vérifier.',
-    ar: 'لتعيين عضو في المكتب افتح حسابه من «الأعضاء» أو «حسابات للتحقّق».',
+    en: 'To name staff who have no member record, open their account under Accounts to verify.',
+    fr: 'Pour nommer une personne sans fiche de membre, ouvrez son compte dans Comptes à vérifier.',
+    ar: 'لتعيين شخص ليس له سجل عضوية افتح حسابه من «حسابات للتحقّق».',
   },
   pendingTab: { en: 'Waiting', fr: 'En attente', ar: 'قيد الانتظار' },
   suspendedTab: { en: 'Refused', fr: 'Refusés', ar: 'المرفوضة' },
