@@ -4,6 +4,7 @@ import { users } from '@tanawub/server/db/schema/accounts';
 import { seedCards } from './cards';
 import { seedDocuments } from './documents';
 import { seedNotifications } from './notifications';
+import { seedOffers } from './offers';
 import { seedPeople } from './people';
 import { seedPublishing } from './publishing';
 import { seedRegister } from './register';
@@ -19,6 +20,7 @@ export async function seedOnce(context: Context): Promise<void> {
   await seedCards(context, people);
   await seedSwaps(context, people);
   await seedNotifications(context, people);
+  await seedOffers(context, people);
   await seedPublishing(context, people);
   await seedDocuments(context, people);
   // Made-up history sends no mail.

@@ -15,7 +15,7 @@ const REQUESTS = [
     gives: 4,
     takes: 5,
     hoursAgo: 120,
-    answer: 'accept',
+    response: 'accept',
     message: '',
   },
   {
@@ -24,17 +24,25 @@ const REQUESTS = [
     gives: 3,
     takes: null,
     hoursAgo: 70,
-    answer: 'decline',
+    response: 'decline',
     message: '',
   },
-  { from: 'Salma', to: 'Yasmine', gives: 3, takes: null, hoursAgo: 20, answer: null, message: '' },
+  {
+    from: 'Salma',
+    to: 'Yasmine',
+    gives: 3,
+    takes: null,
+    hoursAgo: 20,
+    response: null,
+    message: '',
+  },
   {
     from: 'Yasmine',
     to: 'Hamza',
     gives: 4,
     takes: 3,
     hoursAgo: 3,
-    answer: null,
+    response: null,
     message: 'Je suis en formation ce jour-là. On échange\u00A0?',
   },
   {
@@ -43,26 +51,26 @@ const REQUESTS = [
     gives: 1,
     takes: 2,
     hoursAgo: 0.4,
-    answer: null,
+    response: null,
     message: 'Ma sœur se marie ce jour-là. Merci d’avance\u00A0!',
   },
 ] as const;
 
 export async function seedSwaps(context: Context, { named }: People): Promise<void> {
-  const shiftOf = async (name: string, index: number) =>
+  const getShiftId = async (name: string, index: number) =>
     getFirstOrThrow((await readOwnShifts(context, named(name))).shifts.slice(index)).id;
 
-  for (const { from, to, gives, takes, hoursAgo, answer, message } of REQUESTS) {
+  for (const { from, to, gives, takes, hoursAgo, response, message } of REQUESTS) {
     const { id } = await requestSwap(earlier(context, hoursAgo), named(from), {
       toUserId: named(to).id,
-      fromShiftId: await shiftOf(from, gives),
-      toShiftId: takes === null ? null : await shiftOf(to, takes),
+      fromShiftId: await getShiftId(from, gives),
+      toShiftId: takes === null ? null : await getShiftId(to, takes),
       message,
     });
-    if (answer) await respondToSwap(earlier(context, hoursAgo - 1), named(to), id, answer);
+    if (response) await respondToSwap(earlier(context, hoursAgo - 1), named(to), id, response);
   }
 
-  await saveNote(context, named('Yasmine'), await shiftOf('Yasmine', 0), {
+  await saveNote(context, named('Yasmine'), await getShiftId('Yasmine', 0), {
     text: 'Relève avec Karim à 19:45.\nRécupérer le bip au secrétariat.\nPréparer le staff du matin.',
   });
 }
