@@ -1,11 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { OfferList } from '@tanawub/shared/offers';
+import type { Offer, OfferList } from '@tanawub/shared/offers';
 import { hasStarted } from '@tanawub/shared/shift-rules';
+import { MINUTE } from '@tanawub/shared/time';
 import { createOffer, takeOffer, withdrawOffer } from '@/lib/api/offers';
 import { createOffersQuery, storeOffer } from '@/lib/offers';
 import { storeSwap } from '@/lib/swap-results';
+import { canMemberTake } from '@/lib/swaps';
+import { useRosterFinder } from './rotation';
 import { useMember, useRuntime } from './runtime';
 import { useApiMutation } from './server';
 import { useNow } from './time';
@@ -18,11 +21,33 @@ export function useOffers() {
     ({ offers }: OfferList) => offers.filter((offer) => !hasStarted(offer.shift, now)),
     [now],
   );
-  return useQuery({ ...createOffersQuery(useRuntime()), enabled, select });
+  // The app keeps this query current, so a list row that mounts need not refetch it.
+  return useQuery({ ...createOffersQuery(useRuntime()), enabled, select, staleTime: MINUTE });
 }
 
 export const useShiftOffer = (shiftId: string) =>
   useOffers().data?.find((offer) => offer.shiftId === shiftId);
+
+/** Returns the open offers, without those that are after the member's last month in their group. */
+export function useRelevantOffers(): Offer[] {
+  const now = useNow();
+  const memberId = useMember()?.memberId ?? '';
+  const findRoster = useRosterFinder();
+  const { data: offers = [] } = useOffers();
+  return offers.filter(({ shift }) => {
+    const roster = findRoster(shift.id);
+    return !roster || canMemberTake(roster, memberId, shift, now);
+  });
+}
+
+/** Returns the member who now has the shift of `offer`, if that is no longer its owner. */
+export function useOfferTakerId({ shiftId, shift, fromMemberId }: Offer): string | undefined {
+  const findRoster = useRosterFinder();
+  const current = findRoster(shiftId)?.find(shiftId);
+  const isReassigned =
+    current && current.version > shift.version && current.assigneeId !== fromMemberId;
+  return isReassigned ? current.assigneeId : undefined;
+}
 
 export function useCreateOffer() {
   const { t } = useTranslation();

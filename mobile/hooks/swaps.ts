@@ -1,13 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { groupBy } from '@tanawub/shared/collections';
 import type { Slot } from '@tanawub/shared/roster';
+import { hasStarted } from '@tanawub/shared/shift-rules';
 import type { Swap } from '@tanawub/shared/swaps';
-import type { Api } from '@/lib/api/client';
-import { respondToSwap, requestSwap } from '@/lib/api/swaps';
+import { requestSwap, respondToSwap } from '@/lib/api/swaps';
 import { storeSwap } from '@/lib/swap-results';
-import { asOf, swapsQuery } from '@/lib/swaps';
+import { expireIfStarted, isSwapOutdated, swapsQuery } from '@/lib/swaps';
+import { useOffers } from './offers';
 import { useRoster } from './roster';
+import { useRosterFinder } from './rotation';
 import { useMember, useRuntime } from './runtime';
 import { useApiMutation } from './server';
 import { useNow } from './time';
@@ -16,7 +19,7 @@ export function useSwaps() {
   const now = useNow();
   const enabled = useMember() !== undefined;
   const select = useCallback(
-    ({ swaps }: { swaps: Swap[] }) => swaps.map((swap) => asOf(swap, now)),
+    ({ swaps }: { swaps: Swap[] }) => swaps.map((swap) => expireIfStarted(swap, now)),
     [now],
   );
   return useQuery({ ...swapsQuery(useRuntime()), enabled, select });
@@ -32,29 +35,55 @@ export function usePendingSwaps() {
 /** Finds the request that keeps a shift from a new one. A request that an edit outdated does not. */
 export function useSwapHolding() {
   const { pending } = usePendingSwaps();
-  const { data: roster } = useRoster();
-  const isCurrent = (recorded: Slot | null) =>
-    !recorded || recorded.version >= (roster?.find(recorded.id)?.version ?? 0);
+  const findRoster = useRosterFinder();
   return ({ id }: Slot) =>
     pending.find(
       (swap) =>
-        [swap.fromShiftId, swap.toShiftId].includes(id) &&
-        isCurrent(swap.fromShift) &&
-        isCurrent(swap.toShift),
+        [swap.fromShiftId, swap.toShiftId].includes(id) && !isSwapOutdated(swap, findRoster(id)),
     );
 }
 
-/** A step's own answer goes into the list at once, so the screen does not wait for a second one. */
-function useSwapStep<Input>(send: (api: Api, input: Input) => Promise<Swap>) {
+/** Returns the declined or expired requests whose shift the member still has no cover for. */
+export function useRetryableSwapIds(): Set<string> {
+  const now = useNow();
+  const member = useMember();
+  const findHolder = useSwapHolding();
+  const { data: roster } = useRoster();
+  const { data: swaps = [] } = useSwaps();
+  const { data: offers = [] } = useOffers();
+
+  function isRetryable({ status, fromShiftId }: Swap): boolean {
+    const shift = roster?.find(fromShiftId);
+    if (!shift || shift.assigneeId !== member?.memberId || hasStarted(shift, now)) return false;
+    if (findHolder(shift) || offers.some((offer) => offer.shiftId === shift.id)) return false;
+    return status === 'declined' || status === 'expired';
+  }
+
+  const sentSwaps = swaps
+    .filter((swap) => swap.fromUserId === member?.id)
+    .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  const latestSwaps = [...groupBy(sentSwaps, (swap) => swap.fromShiftId).values()].map(
+    ([latest]) => latest,
+  );
+  return new Set(latestSwaps.filter(isRetryable).map((swap) => swap.id));
+}
+
+export function useRequestSwap() {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  return useApiMutation(send, {
+  return useApiMutation(requestSwap, {
     invalidates: ['swaps', 'roster'],
+    success: (swap) => t(`swaps.${swap.status}Toast`),
+    apply: (swap, input) => storeSwap(runtime, swap, input.replacesId),
+  });
+}
+
+export function useRespondToSwap() {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  return useApiMutation(respondToSwap, {
+    invalidates: ['swaps', 'offers', 'roster'],
     success: (swap) => t(`swaps.${swap.status}Toast`),
     apply: (swap) => storeSwap(runtime, swap),
   });
 }
-
-export const useRequestSwap = () => useSwapStep(requestSwap);
-
-export const useRespondToSwap = () => useSwapStep(respondToSwap);

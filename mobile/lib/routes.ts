@@ -11,6 +11,7 @@ export type SwapBox = 'incoming' | 'outgoing';
 export type TabRoutes = {
   Home: undefined;
   Roster: undefined;
+  /** `swapId` is the id of a request or of an offer. */
   Swaps: { box?: SwapBox; swapId?: string } | undefined;
   Community: undefined;
   Card: undefined;
@@ -30,7 +31,13 @@ export type Routes = {
   Document: { documentId: string };
   /** `month` and `groupId` locate a shift older than the rosters that the phone keeps. */
   Shift: { shiftId: string; month?: string; groupId?: string };
-  RequestSwap: { shiftId: string };
+  /** The message of `previousSwapId` is kept, and that request is cancelled if still pending. */
+  RequestSwap: { shiftId: string; previousSwapId?: string };
+  /** `memberId` and `returnShiftId` preselect the colleague and their shift. */
+  SwapForm: Routes['RequestSwap'] & { memberId?: string; returnShiftId?: string };
+  OfferForm: Routes['RequestSwap'];
+  /** `memberId` has offered `shiftId` to the group. */
+  ProposeExchange: { shiftId: string; memberId: string };
   Calendar: undefined;
   Officer: undefined;
   Applicants: undefined;

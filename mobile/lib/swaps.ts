@@ -1,15 +1,18 @@
-import type { RosterMember, Slot } from '@tanawub/shared/roster';
+import type { RosterMember, Shift, Slot } from '@tanawub/shared/roster';
+import { canTakeShift } from '@tanawub/shared/rotation';
 import {
   hasStarted,
   getScheduleConflict,
   type ScheduleConflict,
 } from '@tanawub/shared/shift-rules';
-import type { Swap, SwapSide } from '@tanawub/shared/swaps';
+import type { Swap } from '@tanawub/shared/swaps';
 import type { Tagged } from './api/client';
 import { getSwaps } from './api/swaps';
 import type { Core } from './core';
 import { createPersistedQuery } from './offline/persisted-query';
 import type { RosterIndex } from './roster';
+
+const CONFLICT_RANKS = { free: 0, rest: 1, overlap: 2 };
 
 export const swapsQuery = (core: Core) =>
   createPersistedQuery<Tagged<{ swaps: Swap[] }>>(core, {
@@ -17,49 +20,65 @@ export const swapsQuery = (core: Core) =>
     fetch: (previous) => getSwaps(core.api, previous),
   });
 
-/** A request whose shift has begun is expired, also on a phone that has not heard so yet. */
-export function asOf(swap: Swap, now: number): Swap {
-  const begun = [swap.fromShift, swap.toShift].some((shift) => shift && hasStarted(shift, now));
-  return swap.status === 'pending' && begun
+/** A request whose shift has started is expired, also on a phone that is offline. */
+export function expireIfStarted(swap: Swap, now: number): Swap {
+  const isOverdue = [swap.fromShift, swap.toShift].some((shift) => shift && hasStarted(shift, now));
+  return swap.status === 'pending' && isOverdue
     ? { ...swap, status: 'expired', expiryReason: 'shift_started' }
     : swap;
 }
 
+/** Returns the conflict that `memberId` has if they take `takes` and give up `gives`. */
 export function getMemberConflict(
   roster: RosterIndex,
   memberId: string,
   takes: Slot | null,
   gives?: Slot | null,
-) {
+): ScheduleConflict | undefined {
   if (!takes) return undefined;
-  const kept = roster.shiftsOf(memberId).filter(({ id }) => id !== gives?.id && id !== takes.id);
   return getScheduleConflict(takes, [
-    ...kept,
+    ...roster.shiftsOf(memberId).filter(({ id }) => id !== gives?.id && id !== takes.id),
     ...roster.busy.filter((duty) => duty.assigneeId === memberId),
   ]);
 }
 
-/** What an exchange would do to the rest of the reader and of the other person. */
-export function strainsOf(roster: RosterIndex, memberId: string, side: SwapSide) {
-  return {
-    mine: getMemberConflict(roster, memberId, side.takes, side.gives),
-    theirs: getMemberConflict(roster, side.otherMemberId, side.gives, side.takes),
-  };
+export function canMemberTake(roster: RosterIndex, memberId: string, shift: Slot, now: number) {
+  const member = roster.members.find(({ id }) => id === memberId);
+  const shifts = roster.shiftsOf(memberId).filter(({ groupId }) => groupId === roster.groupId);
+  return member !== undefined && canTakeShift({ ...member, shifts }, shift, now);
+}
+
+/** Returns the future shifts of `giverId` in the roster's group that `takerId` may take. */
+export function listSwappableShifts(
+  roster: RosterIndex,
+  { giverId, takerId }: { giverId: string; takerId: string },
+  now: number,
+): Shift[] {
+  return roster
+    .shiftsOf(giverId)
+    .filter((shift) => shift.groupId === roster.groupId && !hasStarted(shift, now))
+    .filter((shift) => canMemberTake(roster, takerId, shift, now));
 }
 
 export interface Colleague extends RosterMember {
-  userId: string;
-  strain?: ScheduleConflict;
+  conflict?: ScheduleConflict;
 }
 
-/** Those who can be asked to take a shift, the most rested first. */
-export function colleaguesFor(roster: RosterIndex, memberId: string, shift: Slot): Colleague[] {
-  const rank = ({ strain }: Colleague) => (strain ? { rest: 1, overlap: 2 }[strain.kind] : 0);
+/** Returns those whom `memberId` can ask to take `shift`, the free ones first. */
+export function listColleagues(roster: RosterIndex, memberId: string, shift: Slot, now: number) {
+  const getRank = ({ conflict }: Colleague) => CONFLICT_RANKS[conflict?.kind ?? 'free'];
   return roster.members
-    .flatMap(({ userId, ...member }) =>
-      userId && member.id !== memberId
-        ? { ...member, userId, strain: getMemberConflict(roster, member.id, shift, null) }
-        : [],
-    )
-    .sort((a, b) => rank(a) - rank(b));
+    .filter(({ id, userId }) => userId && id !== memberId && canMemberTake(roster, id, shift, now))
+    .map((member): Colleague => ({
+      ...member,
+      conflict: getMemberConflict(roster, member.id, shift),
+    }))
+    .sort((a, b) => getRank(a) - getRank(b));
+}
+
+/** True if `roster` has a later version of a shift of `swap`, which then cannot be accepted. */
+export function isSwapOutdated({ fromShift, toShift }: Swap, roster: RosterIndex | undefined) {
+  return [fromShift, toShift].some(
+    (recorded) => recorded && (roster?.find(recorded.id)?.version ?? 0) > recorded.version,
+  );
 }

@@ -8,6 +8,7 @@ const raisedOn = (phone) => async () =>
 async function requestSwap({ all, tap, radio, field }) {
   await all('shift-row').first().click();
   await tap('Request swap');
+  await tap('Choose a colleague');
   await radio('Bilal').click();
   await radio('Thu 18 Feb').click();
   await field('Message').fill('I am on a course');
@@ -82,6 +83,7 @@ test('both people are warned of an overlap, which does not block', async ({
   const [hers, his] = await Promise.all([openPhone(amina), openPhone(bilal)]);
   await hers.all('shift-row').click();
   await hers.tap('Request swap');
+  await hers.tap('Choose a colleague');
   await expect(hers.radio('Chaïma')).toContainText('Free');
   await hers.radio(/Bilal.*Already on duty/).click();
   await expect(hers.text('Bilal Toumi is already on duty then.')).toBeVisible();

@@ -8,6 +8,7 @@ import { getCards } from '@/lib/api/cards';
 import { getDocuments } from '@/lib/api/documents';
 import { getMember } from '@/lib/api/members';
 import { getNews } from '@/lib/api/news';
+import { getOffers } from '@/lib/api/offers';
 import { getOwnShifts, getRoster } from '@/lib/api/roster';
 import { getApplicants } from '@/lib/api/users';
 import viewerPage from '@/viewer/viewer.html';
@@ -33,7 +34,11 @@ async function writeViewerAsset() {
 }
 
 const loadDocument = async (api) => (await getDocuments(api))[0];
-const loadLastShift = async (api) => (await getOwnShifts(api)).shifts.at(-1);
+
+async function loadShiftCase(api) {
+  const { id, location } = (await getOwnShifts(api)).shifts.at(-1);
+  return { params: { shiftId: id }, text: location };
+}
 
 export const screenCases = {
   Access: () => ({ phraseKey: 'account.password' }),
@@ -66,13 +71,16 @@ export const screenCases = {
     await writeViewerAsset();
     return { params: { documentId: id }, label: title };
   },
-  async Shift(api) {
-    const { id, location } = await loadLastShift(api);
-    return { params: { shiftId: id }, text: location };
-  },
-  async RequestSwap(api) {
-    const { id, location } = await loadLastShift(api);
-    return { params: { shiftId: id }, text: location };
+  Shift: loadShiftCase,
+  RequestSwap: loadShiftCase,
+  SwapForm: loadShiftCase,
+  OfferForm: loadShiftCase,
+  async ProposeExchange(api, user) {
+    const offer = (await getOffers(api)).offers.find(({ fromUserId }) => fromUserId !== user.id);
+    return {
+      params: { shiftId: offer.shiftId, memberId: offer.fromMemberId },
+      text: offer.fromName,
+    };
   },
 
   Officer: () => ({ phraseKey: 'cards.scan' }),

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { isOfficer } from '@tanawub/shared/accounts';
 import type { Shift } from '@tanawub/shared/roster';
 import { hasEnded, isNightShift } from '@tanawub/shared/shift-rules';
@@ -68,10 +69,12 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>) {
     />
   );
   const footer = shift && roster && !hasEnded(shift, now) && (
-    <>
-      <RequestSwapButton shift={shift} />
-      <AddToCalendarButton shift={shift} assigneeName={roster.nameOf(shift.assigneeId)} />
-    </>
+    <View className="flex-row flex-wrap gap-2">
+      <RequestSwapButton shift={shift} className="min-w-[48%] max-w-full grow" />
+      <View className="min-w-[48%] max-w-full grow">
+        <AddToCalendarButton shift={shift} assigneeName={roster.nameOf(shift.assigneeId)} />
+      </View>
+    </View>
   );
 
   return (

@@ -1,13 +1,12 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getSwapSide, type Swap } from '@tanawub/shared/swaps';
 import { MembersOnly } from '@/components/account/members-only';
 import { TabPage } from '@/components/account/tab-page';
-import { ClosedSwapRow, SwapCard } from '@/components/swaps/swap-cards';
-import { LineList, linesOf, type Line } from '@/components/ui/list';
-import { Section } from '@/components/ui/section';
+import { SwapList } from '@/components/swaps/swap-list';
 import { Segmented } from '@/components/ui/segmented';
 import { EmptyState, Loaded } from '@/components/ui/states';
+import { useOffers, useRelevantOffers } from '@/hooks/offers';
 import { useOffline } from '@/hooks/runtime';
 import { useRefreshOnFocus } from '@/hooks/server';
 import { usePendingSwaps, useSwaps } from '@/hooks/swaps';
@@ -19,42 +18,42 @@ const boxes: SwapBox[] = ['incoming', 'outgoing'];
 
 function Swaps({ navigation, route, userId }: Props & { userId: string }) {
   const { t } = useTranslation();
-  const offline = useOffline();
+  const isOffline = useOffline();
   const query = useSwaps();
-  const pending = usePendingSwaps();
-  const linkedSwap = query.data?.find((swap) => swap.id === route.params?.swapId);
-  const box = route.params?.box ?? (linkedSwap?.fromUserId === userId ? 'outgoing' : 'incoming');
+  const { refetch: refetchOffers } = useOffers();
+  const offers = useRelevantOffers();
+  const pendingCounts = usePendingSwaps();
   useRefreshOnFocus('swaps');
+  useRefreshOnFocus('offers');
   useRefreshOnFocus('roster');
 
-  function linesFor(swaps: Swap[]): Line[] {
-    const inBox = swaps.filter((swap) => getSwapSide(swap, userId).incoming === (box === 'incoming'));
-    const otherSwaps = inBox.filter((swap) => swap !== linkedSwap);
-    // The request that a notification opened comes first and in full, whatever its status.
-    const cardSwaps = [
-      ...inBox.filter((swap) => swap === linkedSwap),
-      ...otherSwaps.filter((swap) => swap.status === 'pending'),
-    ];
-    return [
-      ...cardSwaps.map((swap) => ({
-        id: swap.id,
-        kind: 'card',
-        draw: () => <SwapCard swap={swap} side={getSwapSide(swap, userId)} />,
-      })),
-      ...linesOf({
-        id: 'history',
-        kind: 'closed',
-        items: otherSwaps.filter((swap) => swap.status !== 'pending'),
-        heading: () => <Section title={t('swaps.history')} />,
-        draw: (swap) => <ClosedSwapRow swap={swap} side={getSwapSide(swap, userId)} />,
-      }),
-    ];
+  const getBox = (item?: { fromUserId: string | null }): SwapBox =>
+    item?.fromUserId === userId ? 'outgoing' : 'incoming';
+  const linkedItem = [...(query.data ?? []), ...offers].find(
+    ({ id }) => id === route.params?.swapId,
+  );
+  const box = route.params?.box ?? getBox(linkedItem);
+  const ownOfferCount = offers.filter((offer) => getBox(offer) === 'outgoing').length;
+  const counts = {
+    incoming: pendingCounts.incoming,
+    outgoing: pendingCounts.outgoing + ownOfferCount,
+  };
+
+  // The box is stored in the params, so that it does not change when a linked offer closes.
+  const isBoxImplicit = linkedItem !== undefined && !route.params?.box;
+  useEffect(() => {
+    if (isBoxImplicit) navigation.setParams({ box });
+  }, [navigation, isBoxImplicit, box]);
+
+  /** Each of these fits on one line, since a second one would move every button. */
+  function getSubtitle(): string {
+    const colleagueOfferCount = offers.length - ownOfferCount;
+    if (counts.incoming > 0) return t('swaps.waiting', { count: counts.incoming });
+    if (box === 'outgoing' && counts.outgoing > 0) return t('swaps.awaitingAnswer');
+    if (colleagueOfferCount > 0) return t('offers.incomingCount', { count: colleagueOfferCount });
+    return t('swaps.nothingWaits');
   }
 
-  const waiting =
-    pending.incoming > 0
-      ? t('swaps.waiting', { count: pending.incoming })
-      : t('swaps.nothingWaits');
   const empty = (
     <EmptyState
       icon="swap-horizontal-outline"
@@ -69,24 +68,27 @@ function Swaps({ navigation, route, userId }: Props & { userId: string }) {
   );
 
   return (
-    <TabPage title={t('swaps.title')} subtitle={offline ? t('swaps.reconnect') : waiting}>
+    <TabPage title={t('swaps.title')} subtitle={isOffline ? t('swaps.reconnect') : getSubtitle()}>
       <Segmented
         options={boxes.map((value) => ({
           value,
           label: t(`swaps.${value}`),
-          count: pending[value],
+          count: counts[value],
         }))}
         value={box}
-        onChange={(chosen) => navigation.setParams({ box: chosen })}
+        onChange={(selectedBox) => navigation.setParams({ box: selectedBox })}
         className="mx-4 mb-3"
       />
       <Loaded query={query}>
         {(swaps) => (
-          <LineList
-            key={`${box} ${linkedSwap?.id}`}
-            items={linesFor(swaps)}
+          <SwapList
+            key={`${box} ${route.params?.swapId}`}
+            userId={userId}
+            swaps={swaps.filter((swap) => getBox(swap) === box)}
+            offers={offers.filter((offer) => getBox(offer) === box)}
+            linkedId={linkedItem?.id}
             empty={empty}
-            onRefresh={query.refetch}
+            onRefresh={() => Promise.all([query.refetch(), refetchOffers()])}
           />
         )}
       </Loaded>

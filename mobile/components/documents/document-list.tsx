@@ -20,6 +20,7 @@ import { Row } from '../ui/row';
 import { Section } from '../ui/section';
 import { ConfirmSheet } from '../ui/sheet';
 import { EmptyState, Loaded } from '../ui/states';
+import { blockSecondTap } from '../ui/tap-shield';
 import { Text } from '../ui/text';
 import { Touch } from '../ui/touch';
 
@@ -49,6 +50,8 @@ function DocumentRow({ document, onRemove }: { document: GroupDocument; onRemove
   const { icon, tone, action } = appearances[state];
 
   function runAction() {
+    // Download becomes Cancel, and Cancel becomes Download.
+    blockSecondTap();
     if (action === 'remove') onRemove();
     else if (action === 'cancel') downloads.cancel(document.id);
     else void downloads.download(document.id);

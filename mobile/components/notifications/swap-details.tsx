@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { NotificationContent } from '@tanawub/shared/notifications';
-import { hasEnded, hasStarted } from '@tanawub/shared/shift-rules';
+import { hasEnded } from '@tanawub/shared/shift-rules';
 import { useRoster } from '@/hooks/roster';
 import { useMember } from '@/hooks/runtime';
-import { useSwapHolding, useSwaps } from '@/hooks/swaps';
+import { useRetryableSwapIds, useSwaps } from '@/hooks/swaps';
 import { useDateFormatter, useNow } from '@/hooks/time';
 import { Button } from '../ui/button';
 import { Passage, Text } from '../ui/text';
@@ -73,12 +73,9 @@ export function AskSomeoneElseButton({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const now = useNow();
-  const member = useMember();
-  const findHolder = useSwapHolding();
-  const shift = useRetainedShift(content);
-  if (!shift || shift.groupId !== member?.groupId || hasStarted(shift, now) || findHolder(shift))
-    return null;
+  const retryableIds = useRetryableSwapIds();
+  const { swapId, gives } = content;
+  if (!gives || !retryableIds.has(swapId)) return null;
 
   return (
     <Button
@@ -87,7 +84,7 @@ export function AskSomeoneElseButton({
       label={t('notifications.askSomeoneElse')}
       onPress={() => {
         onOpen();
-        navigation.navigate('RequestSwap', { shiftId: shift.id });
+        navigation.navigate('RequestSwap', { shiftId: gives.id, previousSwapId: swapId });
       }}
       className="mb-3"
     />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Shift } from '@tanawub/shared/roster';
 import type { Booking } from '@tanawub/shared/shift-rules';
+import { useShiftOffer } from '@/hooks/offers';
 import { useHasNote } from '@/hooks/roster';
 import { useMember } from '@/hooks/runtime';
 import { useDateFormatter, useToday } from '@/hooks/time';
@@ -31,11 +32,12 @@ interface RowProps {
 export function OwnShiftRow({ shift, roster, held, onOpen }: RowProps & { held: boolean }) {
   const { t } = useTranslation();
   const hasNote = useHasNote(shift.id);
+  const offer = useShiftOffer(shift.id);
 
   return (
     <Touch testID="shift-row" className="pb-2" onPress={() => onOpen(shift)}>
       <Card
-        stripe={held ? 'waiting' : 'yours'}
+        stripe={held || offer ? 'waiting' : 'yours'}
         className="min-h-16 flex-row items-center gap-2 py-2 pe-3 ps-2"
       >
         <DateBlock date={shift.date} />
@@ -47,6 +49,7 @@ export function OwnShiftRow({ shift, roster, held, onOpen }: RowProps & { held: 
             </View>
             <UnseenChangeChip shiftId={shift.id} />
             {held && <Chip tint="gold" label={t('swaps.pending')} />}
+            {offer && <Chip tint="gold" label={t('offers.offered')} />}
           </View>
           <Text variant="small" tone="muted">
             {joinWithDots(shift.location, shortName(roster.nameOf(shift.assigneeId)))}

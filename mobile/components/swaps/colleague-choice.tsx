@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNamesakeDetails, type SwapDraft } from '@/hooks/swap-draft';
 import { createSearch } from '@/lib/names';
 import type { Colleague } from '@/lib/swaps';
 import { Avatar } from '../ui/avatar';
@@ -11,26 +12,52 @@ import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { SearchField } from '../ui/text-field';
 
-/** So few that the rest of the form stays in view. */
-const SHOWN_AT_FIRST = 4;
+/** Few enough that the rest of the form stays in view. */
+const COLLAPSED_ROW_COUNT = 4;
 
 interface Props {
-  colleagues: Colleague[];
-  chosen?: Colleague;
-  onChoose: (memberId: string) => void;
+  draft: SwapDraft;
+  selected?: Colleague;
+  onSelect: (memberId: string) => void;
 }
 
-export function ColleagueChoice({ colleagues, chosen, onChoose }: Props) {
+export function ColleagueChoice({ draft: { colleagues, roster }, selected, onSelect }: Props) {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
-  const [unfolded, setUnfolded] = useState(false);
+  const formatNamesake = useNamesakeDetails(roster);
+  const [input, setInput] = useState('');
+  const [isExpanded, setIsExpanded] = useState(false);
   const search = useMemo(
     () => createSearch(colleagues, (colleague) => colleague.fullName),
     [colleagues],
   );
-  const found = search(typed);
-  const listed = unfolded ? found : found.slice(0, SHOWN_AT_FIRST);
-  const shown = chosen && !listed.includes(chosen) ? [chosen, ...listed] : listed;
+  const matches = search(input);
+  const listed = isExpanded ? matches : matches.slice(0, COLLAPSED_ROW_COUNT);
+  const rows = selected && !listed.includes(selected) ? [selected, ...listed] : listed;
+
+  function renderRow(colleague: Colleague) {
+    const { id, fullName, conflict } = colleague;
+    const isSelected = colleague === selected;
+    const freeTint = isSelected ? 'raised' : 'green';
+    return (
+      <ChoiceRow
+        key={id}
+        title={fullName}
+        detail={formatNamesake(colleague)}
+        chosen={isSelected}
+        leading={<Avatar name={fullName} kind={isSelected ? 'marked' : 'plain'} />}
+        trailing={
+          <Chip
+            tint={conflict ? 'gold' : freeTint}
+            label={t(`swaps.${conflict?.kind ?? 'free'}`)}
+          />
+        }
+        onPress={() => {
+          onSelect(id);
+          setIsExpanded(false);
+        }}
+      />
+    );
+  }
 
   return (
     <Section
@@ -38,36 +65,18 @@ export function ColleagueChoice({ colleagues, chosen, onChoose }: Props) {
       aside={t('swaps.colleagues', { count: colleagues.length })}
     >
       <RowCard>
-        <SearchField label={t('swaps.findColleague')} value={typed} onChange={setTyped} />
-        {shown.map((colleague) => {
-          const { id, fullName, strain } = colleague;
-          const free = colleague === chosen ? 'raised' : 'green';
-          return (
-            <ChoiceRow
-              key={id}
-              title={fullName}
-              chosen={colleague === chosen}
-              leading={<Avatar name={fullName} kind={colleague === chosen ? 'marked' : 'plain'} />}
-              trailing={
-                <Chip tint={strain ? 'gold' : free} label={t(`swaps.${strain?.kind ?? 'free'}`)} />
-              }
-              onPress={() => {
-                onChoose(id);
-                setUnfolded(false);
-              }}
-            />
-          );
-        })}
-        {found.length === 0 && (
+        <SearchField label={t('swaps.findColleague')} value={input} onChange={setInput} />
+        {rows.map(renderRow)}
+        {matches.length === 0 && (
           <Text tone="muted" align="center" className="p-4">
             {t(colleagues.length > 0 ? 'common.noResult' : 'swaps.noColleague')}
           </Text>
         )}
-        {found.length > listed.length && (
+        {matches.length > listed.length && (
           <LinkButton
             icon="chevron-down"
             label={t('swaps.showEveryone')}
-            onPress={() => setUnfolded(true)}
+            onPress={() => setIsExpanded(true)}
           />
         )}
       </RowCard>

@@ -9,7 +9,7 @@ import { Button } from '../ui/button';
 import { Hint } from '../ui/notice';
 
 /** "Request swap" on an own future shift, or the reason why it cannot be asked now. */
-export function RequestSwapButton({ shift }: { shift: Shift }) {
+export function RequestSwapButton({ shift, className }: { shift: Shift; className?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const member = useMember();
@@ -19,23 +19,31 @@ export function RequestSwapButton({ shift }: { shift: Shift }) {
   if (shift.assigneeId !== member?.memberId || hasStarted(shift, now)) return null;
 
   if (holder) {
-    const open = () =>
+    const openRequest = () =>
       navigation.navigate(
         'Tabs',
         { screen: 'Swaps', params: { swapId: holder.id } },
         { pop: true },
       );
-    return <Button icon="time-outline" label={t('swaps.seeRequest')} onPress={open} />;
+    return (
+      <Button
+        icon="time-outline"
+        label={t('swaps.seeRequest')}
+        onPress={openRequest}
+        className={className}
+      />
+    );
   }
 
   return (
     <>
-      {offline && <Hint text={t('swaps.requestOffline')} className="justify-center" />}
+      {offline && <Hint text={t('swaps.requestOffline')} className="w-full justify-center" />}
       <Button
         icon="swap-horizontal"
         label={t('swaps.request')}
         disabled={offline}
         onPress={() => navigation.navigate('RequestSwap', { shiftId: shift.id })}
+        className={className}
       />
     </>
   );

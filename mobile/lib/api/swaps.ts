@@ -12,5 +12,5 @@ export const getSwaps = (api: Api, previous?: Tagged<{ swaps: Swap[] }>) =>
 
 export const requestSwap = (api: Api, input: SwapInput) => api.post(swap, '/swaps', input);
 
-export const respondToSwap = (api: Api, { id, answer }: { id: string; answer: SwapResponse }) =>
-  api.post(swap, `/swaps/${id}/${answer}`);
+export const respondToSwap = (api: Api, { id, response }: { id: string; response: SwapResponse }) =>
+  api.post(swap, `/swaps/${id}/${response}`);
