@@ -2,8 +2,8 @@ import type { Context } from '@tanawub/server/context';
 import { getFirstOrThrow } from '@tanawub/server/db/rows';
 import { saveNote } from '@tanawub/server/services/roster/notes';
 import { readOwnShifts } from '@tanawub/server/services/roster/own-shifts';
-import { respondToSwap } from '@tanawub/server/services/swaps/respond';
 import { requestSwap } from '@tanawub/server/services/swaps/request';
+import { respondToSwap } from '@tanawub/server/services/swaps/respond';
 import { earlier } from './earlier';
 import type { People } from './people';
 
