@@ -1,7 +1,7 @@
 import { and, eq, gte, not, or } from 'drizzle-orm';
+import { getMonthTotals } from '@tanawub/shared/month-totals';
 import type { MemberOverview } from '@tanawub/shared/register';
 import { shift as shiftSchema } from '@tanawub/shared/roster';
-import { getDuration } from '@tanawub/shared/shift-rules';
 import { getMonth, MINUTE, plusDays } from '@tanawub/shared/time';
 import type { Context } from '../../context';
 import { releasedShifts, shifts } from '../../db/schema/roster';
@@ -33,11 +33,10 @@ async function summarizeShifts({ db, clock, zone }: Context, memberId: string) {
     .orderBy(shifts.startsAt);
 
   const unendedRows = rows.filter((row) => row.endsAt > now.toISOString());
-  const monthRows = rows.filter((row) => getMonth(row.date) === month);
-  const duration = monthRows.reduce((total, row) => total + getDuration(row), 0);
+  const { shiftCount, duration } = getMonthTotals(rows, month, []);
   return {
     nextShifts: unendedRows.slice(0, NEXT_SHIFT_COUNT).map((row) => shiftSchema.parse(row)),
-    monthTotal: { shiftCount: monthRows.length, minutes: duration / MINUTE },
+    monthTotal: { shiftCount, minutes: duration / MINUTE },
   };
 }
 
