@@ -7,7 +7,7 @@ import { MINUTE } from '@tanawub/shared/time';
 import { useDateFormatter } from '@/hooks/time';
 import { joinWithDots } from '@/lib/names';
 import { DateBlock } from '../roster/date-block';
-import { Hours, Sky } from '../roster/hours';
+import { Hours, PeriodIcon } from '../roster/hours';
 import { RowCard } from '../ui/card';
 import { Chevron } from '../ui/icon';
 import { Row } from '../ui/row';
@@ -27,7 +27,7 @@ function NextShiftRow({ shift }: { shift: Shift }) {
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Hours of={shift} />
-          <Sky of={shift} />
+          <PeriodIcon of={shift} />
         </View>
         <Text variant="small" tone="muted">
           {shift.location}

@@ -3,10 +3,11 @@ import { LEFT_TO_RIGHT_ISOLATE, POP_DIRECTIONAL_ISOLATE } from '@tanawub/shared/
 import { Icon, type IconName } from '../ui/icon';
 import { Text, type TextProps } from '../ui/text';
 
-export const skyOf = (hours: ShiftHours): IconName => (isNightShift(hours) ? 'moon' : 'sunny');
+export const getPeriodIcon = (hours: ShiftHours): IconName =>
+  isNightShift(hours) ? 'moon' : 'sunny';
 
-export const Sky = ({ of }: { of: ShiftHours }) => (
-  <Icon name={skyOf(of)} size={15} tone={isNightShift(of) ? 'muted' : 'accent'} />
+export const PeriodIcon = ({ of }: { of: ShiftHours }) => (
+  <Icon name={getPeriodIcon(of)} size={15} tone={isNightShift(of) ? 'muted' : 'accent'} />
 );
 
 /** Renders `20:00–08:00 +1` in a bidi isolate, because Android ignores `writingDirection`. */

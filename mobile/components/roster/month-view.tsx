@@ -13,7 +13,7 @@ import { Scroll } from '../ui/page';
 import { Section } from '../ui/section';
 import { Loaded } from '../ui/states';
 import { DayShifts } from './day-shifts';
-import { skyOf } from './hours';
+import { getPeriodIcon } from './hours';
 import { MonthSummary } from './month-summary';
 import { NotedShiftRow } from './noted-shift-row';
 import { ServiceRow } from './shift-rows';
@@ -57,7 +57,7 @@ export function MonthView({ memberId, groupId, onlyOwn, onOpen }: Props) {
         hasNote && t('roster.note'),
       ),
       tint: ownShifts.length > 0 ? 'green' : undefined,
-      icons: ownShifts.map(skyOf).concat(hasNote ? ['document-text-outline'] : []),
+      icons: ownShifts.map(getPeriodIcon).concat(hasNote ? ['document-text-outline'] : []),
       count: onlyOwn
         ? undefined
         : { value: countAssignees(getShifts(day)), icon: 'person-outline' },

@@ -11,7 +11,7 @@ import { Card } from '../ui/card';
 import { Chevron, Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touch } from '../ui/touch';
-import { Hours, skyOf } from './hours';
+import { Hours, getPeriodIcon } from './hours';
 import { Countdown } from './shift-hero';
 import { StaleRosterNotice } from './stale-roster-notice';
 
@@ -47,7 +47,7 @@ export function NextShiftCard({ memberId }: { memberId: string }) {
       >
         <Card stripe="yours" className="min-h-[60px] flex-row items-center gap-3 py-2 pe-3 ps-4">
           <View className="h-9 w-9 items-center justify-center rounded-tile bg-hero">
-            <Icon name={skyOf(shift)} size={18} tone="heroGold" />
+            <Icon name={getPeriodIcon(shift)} size={18} tone="heroGold" />
           </View>
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-1">
             <View className="shrink">

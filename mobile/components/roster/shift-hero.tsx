@@ -13,7 +13,7 @@ import { Chip, type Tint } from '../ui/chip';
 import { Direction } from '../ui/direction';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
-import { skyOf } from './hours';
+import { getPeriodIcon } from './hours';
 
 export function Countdown({ shift, tint }: { shift: Slot; tint: Tint }) {
   const { t } = useTranslation();
@@ -56,7 +56,7 @@ function Timeline({ shift }: { shift: Slot }) {
               <Circle cx={99} cy={29} r={3} fill={hero} stroke={heroGold} strokeWidth={1.5} />
             </Svg>
           </View>
-          <Icon name={skyOf(shift)} size={18} tone="heroGold" />
+          <Icon name={getPeriodIcon(shift)} size={18} tone="heroGold" />
         </View>
         <View className="flex-row gap-0.5">
           <Text variant="display" tone="onHero" direction="ltr">

@@ -17,7 +17,7 @@ import { Chevron, Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touch } from '../ui/touch';
 import { DateBlock } from './date-block';
-import { Hours, Sky } from './hours';
+import { Hours, PeriodIcon } from './hours';
 
 /** Below this width, the hours wrap under the name. */
 const MIN_NAME_WIDTH = 126;
@@ -45,7 +45,7 @@ export function OwnShiftRow({ shift, roster, held, onOpen }: RowProps & { held: 
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             <Hours of={shift} />
             <View className="grow items-start">
-              <Sky of={shift} />
+              <PeriodIcon of={shift} />
             </View>
             <UnseenChangeChip shiftId={shift.id} />
             {held && <Chip tint="gold" label={t('swaps.pending')} />}
@@ -108,7 +108,7 @@ export function ServiceRow({ shift, roster, doubleBookings, onOpen }: ServiceRow
           </Text>
         </View>
         <View className="min-w-[134px] flex-row items-center gap-1.5">
-          <Sky of={shift} />
+          <PeriodIcon of={shift} />
           <Hours of={shift} />
         </View>
         {own && <UnseenChangeChip shiftId={shift.id} />}
