@@ -16,6 +16,6 @@ tour('note conflict', login('member'), async ({ shot, all, field, text, words, t
   await text(words('roster.saved')).waitFor();
   await testServer.sql("update notes set text = 'Staff déplacé à 8:30.', version = 9");
   await field(words('roster.note')).fill('Relève avec Karim à 19:30.');
-  await text(words('roster.keepBoth')).waitFor();
+  await text(words('roster.keepBoth')).scrollIntoViewIfNeeded();
   await shot('shift-note-conflict');
 });

@@ -17,6 +17,7 @@ import { LargeTitle, Scroll, StackPage } from '@/components/ui/page';
 import { Section } from '@/components/ui/section';
 import { Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { useScrollToEndOnKeyboard } from '@/hooks/keyboard';
 import { useGroup } from '@/hooks/members';
 import { useShiftRoster } from '@/hooks/rotation';
 import { useMember } from '@/hooks/runtime';
@@ -55,6 +56,7 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>) {
   const { shiftId, ...filter } = route.params;
   const member = useMember();
   const now = useNow();
+  const scrollRef = useScrollToEndOnKeyboard();
   const query = useShiftRoster(shiftId, filter);
   const { data: roster, isFetching, isFetchedAfterMount } = query;
   const shift = roster?.find(shiftId);
@@ -79,12 +81,11 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>) {
 
   return (
     <StackPage title={t('roster.detail')} action={edit} footer={footer}>
-      <Scroll>
+      <Scroll ref={scrollRef}>
         <StaleRosterNotice query={query} className="mb-3" />
         {shift && roster && <Summary {...{ shift, roster, own }} />}
         {!shift &&
           (isFetching && !isFetchedAfterMount ? <Skeleton /> : <MissingShift shiftId={shiftId} />)}
-        <NoteEditor shiftId={shiftId} shift={shift} />
         {roster && team.length > 0 && (
           <Section title={t(own ? 'roster.withYou' : 'roster.atTheSameTime')}>
             <RowCard>
@@ -99,6 +100,7 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>) {
             </RowCard>
           </Section>
         )}
+        <NoteEditor shiftId={shiftId} shift={shift} />
       </Scroll>
     </StackPage>
   );

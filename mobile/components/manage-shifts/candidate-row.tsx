@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Candidate } from '@tanawub/shared/shift-candidates';
 import { useDateFormatter } from '@/hooks/time';
 import { joinWithDots } from '@/lib/names';
@@ -8,6 +8,8 @@ import { Chip } from '../ui/chip';
 import { Notice } from '../ui/notice';
 import { ChoiceRow } from '../ui/row';
 
+/** On a narrower window, a chip in its own column leaves too little room for the name. */
+const MIN_CHIP_COLUMN_WIDTH = 360;
 const CONFLICT_ICONS = { rest: 'time-outline', overlap: 'alert-circle' } as const;
 
 interface Props {
@@ -21,6 +23,8 @@ interface Props {
 export function CandidateRow({ candidate, identity, isChosen, onPress }: Props) {
   const { t } = useTranslation();
   const formatter = useDateFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const hasChipColumn = !identity && width >= MIN_CHIP_COLUMN_WIDTH * fontScale;
   const { fullName, shiftCount, conflict } = candidate;
   const formatRest = (rest: number) =>
     rest === 0
@@ -43,7 +47,8 @@ export function CandidateRow({ candidate, identity, isChosen, onPress }: Props) 
       detail={identity ? `${load}\n${identity}` : load}
       chosen={isChosen}
       leading={<Avatar name={fullName} kind={isChosen ? 'marked' : 'plain'} />}
-      trailing={<View className="max-w-[37%]">{chip}</View>}
+      titleAccessory={!hasChipColumn && <View className="grow items-end">{chip}</View>}
+      trailing={hasChipColumn && <View className="max-w-[40%]">{chip}</View>}
       onPress={onPress}
     />
   );

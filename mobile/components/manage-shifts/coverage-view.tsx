@@ -57,7 +57,8 @@ export function CoverageView({ groupId, selection, onOpen }: Props) {
     const shifts = shiftsByDate.get(day);
     if (!shifts) return { label: t('manageShifts.noShift'), tint: 'gold', count: { value: 0 } };
     const label = t('roster.shifts', { count: shifts.length });
-    if (!shifts.some(isDoubleBooked)) return { label, count: { value: shifts.length } };
+    if (!shifts.some(isDoubleBooked))
+      return { label, isFilled: true, count: { value: shifts.length } };
     return {
       label: joinWithDots(label, t('roster.doubleBooking')),
       tint: 'red',

@@ -35,11 +35,11 @@ export function ReplaceSheet({ shift, assigneeName, onClose }: Props) {
   const candidate = useCandidate(plannedShift, listedCandidate?.id) ?? listedCandidate;
   const reassign = useReassignShift(shift);
 
-  function chooseCandidate(chosen: Candidate): void {
+  function toggleCandidate(chosen: Candidate): void {
     Keyboard.dismiss();
     if (reassign.isPending) return;
     reassign.reset();
-    setListedCandidate(chosen);
+    setListedCandidate(chosen.id === candidate?.id ? undefined : chosen);
   }
 
   function openForm(): void {
@@ -59,7 +59,7 @@ export function ReplaceSheet({ shift, assigneeName, onClose }: Props) {
         plannedShift={plannedShift}
         excludedId={shift.assigneeId}
         chosenId={candidate?.id}
-        onChoose={chooseCandidate}
+        onChoose={toggleCandidate}
       />
       <View className="gap-2 border-t border-border px-4 py-3">
         {reassign.error ? (

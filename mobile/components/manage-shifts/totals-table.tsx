@@ -20,8 +20,8 @@ import { Text } from '../ui/text';
 import { Touch } from '../ui/touch';
 
 const COLUMNS = [
-  { key: 'shiftCount', labelKey: 'manageShifts.shifts', className: 'w-12' },
-  { key: 'duration', labelKey: 'manageShifts.hours', className: 'w-[52px]' },
+  { key: 'shiftCount', labelKey: 'manageShifts.shifts', className: 'w-11' },
+  { key: 'duration', labelKey: 'manageShifts.hours', className: 'w-12' },
   { key: 'nightCount', labelKey: 'manageShifts.nights', className: 'w-11' },
   { key: 'weekendCount', labelKey: 'manageShifts.weekend', className: 'w-14' },
 ] as const;
@@ -44,7 +44,7 @@ function computeTotals(roster: RosterIndex, month: string, weekendDays: number[]
 function TableRow({ label, children }: { label: ReactNode; children: ReactNode }) {
   const { fontScale } = useWindowDimensions();
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-2 pe-2 ps-4">
+    <View className="flex-row flex-wrap items-center justify-end gap-1 pe-2 ps-4">
       <View className="grow gap-1" style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
         {label}
       </View>
@@ -64,7 +64,7 @@ function TableHeader({ sortKey, onSort }: HeaderProps) {
     <View className="rounded-t-card border border-border bg-fill">
       <TableRow
         label={
-          <Text variant="tab" tone="muted">
+          <Text variant="tab" tone="muted" className="py-1.5">
             {t('members.member')}
           </Text>
         }

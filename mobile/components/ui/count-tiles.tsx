@@ -13,7 +13,7 @@ export function CountTiles({ tiles }: Props) {
   return (
     <View className="flex-row flex-wrap gap-2">
       {tiles.map(({ label, count, text, tone }) => (
-        <Card key={label} accessible className="min-w-16 grow items-center px-2 py-2">
+        <Card key={label} accessible className="min-w-16 grow items-center px-1 py-2">
           <Text variant="title" direction="ltr" tone={count > 0 ? tone : 'muted'}>
             {text ?? count}
           </Text>

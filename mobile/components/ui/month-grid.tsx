@@ -25,6 +25,8 @@ export interface DayMark {
   /** What a screen reader says after the date. */
   label: string;
   tint?: Tint;
+  /** Gives a day without a `tint` a faint background. */
+  isFilled?: boolean;
   icons?: IconName[];
   /** Rendered under the day's number, which moves `icons` beside it. */
   count?: { value: number; icon?: IconName };
@@ -41,7 +43,7 @@ interface CellProps {
 function getCellColors({ day, today, isSelected, mark }: CellProps): [string, Tone] {
   if (isSelected) return ['bg-primary', 'onPrimary'];
   if (mark?.tint) return tints[mark.tint];
-  return ['bg-surface', day < today ? 'muted' : 'text'];
+  return [mark?.isFilled ? 'bg-bg' : 'bg-surface', day < today ? 'muted' : 'text'];
 }
 
 function DayCell(props: CellProps) {

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -70,9 +70,10 @@ export function StackPage({ title, modal, onBack, action, footer, children }: St
 }
 
 /** Content that scrolls as one, within the page's gutter. */
-export function Scroll({ children }: { children: ReactNode }) {
+export function Scroll({ ref, children }: { ref?: Ref<ScrollView>; children: ReactNode }) {
   return (
     <ScrollView
+      ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="px-4 pb-5 pt-1"
