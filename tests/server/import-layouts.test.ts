@@ -74,7 +74,7 @@ test.for([
   ],
   [
     'a title for each month',
-    ['Mars 2027;', 'Date;Bloc', '1;@A', '2;@H', '3;@H', 'Avril;', '1;@A', '2;@H'],
+    ['Mars 2027;', 'Date;Bloc', '1;@A', '2;@H', '3;@H', 'Avril;à revoir', '1;@A', '2;@H'],
     ['03-01 Bloc @A', '03-02 Bloc @H', '03-03 Bloc @H', '04-01 Bloc @A', '04-02 Bloc @H'],
   ],
   [

@@ -64,7 +64,7 @@ function parsePartialDates(cells: DateCell[]): Map<DateCell, PartialDate> {
   return partialDates;
 }
 
-/** Day numbers that restart begin the next month, unless they repeat days, as a second table does. */
+/** Day numbers that restart begin the next month, unless a second table repeats the days. */
 function assignOffsets({ title, dates }: Section): void {
   const runs: PartialDate[][] = [];
   for (const [index, date] of dates.entries()) {
@@ -81,6 +81,7 @@ function assignOffsets({ title, dates }: Section): void {
     const [month, previousMonth] = [run[0]?.month, previousRun[0]?.month];
     const reachesMidMonth = (days: PartialDate[]) => days.some(({ day }) => day > 7 && day < 22);
     const repeatsDays =
+      Boolean(run[0]?.cell.titles.length) &&
       [run, previousRun].every(reachesMidMonth) &&
       (run.at(-1)?.day ?? 0) >= (previousRun[0]?.day ?? 0);
     if (month && previousMonth) offset += ((month - previousMonth + 18) % 12) - 6;

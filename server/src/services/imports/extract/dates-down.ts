@@ -64,6 +64,9 @@ function splitBlocks(
 ) {
   const isDatedRow = (row: SheetRow) => isDated(getCell(row, dateColumn));
   const hasContent = (row: SheetRow) => getDistinct(row.cells).length > 1;
+  // A month with one note beside it is a title, not a header.
+  const startsBlock = (row: SheetRow) =>
+    getDistinct(row.cells).length > (isMonthName(getCell(row, dateColumn)) ? 2 : 1);
   const datedRows = rows.filter(isDatedRow);
   // A date above the first header is part of the title.
   const header = rows.find((row) => getTitleField(getCell(row, dateColumn)) === 'date');
@@ -88,6 +91,7 @@ function splitBlocks(
     const isInside = row.line < lastLine && (dateText ? hasContent(row) : isAdjacent);
     const isUndatedBody =
       !isHeader &&
+      !isMonthName(dateText) &&
       !isCommentTitle(dateText) &&
       (isInside ||
         (hasBodyText && (dateText ? hasContent(row) : isAdjacent || row.line < lastLine)));
@@ -96,7 +100,7 @@ function splitBlocks(
       continue;
     }
     const titles = pending.flatMap(({ cells }) => getDistinct(cells));
-    if (!block || pending.some(hasContent)) blocks.push({ rowsAbove: pending, body: [] });
+    if (!block || pending.some(startsBlock)) blocks.push({ rowsAbove: pending, body: [] });
     else ignored.push(...titles);
     blocks.at(-1)?.body.push({ row, titles });
     pending = [];
