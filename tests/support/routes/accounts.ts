@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { issueCode } from '@tanawub/server/services/accounts/codes';
+import { emailCodes } from '@tanawub/server/db/schema/accounts';
+import { hashCode } from '@tanawub/server/services/accounts/codes';
 import { createAppleRequest } from '../apple';
 import { PASSWORD } from '../builders';
 import { createEmail } from './fixture';
@@ -11,6 +12,16 @@ const profile = {
   service: 'Cardiology',
   groupId: null,
 };
+
+/** Stores a code as the mail job would, and returns it. */
+async function issueCode({ db }, user, purpose) {
+  const code = '123456';
+  const codeHash = hashCode(user, code);
+  await db
+    .insert(emailCodes)
+    .values({ userId: user.id, purpose, codeHash, expiresAt: '2100-01-01T00:00:00Z', tries: 0 });
+  return code;
+}
 
 export const accountRoutes = [
   ['GET /health', 'public'],
