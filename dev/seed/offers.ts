@@ -20,7 +20,7 @@ const OFFERS = [
   { owner: 'Yasmine', shiftIndex: 1, hoursAgo: 1, message: '' },
 ];
 
-const VISIT_DAY_OFFSETS = [14, 19];
+const VISIT_DAY_OFFSETS = [14, 15];
 
 /** Gives the first login shifts in the last group, which puts her on a second roster. */
 async function seedRotation(context: Context, { named, teams }: People): Promise<void> {

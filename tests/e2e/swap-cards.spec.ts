@@ -37,6 +37,23 @@ for (const { label, box, status } of responseCases) {
   });
 }
 
+test('a response in progress does not resize its card', async ({
+  groupFixture: { amina, aminaShift, bilal },
+  openPhone,
+}) => {
+  await askSwap(amina, aminaShift, bilal);
+  const { page, tab, tap, all, button } = await openPhone(amina, {
+    viewport: { width: 370, height: 800 },
+  });
+  await page.route('**/cancel', () => {});
+  await tab('Swaps').click();
+  await tab('Outgoing').click();
+  const expectedBox = await all('swap').boundingBox();
+  await tap('Cancel request');
+  await expect(button('Cancel request')).toBeDisabled();
+  expect(await all('swap').boundingBox()).toEqual(expectedBox);
+});
+
 test('an arriving request moves no button', async ({
   groupFixture: { amina, bilal, bilalShift, chaima, chaimaShift },
   openPhone,

@@ -2,6 +2,7 @@ import { login, tour } from './tour';
 
 tour('finding cover', login('member'), async ({ shot, press, all, back, page }) => {
   await all('shift-row').first().click();
+  await shot('shift-actions');
   await press('swaps.request');
   await shot('swap-options');
   await press('offers.offerToGroup');

@@ -6,6 +6,7 @@ import { useOffline } from '@/hooks/runtime';
 import { Button, type ButtonProps } from '../ui/button';
 import { Card } from '../ui/card';
 import { Icon, type IconName } from '../ui/icon';
+import { Spinner } from '../ui/spinner';
 import { Passage, Text } from '../ui/text';
 import { Exchange, type ExchangeProps } from './exchange';
 
@@ -55,14 +56,16 @@ export function CardActions({ actions }: { actions: ButtonProps[] }) {
   const isBusy = actions.some((action) => action.busy);
   return (
     <View className="mt-auto flex-row flex-wrap gap-2 pt-1">
-      {actions.map((action) => (
-        <Button
-          key={action.label}
-          {...action}
-          compact
-          disabled={isOffline || isBusy}
-          className="min-w-[48%] max-w-full grow"
-        />
+      {actions.map(({ busy, ...action }) => (
+        <View key={action.label} className="min-w-[40%] max-w-full grow">
+          <Button {...action} compact disabled={isOffline || isBusy} className="grow" />
+          {/* Button's own spinner adds to its width, which could wrap the row. */}
+          {busy && (
+            <View className="absolute inset-0 items-center justify-center rounded-control bg-fill">
+              <Spinner tone="primaryText" />
+            </View>
+          )}
+        </View>
       ))}
     </View>
   );

@@ -70,14 +70,15 @@ export function SuggestedExchanges({ draft: { roster, shift: givenShift }, onSel
               {namesakeDetails}
             </Text>
           ) : null}
-          <Text variant="small" tone="muted">
+          <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="small" weight="bold">
               {formatter.day(shift.date, 'short')}
             </Text>
-            {' · '}
             <Hours of={shift} variant="small" />
-            {` · ${shift.location}`}
-          </Text>
+            <Text variant="small" tone="muted" className="shrink">
+              {shift.location}
+            </Text>
+          </View>
           <Hint
             icon="checkmark-circle"
             tone="primaryText"
