@@ -39,7 +39,7 @@ async function seedRotation(context: Context, { named, teams }: People): Promise
       imported: null,
     },
   }));
-  await writeRoster(context, [groupId], (write) => storeShifts(write, changes));
+  await writeRoster(context, groupId, (write) => storeShifts(write, changes));
 }
 
 export async function seedOffers(context: Context, people: People): Promise<void> {
