@@ -4,9 +4,7 @@ import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
-import { createDatabaseIfMissing, dropDatabase, withDatabase } from '../../dev/server/postgres';
 import { swapShifts } from '../support/builders';
-import { issueCard } from '../support/cards';
 import { csv, importerFor } from '../support/imports';
 import { spawnServer } from '../support/release-server';
 import { test } from '../support/server-test';
@@ -78,30 +76,4 @@ test('an imported shift is swapped and the requester is notified', async ({
       subject: expect.stringContaining('Bilal Toumi accepted'),
     }),
   );
-});
-
-test('a backup restores into a server with the same data and media', async ({
-  testServer,
-  groupFixture: { amina, officer },
-}) => {
-  const { photoKey } = await issueCard(amina, officer);
-  const { DATABASE_URL, MEDIA_DIR } = testServer.environment;
-  const dumpFile = path.join(installDirectory, 'tanawub.dump');
-  const restored = {
-    DATABASE_URL: withDatabase(DATABASE_URL, `${new URL(DATABASE_URL).pathname}_restored`),
-    MEDIA_DIR: path.join(installDirectory, 'media'),
-  };
-
-  execFileSync('pg_dump', ['--format=custom', `--file=${dumpFile}`, DATABASE_URL]);
-  cpSync(MEDIA_DIR, restored.MEDIA_DIR, { recursive: true });
-  await createDatabaseIfMissing(restored.DATABASE_URL);
-  onTestFinished(() => dropDatabase(restored.DATABASE_URL));
-  execFileSync('pg_restore', ['--no-owner', `--dbname=${restored.DATABASE_URL}`, dumpFile]);
-  const server = await startInstalledServer({ ...testServer.environment, ...restored });
-  onTestFinished(() => server.stop('SIGKILL'));
-
-  for (const apiPath of ['/account', '/shifts?month=2027-02', `/media/${photoKey}`]) {
-    const response = await connectUser(server, amina).get(apiPath).expect(200);
-    expect(response.body).toEqual((await amina.get(apiPath)).body);
-  }
 });

@@ -15,6 +15,10 @@ export async function spawnServer(environment, entry = ['server/dist/index.js'])
     env: { ...process.env, ...environment, NODE_ENV: 'production', LOG_LEVEL: 'info' },
   });
   const exited = once(child, 'exit');
+  // A benchmark that throws would otherwise leave its servers running.
+  const killChild = () => child.kill('SIGKILL');
+  process.once('exit', killChild);
+  child.once('exit', () => process.off('exit', killChild));
   const output = [];
   const port = await new Promise((resolve, reject) => {
     for (const input of [child.stdout, child.stderr]) {
