@@ -42,7 +42,7 @@ export const account = {
   correctEmail: { en: 'Correct my address', fr: 'Corriger mon adresse', ar: 'تصحيح البريد' },
   correctEmailText: {
     en: 'A new code will go to this address.',
-    fr: 'Un nouveau code partira à cette adresse.',
+    fr: 'Un nouveau code sera envoyé à cette adresse.',
     ar: 'سنرسل رمزًا جديدًا إلى هذا العنوان.',
   },
   profileTitle: { en: 'Your profile', fr: 'Votre profil', ar: 'ملفك الشخصي' },
@@ -72,14 +72,14 @@ export const account = {
   almostThere: { en: 'Almost there', fr: 'Plus qu’une étape', ar: 'بقيت خطوة واحدة' },
   waitingText: {
     en: 'An officer will link your account to your member record. This tab then opens by itself.',
-    fr: 'Le bureau va relier votre compte à votre fiche de membre. Cet onglet s’ouvrira alors tout seul.',
+    fr: 'Le bureau va relier votre compte à votre fiche de membre. Vous aurez alors accès à cet onglet.',
     ar: 'سيربط المكتب حسابك بسجل عضويتك، ثم تُفتح هذه الصفحة تلقائيًا.',
   },
   unfinished: { en: 'Finish signing up', fr: 'Terminez votre inscription', ar: 'أكمل التسجيل' },
   unfinishedText: {
     en: 'The association can verify you once your address is confirmed and your profile is filled in.',
-    fr: 'L’association pourra vous vérifier une fois votre adresse confirmée et votre profil rempli.',
-    ar: 'يمكن للجمعية التحقّق منك بعد تأكيد بريدك وملء ملفك.',
+    fr: 'L’association pourra vérifier votre compte une fois votre adresse confirmée et votre profil rempli.',
+    ar: 'يمكن للجمعية التحقّق من عضويتك بعد تأكيد بريدك وملء ملفك.',
   },
   suspended: { en: 'Account suspended', fr: 'Compte suspendu', ar: 'الحساب موقوف' },
   suspendedText: {
@@ -145,7 +145,7 @@ export const account = {
   or: { en: 'or', fr: 'ou', ar: 'أو' },
   privacyLink: {
     en: 'How your data is used',
-    fr: 'L’usage de vos données',
+    fr: 'Utilisation de vos données',
     ar: 'كيف تُستعمل بياناتك',
   },
   forgotPassword: {
@@ -156,7 +156,7 @@ export const account = {
   forgotPasswordText: {
     en: 'We will e-mail you a code to choose a new one.',
     fr: 'Nous vous envoyons un code par e-mail pour en choisir un nouveau.',
-    ar: 'سنرسل إلى بريدك رمزًا لاختيار كلمة جديدة.',
+    ar: 'سنرسل إلى بريدك رمزًا لاختيار كلمة مرور جديدة.',
   },
   checkInbox: {
     en: 'Check your inbox',
@@ -166,7 +166,7 @@ export const account = {
   resetTitle: { en: 'Choose a password', fr: 'Choisissez un mot de passe', ar: 'اختر كلمة مرور' },
   resetText: {
     en: 'If {{email}} has an account, a code is on its way. It works for 15 minutes.',
-    fr: 'Si {{email}} a un compte, un code est en route. Il est valable 15 minutes.',
+    fr: 'Si un compte existe pour {{email}}, vous allez y recevoir un code. Il est valable 15 minutes.',
     ar: 'إن كان للبريد {{email}} حساب فسيصله رمز صالح لمدة 15 دقيقة.',
   },
   newPassword: { en: 'New password', fr: 'Nouveau mot de passe', ar: 'كلمة المرور الجديدة' },

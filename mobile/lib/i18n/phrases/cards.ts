@@ -34,7 +34,7 @@ export const cards = {
   },
   connectOnce: {
     en: 'Connect once to activate the code on this phone.',
-    fr: 'Connectez-vous une fois pour activer le code sur ce téléphone.',
+    fr: 'Ouvrez cet onglet une fois avec du réseau pour activer le code sur ce téléphone.',
     ar: 'اتصل بالإنترنت مرة واحدة لتفعيل الرمز على هذا الهاتف.',
   },
   request: { en: 'Request card', fr: 'Demander ma carte', ar: 'طلب البطاقة' },
@@ -43,7 +43,7 @@ export const cards = {
   choosePhoto: { en: 'Choose a photo', fr: 'Choisir une photo', ar: 'اختيار صورة' },
   photoHint: {
     en: 'Your face, from the front, in good light. Only you and officers see it.',
-    fr: 'Votre visage, de face et bien éclairé. Seuls vous et le bureau la voyez.',
+    fr: 'Votre visage, de face et bien éclairé. La photo n’est visible que de vous et du bureau.',
     ar: 'صورة أمامية لوجهك بإضاءة جيدة. لا يراها إلا أنت والمكتب.',
   },
   checkDetails: {
@@ -225,13 +225,13 @@ export const cards = {
   torchOff: { en: 'Turn the torch off', fr: 'Éteindre la lampe', ar: 'إطفاء المصباح' },
   cameraNeeded: {
     en: 'Scanning needs the camera',
-    fr: 'Le scan a besoin de la caméra',
+    fr: 'Autorisez la caméra pour scanner',
     ar: 'يحتاج المسح إلى الكاميرا',
   },
   cameraDenied: {
     en: 'The camera is not allowed',
     fr: 'La caméra n’est pas autorisée',
-    ar: 'الكاميرا غير مسموح بها',
+    ar: 'لم يُمنح إذن استعمال الكاميرا',
   },
   cameraText: {
     en: 'It only reads QR codes. Nothing is recorded.',
@@ -286,17 +286,17 @@ export const cards = {
   },
   scan_stale_code_text: {
     en: 'This may be a screenshot. Ask for the card in the app, online if the phone’s clock was changed.',
-    fr: 'Il s’agit peut-être d’une capture d’écran. Demandez la carte dans l’application, en ligne si l’heure du téléphone a changé.',
+    fr: 'Il s’agit peut-être d’une capture d’écran. Demandez à voir la carte dans l’application, avec du réseau si l’heure du téléphone a changé.',
     ar: 'قد تكون هذه لقطة شاشة. اطلب عرض البطاقة من التطبيق، مع الاتصال إن تغيّرت ساعة الهاتف.',
   },
   scan_unanswered: {
     en: 'Connection needed to verify',
-    fr: 'Connexion nécessaire pour vérifier',
+    fr: 'Il faut du réseau pour vérifier',
     ar: 'يلزم الاتصال للتحقّق',
   },
   scan_unanswered_text: {
     en: 'The server did not answer, so nothing is known about this card yet.',
-    fr: 'Le serveur n’a pas répondu : on ne sait encore rien de cette carte.',
-    ar: 'لم يستجب الخادم، لذا لا نعرف شيئًا عن هذه البطاقة بعد.',
+    fr: 'Le serveur n’a pas répondu : cette carte n’a pas pu être vérifiée.',
+    ar: 'لم يستجب الخادم، لذا تعذّر التحقّق من هذه البطاقة.',
   },
 } as const satisfies Phrases;

@@ -52,7 +52,7 @@ export const common = {
   },
   needsNetwork: {
     en: 'This needs a connection',
-    fr: 'Une connexion est nécessaire',
+    fr: 'Il faut du réseau pour continuer',
     ar: 'يلزم الاتصال بالإنترنت',
   },
   notLoaded: {
@@ -68,7 +68,7 @@ export const common = {
   loadFailed: { en: 'Could not load', fr: 'Chargement impossible', ar: 'تعذّر التحميل' },
   unreachable: {
     en: 'The server did not answer. Check your connection and try again.',
-    fr: 'Le serveur ne répond pas. Vérifiez votre connexion et réessayez.',
+    fr: 'Le serveur ne répond pas. Vérifiez le réseau et réessayez.',
     ar: 'لم يستجب الخادم. تحقّق من الاتصال ثم أعد المحاولة.',
   },
   failed: { en: 'Something went wrong.', fr: 'Une erreur est survenue.', ar: 'حدث خطأ.' },

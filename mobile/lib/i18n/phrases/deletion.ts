@@ -30,7 +30,7 @@ export const deletion = {
   registrationsText: {
     en: 'Your seats are freed.',
     fr: 'Vos places sont libérées.',
-    ar: 'تُحرَّر مقاعدك.',
+    ar: 'تُلغى حجوزاتك في الأنشطة.',
   },
   card: { en: 'Your card’s photo', fr: 'La photo de votre carte', ar: 'صورة بطاقتك' },
   cardText: { en: 'The card is revoked.', fr: 'La carte est révoquée.', ar: 'تُسحب البطاقة.' },

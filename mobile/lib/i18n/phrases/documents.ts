@@ -32,7 +32,7 @@ export const documents = {
   remove: { en: 'Remove download', fr: 'Retirer du téléphone', ar: 'حذف التنزيل' },
   removeText: {
     en: 'You will need a connection to read it again.',
-    fr: 'Il faudra une connexion pour le relire.',
+    fr: 'Il faudra du réseau pour le relire.',
     ar: 'ستحتاج إلى اتصال لقراءتها من جديد.',
   },
   unreadable: {
@@ -82,7 +82,7 @@ export const documents = {
   },
   updateFailed: {
     en: 'Download failed. Your earlier copy still opens.',
-    fr: 'Mise à jour échouée. L’ancienne version reste lisible.',
+    fr: 'Échec de la mise à jour. L’ancienne version reste lisible.',
     ar: 'تعذّر التحديث، وما زالت النسخة السابقة متاحة.',
   },
   interrupted: {

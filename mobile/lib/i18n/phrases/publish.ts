@@ -12,7 +12,7 @@ export const publish = {
   remove: { en: 'Remove', fr: 'Retirer', ar: 'حذف' },
   removeText: {
     en: 'It disappears for everyone. This cannot be undone.',
-    fr: 'Cet élément disparaît pour tout le monde, sans retour possible.',
+    fr: 'Cet élément disparaît pour tout le monde. Cette action est définitive.',
     ar: 'سيختفي لدى الجميع، ولا يمكن التراجع عن ذلك.',
   },
   removed: { en: 'Removed', fr: 'Retiré', ar: 'تم الحذف' },

@@ -59,9 +59,9 @@ export const register = {
   sourceGroup: { en: 'From', fr: 'Depuis', ar: 'من' },
   targetGroup: { en: 'To', fr: 'Vers', ar: 'إلى' },
   moveEffects: {
-    en: 'Moved members keep their shifts. Their pending swaps expire.',
-    fr: 'Les membres déplacés conservent leurs gardes. Leurs échanges en attente expirent.',
-    ar: 'يحتفظ المنقولون بمناوباتهم، وتنتهي صلاحية تبادلاتهم المعلّقة.',
+    en: 'Moved members keep their shifts and can still swap them.',
+    fr: 'Les membres déplacés conservent leurs gardes et peuvent toujours les échanger.',
+    ar: 'يحتفظ المنقولون بمناوباتهم، ويبقى بإمكانهم تبادلها.',
   },
   chooseTwoGroups: {
     en: 'Choose two different groups',

@@ -116,9 +116,9 @@ export const roster = {
   },
   handover: { en: 'Handover', fr: 'Relève', ar: 'تسليم المناوبة' },
   youRelieve: { en: 'You relieve', fr: 'Vous relevez', ar: 'قبلك' },
-  relievesYou: { en: 'Relieved by', fr: 'Relève par', ar: 'بعدك' },
+  relievesYou: { en: 'Relieved by', fr: 'Relève assurée par', ar: 'بعدك' },
   relieves: { en: 'Relieves', fr: 'Succède à', ar: 'المناوب السابق' },
-  relievedBy: { en: 'Relieved by', fr: 'Relève par', ar: 'المناوب التالي' },
+  relievedBy: { en: 'Relieved by', fr: 'Relève assurée par', ar: 'المناوب التالي' },
   cancelledWithNote: {
     en: 'This shift was cancelled. Your note is kept.',
     fr: 'Cette garde a été annulée. Votre note est conservée.',
@@ -140,7 +140,7 @@ export const roster = {
   saved: { en: 'Saved', fr: 'Enregistrée', ar: 'تم الحفظ' },
   savedOnPhone: {
     en: 'Kept on this phone',
-    fr: 'Gardée sur ce téléphone',
+    fr: 'Conservée sur ce téléphone',
     ar: 'محفوظة على هذا الهاتف',
   },
   noteConflict: {
@@ -200,7 +200,7 @@ export const roster = {
   cancelShift: { en: 'Cancel the shift', fr: 'Annuler la garde', ar: 'إلغاء المناوبة' },
   cancelShiftText: {
     en: 'It leaves the roster, and any pending request for it expires.',
-    fr: 'Elle sort du planning, et toute demande en attente la concernant expire.',
+    fr: 'Elle est retirée du planning, et toute demande en attente la concernant expire.',
     ar: 'ستُحذف من الجدول وتنتهي صلاحية أي طلب معلّق يخصّها.',
   },
   shiftCancelled: { en: 'Shift cancelled', fr: 'Garde annulée', ar: 'تم إلغاء المناوبة' },

@@ -32,8 +32,8 @@ export const swaps = {
   awaitingAnswer: { en: 'Awaiting an answer', fr: 'En attente de réponse', ar: 'في انتظار الرد' },
   reconnect: {
     en: 'Reconnect to answer or cancel',
-    fr: 'Reconnectez-vous pour répondre',
-    ar: 'أعد الاتصال للرد أو الإلغاء',
+    fr: 'Il faut du réseau pour répondre',
+    ar: 'اتصل بالإنترنت للرد أو الإلغاء',
   },
   incoming: { en: 'Incoming', fr: 'Reçues', ar: 'الواردة' },
   outgoing: { en: 'Outgoing', fr: 'Envoyées', ar: 'المرسلة' },
@@ -71,7 +71,7 @@ export const swaps = {
   pendingToast: { en: 'Request sent', fr: 'Demande envoyée', ar: 'تم إرسال الطلب' },
   acceptedToast: {
     en: 'Swap done. Your roster is up to date.',
-    fr: 'Échange fait. Votre planning est à jour.',
+    fr: 'Échange effectué. Votre planning est à jour.',
     ar: 'تم التبادل وتحديث جدولك.',
   },
   declinedToast: { en: 'Request declined', fr: 'Demande refusée', ar: 'تم رفض الطلب' },
@@ -126,8 +126,8 @@ export const swaps = {
   },
   requestOffline: {
     en: 'Reconnect to request a swap',
-    fr: 'Reconnectez-vous pour demander un échange',
-    ar: 'أعد الاتصال لطلب تبادل',
+    fr: 'Il faut du réseau pour demander un échange',
+    ar: 'اتصل بالإنترنت لطلب تبادل',
   },
   bestExchanges: { en: 'Best exchanges', fr: 'Meilleurs échanges', ar: 'أفضل التبادلات' },
   wouldTake: {
@@ -202,11 +202,15 @@ export const swaps = {
   free: { en: 'Free', fr: 'Libre', ar: 'متاح' },
   rest: { en: 'Short rest', fr: 'Repos court', ar: 'راحة قصيرة' },
   overlap: { en: 'Already on duty', fr: 'Déjà de garde', ar: 'في مناوبة' },
-  returnShift: { en: 'Their shift in return', fr: 'Sa garde en retour', ar: 'المناوبة المقابلة' },
+  returnShift: {
+    en: 'Their shift in return',
+    fr: 'Sa garde en contrepartie',
+    ar: 'المناوبة المقابلة',
+  },
   noReturn: { en: 'None', fr: 'Aucune', ar: 'لا شيء' },
   returnIsGone: {
     en: 'The return shift has changed. Choose again.',
-    fr: 'La garde en retour a changé. Choisissez à nouveau.',
+    fr: 'La garde en contrepartie a changé. Choisissez à nouveau.',
     ar: 'تغيّرت المناوبة المقابلة. اختر من جديد.',
   },
   message: { en: 'Message', fr: 'Message', ar: 'رسالة' },

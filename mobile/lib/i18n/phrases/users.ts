@@ -64,7 +64,7 @@ export const users = {
   unlinkText: {
     en: 'The account loses this record. Its card is revoked, its pending swaps expire and its seats are freed. The record and its shifts stay.',
     fr: 'Le compte perd cette fiche. Sa carte est révoquée, ses échanges en attente expirent et ses places sont libérées. La fiche et ses gardes restent.',
-    ar: 'يفقد الحساب هذا السجل، فتُسحب بطاقته وتنتهي تبادلاته المعلّقة وتُحرَّر مقاعده. يبقى السجل ومناوباته.',
+    ar: 'يفقد الحساب هذا السجل، فتُسحب بطاقته وتنتهي تبادلاته المعلّقة وتُلغى حجوزاته في الأنشطة. يبقى السجل ومناوباته.',
   },
   unlinkDone: { en: 'Account unlinked', fr: 'Compte détaché', ar: 'تم فك ربط الحساب' },
   suspend: { en: 'Suspend the account', fr: 'Suspendre le compte', ar: 'إيقاف الحساب' },

@@ -48,7 +48,7 @@ export const memberErrors = {
   },
   link_needs_review: {
     en: 'A refused account or a suspended record must be linked by itself.',
-    fr: 'Un compte refusé ou une fiche suspendue se relie séparément.',
+    fr: 'Reliez un par un les comptes refusés et les fiches suspendues.',
     ar: 'الحساب المرفوض أو السجل الموقوف يُربط على حدة.',
   },
   member_in_use: {

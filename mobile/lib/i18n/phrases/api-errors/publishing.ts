@@ -3,7 +3,7 @@ import type { Phrases } from '../../phrase';
 export const publishingErrors = {
   gallery_empty: {
     en: 'An album needs at least one image',
-    fr: 'Un album demande au moins une image',
+    fr: 'Un album doit contenir au moins une image',
     ar: 'يحتاج الألبوم إلى صورة واحدة على الأقل',
   },
   full: { en: 'Full', fr: 'Complet', ar: 'اكتمل العدد' },

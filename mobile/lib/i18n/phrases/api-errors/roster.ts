@@ -3,7 +3,7 @@ import type { Phrases } from '../../phrase';
 export const rosterErrors = {
   shift_outdated: {
     en: 'This shift has changed since you opened it. Open it again.',
-    fr: 'Cette garde a changé depuis son ouverture. Rouvrez-la.',
+    fr: 'Cette garde a changé depuis que vous l’avez ouverte. Rouvrez-la.',
     ar: 'تغيّرت هذه المناوبة منذ فتحتها. افتحها من جديد.',
   },
   shift_cancelled: {

@@ -8,7 +8,7 @@ export const swapErrors = {
   },
   not_their_shift: {
     en: 'The return shift is no longer this colleague’s',
-    fr: 'La garde en retour n’est plus celle de ce collègue',
+    fr: 'La garde en contrepartie n’est plus celle de ce collègue',
     ar: 'لم تعد المناوبة المقابلة لهذا الزميل',
   },
   other_group: {
@@ -18,7 +18,7 @@ export const swapErrors = {
   },
   colleague_unavailable: {
     en: 'Choose a colleague of your group who has an active account',
-    fr: 'Choisissez un collègue de votre groupe au compte actif',
+    fr: 'Choisissez un collègue de votre groupe dont le compte est actif',
     ar: 'اختر زميلًا من مجموعتك لديه حساب نشط',
   },
   shift_started: {

@@ -10,7 +10,7 @@ export const filePhrases = {
   },
   noPreview: {
     en: 'Importing needs a preview first',
-    fr: 'L’import demande d’abord un aperçu',
+    fr: 'Vérifiez l’aperçu avant d’importer',
     ar: 'يتطلّب الاستيراد معاينة أولًا',
   },
   startOver: { en: 'Start over', fr: 'Recommencer', ar: 'البدء من جديد' },
@@ -44,7 +44,7 @@ export const filePhrases = {
   acceptedFiles: {
     en: 'Pick the roster as the hospital sends it: Excel, LibreOffice or CSV, as a list or a grid.',
     fr: 'Choisissez le planning tel que l’hôpital l’envoie : Excel, LibreOffice ou CSV, en liste ou en tableau.',
-    ar: 'اختر الجدول كما يرسله المستشفى: Excel أو LibreOffice أو CSV، قائمةً كان أو شبكة.',
+    ar: 'اختر الجدول كما يرسله المستشفى: Excel أو LibreOffice أو CSV، في شكل قائمة أو جدول.',
   },
   startOverText: {
     en: 'Your choices for this file are cleared. You can then change the file, the group or how the file is read.',

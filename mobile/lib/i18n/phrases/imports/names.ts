@@ -24,7 +24,7 @@ export const namesPhrases = {
   },
   namesReady: {
     en: 'All names are matched',
-    fr: 'Tous les noms sont réglés',
+    fr: 'Tous les noms sont vérifiés',
     ar: 'اكتملت مطابقة الأسماء',
   },
   namesToCheck: {

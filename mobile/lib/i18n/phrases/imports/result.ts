@@ -57,7 +57,7 @@ export const resultPhrases = {
   spellingCount: {
     en: { one: '{{count}} spelling', other: '{{count}} spellings' },
     fr: { one: '{{count}} graphie', other: '{{count}} graphies' },
-    ar: { one: 'كتابة واحدة', two: 'كتابتان', few: '{{count}} كتابات', other: '{{count}} كتابة' },
+    ar: { one: 'صيغة واحدة', two: 'صيغتان', few: '{{count}} صيغ', other: '{{count}} صيغة' },
   },
   seeShifts: { en: 'See the shifts', fr: 'Voir les gardes', ar: 'عرض المناوبات' },
 } as const satisfies Phrases;

@@ -134,7 +134,7 @@ export const reviewPhrases = {
   },
   editConflict: {
     en: 'This shift was edited, and the file differs',
-    fr: 'Cette garde a été modifiée, et le fichier en diffère',
+    fr: 'Cette garde a été modifiée, et le fichier indique autre chose',
     ar: 'عُدّلت هذه المناوبة، والملف يخالف ذلك',
   },
   cancellationConflict: {

@@ -167,7 +167,7 @@ export const shiftsPhrases = {
   },
   transposed_date: {
     en: 'This is outside the file’s month, unless the day and the month are the other way round.',
-    fr: 'Cette date sort du mois du fichier, sauf si le jour et le mois sont inversés.',
+    fr: 'Cette date n’est pas dans le mois du fichier, sauf si le jour et le mois sont inversés.',
     ar: 'هذا التاريخ خارج شهر الملف، إلا إذا كان اليوم والشهر معكوسين.',
   },
   transpose: {
@@ -177,7 +177,7 @@ export const shiftsPhrases = {
   },
   bad_time: {
     en: 'One of the hours is not a time, such as 08:00.',
-    fr: 'Un horaire n’est pas une heure, comme 08:00.',
+    fr: 'L’un des horaires est illisible. Exemple attendu : 08:00.',
     ar: 'أحد الوقتين غير صالح. مثال: 08:00.',
   },
   bad_location: {
