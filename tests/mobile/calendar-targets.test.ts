@@ -262,6 +262,29 @@ describeEachPlatform((platformTest, platform) => {
     expect(phone.events(GARDES)[0].notes).toMatch(/^Park behind\n\ntanawub-\S+$/);
   });
 
+  test('a change of target keeps the alarms that the user set', async ({
+    createSyncedPhone,
+    groupFixture: { amina },
+  }) => {
+    const phone = await createSyncedPhone(amina);
+    await phone.app.calendar.chooseReminder(120);
+    editEvent(phone.device, phone.events()[0].id, { alarms: [-45, -600] });
+    await phone.target(GARDES);
+    expect(phone.events(GARDES)).toMatchObject([{ alarms: [-45, -600] }]);
+  });
+
+  test('a change of target applies a reminder that was chosen offline', async ({
+    createSyncedPhone,
+    groupFixture: { amina },
+  }) => {
+    const phone = await createSyncedPhone(amina);
+    phone.network = networks.cut;
+    await phone.app.calendar.chooseReminder(120);
+    phone.network = networks.good;
+    await phone.target(GARDES);
+    expect(phone.events(GARDES)).toMatchObject([{ alarms: [-120] }]);
+  });
+
   test('an event stays in the previous target until the new one accepts it', async ({
     createSyncedPhone,
     groupFixture: { amina },

@@ -14,7 +14,7 @@ import {
 
 type Call = 'calendars' | 'list' | 'create' | 'update' | 'delete' | 'form';
 
-/** Stands around each call, to count it, delay it or make it fail before or after its effect. */
+/** Wraps each call, to count it, delay it or make it fail before or after its effect. */
 type Around = <Result>(call: Call, effect: () => Result) => Result | Promise<Result>;
 
 type Details = Parameters<NativeCalendar['createEvent']>[0];
@@ -46,55 +46,61 @@ function toEventContent({
   return Object.fromEntries(Object.entries(content).filter(([, value]) => value !== undefined));
 }
 
-/** expo-calendar as its iOS and Android sources behave, traps included. */
-export function createFakeCalendarModule(device: CalendarDevice, around: Around) {
-  const onIos = () => device.platform === 'ios';
+const toNativeAlarms = ({ alarms }: StoredEvent) =>
+  alarms.map((relativeOffset) => ({ relativeOffset }));
 
-  const guarded = async <Result>(call: Call, effect: () => Result) =>
+/** expo-calendar as its iOS and Android sources behave, defects included. */
+export function createFakeCalendarModule(device: CalendarDevice, around: Around) {
+  const isIos = () => device.platform === 'ios';
+
+  const callWithPermission = async <Result>(call: Call, effect: () => Result) =>
     around(call, () => {
       if (device.permission !== 'granted') throw new Error('Calendar permission is required');
       return effect();
     });
 
-  const permission = async (): Promise<PermissionResponse> => ({
+  const getPermission = async (): Promise<PermissionResponse> => ({
     status: device.permission.replace('write-only', 'denied') as PermissionResponse['status'],
     granted: device.permission === 'granted',
     canAskAgain: device.permission === 'undetermined',
     expires: 'never',
   });
 
-  function dateText(time: number): string {
+  function formatDate(time: number): string {
     const text = new Date(time).toISOString();
-    return !onIos() && device.arabicDigits
+    return !isIos() && device.arabicDigits
       ? text.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'.charAt(Number(digit)))
       : text;
   }
 
-  const nativeEvent = (id: string, event: StoredEvent): NativeEvent => ({
+  const toNativeEvent = (id: string, event: StoredEvent): NativeEvent => ({
     id,
     title: event.title,
-    startDate: dateText(event.start),
-    endDate: dateText(event.end),
+    startDate: formatDate(event.start),
+    endDate: formatDate(event.end),
     allDay: event.allDay,
     location: event.location || null,
     notes: event.notes,
-    alarms: onIos() ? event.alarms.map((relativeOffset) => ({ relativeOffset })) : [],
-    timeZone: onIos() ? 'UTC+1' : (event.timeZone ?? 'UTC'),
-    update: (details) => guarded('update', () => editEvent(device, id, checked(details))),
+    alarms: isIos() ? toNativeAlarms(event) : [],
+    timeZone: isIos() ? 'UTC+1' : (event.timeZone ?? 'UTC'),
+    update: (details) =>
+      callWithPermission('update', () => editEvent(device, id, parseDetails(details))),
     delete: () =>
-      guarded('delete', () => (onIos() || device.events[id] ? deleteEvent(device, id) : undefined)),
+      callWithPermission('delete', () =>
+        isIos() || device.events[id] ? deleteEvent(device, id) : undefined,
+      ),
   });
 
-  function checked(details: Details) {
+  function parseDetails(details: Details) {
     // Throws on a zone that it does not know, as iOS does.
-    if (onIos()) Intl.DateTimeFormat('en', { timeZone: details.timeZone });
+    if (isIos()) Intl.DateTimeFormat('en', { timeZone: details.timeZone });
     return toEventContent(details);
   }
 
-  function eventsIn(calendar: StoredCalendar, from: Date, to: Date): NativeEvent[] {
-    if (!onIos() && !calendar.visible) return [];
+  function listCalendarEvents(calendar: StoredCalendar, from: Date, to: Date): NativeEvent[] {
+    if (!isIos() && !calendar.visible) return [];
     if (calendar.unreadable) throw new Error('Could not parse a recurrence rule');
-    const until = onIos()
+    const until = isIos()
       ? Math.min(to.getTime(), from.getTime() + LONGEST_IOS_LISTING)
       : to.getTime();
     return Object.entries(device.events)
@@ -102,22 +108,22 @@ export function createFakeCalendarModule(device: CalendarDevice, around: Around)
         ([, event]) =>
           event.calendarId === calendar.id && event.end >= from.getTime() && event.start <= until,
       )
-      .map(([id, event]) => nativeEvent(id, event));
+      .map(([id, event]) => toNativeEvent(id, event));
   }
 
-  function save(calendar: StoredCalendar, details: Details): NativeEvent {
+  function saveEvent(calendar: StoredCalendar, details: Details): NativeEvent {
     if (!calendar.writable) throw new Error('The calendar is read-only');
-    const id = addEvent(device, calendar.id, checked(details));
-    return nativeEvent(id, device.events[id] as StoredEvent);
+    const id = addEvent(device, calendar.id, parseDetails(details));
+    return toNativeEvent(id, device.events[id] as StoredEvent);
   }
 
-  function nativeCalendar(calendar: StoredCalendar): NativeCalendar {
+  function toNativeCalendar(calendar: StoredCalendar): NativeCalendar {
     const sources = {
-      google: onIos()
+      google: isIos()
         ? { type: 'caldav', name: 'Gmail' }
         : { type: 'com.google', name: GOOGLE_ACCOUNT },
       icloud: { type: 'caldav', name: 'iCloud' },
-      local: onIos()
+      local: isIos()
         ? { type: 'local', name: 'Default' }
         : { type: 'LOCAL', name: 'Phone', isLocalAccount: true },
     };
@@ -127,54 +133,60 @@ export function createFakeCalendarModule(device: CalendarDevice, around: Around)
       color: calendar.color,
       source: sources[calendar.provider],
       allowsModifications: calendar.writable,
-      ...(!onIos() && {
+      ...(!isIos() && {
         isVisible: calendar.visible,
         isSynced: true,
         isPrimary: calendar.title === GOOGLE_ACCOUNT,
       }),
-      listEvents: (from, to) => guarded('list', () => eventsIn(calendar, from, to)),
-      createEvent: (details) => guarded('create', () => save(calendar, details)),
+      listEvents: (from, to) =>
+        callWithPermission('list', () => listCalendarEvents(calendar, from, to)),
+      createEvent: (details) => callWithPermission('create', () => saveEvent(calendar, details)),
       // The stand-in's user always saves the form. Android does not say so.
       addEventWithForm: (details = {}) =>
-        guarded('form', () => {
-          const { id } = save(calendar, details);
+        callWithPermission('form', () => {
+          const { id } = saveEvent(calendar, details);
           return {
-            action: (onIos() ? 'saved' : 'done') as CalendarDialogResultActions.done,
-            id: onIos() ? id : null,
+            action: (isIos() ? 'saved' : 'done') as CalendarDialogResultActions.done,
+            id: isIos() ? id : null,
           };
         }),
     };
   }
 
-  const used: CalendarModule = {
+  const calendarModule: CalendarModule = {
     EntityTypes: { EVENT },
-    getCalendarPermissions: permission,
+    getCalendarPermissions: getPermission,
     requestCalendarPermissions() {
       if (device.permission === 'undetermined') device.permission = 'granted';
-      return permission();
+      return getPermission();
     },
     getCalendars: (type) =>
-      guarded('calendars', () => {
-        if (onIos() && type !== EVENT) throw new Error('Reminders permission is required');
-        return device.calendars.map(nativeCalendar);
+      callWithPermission('calendars', () => {
+        if (isIos() && type !== EVENT) throw new Error('Reminders permission is required');
+        return device.calendars.map(toNativeCalendar);
       }),
+    ExpoCalendarEvent: {
+      async get(id) {
+        const event = device.events[id];
+        // iOS looks up another kind of id than `.id` returns.
+        if (isIos() || !event) throw new Error(`No event has id ${id}`);
+        return { ...toNativeEvent(id, event), alarms: toNativeAlarms(event) };
+      },
+    },
   };
 
-  // The calls that look right and fail on a phone, so that an adapter which turns to them fails here.
-  const fails = (why: string) => () => Promise.reject(new Error(why));
   return {
-    ...used,
-    ExpoCalendarEvent: {
-      get: (id: string) =>
-        onIos() || !device.events[id]
-          ? fails('No event has this id')()
-          : Promise.resolve(nativeEvent(id, device.events[id])),
-    },
+    ...calendarModule,
+    // The adapter must not use this function: on Android, its events cannot be updated.
     listEvents: async (ids: string[], from: Date, to: Date) =>
       device.calendars
-        .flatMap((calendar) => (ids.includes(calendar.id) ? eventsIn(calendar, from, to) : []))
+        .flatMap((calendar) =>
+          ids.includes(calendar.id) ? listCalendarEvents(calendar, from, to) : [],
+        )
         .map((event) =>
-          onIos() ? event : { ...event, update: fails('The event has no wrapper') },
+          isIos()
+            ? event
+            : { ...event, update: () => Promise.reject(new Error('The event has no wrapper')) },
         ),
   };
 }

@@ -28,6 +28,8 @@ export interface Create {
   link: Omit<CalendarLink, 'eventId'>;
   content: Required<EventChanges>;
   timeZone: string;
+  /** The event in a previous target whose alarms replace `content.alarms`. */
+  alarmSource?: ShiftEvent;
 }
 
 export interface Update {
@@ -62,6 +64,7 @@ function sortByPriority(events: ShiftEvent[], fields: EventFields): ShiftEvent[]
 /** Returns the writes after which the target has exactly one correct event per tracked shift. */
 export function createPlan({ roster, scan, state, target, copy }: PlanInput): Plan {
   const { now, reminder, timeZone } = roster;
+  const alarms = reminder === null ? [] : [reminder];
   const markers = createMarkerCodec(roster.userId);
   const releasedIds = new Set(roster.releasedIds);
   const plan: Plan = {
@@ -78,7 +81,7 @@ export function createPlan({ roster, scan, state, target, copy }: PlanInput): Pl
     const changes: EventChanges = {
       ...(!hasSameFields(event, fields) && { fields }),
       ...(!event.isMarked && { notes: markers.append(event.notes, event) }),
-      ...(isReminderDue && { reminder }),
+      ...(isReminderDue && { alarms }),
     };
     if (Object.keys(changes).length > 0) plan.updates.push({ event, changes });
   }
@@ -104,7 +107,8 @@ export function createPlan({ roster, scan, state, target, copy }: PlanInput): Pl
     } else {
       const moved = events.find((event) => isLeaving(state, event.calendar));
       const notes = markers.append(removeMarkers(moved?.notes ?? ''), link);
-      plan.creates.push({ link, content: { fields, notes, reminder }, timeZone });
+      const alarmSource = state.reminderDue ? undefined : moved;
+      plan.creates.push({ link, content: { fields, notes, alarms }, timeZone, alarmSource });
     }
   }
 

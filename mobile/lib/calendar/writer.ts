@@ -25,9 +25,10 @@ export async function applyWrites(
     }
   }
 
-  for (const { link, content, timeZone } of creates) {
+  for (const { link, content, timeZone, alarmSource } of creates) {
     await tryWrite(link.shiftId, async () => {
-      const eventId = await port.createEvent(link.calendarId, content, timeZone);
+      const alarms = alarmSource ? await alarmSource.getAlarms() : content.alarms;
+      const eventId = await port.createEvent(link.calendarId, { ...content, alarms }, timeZone);
       createdLinks.push({ ...link, eventId });
     });
   }

@@ -43,6 +43,7 @@ export interface CalendarModule extends Pick<
   'getCalendarPermissions' | 'requestCalendarPermissions'
 > {
   EntityTypes: Pick<typeof Expo.EntityTypes, 'EVENT'>;
+  ExpoCalendarEvent: { get(eventId: string): Promise<NativeEvent> };
   getCalendars(...type: Parameters<typeof Expo.getCalendars>): Promise<NativeCalendar[]>;
 }
 
@@ -72,7 +73,7 @@ const toInstant = (date: string | Date) =>
   new Date(typeof date === 'string' ? latinDigits(date) : date).toISOString();
 
 /** A key is absent, never undefined, where nothing is to change. */
-const toNativeDetails = ({ fields, notes, reminder }: EventChanges) => ({
+const toNativeDetails = ({ fields, notes, alarms }: EventChanges) => ({
   ...(fields && {
     title: fields.title,
     startDate: new Date(fields.startsAt),
@@ -81,21 +82,9 @@ const toNativeDetails = ({ fields, notes, reminder }: EventChanges) => ({
     location: fields.location,
   }),
   ...(notes !== undefined && { notes }),
-  ...(reminder !== undefined && {
-    alarms: reminder === null ? [] : [{ relativeOffset: -reminder, method: ALERT_METHOD }],
+  ...(alarms && {
+    alarms: alarms.map((minutes) => ({ relativeOffset: -minutes, method: ALERT_METHOD })),
   }),
-});
-
-const toListedEvent = (event: NativeEvent): ListedEvent => ({
-  id: event.id,
-  title: event.title ?? '',
-  startsAt: toInstant(event.startDate),
-  endsAt: toInstant(event.endDate),
-  allDay: event.allDay,
-  location: event.location ?? '',
-  notes: event.notes ?? '',
-  update: (changes) => event.update(toNativeDetails(changes)),
-  delete: () => event.delete(),
 });
 
 export function createCalendarAdapter(
@@ -109,6 +98,27 @@ export function createCalendarAdapter(
     if (!calendar) throw new Error(`No calendar has calendarId ${calendarId}`);
     return calendar;
   }
+
+  async function getAlarms(event: NativeEvent): Promise<number[]> {
+    // Android lists events without their alarms, and iOS cannot get an event by its `id`.
+    const { alarms } = platform === 'android' ? await expo.ExpoCalendarEvent.get(event.id) : event;
+    return (alarms ?? []).flatMap(({ absoluteDate, relativeOffset = 0 }) =>
+      absoluteDate ? [] : -relativeOffset,
+    );
+  }
+
+  const toListedEvent = (event: NativeEvent): ListedEvent => ({
+    id: event.id,
+    title: event.title ?? '',
+    startsAt: toInstant(event.startDate),
+    endsAt: toInstant(event.endDate),
+    allDay: event.allDay,
+    location: event.location ?? '',
+    notes: event.notes ?? '',
+    getAlarms: () => getAlarms(event),
+    update: (changes) => event.update(toNativeDetails(changes)),
+    delete: () => event.delete(),
+  });
 
   return {
     platform,

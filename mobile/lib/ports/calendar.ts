@@ -27,12 +27,14 @@ export interface CalendarEvent extends EventFields {
 export interface EventChanges {
   fields?: EventFields;
   notes?: string;
-  /** Minutes before the start, or null for no alarm. */
-  reminder?: number | null;
+  /** In minutes before the start. */
+  alarms?: number[];
 }
 
-/** An event with its write methods. iOS cannot look an event up again by its `id`. */
+/** An event with its methods. iOS cannot look an event up again by its `id`. */
 export interface ListedEvent extends CalendarEvent {
+  /** Returns the alarms that are relative to the start, in minutes before it. */
+  getAlarms(): Promise<number[]>;
   update(changes: EventChanges): Promise<void>;
   delete(): Promise<void>;
 }
