@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { ApiError } from '@tanawub/shared/api-errors';
 import { HOUR } from '@tanawub/shared/time';
 import { editEvent } from '../../dev/stand-ins/calendar/device';
 import { createGoogle } from '../../dev/stand-ins/calendar/google';
@@ -9,6 +10,12 @@ import { networks } from '../support/node-phone';
 /** A network on which the account's preferences cannot be saved. */
 const failPatchRequests = (request, send) =>
   request.method === 'patch' ? networks.cut() : send(request);
+
+async function switchUserAfter401(phone, nextUser) {
+  phone.app.apiErrors.setState({ last: new ApiError('signed_out') });
+  await phone.app.account.enter(nextUser.session);
+  await phone.sync();
+}
 
 describeEachPlatform((test) => {
   describe('removing future events', () => {
@@ -92,6 +99,63 @@ describeEachPlatform((test) => {
         await expect(phone.app.calendar.removeFutureEvents()).rejects.toThrow('not deleted');
       },
     );
+  });
+
+  describe('when another member signs in after a 401', () => {
+    test('the future events of the previous member are removed', async ({
+      createSyncedPhone,
+      groupFixture: { amina, bilal },
+    }) => {
+      const phone = await createSyncedPhone(amina);
+      await switchUserAfter401(phone, bilal);
+      expect(phone.events()).toEqual([]);
+    });
+
+    test('without permission, they are removed once it is granted', async ({
+      createSyncedPhone,
+      groupFixture: { amina, bilal, bilalShift },
+    }) => {
+      const phone = await createSyncedPhone(amina);
+      phone.device.permission = 'undetermined';
+      await switchUserAfter401(phone, bilal);
+      expect(phone.device.permission).toBe('undetermined');
+      await phone.restart();
+      await phone.app.calendar.turnOn();
+      expect(getEventStarts(phone)).toEqual([bilalShift.startsAt]);
+    });
+
+    test('they are not removed again after another phone restores them', async ({
+      createSyncedPhone,
+      groupFixture: { amina, bilal },
+    }) => {
+      const phone = await createSyncedPhone(amina);
+      const events = structuredClone(phone.device.events);
+      await switchUserAfter401(phone, bilal);
+      phone.device.events = events;
+      expect(await phone.sync()).toEqual([]);
+    });
+
+    test('events that the previous member chose to keep stay', async ({
+      createSyncedPhone,
+      groupFixture: { amina, aminaShift, bilal },
+    }) => {
+      const phone = await createSyncedPhone(amina);
+      await phone.app.calendar.turnOff();
+      await switchUserAfter401(phone, bilal);
+      expect(getEventStarts(phone)).toEqual([aminaShift.startsAt]);
+    });
+
+    test('an added shift is restored when the previous member returns', async ({
+      createPhone,
+      groupFixture: { amina, aminaShift, bilal },
+    }) => {
+      const phone = await createPhone(amina);
+      await phone.app.calendar.addShift(aminaShift.id);
+      await switchUserAfter401(phone, bilal);
+      await phone.app.account.signOut();
+      await phone.app.account.enter(amina.session);
+      expect(await phone.sync()).toEqual(['create']);
+    });
   });
 
   describe('permission', () => {

@@ -127,6 +127,45 @@ describeEachPlatform((platformTest) => {
       await phone.sync();
       expect(phone.events()).toMatchObject([{ title: 'Shift 08:00–20:00' }, expected]);
     });
+
+    test.for(['turnOn', 'removeFutureEvents'])(
+      'survives %s after a reinstall, although its original was deleted',
+      async (action, { phone }) => {
+        const { id, expected } = addPersonalCopy(phone);
+        deleteEvent(phone.device, phone.events()[0].id);
+        await phone.reinstall();
+        await phone.app.calendar[action]();
+        expect(phone.device.events[id]).toMatchObject(expected);
+      },
+    );
+  });
+
+  test('an original that the user only renamed is adopted after a reinstall', async ({ phone }) => {
+    const [{ id, title }] = phone.events();
+    editEvent(phone.device, id, { title: 'Day duty' });
+    await phone.reinstall();
+    await phone.app.calendar.turnOn();
+    expect(phone.events()).toMatchObject([{ id, title }]);
+  });
+
+  test('the renamed event of an ended shift is not written', async ({
+    testServer,
+    phone,
+    groupFixture: { aminaShift },
+  }) => {
+    testServer.setTime(Date.parse(aminaShift.endsAt) + DAY);
+    await phone.sync();
+    editEvent(phone.device, phone.events()[0].id, { title: 'Day duty' });
+    expect(await phone.sync()).toEqual([]);
+  });
+
+  test('adding a shift that was just cancelled is not reported as a calendar failure', async ({
+    createPhone,
+    groupFixture: { amina, aminaShift, officer },
+  }) => {
+    const phone = await createPhone(amina);
+    await officer.delete(`/shifts/${aminaShift.id}`).expect(204);
+    expect(await phone.app.calendar.addShift(aminaShift.id)).toBe('not_upcoming');
   });
 
   test('an original that the user renamed and moved is restored', async ({ phone }) => {

@@ -52,10 +52,10 @@ function OwnShiftButton({ shiftId }: { shiftId: string }) {
   const addMutation = useMutation({
     mutationFn: () => calendar.addShift(shiftId),
     onError: () => showToast('error', t('calendar.failed')),
-    onSuccess(pause) {
-      if (!pause) showToast('success', t('calendar.savedTo', { name: getTargetName() }));
-      else if (pause === 'offline' || pause === 'failed')
-        showToast('error', t(`calendar.${pause}`));
+    onSuccess(reason) {
+      if (!reason) showToast('success', t('calendar.savedTo', { name: getTargetName() }));
+      else if (reason === 'offline' || reason === 'failed' || reason === 'not_upcoming')
+        showToast('error', t(`calendar.${reason}`));
       else openSettings();
     },
   });

@@ -1,10 +1,10 @@
 import type { CalendarReminder } from '@tanawub/shared/accounts';
-import { hasEnded, hasStarted } from '@tanawub/shared/shift-rules';
+import { hasEnded } from '@tanawub/shared/shift-rules';
 import type { Core } from '../core';
 import { logError } from '../log';
 import type { EventFields } from '../ports/calendar';
 import { serverNow } from '../stores/connection';
-import { removeEvents } from './removal';
+import { removeEvents, removeFutureEvents } from './removal';
 import { createRunner, type SavePreferences } from './runner';
 import {
   isSameCalendar,
@@ -53,10 +53,7 @@ export function createCalendarSync(core: Core, savePreferences: SavePreferences)
     /** Stops syncing on this phone and deletes the user's future events. Throws if any remain. */
     removeFutureEvents(): Promise<void> {
       void changeSettings(turnedOffState);
-      const now = getNow();
-      return runExclusive((context) =>
-        removeEvents(context, now, (event) => !hasStarted(event, now)),
-      );
+      return runExclusive((context) => removeFutureEvents(context, getNow()));
     },
 
     async chooseTarget(next: CalendarRef): Promise<void> {
@@ -95,7 +92,7 @@ export function createCalendarSync(core: Core, savePreferences: SavePreferences)
     dismissCopies: () => changeSettings({ areCopiesDismissed: true }),
 
     /** Creates the event of one own shift and tracks it. Returns why not, if it is not there yet. */
-    async addShift(shiftId: string): Promise<Pause | null> {
+    async addShift(shiftId: string): Promise<Pause | 'not_upcoming' | null> {
       await requestAccessAndChange(() => {
         const { addedIds, syncedIds } = store.getState();
         return {
@@ -105,7 +102,7 @@ export function createCalendarSync(core: Core, savePreferences: SavePreferences)
         };
       });
       const { syncedIds, pause } = store.getState();
-      return syncedIds.includes(shiftId) ? null : (pause ?? 'failed');
+      return syncedIds.includes(shiftId) ? null : (pause ?? 'not_upcoming');
     },
 
     /** Reverts `addShift`. Throws, and keeps tracking the shift, if its event remains. */

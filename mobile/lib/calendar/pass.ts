@@ -61,12 +61,7 @@ export async function runPass(
   isCancelled: () => boolean,
 ): Promise<Partial<CalendarState>> {
   const roster = limitToHorizon(response);
-  const now = Date.parse(roster.now);
-  const lastEnd = roster.shifts.reduce(
-    (end, shift) => Math.max(end, Date.parse(shift.endsAt)),
-    now,
-  );
-  const scan = await scanCalendars(context, now, lastEnd);
+  const scan = await scanCalendars(context, Date.parse(roster.now), roster.shifts);
   const state = applyExternalChanges(storedState, scan, roster);
   const targetPause = getTargetPause(scan.calendars, state.target);
 

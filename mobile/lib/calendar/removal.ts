@@ -1,7 +1,7 @@
-import type { Span } from '@tanawub/shared/shift-rules';
+import { hasStarted, type Span } from '@tanawub/shared/shift-rules';
 import { replaceLinks } from './links';
 import { planUnmarking } from './planner';
-import { isWritable, scanCalendars, SYNC_HORIZON, type SyncContext } from './scan';
+import { isWritable, scanCalendars, type SyncContext } from './scan';
 import { applyWrites } from './writer';
 
 /**
@@ -16,7 +16,7 @@ export async function removeEvents(
   const { port, db, userId } = context;
   if (!(await port.requestAccess())) throw new Error('Calendar permission is denied');
 
-  const scan = await scanCalendars(context, now, now + SYNC_HORIZON);
+  const scan = await scanCalendars(context, now);
   const events = scan.events.filter(filter);
   const { failedIds } = await applyWrites(port, {
     creates: [],
@@ -30,3 +30,6 @@ export async function removeEvents(
   if (remainingCount > 0) throw new Error(`${remainingCount} calendar events were not deleted`);
   replaceLinks(db, userId, scan.links.filter(filter), []);
 }
+
+export const removeFutureEvents = (context: SyncContext, now: number) =>
+  removeEvents(context, now, (event) => !hasStarted(event, now));

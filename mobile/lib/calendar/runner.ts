@@ -6,8 +6,10 @@ import type { Core } from '../core';
 import { logError } from '../log';
 import { createKeyValueStore } from '../offline/key-value-store';
 import { oneAtATime } from '../one-at-a-time';
+import { serverNow } from '../stores/connection';
 import { selectDataOwner } from '../stores/session';
 import { runPass } from './pass';
+import { removeFutureEvents } from './removal';
 import type { SyncContext } from './scan';
 import {
   initialCalendarState,
@@ -24,7 +26,8 @@ export type SavePreferences = (changes: PreferencesInput) => void;
 type StateChanges = Partial<CalendarState>;
 
 /** Holds the sync state of the user whose data is on the phone, and runs passes one at a time. */
-export function createRunner({ api, db, ports, session }: Core, savePreferences: SavePreferences) {
+export function createRunner(core: Core, savePreferences: SavePreferences) {
+  const { api, clock, db, ports, session } = core;
   const port = ports.calendar;
   const store = createStore(() => initialCalendarState);
   const getOwner = () => selectDataOwner(session.getState());
@@ -65,17 +68,17 @@ export function createRunner({ api, db, ports, session }: Core, savePreferences:
     const hasAccess = await port.hasAccess();
     if (isCancelled()) return false;
     const { enabled, resumesOnAccess, pause } = store.getState();
-    const isWanted = enabled === true || resumesOnAccess;
+    const isRequested = enabled === true || resumesOnAccess;
     if (!hasAccess)
       saveState({
         enabled: false,
-        resumesOnAccess: isWanted,
+        resumesOnAccess: isRequested,
         pause: 'denied',
         orphans: [],
         copies: [],
       });
     else if (pause === 'denied')
-      saveState({ enabled: isWanted, resumesOnAccess: false, pause: null, syncedAt: null });
+      saveState({ enabled: isRequested, resumesOnAccess: false, pause: null, syncedAt: null });
     return hasAccess;
   }
 
@@ -124,7 +127,20 @@ export function createRunner({ api, db, ports, session }: Core, savePreferences:
     });
   }
 
+  /** Tries once, and never prompts. A retry would compete with that user's other phones. */
+  async function removePreviousUserEvents(userId: string): Promise<void> {
+    if (!(await port.hasAccess())) return;
+    await runExclusive((context) =>
+      removeFutureEvents({ ...context, userId }, serverNow(clock.getState())),
+    ).finally(() => saveState({ previousUserId: null }));
+  }
+
   const sync = oneAtATime(async () => {
+    const { previousUserId } = store.getState();
+    if (previousUserId)
+      await removePreviousUserEvents(previousUserId).catch((error: unknown) =>
+        logError('remove the calendar events of the previous user', error),
+      );
     if (!isActiveMember(session.getState().user) || !isActive(store.getState())) return;
     const startGeneration = generation;
     const isCancelled = () => generation !== startGeneration;
@@ -136,9 +152,25 @@ export function createRunner({ api, db, ports, session }: Core, savePreferences:
     }
   });
 
+  /** A sign-in after another user's 401 skips the sign-out that would remove that user's events. */
+  function switchOwner(previousUserId: string | undefined): void {
+    const previousState = store.getState();
+    loadState();
+    if (!previousUserId || !getOwner() || !isActive(previousState)) return;
+    // On their return, an added shift in `syncedIds` would count as deleted by them.
+    openStorage(previousUserId).write('calendar', {
+      ...previousState,
+      syncedIds: [],
+      syncedAt: null,
+    });
+    saveState({ previousUserId });
+    void sync();
+  }
+
   loadState();
   session.subscribe((next, previous) => {
-    if (selectDataOwner(next)?.id !== selectDataOwner(previous)?.id) loadState();
+    const previousUserId = selectDataOwner(previous)?.id;
+    if (selectDataOwner(next)?.id !== previousUserId) switchOwner(previousUserId);
     else if (next.user?.locale !== previous.user?.locale) void sync();
   });
 

@@ -1,4 +1,6 @@
-import { groupBy } from '@tanawub/shared/collections';
+import { byId, groupBy } from '@tanawub/shared/collections';
+import type { Slot } from '@tanawub/shared/roster';
+import { hasEnded } from '@tanawub/shared/shift-rules';
 import { DAY } from '@tanawub/shared/time';
 import { logError } from '../log';
 import type { CalendarPort, EventQuery, ListedEvent, PhoneCalendar } from '../ports/calendar';
@@ -34,7 +36,7 @@ export interface Scan {
   links: CalendarLink[];
   /** The events that the app manages for this user, in every calendar that could be listed. */
   events: ShiftEvent[];
-  /** Personal events that have a marker because the user duplicated a shift's event. */
+  /** Unended personal events that have a marker because the user duplicated a shift's event. */
   personalCopies: ShiftEvent[];
   /** The links to unended events in hidden and unreadable calendars. */
   unlistedLinks: CalendarLink[];
@@ -68,38 +70,46 @@ async function listShiftEvents(
 
 const getMarkerKey = ({ shiftId, copy }: Marker) => `${shiftId}-${copy}`;
 
-/** Returns the renamed events whose marker belongs to another event, present or deleted. */
-function findPersonalCopies(events: ShiftEvent[], links: CalendarLink[]): ShiftEvent[] {
+/** Returns the renamed events, except those that a link or their start identifies as originals. */
+function findPersonalCopies(
+  events: ShiftEvent[],
+  links: CalendarLink[],
+  shifts: Slot[],
+): ShiftEvent[] {
   const renamedEvents = events.filter(({ title }) => !isAppTitle(title));
   if (renamedEvents.length === 0) return [];
   const eventsByMarker = groupBy(events, getMarkerKey);
   const linksByMarker = new Map(links.map((link) => [getMarkerKey(link), link]));
+  const shiftsById = byId(shifts);
 
-  function findOriginal(markerKey: string): ShiftEvent | undefined {
-    const candidates = eventsByMarker.get(markerKey) ?? [];
-    const link = linksByMarker.get(markerKey);
+  function findOriginal(marker: Marker): ShiftEvent | undefined {
+    const candidates = eventsByMarker.get(getMarkerKey(marker)) ?? [];
+    const link = linksByMarker.get(getMarkerKey(marker));
+    const expectedStart = (link ?? shiftsById.get(marker.shiftId))?.startsAt;
     return (
       candidates.find(({ title }) => isAppTitle(title)) ??
       candidates.find(({ id }) => id === link?.eventId) ??
-      candidates.find(({ startsAt }) => startsAt === link?.startsAt) ??
-      (!link && candidates.length === 1 ? candidates[0] : undefined)
+      candidates.find(({ startsAt }) => startsAt === expectedStart)
     );
   }
 
-  return renamedEvents.filter((event) => event !== findOriginal(getMarkerKey(event)));
+  return renamedEvents.filter((event) => event !== findOriginal(event));
 }
 
 /**
- * Finds the user's events in every calendar, from a month before `now` to a year after
- * `lastShiftEnd`. The margins cover events that the user moved.
+ * Finds the user's events in every calendar, from a month before `now` to a year after the last of
+ * `shifts`, or after the horizon if they are unknown. The margins cover events that the user moved.
  */
 export async function scanCalendars(
   context: SyncContext,
   now: number,
-  lastShiftEnd: number,
+  shifts?: Slot[],
 ): Promise<Scan> {
   const links = readLinks(context.db, context.userId);
-  const lastEnd = links.reduce((end, link) => Math.max(end, Date.parse(link.endsAt)), lastShiftEnd);
+  const lastEnd = [...links, ...(shifts ?? [])].reduce(
+    (end, { endsAt }) => Math.max(end, Date.parse(endsAt)),
+    shifts ? now : now + SYNC_HORIZON,
+  );
   const range = { from: new Date(now - 31 * DAY), to: new Date(lastEnd + YEAR) };
   const calendars: ScannedCalendar[] = await context.port.getCalendars();
 
@@ -114,7 +124,7 @@ export async function scanCalendars(
     }
   }
 
-  const personalCopies = findPersonalCopies(found, links);
+  const personalCopies = findPersonalCopies(found, links, shifts ?? []);
   const unlistedIds = calendars
     .filter(({ state }) => state === 'hidden' || state === 'unreadable')
     .map(({ id }) => id);
@@ -122,9 +132,9 @@ export async function scanCalendars(
     calendars,
     links,
     events: found.filter((event) => !personalCopies.includes(event)),
-    personalCopies,
+    personalCopies: personalCopies.filter((event) => !hasEnded(event, now)),
     unlistedLinks: links.filter(
-      ({ calendarId, endsAt }) => unlistedIds.includes(calendarId) && Date.parse(endsAt) > now,
+      (link) => unlistedIds.includes(link.calendarId) && !hasEnded(link, now),
     ),
   };
 }

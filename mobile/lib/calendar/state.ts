@@ -50,6 +50,8 @@ export interface CalendarState {
   copies: CopyReport[];
   /** The user dismissed the Roster tab's alert about `copies`. */
   areCopiesDismissed: boolean;
+  /** The user who synced on this phone before and never signed out, until their events are removed. */
+  previousUserId: string | null;
 }
 
 export const turnedOffState = {
@@ -73,6 +75,7 @@ export const initialCalendarState: CalendarState = {
   reminder: null,
   reminderDue: false,
   verdicts: {},
+  previousUserId: null,
 };
 
 /** Fills in the fields that the release which wrote `stored` did not have. */

@@ -166,6 +166,11 @@ export const calendar = {
     fr: 'Le calendrier du téléphone a refusé une modification. Réessayez.',
     ar: 'رفض تقويم الهاتف أحد التعديلات. أعد المحاولة.',
   },
+  not_upcoming: {
+    en: 'This is no longer one of your upcoming shifts.',
+    fr: 'Cette garde ne fait plus partie de vos gardes à venir.',
+    ar: 'لم تعد هذه المناوبة من مناوباتك القادمة.',
+  },
   paused: {
     en: 'Calendar sync is paused',
     fr: 'La synchronisation du calendrier est en pause',
