@@ -4,11 +4,11 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { expect, onTestFinished } from 'vitest';
+import { beforeEach, expect, onTestFinished } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase, withDatabase } from '../../dev/server/postgres';
 import { issueCard } from '../support/cards';
 import { spawnServer } from '../support/release-server';
-import { test as serverTest } from '../support/server-test';
+import { test } from '../support/server-test';
 import { clientFor } from '../support/test-server';
 
 const [, backupSection] = readFileSync('docs/operations.md', 'utf8').split(
@@ -19,19 +19,17 @@ const [backupScript, restoreScript] = Array.from(
   ([, script]) => script,
 );
 
-const test = serverTest.extend({
-  async directory({}, provide) {
-    const directory = mkdtempSync(path.join(tmpdir(), 'tanawub-backup-'));
-    await provide(directory);
-    rmSync(directory, { recursive: true });
-  },
+let directory;
+beforeEach(() => {
+  directory = mkdtempSync(path.join(tmpdir(), 'tanawub-backup-'));
+  return () => rmSync(directory, { recursive: true });
 });
 
-const runScript = (script, directory, environment) =>
+const runScript = (script, environment) =>
   promisify(exec)(script, { cwd: directory, env: { ...process.env, ...environment } });
 
 /** Restores into a new database and media directory, and starts a server on them. */
-async function startRestoredServer({ environment }, directory) {
+async function startRestoredServer({ environment }) {
   const { DATABASE_URL } = environment;
   const restoredEnvironment = {
     ...environment,
@@ -40,7 +38,7 @@ async function startRestoredServer({ environment }, directory) {
   };
   await createDatabaseIfMissing(restoredEnvironment.DATABASE_URL);
   onTestFinished(() => dropDatabase(restoredEnvironment.DATABASE_URL));
-  await runScript(restoreScript, directory, restoredEnvironment);
+  await runScript(restoreScript, restoredEnvironment);
   const server = await spawnServer(restoredEnvironment);
   onTestFinished(() => server.stop('SIGKILL'));
   return server;
@@ -56,14 +54,13 @@ async function expectSameResponses(user, server, apiPaths) {
 test('a second backup restores the data and the media from before and after the first', async ({
   testServer,
   groupFixture: { amina, bilal, officer },
-  directory,
 }) => {
   const firstCard = await issueCard(amina, officer);
-  await runScript(backupScript, directory, testServer.environment);
+  await runScript(backupScript, testServer.environment);
   const secondCard = await issueCard(bilal, officer);
-  await runScript(backupScript, directory, testServer.environment);
+  await runScript(backupScript, testServer.environment);
 
-  const server = await startRestoredServer(testServer, directory);
+  const server = await startRestoredServer(testServer);
 
   await expectSameResponses(amina, server, [
     '/shifts?month=2027-02',
@@ -75,16 +72,15 @@ test('a second backup restores the data and the media from before and after the 
 test('a failed backup leaves the previous one restorable', async ({
   testServer,
   groupFixture: { amina },
-  directory,
 }) => {
   const { environment } = testServer;
-  await runScript(backupScript, directory, environment);
+  await runScript(backupScript, environment);
   const DATABASE_URL = withDatabase(environment.DATABASE_URL, 'tanawub_missing');
-  await expect(
-    runScript(backupScript, directory, { ...environment, DATABASE_URL }),
-  ).rejects.toThrow('tanawub_missing');
+  await expect(runScript(backupScript, { ...environment, DATABASE_URL })).rejects.toThrow(
+    'tanawub_missing',
+  );
 
-  const server = await startRestoredServer(testServer, directory);
+  const server = await startRestoredServer(testServer);
 
   await expectSameResponses(amina, server, ['/account']);
 });
