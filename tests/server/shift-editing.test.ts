@@ -1,6 +1,6 @@
 import { describe, expect, onTestFinished } from 'vitest';
 import { realignShifts } from '@tanawub/server/services/roster/realign';
-import { getDuration, getShiftValues } from '@tanawub/shared/shift-rules';
+import { findOverlappingBookings, getDuration, getShiftValues } from '@tanawub/shared/shift-rules';
 import { HOUR } from '@tanawub/shared/time';
 import { swapShifts } from '../support/builders';
 import { createUpgradedServer } from '../support/release-fixture';
@@ -37,6 +37,14 @@ describe('an exact duplicate', () => {
   test('of a cancelled shift is accepted', async ({ groupFixture: { officer, aminaShift } }) => {
     await officer.delete(`/shifts/${aminaShift.id}`);
     expect(outcome(await officer.post('/shifts', copyShift(aminaShift)))).toBe('201');
+  });
+
+  test('stored by 1.0 is a double booking after the upgrade', async () => {
+    const { users, ids, close } = await createUpgradedServer();
+    onTestFinished(close);
+    const { shifts } = (await users.officer.get(`/shifts?groupId=${ids.group}`)).body;
+    const doubleBookedIds = [...findOverlappingBookings(shifts)].map((shift) => shift.id);
+    expect(doubleBookedIds).toContain(ids.duplicateShift);
   });
 
   test('stored by 1.0 can be reassigned', async () => {

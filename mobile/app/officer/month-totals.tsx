@@ -4,21 +4,18 @@ import { View } from 'react-native';
 import { TotalsTable } from '@/components/manage-shifts/totals-table';
 import { GroupRow } from '@/components/members/group-picker';
 import { StaleRosterNotice } from '@/components/roster/stale-roster-notice';
-import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
 import { MonthStepper } from '@/components/ui/month-grid';
-import { DisabledReason } from '@/components/ui/notice';
 import { StackPage } from '@/components/ui/page';
+import { ShareCsvButton } from '@/components/ui/share-csv-button';
 import { Loaded } from '@/components/ui/states';
 import { useShareMonth } from '@/hooks/manage-shifts';
 import { useGroup } from '@/hooks/members';
 import { useMonthRoster } from '@/hooks/month';
-import { useOffline } from '@/hooks/runtime';
 import type { ScreenProps } from '@/lib/routes';
 
 export function MonthTotalsScreen({ route }: ScreenProps<'MonthTotals'>) {
   const { t } = useTranslation();
-  const isOffline = useOffline();
   const [groupId, setGroupId] = useState(route.params.groupId);
   const [month, setMonth] = useState(route.params.month);
   const group = useGroup(groupId);
@@ -26,16 +23,7 @@ export function MonthTotalsScreen({ route }: ScreenProps<'MonthTotals'>) {
   const share = useShareMonth(month);
 
   const footer = group && (
-    <>
-      {isOffline && <DisabledReason text={t('common.needsNetwork')} />}
-      <Button
-        icon="share-outline"
-        label={t('publish.shareCsv')}
-        disabled={isOffline}
-        busy={share.isPending}
-        onPress={() => share.mutate(group)}
-      />
-    </>
+    <ShareCsvButton busy={share.isPending} onPress={() => share.mutate(group)} />
   );
 
   return (

@@ -4,19 +4,17 @@ import { View } from 'react-native';
 import type { Activity, Registration } from '@tanawub/shared/activities';
 import { ActivitySummary } from '@/components/activities/activity-card';
 import { Avatar } from '@/components/ui/avatar';
-import { Button } from '@/components/ui/button';
 import { CardSlice, RowCard } from '@/components/ui/card';
 import { List } from '@/components/ui/list';
-import { DisabledReason } from '@/components/ui/notice';
 import { StackPage } from '@/components/ui/page';
 import { Bar } from '@/components/ui/progress';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
+import { ShareCsvButton } from '@/components/ui/share-csv-button';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { SearchField } from '@/components/ui/text-field';
 import { useActivity, useRegistrations, useShareRegistrations } from '@/hooks/activities';
-import { useOffline } from '@/hooks/runtime';
 import { useRefreshOnFocus } from '@/hooks/server';
 import { createSearch, groupTitle } from '@/lib/names';
 import type { ScreenProps } from '@/lib/routes';
@@ -111,21 +109,8 @@ function RegistrationList({ activity, registrations, onRefresh }: ListProps) {
 }
 
 function ShareButton({ activity }: { activity: Activity }) {
-  const { t } = useTranslation();
-  const isOffline = useOffline();
   const share = useShareRegistrations();
-  return (
-    <>
-      {isOffline && <DisabledReason text={t('common.needsNetwork')} />}
-      <Button
-        icon="share-outline"
-        label={t('publish.shareCsv')}
-        disabled={isOffline}
-        busy={share.isPending}
-        onPress={() => share.mutate(activity)}
-      />
-    </>
-  );
+  return <ShareCsvButton busy={share.isPending} onPress={() => share.mutate(activity)} />;
 }
 
 export function RegistrationsScreen({ route }: ScreenProps<'Registrations'>) {

@@ -179,7 +179,7 @@ export function TotalsTable({ roster, month, onRefresh }: Props) {
         }))}
       />
       <Section
-        title={t('manageShifts.members', { count: rows.length })}
+        title={t('register.memberCount', { count: rows.length })}
         aside={t('manageShifts.average', { length: formatter.length(averageHours * HOUR) })}
       >
         <TableHeader sortKey={sortKey} onSort={setSortKey} />

@@ -61,17 +61,6 @@ export const manageShifts = {
   rest: { en: '{{length}} rest', fr: '{{length}} de repos', ar: 'الراحة: {{length}}' },
   noRest: { en: 'no rest', fr: 'sans repos', ar: 'دون راحة' },
   totals: { en: 'Month totals', fr: 'Totaux du mois', ar: 'حصيلة الشهر' },
-  members: {
-    en: { one: '{{count}} member', other: '{{count}} members' },
-    fr: { one: '{{count}} membre', other: '{{count}} membres' },
-    ar: {
-      one: 'عضو واحد',
-      two: 'عضوان',
-      few: '{{count}} أعضاء',
-      many: '{{count}} عضوًا',
-      other: '{{count}} عضو',
-    },
-  },
   average: {
     en: 'Average {{length}} each',
     fr: '{{length}} en moyenne',
