@@ -25,6 +25,7 @@ const test = base.extend({
       const item = await publishNews(officer, fields);
       const phone = await openPhone(user);
       await phone.tab('Home').click();
+      await phone.tab(phone.words(`news.${item.kind}Tab`)).click();
       await phone.all('news-item').click();
       return { ...phone, item };
     });
