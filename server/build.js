@@ -9,6 +9,7 @@ await build({
     admin: 'src/admin.ts',
     'import-worker': 'src/services/imports/worker.ts',
     'pdf-worker': 'src/services/media/pdf-worker.ts',
+    'image-worker': 'src/services/media/image-worker.ts',
   },
   outdir: 'dist',
   bundle: true,

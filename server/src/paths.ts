@@ -5,3 +5,4 @@ export const migrationsFolder = fileURLToPath(new URL('../drizzle', import.meta.
 
 export const importWorkerUrl = new URL('import-worker.js', import.meta.url).href;
 export const pdfWorkerUrl = new URL('pdf-worker.js', import.meta.url).href;
+export const imageWorkerPath = fileURLToPath(new URL('image-worker.js', import.meta.url));

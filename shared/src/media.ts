@@ -3,7 +3,6 @@ import { id } from './fields';
 import { MINUTE, SECOND } from './time';
 
 export const IMAGE_MAX_BYTES = 5 * 1024 * 1024;
-export const IMAGE_MAX_MEGAPIXELS = 40;
 export const DOCUMENT_MAX_BYTES = 25 * 1024 * 1024;
 
 /** 64 kbit/s, the rate of a mobile plan that has used up its data. */

@@ -12,6 +12,7 @@ import { spawnServer } from '../support/release-server';
 import { outcome, sharedServerTest, test } from '../support/server-test';
 
 const pdf = await medicinesList();
+const cameraJpeg = await createPlainImage(6000, 1500).jpeg().toBuffer();
 const readPdfFixture = (name) => readFileSync(new URL(`../fixtures/pdf/${name}`, import.meta.url));
 const appendText = (bytes, text) => Buffer.concat([bytes, Buffer.from(text)]);
 const createSystemError = (code) => Object.assign(new Error(code), { code });
@@ -28,14 +29,32 @@ sharedServerTest.for([
 });
 
 describe('an image', () => {
-  sharedServerTest.for(['image', 'document'])(
-    'over the pixel limit is refused with that limit, for purpose %s',
-    async (purpose, { testServer }) => {
-      const jpeg = await createPlainImage(8000, 5100).jpeg().toBuffer();
+  sharedServerTest.for([
+    { purpose: 'image', side: 7800, progressive: false, limit: 60 },
+    { purpose: 'document', side: 4100, progressive: true, limit: 16 },
+  ])(
+    'over $limit megapixels is refused with that limit',
+    async ({ purpose, side, progressive, limit }, { testServer }) => {
+      const jpeg = await createPlainImage(side, side).jpeg({ progressive }).toBuffer();
       const { body } = await upload(await testServer.officer(), jpeg, purpose).expect(413);
-      expect(body.message).toBe('The image is over 40 megapixels');
+      expect(body.message).toBe(`The image is over ${limit} megapixels`);
     },
   );
+
+  sharedServerTest(
+    'from a camera is shrunk to 4000 pixels as a document',
+    async ({ testServer }) => {
+      const officer = await testServer.officer();
+      const { body } = await officer.get(`/media/${await fileKey(officer, cameraJpeg)}`);
+      expect(await sharp(body).metadata()).toMatchObject({ width: 4000, height: 1000 });
+    },
+  );
+
+  sharedServerTest('from a camera is refused if it is truncated', async ({ testServer }) => {
+    const truncated = cameraJpeg.subarray(0, cameraJpeg.length / 2);
+    const response = await upload(await testServer.officer(), truncated, 'document');
+    expect(outcome(response)).toBe('415 not_jpeg');
+  });
 
   sharedServerTest('sent as a transparent PNG is stored on white', async ({ testServer }) => {
     const officer = await testServer.officer();
