@@ -4,11 +4,22 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
-function Message({ text, icon, ground }: { text?: string; icon: IconName; ground: string }) {
+/** Height in dp that clears the tab bar, or the button in a page's footer. */
+const BOTTOM_OFFSET = 84;
+
+function Message({
+  text,
+  icon,
+  background,
+}: {
+  text?: string;
+  icon: IconName;
+  background: string;
+}) {
   return (
     <View
       role="alert"
-      className={`mx-14 min-h-11 flex-row items-center gap-2 rounded-control px-3.5 py-2 ${ground}`}
+      className={`mx-4 min-h-11 flex-row items-center gap-2 rounded-control px-3.5 py-2 ${background}`}
     >
       <Icon name={icon} tone="onHero" />
       <Text variant="small" weight="medium" tone="onHero" className="shrink">
@@ -20,12 +31,17 @@ function Message({ text, icon, ground }: { text?: string; icon: IconName; ground
 
 const config: ToastConfig = {
   success: ({ text1, isVisible }) =>
-    isVisible && <Message text={text1} icon="checkmark-circle" ground="bg-valid" />,
+    isVisible && <Message text={text1} icon="checkmark-circle" background="bg-valid" />,
   error: ({ text1, isVisible }) =>
-    isVisible && <Message text={text1} icon="alert-circle" ground="bg-invalid" />,
+    isVisible && <Message text={text1} icon="alert-circle" background="bg-invalid" />,
 };
 
-/** Toasts sit between the bar's two buttons, which stay within reach. */
 export function Toasts() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 4} />;
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+    />
+  );
 }
