@@ -70,7 +70,7 @@ export const calendar = {
     },
   },
   nothingToSync: { en: 'No upcoming shift', fr: 'Aucune garde à venir', ar: 'لا مناوبات قادمة' },
-  syncing: { en: 'Syncing…', fr: 'Synchronisation…', ar: 'جارٍ المزامنة…' },
+  syncing: { en: 'Syncing…', fr: 'Synchronisation…', ar: 'تجري المزامنة…' },
   inSync: {
     en: { one: '{{count}} shift up to date', other: '{{count}} shifts up to date' },
     fr: { one: '{{count}} garde à jour', other: '{{count}} gardes à jour' },
@@ -81,7 +81,7 @@ export const calendar = {
       other: '{{count}} مناوبة محدَّثة',
     },
   },
-  target: { en: 'Target calendar', fr: 'Calendrier de destination', ar: 'تقويم الوجهة' },
+  target: { en: 'Target calendar', fr: 'Calendrier de destination', ar: 'التقويم المستعمل' },
   google: { en: 'Google', fr: 'Google', ar: 'Google' },
   icloud: { en: 'iCloud', fr: 'iCloud', ar: 'iCloud' },
   other: { en: 'Account', fr: 'Compte', ar: 'حساب' },
@@ -122,12 +122,12 @@ export const calendar = {
   whatIsCopied: {
     en: 'Only the date, hours and location are copied. Your private notes stay in Tanawub.',
     fr: 'Seuls la date, les heures et le lieu sont copiés. Vos notes privées restent dans Tanawub.',
-    ar: 'لا يُنسخ إلا التاريخ والتوقيت والمكان. تبقى ملاحظاتك الخاصة في تناوب.',
+    ar: 'لا يُنسخ إلا التاريخ والتوقيت والمكان. تبقى ملاحظاتك الخاصة في تطبيق تناوب.',
   },
   denied: {
     en: 'Tanawub needs full access to your calendar to add shifts and keep them right. Allow it in the phone’s settings.',
     fr: 'Tanawub a besoin de l’accès complet au calendrier pour y tenir vos gardes à jour. Autorisez-le dans les réglages du téléphone.',
-    ar: 'يحتاج تناوب إلى وصول كامل إلى التقويم لإضافة المناوبات وتحديثها. اسمح بذلك في إعدادات الهاتف.',
+    ar: 'يحتاج تطبيق تناوب إلى وصول كامل إلى التقويم لإضافة المناوبات وتحديثها. اسمح بذلك في إعدادات الهاتف.',
   },
   leaveOff: { en: 'Leave sync off', fr: 'Ne pas synchroniser', ar: 'إبقاء المزامنة متوقفة' },
   unreadable: {
@@ -272,8 +272,8 @@ export const calendar = {
   },
   orphansText: {
     en: 'No swap or cancellation explains it. If in doubt, ask an officer.',
-    fr: 'Ni un échange ni une annulation ne l’explique. En cas de doute, contactez un responsable.',
-    ar: 'لا يفسّر ذلك أي تبادل أو إلغاء. اسأل أحد المسؤولين عند الشك.',
+    fr: 'Ni un échange ni une annulation ne l’explique. En cas de doute, contactez le bureau.',
+    ar: 'لا يفسّر ذلك أي تبادل أو إلغاء. راجع المكتب إن لم تكن متأكدًا.',
   },
   remove: {
     en: 'Remove from the calendar',
