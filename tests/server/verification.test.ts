@@ -52,6 +52,16 @@ test('an unlinked record with a similar name is suggested', async ({
   ]);
 });
 
+test('linking one account stores the status that the officer chose', async ({
+  testServer,
+  groupFixture: { group, officer },
+}) => {
+  const { id: memberId } = await testServer.record(group, 'Tarek Ziani');
+  const { id } = await testServer.createApplicant('Tarek Ziani');
+  const { body } = await officer.post(`/users/${id}/link`, { memberId, memberStatus: 'assistant' });
+  expect(body.memberStatus).toBe('assistant');
+});
+
 describe('linking several accounts', () => {
   const createLink = async (testServer, group, name) => ({
     userId: (await testServer.createApplicant(name)).id,

@@ -88,8 +88,9 @@ export function linkAccount(
   input: LinkInput,
 ): Promise<AccountSummary> {
   return writeRegister(context, async (write) => {
-    const memberId = 'member' in input ? await insertMember(write, input.member) : input.memberId;
-    await applyLinks(write, [{ userId, memberId }]);
+    const target =
+      'member' in input ? { memberId: await insertMember(write, input.member) } : input;
+    await applyLinks(write, [{ ...target, userId }]);
     return getAccountSummary(write.tx, userId);
   });
 }
