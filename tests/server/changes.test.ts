@@ -3,6 +3,7 @@ import { CHANGE_CHANNEL, publishChanges } from '@tanawub/server/db/changes';
 import { CHANGES_MAX_WAIT, changeTopics } from '@tanawub/shared/changes';
 import { askSwap } from '../support/builders';
 import { test } from '../support/fault-test';
+import { offerShift } from '../support/offers';
 import { publishDocument } from '../support/publishing';
 import { outcome } from '../support/server-test';
 import { clientFor } from '../support/test-server';
@@ -104,6 +105,44 @@ test.for([
   const { amina, aminaShift } = groupFixture;
   const saveNote = () => amina.put(`/shifts/${aminaShift.id}/note`, { text: 'Keys' }).expect(200);
   expect(await getReportedTopics(groupFixture[viewerName], saveNote)).toEqual(expected);
+});
+
+test('an edit reports only the roster to a colleague', async ({
+  groupFixture: { aminaShift, bilal, officer },
+}) => {
+  const cancelShift = () => officer.delete(`/shifts/${aminaShift.id}`).expect(204);
+  expect(await getReportedTopics(bilal, cancelShift)).toEqual(['roster']);
+});
+
+test('a response to a swap is reported to its author’s other phones', async ({
+  groupFixture: { amina, aminaShift, bilal },
+}) => {
+  const { body: swap } = await askSwap(amina, aminaShift, bilal).expect(201);
+  const declineSwap = () => bilal.post(`/swaps/${swap.id}/decline`).expect(200);
+  expect(await getReportedTopics(bilal, declineSwap)).toContain('swaps');
+});
+
+test('a new offer is reported to the group', async ({
+  groupFixture: { amina, aminaShift, chaima },
+}) => {
+  expect(await getReportedTopics(chaima, () => offerShift(amina, aminaShift))).toContain('offers');
+});
+
+test.for([
+  ['taken', ({ bilal }, id) => bilal.post(`/offers/${id}/take`)],
+  ['withdrawn', ({ amina }, id) => amina.post(`/offers/${id}/withdraw`)],
+  ['expired', ({ officer, aminaShift }) => officer.delete(`/shifts/${aminaShift.id}`)],
+])('an offer that is %s is reported to the group', async ([, send], { groupFixture }) => {
+  const { amina, aminaShift, chaima } = groupFixture;
+  const { id } = await offerShift(amina, aminaShift);
+  expect(await getReportedTopics(chaima, () => send(groupFixture, id))).toContain('offers');
+});
+
+test('a taken offer reports swaps to its owner', async ({
+  groupFixture: { amina, aminaShift, bilal },
+}) => {
+  const { id } = await offerShift(amina, aminaShift);
+  expect(await getReportedTopics(amina, () => bilal.post(`/offers/${id}/take`))).toContain('swaps');
 });
 
 test('a document is reported to its group', async ({ groupFixture: { amina, group, officer } }) => {

@@ -64,7 +64,8 @@ export function writeRegister<Result>(
     const result = await operation(write);
 
     const dependentGroupIds = await findDependentGroupIds(tx, write.touchedMemberIds);
-    await renewRevisions(write, [...write.previousGroupIds, ...dependentGroupIds]);
+    const groupIds = await renewRevisions(write, [...write.previousGroupIds, ...dependentGroupIds]);
+    publishChanges(tx, ['roster', 'swaps', 'offers'], { groupIds });
     publishChanges(tx, ['account'], { memberIds: write.touchedMemberIds });
     return result;
   }

@@ -4,6 +4,7 @@ import { ApiError } from '@tanawub/shared/api-errors';
 import type { Offer, TakenOffer } from '@tanawub/shared/offers';
 import { canTakeShift } from '@tanawub/shared/rotation';
 import type { Context } from '../../context';
+import { publishChanges } from '../../db/changes';
 import type { Executor } from '../../db/connection';
 import { getFirstOrThrow } from '../../db/rows';
 import { offers, type OfferRow } from '../../db/schema/offers';
@@ -44,6 +45,8 @@ async function handOverShift(write: RosterWrite, offer: OfferRow, terms: SwapTer
     .set({ status: 'taken', swapId: getFirstOrThrow(swapRows).id, closedAt: now })
     .where(eq(offers.id, offer.id))
     .returning();
+  publishChanges(tx, ['offers'], { groupIds: [offer.groupId] });
+  publishChanges(tx, ['swaps'], { memberIds: [terms.from.memberId, terms.to.memberId] });
 
   const before = terms.fromShift;
   const after = { ...before, assigneeId: terms.to.memberId };
@@ -100,6 +103,7 @@ export async function withdrawOffer(context: Context, user: ActiveMember, id: st
       .where(and(eq(offers.id, id), isOpenOffer));
     const offer = await getOffer(tx, zone, id);
     if (offer.status !== 'withdrawn') throw createClosedError(offer);
+    publishChanges(tx, ['offers'], { groupIds: [groupId] });
     return offer;
   });
 }

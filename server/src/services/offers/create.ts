@@ -3,6 +3,7 @@ import { isActiveMember, type ActiveMember } from '@tanawub/shared/accounts';
 import { ApiError } from '@tanawub/shared/api-errors';
 import type { Offer, OfferInput } from '@tanawub/shared/offers';
 import type { Context } from '../../context';
+import { publishChanges } from '../../db/changes';
 import { getFirstOrThrow } from '../../db/rows';
 import { offers } from '../../db/schema/offers';
 import { findUser } from '../accounts/users';
@@ -49,6 +50,7 @@ async function insertOffer(write: RosterWrite, userId: string, input: OfferInput
       remindAt: getReminderTime(now, shift.startsAt),
     })
     .returning({ id: offers.id });
+  publishChanges(tx, ['offers'], { groupIds: [shift.groupId] });
   const offer = await getOffer(tx, zone, getFirstOrThrow(rows).id);
   await notifyFreeColleagues(write, offer);
   return offer;

@@ -2,6 +2,7 @@ import { and, eq, lte, type SQL } from 'drizzle-orm';
 import { byId, groupBy } from '@tanawub/shared/collections';
 import type { OfferExpiryReason } from '@tanawub/shared/offers';
 import type { Context } from '../../context';
+import { publishChanges } from '../../db/changes';
 import { matchAny } from '../../db/rows';
 import { offers } from '../../db/schema/offers';
 import { shifts, type ShiftRow } from '../../db/schema/roster';
@@ -17,6 +18,7 @@ export async function expireOffers(write: RosterWrite, filter: SQL, reason: Offe
     .set({ status: 'expired', expiryReason: reason, closedAt: write.now })
     .where(and(isOpenOffer, filter))
     .returning();
+  publishChanges(write.tx, ['offers'], { groupIds: expiredOffers.map((offer) => offer.groupId) });
   await notifyOwners(write, expiredOffers, { event: 'expired' });
 }
 

@@ -44,7 +44,8 @@ function writeGroup<Result>(
 
       const write = { tx, zone, now: clock().toISOString(), touchedMemberIds: new Set<string>() };
       const result = await operation(write);
-      await renewRevisions(write, [groupId]);
+      // `operation` publishes swaps and offers itself, so that an edit costs each app one read.
+      publishChanges(tx, ['roster'], { groupIds: await renewRevisions(write, [groupId]) });
       return result;
     }),
   );
@@ -102,7 +103,5 @@ export async function renewRevisions(write: RosterWrite, groupIds: string[]) {
     )
     .onConflictDoUpdate({ target: groupRevisions.groupId, set: { revision } })
     .returning({ groupId: groupRevisions.groupId });
-  publishChanges(tx, ['roster', 'swaps', 'offers'], {
-    groupIds: renewed.map((row) => row.groupId),
-  });
+  return renewed.map((row) => row.groupId);
 }

@@ -6,6 +6,7 @@ import {
   type Swap,
   type SwapStatus,
 } from '@tanawub/shared/swaps';
+import { publishChanges } from '../../db/changes';
 import { matchAny } from '../../db/rows';
 import { swapHolds, swaps, type RecordedShift, type SwapRow } from '../../db/schema/swaps';
 import { markRequestsRead, storeNotifications } from '../notifications/store';
@@ -40,9 +41,10 @@ export async function notifySwapStep(write: RosterWrite, swapIds: string[], step
 }
 
 /** Invalidates both parties' cached swap lists, which follow the groups they are registered in. */
-export function touchParties({ touchedMemberIds }: RosterWrite, requests: SwapRow[]): void {
-  for (const request of requests)
-    touchedMemberIds.add(request.fromMemberId).add(request.toMemberId);
+export function touchParties({ tx, touchedMemberIds }: RosterWrite, requests: SwapRow[]): void {
+  const memberIds = requests.flatMap((request) => [request.fromMemberId, request.toMemberId]);
+  for (const memberId of memberIds) touchedMemberIds.add(memberId);
+  publishChanges(tx, ['swaps'], { memberIds });
 }
 
 /** Sets the final `status` of pending `requests`, releases their holds and notifies the parties. */
