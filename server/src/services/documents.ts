@@ -10,10 +10,11 @@ import { matchAny, getFirstOrThrow } from '../db/rows';
 import { documents } from '../db/schema/documents';
 import { media } from '../db/schema/media';
 import { groups } from '../db/schema/members';
+import { cacheStatement } from '../db/statements';
 import { requireMedia } from './media/store';
 import { assertCurrent, hasChanges } from './versions';
 
-const selectDocuments = ({ db }: Context) =>
+const selectDocuments = ({ db }: Pick<Context, 'db'>) =>
   db
     .select({
       ...getTableColumns(documents),
@@ -30,13 +31,19 @@ const requireDocument = async (context: Context, id: string): Promise<GroupDocum
 export const sharedWith = ({ groupId }: ActiveMember) =>
   arrayContains(documents.groupIds, [groupId]);
 
+// Every open app runs it at once when a document is published to all groups.
+const getGroupDocumentsStatement = cacheStatement((db) =>
+  selectDocuments({ db })
+    .where(arrayContains(documents.groupIds, sql`array[${sql.placeholder('groupId')}::uuid]`))
+    .orderBy(documents.folder, documents.title)
+    .prepare('list_group_documents'),
+);
+
 export async function listDocuments(
   context: Context,
   viewer: ActiveMember,
 ): Promise<GroupDocument[]> {
-  const shared = await selectDocuments(context)
-    .where(sharedWith(viewer))
-    .orderBy(documents.folder, documents.title);
+  const shared = await getGroupDocumentsStatement(context.db).execute({ groupId: viewer.groupId });
   return shared.map((document) => ({ ...document, groupId: viewer.groupId }));
 }
 

@@ -1,6 +1,6 @@
 // A member is on a group's roster while registered in it, or as a visitor who holds an unended
 // shift in it.
-import { and, eq, gt, gte, ne, not, or } from 'drizzle-orm';
+import { and, eq, gt, gte, ne, not, or, sql, type Placeholder } from 'drizzle-orm';
 import type { ActiveMember } from '@tanawub/shared/accounts';
 import { groupBy } from '@tanawub/shared/collections';
 import type { RosterPresence } from '@tanawub/shared/rotation';
@@ -11,6 +11,7 @@ import { matchAny } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { members } from '../../db/schema/members';
 import { shifts } from '../../db/schema/roster';
+import { cacheStatement } from '../../db/statements';
 
 /** An active account on a group's roster. `shifts` is loaded for visitors only. */
 export interface Participant extends RosterPresence {
@@ -22,21 +23,35 @@ export interface Participant extends RosterPresence {
 export const getEarliestUnendedDate = (now: string) => plusDays(now, -2);
 
 /** The condition on `date` lets the indexes narrow the scan. */
-export const matchUnendedShifts = (now: string) =>
-  and(not(shifts.cancelled), gte(shifts.date, getEarliestUnendedDate(now)), gt(shifts.endsAt, now));
+const buildUnendedCondition = (earliestDate: string | Placeholder, now: string | Placeholder) =>
+  and(not(shifts.cancelled), gte(shifts.date, earliestDate), gt(shifts.endsAt, now));
 
-/** Returns the groups whose rosters `user` is on. */
-export async function listRosterGroupIds({ db, clock }: Context, user: ActiveMember) {
-  const rows = await db
+export const matchUnendedShifts = (now: string) =>
+  buildUnendedCondition(getEarliestUnendedDate(now), now);
+
+const getVisitedGroupsStatement = cacheStatement((db) =>
+  db
     .selectDistinct({ groupId: shifts.groupId })
     .from(shifts)
     .where(
       and(
-        eq(shifts.assigneeId, user.memberId),
-        ne(shifts.groupId, user.groupId),
-        matchUnendedShifts(clock().toISOString()),
+        eq(shifts.assigneeId, sql.placeholder('memberId')),
+        ne(shifts.groupId, sql.placeholder('groupId')),
+        buildUnendedCondition(sql.placeholder('earliestDate'), sql.placeholder('now')),
       ),
-    );
+    )
+    .prepare('list_visited_groups'),
+);
+
+/** Returns the groups whose rosters `user` is on. Every `GET /changes` calls it. */
+export async function listRosterGroupIds({ db, clock }: Context, user: ActiveMember) {
+  const now = clock().toISOString();
+  const rows = await getVisitedGroupsStatement(db).execute({
+    memberId: user.memberId,
+    groupId: user.groupId,
+    earliestDate: getEarliestUnendedDate(now),
+    now,
+  });
   return [user.groupId, ...rows.map((row) => row.groupId)];
 }
 
