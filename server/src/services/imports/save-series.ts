@@ -3,7 +3,7 @@ import { chunks } from '@tanawub/shared/collections';
 import type { ImportChoices } from '@tanawub/shared/imports';
 import { sameValues } from '@tanawub/shared/shift-rules';
 import type { Transaction } from '../../db/connection';
-import { matchAny, ROWS_PER_STATEMENT } from '../../db/rows';
+import { matchAny, ROWS_PER_STATEMENT, selectRows } from '../../db/rows';
 import { importedShifts } from '../../db/schema/imported-shifts';
 import { findListing, type Listing } from './history';
 import type { Plan } from './plan';
@@ -50,7 +50,7 @@ export async function saveSeries(
   for (const part of chunks([...listings.values()].filter(hasChanged), ROWS_PER_STATEMENT)) {
     await tx
       .insert(importedShifts)
-      .values(part)
+      .select(selectRows(importedShifts, part))
       .onConflictDoUpdate({
         target: [importedShifts.seriesId, importedShifts.shiftId],
         set: { values: sql`excluded."values"`, kept: sql`excluded.kept` },

@@ -3,7 +3,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import { chunks } from '@tanawub/shared/collections';
 import { sameValues } from '@tanawub/shared/shift-rules';
 import { publishChanges } from '../../db/changes';
-import { matchAny, ROWS_PER_STATEMENT } from '../../db/rows';
+import { matchAny, ROWS_PER_STATEMENT, selectRows } from '../../db/rows';
 import { notes, releasedShifts, shifts, type ShiftRow } from '../../db/schema/roster';
 import { recordTakeovers } from './takeovers';
 import type { RosterWrite } from './write';
@@ -56,9 +56,10 @@ export async function storeShifts(
   });
 
   for (const part of chunks(stored, ROWS_PER_STATEMENT)) {
+    const rows = part.map(({ after }) => after);
     await tx
       .insert(shifts)
-      .values(part.map(({ after }) => after))
+      .select(selectRows(shifts, rows))
       .onConflictDoUpdate({ target: shifts.id, set: everyColumnReplaced });
 
     const released = part.flatMap(({ before, after }) =>
