@@ -4,4 +4,5 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-export const { decode, extract } = await import('./services/imports/worker.ts');
+export const { decode, previewFile, previewDraft, apply } =
+  await import('./services/imports/worker.ts');

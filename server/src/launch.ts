@@ -27,10 +27,15 @@ const SHUTDOWN_GRACE_PERIOD = 20 * SECOND;
 export async function openContext(settings: Settings, overrides: Partial<Context> = {}) {
   const log = overrides.log ?? createLog(settings.LOG_LEVEL);
   const appleCredentials = readAppleCredentials(settings);
-  const db = connectDatabase(settings.DATABASE_URL, settings.LOCK_TIMEOUT_MS, log);
+  const databaseOptions = {
+    connectionString: settings.DATABASE_URL,
+    lockTimeout: settings.LOCK_TIMEOUT_MS,
+  };
+  const db = connectDatabase(databaseOptions, log);
   const context: Context = {
     log,
     db,
+    databaseOptions,
     writeQueue: createWaitQueue(1, settings.LOCK_TIMEOUT_MS),
     changeListener: createChangeListener(db, log),
     clock: () => new Date(),

@@ -7,19 +7,24 @@ import { createWaitQueue } from './wait-queue';
 
 const casing = 'snake_case';
 
-const POOL_SIZE = 12;
+const DEFAULT_POOL_SIZE = 12;
 /** Transactions can wait for locks, so they leave the rest of the pool to reads. */
 const MAX_TRANSACTION_COUNT = 8;
 
-/** A statement that waits for a lock for `lockTimeout` ms fails. */
+export interface DatabaseOptions {
+  connectionString: string;
+  /** A statement fails after it has waited for a lock for this many ms. */
+  lockTimeout: number;
+  poolSize?: number;
+}
+
 export function connectDatabase(
-  connectionString: string,
-  lockTimeout: number,
+  { connectionString, lockTimeout, poolSize = DEFAULT_POOL_SIZE }: DatabaseOptions,
   log: Logger,
 ): Database {
   const pool = new pg.Pool({
     connectionString,
-    max: POOL_SIZE,
+    max: poolSize,
     connectionTimeoutMillis: 10 * SECOND,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,

@@ -3,8 +3,8 @@ import { IMPORT_MAX_BYTES, importDraft, importInput, importUpload } from '@tanaw
 import type { Context } from '../context';
 import { requireOfficer, createGuard } from '../middleware/caller';
 import { acceptFile, requireFile, parseInput, parseJsonBody } from '../middleware/input';
-import { applyImport, listImports } from '../services/imports/apply';
-import { previewImport, previewUpload } from '../services/imports/preview';
+import { listImports } from '../services/imports/apply';
+import { runDraftPreview, runFilePreview, runImport } from '../services/imports/worker-pool';
 
 export function createImportRouter(context: Context): Router {
   const router = Router();
@@ -18,18 +18,18 @@ export function createImportRouter(context: Context): Router {
   // The first preview sends the file. Later ones send its rows back, with the officer's choices.
   router.post('/imports/preview', createGuard(requireOfficer), file, rows, async (req, res) => {
     if (req.is('json')) {
-      res.json(await previewImport(context, parseInput(importDraft, req.body)));
+      res.type('json').send(await runDraftPreview(context, parseInput(importDraft, req.body)));
       return;
     }
     const { originalname, buffer } = requireFile(req);
     const upload = parseInput(importUpload, { fileName: originalname, ...req.body });
-    res.json(await previewUpload(context, upload, buffer));
+    res.type('json').send(await runFilePreview(context, upload, buffer));
   });
 
   router.post('/imports', createGuard(requireOfficer), rows, async (req, res) => {
     res
       .status(201)
-      .json(await applyImport(context, requireOfficer(req), parseInput(importInput, req.body)));
+      .json(await runImport(context, requireOfficer(req), parseInput(importInput, req.body)));
   });
 
   return router;

@@ -5,7 +5,7 @@ import { ApiError } from '@tanawub/shared/api-errors';
 import { academicYearEnd, type MemberCard } from '@tanawub/shared/cards';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/connection';
-import { lockRegisterShared } from '../../db/locks';
+import { lockRegisterForBulkWrite, lockRegisterShared } from '../../db/locks';
 import { getFirstOrThrow, matchAny } from '../../db/rows';
 import { cards, type CardRow } from '../../db/schema/cards';
 import { updateRecords } from '../members/store';
@@ -20,7 +20,7 @@ async function lockCard(tx: Transaction, id: string): Promise<CardRow> {
 
 /** Activates locked `requests`, each with its `memberNumber` and a new secret. */
 async function issueCards(
-  write: RegisterWrite,
+  write: Pick<RegisterWrite, 'tx' | 'zone' | 'now'>,
   officer: Officer,
   requests: Pick<CardRow, 'id' | 'memberNumber'>[],
 ): Promise<CardRow[]> {
@@ -83,17 +83,20 @@ export function approveRenewals(
   officer: Officer,
   cardIds: string[],
 ): Promise<string[]> {
-  return writeRegister(context, async (write) => {
+  return context.db.transaction(async (tx) => {
+    // Thousands of renewals take seconds and change no roster, so swaps need not wait for them.
+    await lockRegisterForBulkWrite(tx);
     const isListed = matchAny(cards.id, cardIds);
-    const renewals = await selectHeldCards(write.tx)
+    const renewals = await selectHeldCards(tx)
       .where(and(isListed, isUnchangedRenewal))
+      .orderBy(cards.id)
       .for('update', { of: cards });
     await issueCards(
-      write,
+      { tx, zone: context.zone, now: context.clock().toISOString() },
       officer,
       renewals.map(({ card }) => card),
     );
-    const activeCards = await write.tx
+    const activeCards = await tx
       .select({ id: cards.id })
       .from(cards)
       .where(and(isListed, eq(cards.status, 'active')));

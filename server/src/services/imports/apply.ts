@@ -9,7 +9,7 @@ import {
   type ImportInput,
   type PreviewRow,
 } from '@tanawub/shared/imports';
-import type { Context } from '../../context';
+import type { Context, DatabaseContext } from '../../context';
 import { getFirstOrThrow, ROWS_PER_STATEMENT } from '../../db/rows';
 import { importBatches } from '../../db/schema/imports';
 import { members } from '../../db/schema/members';
@@ -45,7 +45,7 @@ function requireResolved(plan: Plan, { basis, choices }: ImportInput) {
 }
 
 export function applyImport(
-  context: Context,
+  context: DatabaseContext,
   officer: Officer,
   input: ImportInput,
 ): Promise<ImportBatch> {

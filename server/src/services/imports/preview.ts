@@ -6,7 +6,7 @@ import type {
   ImportUpload,
   PreviewMember,
 } from '@tanawub/shared/imports';
-import type { Context } from '../../context';
+import type { DatabaseContext } from '../../context';
 import type { Executor } from '../../db/connection';
 import { matchAny } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
@@ -14,10 +14,11 @@ import { members } from '../../db/schema/members';
 import { shifts } from '../../db/schema/roster';
 import { selectMembers } from '../members/read';
 import { isVisible } from '../roster/store';
+import { decodeSpreadsheet } from './decode';
 import { findDoubleBookings } from './double-bookings';
+import { extractRoster } from './extract';
 import { listTemplates } from './memory';
 import { planImport, type Plan } from './plan';
-import { readRosterFile } from './worker-pool';
 
 async function loadMentionedMembers(
   executor: Executor,
@@ -54,7 +55,7 @@ async function loadMentionedMembers(
 }
 
 export async function previewImport(
-  { db, zone, clock }: Context,
+  { db, zone, clock }: DatabaseContext,
   draft: ImportDraft,
 ): Promise<ImportPreview> {
   const now = clock().toISOString();
@@ -102,13 +103,13 @@ export async function previewImport(
 
 /** Reads an uploaded file and previews it with the remembered answers alone. */
 export async function previewUpload(
-  context: Context,
+  context: DatabaseContext,
   { groupId, fileName, ...options }: ImportUpload,
   bytes: Uint8Array,
 ): Promise<ImportPreview> {
   const { db, zone, clock } = context;
   const groupMembers = await selectMembers(db).where(eq(members.groupId, groupId));
-  const { fileRows, source } = await readRosterFile(bytes, {
+  const { fileRows, source } = extractRoster(decodeSpreadsheet(bytes), {
     ...options,
     memberNames: groupMembers.map(({ fullName }) => fullName),
     templates: await listTemplates(db, groupId),

@@ -3,7 +3,7 @@ import { union } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import { publishChanges } from '../../db/changes';
 import type { Transaction } from '../../db/connection';
-import { IMPORT_LOCK_QUEUE, lockGroup, lockRegisterExclusive } from '../../db/locks';
+import { lockGroup, lockRegisterExclusive } from '../../db/locks';
 import { matchAny } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { members } from '../../db/schema/members';
@@ -70,5 +70,5 @@ export function writeRegister<Result>(
     return result;
   }
 
-  return writeQueue.run(IMPORT_LOCK_QUEUE, () => db.transaction(runOperation));
+  return writeQueue.run('register', () => db.transaction(runOperation));
 }

@@ -2,23 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { and, gte, inArray, not, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { ApiError } from '@tanawub/shared/api-errors';
-import { MINUTE } from '@tanawub/shared/time';
 import type { Zone } from '../../config/zone';
-import type { Context } from '../../context';
+import type { DatabaseContext } from '../../context';
 import { publishChanges } from '../../db/changes';
 import type { Transaction } from '../../db/connection';
-import {
-  IMPORT_LOCK_QUEUE,
-  lockGroup,
-  lockRegisterForImport,
-  lockRegisterShared,
-} from '../../db/locks';
+import { lockGroup, lockRegisterForBulkWrite, lockRegisterShared } from '../../db/locks';
 import { matchAny } from '../../db/rows';
 import { groupRevisions, groups, members } from '../../db/schema/members';
 import { shifts } from '../../db/schema/roster';
 import { getEarliestUnendedDate } from './participants';
-
-const IMPORT_QUEUE_TIMEOUT = MINUTE;
 
 export interface RosterWrite {
   tx: Transaction;
@@ -32,7 +24,7 @@ export interface RosterWrite {
 type Operation<Result> = (write: RosterWrite) => Promise<Result>;
 
 function writeGroup<Result>(
-  { db, writeQueue, clock, zone }: Context,
+  { db, writeQueue, clock, zone }: DatabaseContext,
   groupId: string,
   lockRegister: (tx: Transaction) => Promise<void>,
   operation: Operation<Result>,
@@ -56,27 +48,20 @@ function writeGroup<Result>(
  * renews the group's revision, which invalidates its cached rosters and swap lists.
  */
 export function writeRoster<Result>(
-  context: Context,
+  context: DatabaseContext,
   groupId: string,
   operation: Operation<Result>,
 ): Promise<Result> {
   return writeGroup(context, groupId, lockRegisterShared, operation);
 }
 
-/**
- * Like `writeRoster`, for an `operation` that can take seconds. A server runs one at a time. The
- * others wait in a queue of their own, so that a register write waits for the running one only.
- */
+/** Like `writeRoster`, for an `operation` that can take seconds. */
 export function writeImport<Result>(
-  context: Context,
+  context: DatabaseContext,
   groupId: string,
   operation: Operation<Result>,
 ): Promise<Result> {
-  const runImport = () =>
-    context.writeQueue.run(IMPORT_LOCK_QUEUE, () =>
-      writeGroup(context, groupId, lockRegisterForImport, operation),
-    );
-  return context.writeQueue.run('waiting imports', runImport, IMPORT_QUEUE_TIMEOUT);
+  return writeGroup(context, groupId, lockRegisterForBulkWrite, operation);
 }
 
 /** One statement, in id order and last in its transaction, so that two writes cannot deadlock. */
