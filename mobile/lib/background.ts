@@ -1,4 +1,5 @@
 import { isActiveMember } from '@tanawub/shared/accounts';
+import { createInboxQuery } from './notifications';
 import { createOffersQuery } from './offers';
 import type { Ports } from './ports';
 import { rosterQuery } from './roster';
@@ -15,5 +16,6 @@ export async function refreshInBackground(ports: Ports): Promise<void> {
     runtime.queries.prefetchQuery(rosterQuery(runtime)),
     runtime.queries.prefetchQuery(swapsQuery(runtime)),
     runtime.queries.prefetchQuery(createOffersQuery(runtime)),
+    runtime.queries.prefetchQuery(createInboxQuery(runtime)),
   ]);
 }

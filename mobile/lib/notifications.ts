@@ -3,7 +3,7 @@ import { PAGE_SIZE } from '@tanawub/shared/paging';
 import { getNotifications, markNotificationsRead } from './api/notifications';
 import type { Core } from './core';
 import { createKeyValueStore } from './offline/key-value-store';
-import { createPersistedQuery } from './offline/persisted-query';
+import { createPersistedQuery, updatePersistedQueries } from './offline/persisted-query';
 
 const UNSENT_MARKS_KEY = 'unsent-read-marks';
 
@@ -15,7 +15,7 @@ export interface InboxPage {
   unreadRosterNotifications: Notification[];
 }
 
-/** Selects the notifications `ids`, or `throughId` and all that are not newer than it. */
+/** Selects the unread notifications `ids`, or `throughId` and all that are not newer than it. */
 export type ReadMark = { ids: string[] } | { throughId: string; createdAt: string };
 
 const countUnread = (notifications: Notification[]) =>
@@ -28,11 +28,11 @@ function applyReadMark(page: InboxPage, mark: ReadMark): InboxPage {
   const notifications = page.notifications.map((notification) =>
     isMarked(notification) ? { ...notification, readAt } : notification,
   );
-  const unreadOnOtherPages = 'ids' in mark ? page.unreadCount - countUnread(page.notifications) : 0;
+  const remainingCount = 'ids' in mark ? page.unreadCount - mark.ids.length : 0;
   return {
     ...page,
     notifications,
-    unreadCount: countUnread(notifications) + unreadOnOtherPages,
+    unreadCount: Math.max(remainingCount, countUnread(notifications)),
     unreadRosterNotifications: page.unreadRosterNotifications.filter((item) => !isMarked(item)),
   };
 }
@@ -45,7 +45,6 @@ function createMarkQueue({ api, db, session }: Core) {
   const readMarks = () => storage.read<ReadMark[]>(UNSENT_MARKS_KEY) ?? [];
 
   return {
-    readMarks,
     addMark: (mark: ReadMark) => storage.write(UNSENT_MARKS_KEY, [...readMarks(), mark]),
     async sendMarks() {
       for (const mark of readMarks()) {
@@ -78,7 +77,6 @@ export function createInboxQuery(core: Core, pageIndex = 0) {
   const markQueue = createMarkQueue(core);
   return createPersistedQuery<InboxPage>(core, {
     key: ['notifications', String(pageIndex)],
-    restore: (page) => markQueue.readMarks().reduce(applyReadMark, page),
     async fetch() {
       await markQueue.sendMarks();
       return fetchInboxPage(core, pageIndex);
@@ -88,8 +86,7 @@ export function createInboxQuery(core: Core, pageIndex = 0) {
 
 /** Takes effect at once, also offline, and reaches the server with the next fetch. */
 export function markRead(core: Core, mark: ReadMark): void {
-  const filter = { queryKey: ['notifications'] };
   createMarkQueue(core).addMark(mark);
-  core.queries.setQueriesData<InboxPage>(filter, (page) => page && applyReadMark(page, mark));
-  void core.queries.invalidateQueries(filter);
+  updatePersistedQueries<InboxPage>(core, 'notifications', (page) => applyReadMark(page, mark));
+  void core.queries.invalidateQueries({ queryKey: ['notifications'] });
 }

@@ -22,8 +22,6 @@ interface Read<Data> {
   key: [Topic, ...(string | undefined)[]];
   /** Returning `previous` itself means that nothing changed. */
   fetch: (previous: Data | undefined) => Promise<Data>;
-  /** Applies the phone's unsent changes to the stored response. */
-  restore?: (stored: Data) => Data;
   /** The same for everyone, so it outlives a sign-out. */
   public?: boolean;
 }
@@ -38,10 +36,7 @@ export function createPersistedQuery<Data>({ db, session }: Core, read: Read<Dat
 
   return queryOptions<Data>({
     queryKey: [...read.key, requestScope],
-    initialData() {
-      const stored = storage.read<Data>(name);
-      return stored && read.restore ? read.restore(stored) : stored;
-    },
+    initialData: () => storage.read<Data>(name),
     initialDataUpdatedAt: 0,
     async queryFn({ client, queryKey, signal }) {
       const previous = client.getQueryData<Data>(queryKey);
