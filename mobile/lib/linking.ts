@@ -10,7 +10,7 @@ export const linkingConfig: LinkingOptions<Routes>['config'] = {
         Home: 'home',
         Roster: 'roster',
         Swaps: 'swaps/:swapId?',
-        Community: 'community',
+        Community: 'community/:section?',
         Card: 'card',
       },
     },

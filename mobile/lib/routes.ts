@@ -13,7 +13,7 @@ export type TabRoutes = {
   Roster: undefined;
   /** `swapId` is the id of a request or of an offer. */
   Swaps: { box?: SwapBox; swapId?: string } | undefined;
-  Community: undefined;
+  Community: { section?: string } | undefined;
   Card: undefined;
 };
 

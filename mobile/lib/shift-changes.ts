@@ -1,10 +1,11 @@
 import type { Notification, OwnShiftChange } from '@tanawub/shared/notifications';
 
-export type ShiftChangeKind = 'added' | 'removed' | 'moved' | 'changed';
+export type ShiftChangeKind = 'added' | 'cancelled' | 'removed' | 'moved' | 'changed';
 
-export function getShiftChangeKind({ before, after }: OwnShiftChange): ShiftChangeKind {
+export function getShiftChangeKind(change: OwnShiftChange): ShiftChangeKind {
+  const { before, after, isCancelled } = change;
   if (!before) return 'added';
-  if (!after) return 'removed';
+  if (!after) return isCancelled ? 'cancelled' : 'removed';
   return before.date === after.date ? 'changed' : 'moved';
 }
 

@@ -22,6 +22,8 @@ const ownShiftChange = z.object({
   shiftId: id,
   before: shiftSnapshot.nullable(),
   after: shiftSnapshot.nullable(),
+  /** Absent for a lost shift that was reassigned or moved into the past. */
+  isCancelled: z.boolean().optional(),
 });
 export type OwnShiftChange = z.infer<typeof ownShiftChange>;
 
@@ -60,7 +62,11 @@ const ownOfferContent = z.object({
   expiryReason: z.enum(offerExpiryReasons).nullable(),
 });
 
-const rosterContent = z.object({ type: z.literal('roster'), changes: z.array(ownShiftChange) });
+const rosterContent = z.object({
+  type: z.literal('roster'),
+  groupId: id.optional(),
+  changes: z.array(ownShiftChange),
+});
 
 /** The recipient's member record was moved to another group. */
 const groupContent = z.object({ type: z.literal('group'), before: group, after: group });
@@ -112,8 +118,7 @@ const notification = notificationContent.and(
 export type Notification = z.infer<typeof notification>;
 
 export const notificationList = z.object({
-  /** An item that only a newer app can read is parsed as null. */
-  notifications: z.array(notification.nullable().catch(null)),
+  notifications: z.array(notification),
   unreadCount: z.int(),
 });
 export type NotificationList = z.infer<typeof notificationList>;
@@ -149,6 +154,6 @@ export function getNotificationPath(content: NotificationContent): string {
     case 'card':
       return '/card';
     case 'activity':
-      return content.after ? `/activities/${content.activityId}` : '/community';
+      return content.after ? `/activities/${content.activityId}` : '/community/activities';
   }
 }

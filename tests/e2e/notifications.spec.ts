@@ -24,11 +24,11 @@ test('Roster counts and marks the changes until they are dismissed', async ({
   await changeThreeShifts(testServer, groupFixture);
   const phone = await openPhone(groupFixture.amina);
   await expect(phone.text('3 changes to your shifts')).toBeVisible();
-  await expect(phone.all('shift-row')).toContainText([/New/, /Moved/]);
+  await expect(phone.all('shift-row')).toContainText([/New/, /Changed/]);
 
   await phone.tap('Mark as seen');
   await expect(phone.text('3 changes to your shifts')).toBeHidden();
-  await expect(phone.all('shift-row').filter({ hasText: /New|Moved/ })).toHaveCount(0);
+  await expect(phone.all('shift-row').filter({ hasText: /New|Changed/ })).toHaveCount(0);
   await expect.poll(() => getUnreadCount(groupFixture.amina)).toBe(0);
 });
 
@@ -46,6 +46,16 @@ test('a change shows its values before and after, and opens its shift', async ({
     .click();
   await expect(phone.text('Tuesday 16 February')).toBeVisible();
   await expect.poll(() => getUnreadCount(groupFixture.amina)).toBe(2);
+});
+
+test('a cancelled shift is labelled so, under the name of its group', async ({
+  groupFixture: { amina, aminaShift, officer },
+  openPhone,
+}) => {
+  await officer.delete(`/shifts/${aminaShift.id}`).expect(204);
+  const phone = await openPhone(amina);
+  await phone.tap('Notifications, 1 unread');
+  await expect(phone.all('notification')).toContainText(/Group A.*No shift.*Cancelled/);
 });
 
 test('a declined request raises the badge, and opens in Outgoing', async ({
@@ -98,6 +108,19 @@ test('a moved activity opens from its notification', async ({
   await phone.tap('Notifications');
   await phone.tap('has moved');
   await expect(phone.button('Unregister')).toBeVisible();
+});
+
+test('a removed activity opens the list of activities', async ({
+  groupFixture: { amina, officer },
+  openPhone,
+}) => {
+  const activity = await publishActivity(officer);
+  await amina.post(`/activities/${activity.id}/register`).expect(200);
+  await officer.delete(`/activities/${activity.id}`).expect(204);
+  const phone = await openPhone(amina);
+  await phone.tap('Notifications');
+  await phone.all('notification').click();
+  await expect(phone.tab('Activities')).toHaveAttribute('aria-selected', 'true');
 });
 
 test('the inbox is read and marked offline, and the marks follow after a restart', async ({

@@ -131,6 +131,17 @@ test('an edited shift is reported with its values before and after', async ({
   ]);
 });
 
+test('a cancelled shift is told apart from a reassigned one', async ({
+  groupFixture: { amina, aminaShift, bilal, officer },
+}) => {
+  await officer.patch(`/shifts/${aminaShift.id}`, { assigneeId: bilal.memberId }).expect(200);
+  await officer.delete(`/shifts/${aminaShift.id}`).expect(204);
+  const [reassignment] = await listNotifications(amina);
+  const [cancellation] = await listNotifications(bilal);
+  expect(reassignment.changes[0].isCancelled).toBeUndefined();
+  expect(cancellation.changes[0].isCancelled).toBe(true);
+});
+
 test('a repeated move to another group is reported once', async ({
   testServer,
   groupFixture: { amina, officer },

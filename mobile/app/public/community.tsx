@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StandingNotice } from '@/components/account/standing';
@@ -10,15 +11,25 @@ import { Segmented } from '@/components/ui/segmented';
 import { useGroup } from '@/hooks/members';
 import { useMember, useUser } from '@/hooks/runtime';
 import { groupTitle } from '@/lib/names';
+import type { TabRoutes } from '@/lib/routes';
 
-export function CommunityScreen() {
+export function CommunityScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabRoutes, 'Community'>) {
   const { t } = useTranslation();
   const user = useUser();
   const member = useMember();
   const group = useGroup(member?.groupId);
   // A guest who signs in to register stays on the activities.
-  const [chosen, setChosen] = useState(member ? 'documents' : 'activities');
+  const [selectedSection, setSelectedSection] = useState(member ? 'documents' : 'activities');
+  const section = route.params?.section ?? selectedSection;
   const title = t('common.communityTab');
+
+  function selectSection(nextSection: string) {
+    setSelectedSection(nextSection);
+    navigation.setParams({ section: undefined });
+  }
 
   if (user && user.status !== 'active') {
     return (
@@ -55,11 +66,11 @@ export function CommunityScreen() {
       Part: About,
     },
   ];
-  const { value, subtitle, Part } = parts.find((part) => part.value === chosen) ?? activities;
+  const { value, subtitle, Part } = parts.find((part) => part.value === section) ?? activities;
 
   return (
     <TabPage title={title} subtitle={subtitle}>
-      <Segmented options={parts} value={value} onChange={setChosen} className="mx-4 mb-3" />
+      <Segmented options={parts} value={value} onChange={selectSection} className="mx-4 mb-3" />
       <Part />
     </TabPage>
   );

@@ -12,6 +12,7 @@ import {
   type SwapStep,
 } from '@tanawub/shared/notifications';
 import { useLook } from '@/hooks/look';
+import { useGroup } from '@/hooks/members';
 import { useMarkRead } from '@/hooks/notifications';
 import { useDateFormatter } from '@/hooks/time';
 import { groupTitle, joinWithDots } from '@/lib/names';
@@ -60,6 +61,11 @@ function getTile(content: NotificationContent): Tile {
   }
 }
 
+function RosterDetails({ groupId }: NotificationContent<'roster'>) {
+  const group = useGroup(groupId);
+  return group ? <DetailLine>{groupTitle(group)}</DetailLine> : null;
+}
+
 function ActivityDetails({ before, after }: NotificationContent<'activity'>) {
   const formatter = useDateFormatter();
   const formatStart = ({ date, time }: ActivitySchedule) =>
@@ -106,6 +112,7 @@ function renderDetails(content: NotificationContent): ReactElement | null {
     case 'activity':
       return <ActivityDetails {...content} />;
     case 'roster':
+      return <RosterDetails {...content} />;
     case 'account':
       return null;
   }
@@ -162,7 +169,7 @@ export function NotificationRow({ notification }: { notification: Notification }
         </View>
       </Touch>
       {notification.type === 'roster' && (
-        <View className="-mt-1 me-3 ms-16">
+        <View className="me-3 ms-16">
           <ShiftChangeList
             key={notification.id}
             changes={notification.changes}

@@ -8,6 +8,7 @@ import { leftToRight } from '@tanawub/shared/spelling';
 import { getMonth } from '@tanawub/shared/time';
 import { useRoster } from '@/hooks/roster';
 import { useDateFormatter } from '@/hooks/time';
+import { getShiftChangeKind } from '@/lib/shift-changes';
 import { LinkButton } from '../ui/button';
 import { Touch } from '../ui/touch';
 import { ComparisonLine, ShiftLine } from './detail-lines';
@@ -56,7 +57,7 @@ function ShiftChangeRow({ change, onOpen }: { change: OwnShiftChange; onOpen: ()
         <ComparisonLine before={formatDate(before)} after={formatDate(after)} />
         <HoursAndLocation before={before ?? shift} after={shift} />
       </View>
-      <ShiftChangeChip change={change} />
+      <ShiftChangeChip kind={getShiftChangeKind(change)} />
     </Touch>
   );
 }

@@ -5,14 +5,11 @@ import {
 } from '@tanawub/shared/notifications';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import { nothing, type Api } from './client';
+import { getReceivedLength } from './parse-response';
 
 export async function getNotifications(api: Api, filter: Partial<NotificationFilter>) {
-  const { notifications, unreadCount } = await api.get(notificationList, '/notifications', filter);
-  return {
-    notifications: notifications.filter((notification) => notification !== null),
-    unreadCount,
-    hasMore: notifications.length === PAGE_SIZE,
-  };
+  const page = await api.get(notificationList, '/notifications', filter);
+  return { ...page, hasMore: getReceivedLength(page.notifications) === PAGE_SIZE };
 }
 
 export const markNotificationsRead = (api: Api, input: MarkReadInput) =>

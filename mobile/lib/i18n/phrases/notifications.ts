@@ -39,6 +39,7 @@ export const notifications = {
   showAll: { en: 'Show all', fr: 'Tout afficher', ar: 'عرض الكل' },
   noShift: { en: 'No shift', fr: 'Pas de garde', ar: 'لا مناوبة' },
   added: { en: 'New', fr: 'Nouvelle', ar: 'جديدة' },
+  cancelled: { en: 'Cancelled', fr: 'Annulée', ar: 'أُلغيت' },
   removed: { en: 'Removed', fr: 'Retirée', ar: 'سُحبت' },
   moved: { en: 'Moved', fr: 'Déplacée', ar: 'نُقلت' },
   changed: { en: 'Changed', fr: 'Modifiée', ar: 'عُدّلت' },

@@ -9,16 +9,18 @@ import type { RosterWrite } from './write';
 function splitByAssignee(
   change: ShiftChange<ShiftRow>,
   now: string,
-): (OwnShiftChange & { memberId: string })[] {
+): (OwnShiftChange & { memberId: string; groupId: string })[] {
   const [before, after] = [change.before, change.after].map((shift) =>
     shift && !shift.cancelled && shift.endsAt > now ? shift : undefined,
   );
   const memberIds = new Set([before, after].flatMap((shift) => shift?.assigneeId ?? []));
   return [...memberIds].map((memberId) => ({
     memberId,
+    groupId: change.after.groupId,
     shiftId: change.after.id,
     before: before?.assigneeId === memberId ? before : null,
     after: after?.assigneeId === memberId ? after : null,
+    ...(change.after.cancelled && { isCancelled: true }),
   }));
 }
 
@@ -32,7 +34,7 @@ export function notifyShiftChanges(write: RosterWrite, changes: ShiftChange<Shif
     write,
     [...groupBy(ownChanges, (change) => change.memberId)].map(([memberId, memberChanges]) => ({
       memberId,
-      content: { type: 'roster', changes: memberChanges },
+      content: { type: 'roster', groupId: memberChanges[0].groupId, changes: memberChanges },
     })),
   );
 }
