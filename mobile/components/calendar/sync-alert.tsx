@@ -1,29 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCalendarState, useUpcomingShifts } from '@/hooks/calendar';
+import { useCalendarState } from '@/hooks/calendar';
 import { useRuntime } from '@/hooks/runtime';
 import { isActive, isPaused } from '@/lib/calendar/state';
 import { DismissibleNotice } from '../ui/dismissible-notice';
 import { Notice } from '../ui/notice';
 
-function Invitation({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation();
-  const { calendar } = useRuntime();
-  if (useUpcomingShifts().length === 0) return null;
-  return (
-    <DismissibleNotice
-      tint="green"
-      icon="calendar-outline"
-      text={t('calendar.introTitle')}
-      actionLabel={t('calendar.setUp')}
-      onPress={onPress}
-      dismissLabel={t('calendar.dismiss')}
-      onDismiss={calendar.dismissInvitation}
-    />
-  );
-}
-
-/** On the Roster tab: the most urgent sync problem, or else the invitation to turn sync on. */
+/** On the Roster tab: the most urgent sync problem, if there is one. */
 export function SyncAlert() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -48,5 +31,5 @@ export function SyncAlert() {
       />
     );
   }
-  return state.enabled === null && <Invitation onPress={openSettings} />;
+  return null;
 }

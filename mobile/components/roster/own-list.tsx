@@ -4,6 +4,7 @@ import { hasEnded, hasStarted } from '@tanawub/shared/shift-rules';
 import { getMonth } from '@tanawub/shared/time';
 import { useSwapHolding } from '@/hooks/swaps';
 import { useNow, useToday } from '@/hooks/time';
+import { SyncInvitation } from '../calendar/sync-invitation';
 import { Icon } from '../ui/icon';
 import { LineList, linesOf } from '../ui/list';
 import { EmptyState } from '../ui/states';
@@ -55,6 +56,7 @@ export function OwnList({
   const header = (
     <>
       {hero}
+      {next && <SyncInvitation />}
       {!shiftsByMonth.has(getMonth(today)) && (
         <MonthSummary shifts={allShifts} month={getMonth(today)} />
       )}
