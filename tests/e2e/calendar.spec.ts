@@ -208,9 +208,9 @@ test('deleting the account after a reinstall removes the events', async ({
   await phone.signIn(amina);
   await phone.tap('Settings');
   await phone.tap(phone.words('deletion.title'));
+  await phone.tap(phone.words('deletion.submit'));
   await expect(getRemovalCheckbox(phone)).toBeChecked();
   await expect(getEvents(phone)).toHaveCount(1);
-  await phone.tap(phone.words('deletion.submit'));
   await phone.page
     .getByRole('dialog')
     .getByRole('button', { name: phone.words('deletion.submit') })

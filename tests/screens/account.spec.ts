@@ -44,6 +44,8 @@ tour('privacy', login('member'), async ({ shot, press, page, testServer }) => {
   await press('settings.title');
   await press('deletion.title');
   await shot('delete-account');
+  await press('deletion.submit');
+  await shot('delete-account-confirm');
   await page.goto(`${testServer.url}/privacy`);
   await shot('privacy');
 });

@@ -31,6 +31,7 @@ export function DeleteAccountScreen() {
         icon="trash-outline"
         label={t('deletion.submit')}
         warning={t('deletion.warning')}
+        details={calendarRemoval.offer}
         busy={deleteMutation.isPending}
         onPress={deleteMutation.mutate}
       />
@@ -61,9 +62,6 @@ export function DeleteAccountScreen() {
             />
           </RowCard>
         </Section>
-        {calendarRemoval.offer && (
-          <Section title={t('calendar.title')}>{calendarRemoval.offer}</Section>
-        )}
       </Scroll>
     </StackPage>
   );
