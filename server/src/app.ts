@@ -7,7 +7,7 @@ import type { Context } from './context';
 import { stampAnswers } from './middleware/answers';
 import { requireAppVersion } from './middleware/app-version';
 import { identifyCaller } from './middleware/caller';
-import { answerFailures } from './middleware/failures';
+import { createErrorHandler } from './middleware/failures';
 import { parseJsonBody } from './middleware/input';
 import { isLoopbackPeer } from './middleware/proxy';
 import { createAccountRouter } from './routes/accounts';
@@ -69,6 +69,6 @@ export function buildApp(
   app.use(createPrivacyRouter(context));
   app.use(createAppLinkRouter());
   app.use((_req, _res, next) => next(new ApiError('not_found')));
-  app.use(answerFailures(context));
+  app.use(createErrorHandler(context));
   return app;
 }

@@ -14,7 +14,7 @@ function toApiError(error: unknown): ApiError | undefined {
   return mapConstraintError(error);
 }
 
-export const answerFailures =
+export const createErrorHandler =
   ({ log }: Context): ErrorRequestHandler =>
   (error: unknown, req, res, _next) => {
     const apiError = toApiError(error);
