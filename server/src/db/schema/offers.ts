@@ -32,6 +32,7 @@ export const offers = pgTable(
     remindAt: instant(),
   },
   (table) => [
+    index('offers_group').on(table.groupId),
     index('offers_from_user').on(table.fromUserId),
     index('offers_from_member').on(table.fromMemberId),
     index('offers_open')

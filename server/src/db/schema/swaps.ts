@@ -36,6 +36,7 @@ export const swaps = pgTable(
     remindedAt: instant(),
   },
   (table) => [
+    index('swaps_group').on(table.groupId),
     index('swaps_from_user').on(table.fromUserId),
     index('swaps_to_user').on(table.toUserId),
     index('swaps_from_member').on(table.fromMemberId),
