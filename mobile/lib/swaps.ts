@@ -1,8 +1,9 @@
 import type { RosterMember, Shift, Slot } from '@tanawub/shared/roster';
 import { canTakeShift } from '@tanawub/shared/rotation';
 import {
-  hasStarted,
+  getConflictRank,
   getScheduleConflict,
+  hasStarted,
   type ScheduleConflict,
 } from '@tanawub/shared/shift-rules';
 import type { Swap } from '@tanawub/shared/swaps';
@@ -11,8 +12,6 @@ import { getSwaps } from './api/swaps';
 import type { Core } from './core';
 import { createPersistedQuery } from './offline/persisted-query';
 import type { RosterIndex } from './roster';
-
-const CONFLICT_RANKS = { free: 0, rest: 1, overlap: 2 };
 
 export const swapsQuery = (core: Core) =>
   createPersistedQuery<Tagged<{ swaps: Swap[] }>>(core, {
@@ -66,14 +65,13 @@ export interface Colleague extends RosterMember {
 
 /** Returns those whom `memberId` can ask to take `shift`, the free ones first. */
 export function listColleagues(roster: RosterIndex, memberId: string, shift: Slot, now: number) {
-  const getRank = ({ conflict }: Colleague) => CONFLICT_RANKS[conflict?.kind ?? 'free'];
   return roster.members
     .filter(({ id, userId }) => userId && id !== memberId && canMemberTake(roster, id, shift, now))
     .map((member): Colleague => ({
       ...member,
       conflict: getMemberConflict(roster, member.id, shift),
     }))
-    .sort((a, b) => getRank(a) - getRank(b));
+    .sort((a, b) => getConflictRank(a.conflict) - getConflictRank(b.conflict));
 }
 
 /** True if `roster` has a later version of a shift of `swap`, which then cannot be accepted. */

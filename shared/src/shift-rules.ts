@@ -10,6 +10,9 @@ export type Booking = Span & { assigneeId: string };
 const MINIMUM_REST = 11 * HOUR;
 const NIGHT_TIME = '02:00';
 
+/** Shifts whose dates are further apart than this cannot overlap or leave a short rest. */
+export const CONFLICT_RANGE_DAYS = 2;
+
 export const endsNextDay = ({ start, end }: Hours) => end <= start;
 
 /** True if `hours` include 02:00. The end is exclusive, so 18:00–02:00 is not a night. */
@@ -40,14 +43,14 @@ export const hasStarted = (span: Span, now: number) => Date.parse(span.startsAt)
 export const hasEnded = (span: Span, now: number) => Date.parse(span.endsAt) <= now;
 
 /** Milliseconds between two shifts: 0 when they touch, negative when they overlap. */
-function gapBetween(a: Span, b: Span): number {
+function getGap(a: Span, b: Span): number {
   return Math.max(
     Date.parse(a.startsAt) - Date.parse(b.endsAt),
     Date.parse(b.startsAt) - Date.parse(a.endsAt),
   );
 }
 
-export const overlaps = (a: Span, b: Span) => gapBetween(a, b) < 0;
+export const overlaps = (a: Span, b: Span) => getGap(a, b) < 0;
 
 /** Returns the `bookings` that overlap another booking of the same assignee. */
 export function findOverlappingBookings<Item extends Booking>(bookings: Iterable<Item>): Set<Item> {
@@ -65,12 +68,18 @@ export function findOverlappingBookings<Item extends Booking>(bookings: Iterable
 
 export type ScheduleConflict = { kind: 'overlap' } | { kind: 'rest'; rest: number };
 
-/** The worst that taking a shift does to someone who keeps the `others`. */
+const CONFLICT_RANKS = { rest: 1, overlap: 2 };
+
+/** Sorts no conflict first, then a short rest, then an overlap. */
+export const getConflictRank = (conflict?: ScheduleConflict | null) =>
+  conflict ? CONFLICT_RANKS[conflict.kind] : 0;
+
+/** Returns the most severe conflict between `taken` and one of `others`. */
 export function getScheduleConflict(
   taken: Span,
   others: readonly Span[],
 ): ScheduleConflict | undefined {
-  const gap = others.reduce((least, other) => Math.min(least, gapBetween(taken, other)), Infinity);
+  const gap = others.reduce((least, other) => Math.min(least, getGap(taken, other)), Infinity);
   if (gap < 0) return { kind: 'overlap' };
   return gap < MINIMUM_REST ? { kind: 'rest', rest: gap } : undefined;
 }

@@ -2,6 +2,7 @@ import { groupBy } from './collections';
 import type { Roster, RosterMember, Shift } from './roster';
 import { canTakeShift } from './rotation';
 import {
+  CONFLICT_RANGE_DAYS,
   getDuration,
   getScheduleConflict,
   hasStarted,
@@ -12,9 +13,6 @@ import {
 } from './shift-rules';
 import { DAY } from './time';
 
-/** Shifts whose dates are further apart than this cannot overlap or leave a short rest. */
-export const CONFLICT_RANGE_DAYS = 2;
-
 export interface SuggestedExchange {
   colleague: RosterMember;
   /** The colleague's shift, which the requester would take. */
@@ -24,8 +22,8 @@ export interface SuggestedExchange {
 interface SuggestionOptions {
   now: number;
   weekendDays: readonly number[];
-  /** The members who declined a request for the shift. */
-  declinedMemberIds: ReadonlySet<string>;
+  /** The members who have already been asked for the shift. */
+  excludedMemberIds: ReadonlySet<string>;
   limit: number;
 }
 
@@ -75,7 +73,7 @@ function createConflictTest(duties: readonly Span[]): (span: Span) => boolean {
 export function suggestExchanges(
   roster: Roster,
   given: Shift,
-  { now, weekendDays, declinedMemberIds, limit }: SuggestionOptions,
+  { now, weekendDays, excludedMemberIds, limit }: SuggestionOptions,
 ): SuggestedExchange[] {
   const groupShifts = roster.shifts.filter((shift) => shift.groupId === roster.groupId);
   const shiftsByMember = groupBy(groupShifts, (shift) => shift.assigneeId);
@@ -98,7 +96,7 @@ export function suggestExchanges(
   if (!requester) return [];
   const colleagues = roster.members
     .filter((member) => member.userId && member !== requester && canTake(member, given))
-    .filter((member) => !declinedMemberIds.has(member.id));
+    .filter((member) => !excludedMemberIds.has(member.id));
   const heldShiftIds = new Set(roster.heldShiftIds);
   const candidates = colleagues
     .flatMap(listReturnShifts)

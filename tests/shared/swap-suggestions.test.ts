@@ -36,7 +36,7 @@ function suggestShifts(shifts, { declined = [], limit = 100, ...rosterFields } =
     shifts: [given, ...shifts],
     ...rosterFields,
   };
-  const options = { now: NOW, weekendDays: [6, 0], declinedMemberIds: new Set(declined), limit };
+  const options = { now: NOW, weekendDays: [6, 0], excludedMemberIds: new Set(declined), limit };
   return suggestExchanges(roster, given, options).map(({ shift }) => shift);
 }
 

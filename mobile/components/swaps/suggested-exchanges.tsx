@@ -32,7 +32,8 @@ interface Props {
   onSelect: (suggestion: SuggestedExchange) => void;
 }
 
-export function SuggestedExchanges({ draft: { roster, shift: givenShift }, onSelect }: Props) {
+export function SuggestedExchanges({ draft, onSelect }: Props) {
+  const { roster, shift: givenShift, previousSwap } = draft;
   const { t } = useTranslation();
   const formatter = useDateFormatter();
   const formatNamesake = useNamesakeDetails(roster);
@@ -41,17 +42,17 @@ export function SuggestedExchanges({ draft: { roster, shift: givenShift }, onSel
   const { data: swaps } = useSwaps();
 
   const suggestions = useMemo(() => {
-    const declinedSwaps = swaps?.filter(
-      (swap) => swap.fromShiftId === givenShift.id && swap.status === 'declined',
+    const failedSwaps = swaps?.filter(
+      ({ id, fromShiftId, status }) =>
+        id === previousSwap?.id || (fromShiftId === givenShift.id && status === 'declined'),
     );
-    const declinedMemberIds = new Set(declinedSwaps?.map((swap) => swap.toMemberId));
     return suggestExchanges(roster, givenShift, {
       now,
       weekendDays,
-      declinedMemberIds,
+      excludedMemberIds: new Set(failedSwaps?.map((swap) => swap.toMemberId)),
       limit: SUGGESTION_COUNT,
     });
-  }, [roster, givenShift, swaps, now, weekendDays]);
+  }, [roster, givenShift, previousSwap, swaps, now, weekendDays]);
 
   function renderRow({ colleague, shift }: SuggestedExchange) {
     const namesakeDetails = formatNamesake(colleague);

@@ -3,7 +3,11 @@ import { union } from 'drizzle-orm/pg-core';
 import { groupBy } from '@tanawub/shared/collections';
 import { PAGE_SIZE } from '@tanawub/shared/paging';
 import type { Candidate, CandidateFilter } from '@tanawub/shared/shift-candidates';
-import { getScheduleConflict } from '@tanawub/shared/shift-rules';
+import {
+  CONFLICT_RANGE_DAYS,
+  getConflictRank,
+  getScheduleConflict,
+} from '@tanawub/shared/shift-rules';
 import { getMonth } from '@tanawub/shared/time';
 import type { Context } from '../../context';
 import { matchAny } from '../../db/rows';
@@ -12,10 +16,6 @@ import { shifts } from '../../db/schema/roster';
 import { selectMembers } from '../members/read';
 import { buildSearchCondition } from '../members/search';
 import { matchMonthShifts } from './month';
-
-/** A shift lasts at most a day, so one dated further away than this cannot shorten a rest. */
-const CONFLICT_MARGIN_DAYS = 2;
-const CONFLICT_RANKS = { none: 0, rest: 1, overlap: 2 };
 
 async function findMembers(
   { db }: Context,
@@ -39,8 +39,6 @@ async function findMembers(
   return groupId ? query : query.offset(offset).limit(PAGE_SIZE);
 }
 
-const getConflictRank = ({ conflict }: Candidate) => CONFLICT_RANKS[conflict?.kind ?? 'none'];
-
 /**
  * With `filter.groupId`, returns everyone who is registered in that group or has a shift in it that
  * month, free and least loaded first. Otherwise returns a page of the register, in name order.
@@ -58,7 +56,7 @@ export async function listCandidates(
   const nearbyShifts = await context.db
     .select({ id, assigneeId, date, startsAt, endsAt })
     .from(shifts)
-    .where(and(matchAny(assigneeId, memberIds), matchMonthShifts(month, CONFLICT_MARGIN_DAYS)));
+    .where(and(matchAny(assigneeId, memberIds), matchMonthShifts(month, CONFLICT_RANGE_DAYS)));
   const shiftsByAssignee = groupBy(nearbyShifts, (shift) => shift.assigneeId);
 
   const candidates = foundMembers.map((member) => {
@@ -72,6 +70,7 @@ export async function listCandidates(
   });
   if (!filter.groupId) return candidates;
   return candidates.sort(
-    (a, b) => getConflictRank(a) - getConflictRank(b) || a.shiftCount - b.shiftCount,
+    (a, b) =>
+      getConflictRank(a.conflict) - getConflictRank(b.conflict) || a.shiftCount - b.shiftCount,
   );
 }
