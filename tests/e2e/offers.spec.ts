@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/browser-test';
+import { askSwap } from '../support/builders';
 import { offerShift } from '../support/offers';
 
 test('a shift is offered in three taps, and a colleague takes it', async ({
@@ -64,6 +65,19 @@ test('"Propose exchange" is filled in with the most similar shift', async ({
   expect((await amina.get('/swaps')).body.swaps).toMatchObject([
     { status: 'pending', fromShiftId: dayShift.id, toShiftId: aminaShift.id },
   ]);
+});
+
+test('a second exchange cannot be proposed while the first is pending', async ({
+  groupFixture: { amina, aminaShift, bilal, chaima, chaimaShift },
+  openPhone,
+}) => {
+  await offerShift(amina, aminaShift);
+  await askSwap(chaima, chaimaShift, amina, aminaShift);
+  const { tab, tap, text, button } = await openPhone(bilal);
+  await tab('Swaps').click();
+  await tap('Propose exchange');
+  await expect(text('Amina Benali’s shift is already in a pending request')).toBeVisible();
+  await expect(button('Send the request')).toBeDisabled();
 });
 
 test('the owner withdraws an offer', async ({

@@ -60,6 +60,36 @@ test('asking someone else cancels the unanswered request', async ({
   ]);
 });
 
+test('asking someone else leaves out who has not answered', async ({
+  groupFixture: { amina, aminaShift, chaima, chaimaShift },
+  openPhone,
+}) => {
+  await askSwap(amina, aminaShift, chaima, chaimaShift);
+  const { tab, tap, all } = await openPhone(amina);
+  await tab('Swaps').click();
+  await tab('Outgoing').click();
+  await tap('Ask someone else');
+  await expect(all('suggestion')).toHaveText([/Bilal Toumi/]);
+});
+
+test('the second tap of a double tap on a suggestion sends nothing', async ({
+  groupFixture: { amina },
+  openPhone,
+}) => {
+  const phone = await openPhone(amina, { before: (newPage) => newPage.clock.install() });
+  const { page, all, button } = phone;
+  await openRequestSwap(phone);
+  await all('suggestion').first().waitFor();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await all('suggestion').first().click();
+  await button('Send the request').click({ force: true });
+  await page.clock.resume();
+
+  await phone.field('Message').fill(MESSAGE.message);
+  await sendRequest(phone);
+  expect(await listSwaps(amina)).toMatchObject([MESSAGE]);
+});
+
 test('a return shift in another request cannot be selected', async ({
   groupFixture: { amina, bilal, bilalShift, chaima },
   openPhone,

@@ -27,6 +27,7 @@ test('a shift is handed over, from the request to its acceptance', async () => {
   await press('tab', new RegExp(i18n.t('roster.title')));
   fireEvent.press((await screen.findAllByTestId('shift-row', {}, WAIT_OPTIONS))[0]);
   await press('button', i18n.t('swaps.request'));
+  await press('button', new RegExp(i18n.t('swaps.pickColleague')));
   fireEvent.changeText(
     await screen.findByLabelText(i18n.t('swaps.findColleague'), {}, WAIT_OPTIONS),
     'Karim',

@@ -53,7 +53,7 @@ function ExchangeForm({ roster, colleague, takes }: FormProps) {
   }
 
   return (
-    <RequestForm terms={terms} blockedReason={getBlockedReason()}>
+    <RequestForm roster={roster} terms={terms} blockedReason={getBlockedReason()}>
       <RequestSummary roster={roster} terms={terms} />
       {ownShifts.length > 0 && (
         <Section title={t('offers.yourShift')}>

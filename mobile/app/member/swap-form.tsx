@@ -42,7 +42,12 @@ function SwapForm({ draft, initialSelection }: { draft: SwapDraft; initialSelect
   }
 
   return (
-    <RequestForm terms={terms} previousSwap={previousSwap} blockedReason={getBlockedReason()}>
+    <RequestForm
+      roster={roster}
+      terms={terms}
+      previousSwap={previousSwap}
+      blockedReason={getBlockedReason()}
+    >
       {previousSwap?.status === 'pending' && (
         <Notice
           tint="neutral"

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MESSAGE_MAX } from '@tanawub/shared/swaps';
 import { FormPage } from '../ui/form-page';
 import { Scroll } from '../ui/page';
 import { Section } from '../ui/section';
+import { blockSecondTap } from '../ui/tap-shield';
 import { TextField } from '../ui/text-field';
 
 interface Props {
@@ -32,6 +33,8 @@ export function MessageForm({
   const navigation = useNavigation();
   const [message, setMessage] = useState(initialMessage);
   const { isPending, isSuccess, data } = mutation;
+  // The form opens ready to send, and its button can be where the user has just tapped.
+  useLayoutEffect(blockSecondTap, []);
 
   function openResult() {
     const params = { box: 'outgoing', swapId: data?.id } as const;

@@ -48,6 +48,7 @@ export function RequestSummary({
 }
 
 interface FormProps {
+  roster: RosterIndex;
   /** Undefined until a colleague is selected. */
   terms?: RequestTerms;
   /** The form starts with its message, and sending cancels it if it is still pending. */
@@ -56,7 +57,7 @@ interface FormProps {
   children: ReactNode;
 }
 
-export function RequestForm({ terms, previousSwap, ...form }: FormProps) {
+export function RequestForm({ roster, terms, previousSwap, blockedReason, children }: FormProps) {
   const { t } = useTranslation();
   const id = useNewId();
   const mutation = useRequestSwap();
@@ -75,6 +76,12 @@ export function RequestForm({ terms, previousSwap, ...form }: FormProps) {
     });
   }
 
+  // After a lost response, the hold can be that of this request, which can be sent again.
+  const isReturnShiftHeld =
+    mutation.isIdle && terms?.takes && roster.heldShiftIds?.includes(terms.takes.id);
+  const heldReason = isReturnShiftHeld
+    ? t('apiError.shift_held', { name: terms.colleague.fullName })
+    : undefined;
   const warnings = terms && (
     <ConflictNotices
       side={{ ...terms, otherName: terms.colleague.fullName, otherMemberId: terms.colleague.id }}
@@ -83,13 +90,15 @@ export function RequestForm({ terms, previousSwap, ...form }: FormProps) {
 
   return (
     <MessageForm
-      {...form}
       title={t('swaps.request')}
       submitLabel={t('swaps.send')}
       initialMessage={previousSwap?.message}
+      blockedReason={blockedReason ?? heldReason}
       warnings={warnings}
       mutation={mutation}
       onSubmit={sendRequest}
-    />
+    >
+      {children}
+    </MessageForm>
   );
 }
