@@ -63,3 +63,17 @@ test('a shift taken in a second roster joins My shifts with no further read', as
   await tab('Roster').click();
   await expect(all('shift-row').last()).toContainText('Theatre');
 });
+
+test('a visitor sees who took their last shift in the group', async ({
+  groupFixture: { amina },
+  nadia,
+  openPhone,
+}) => {
+  const offer = await offerShift(amina, (await amina.get('/shifts/mine')).body.shifts.at(-1));
+  const { tab, button, all } = await openPhone(amina);
+  await tab('Swaps').click();
+  await tab('Outgoing').click();
+  await button('Withdraw').waitFor();
+  await nadia.post(`/offers/${offer.id}/take`).expect(200);
+  await expect(all('offer')).toContainText(/Taken.*Nadia Kaci/);
+});

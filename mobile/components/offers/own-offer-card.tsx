@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Offer } from '@tanawub/shared/offers';
-import { useOfferTakerId, useWithdrawOffer } from '@/hooks/offers';
+import { getSwapSide } from '@tanawub/shared/swaps';
+import { useWithdrawOffer } from '@/hooks/offers';
 import { useRosterFinder } from '@/hooks/rotation';
+import { useSwaps } from '@/hooks/swaps';
 import { useDateFormatter, useNow, useToday } from '@/hooks/time';
 import { listColleagues } from '@/lib/swaps';
 import { ActionCard, CardActions, CardOutcome } from '../swaps/action-card';
@@ -20,13 +22,22 @@ const stateChips = {
   ended: statusChips.expired,
 };
 
+/** Reads the owner's swaps, because a visitor loses the roster with their last shift in it. */
+function useTakerName({ fromUserId, shift }: Offer): string | undefined {
+  const { data: swaps = [] } = useSwaps();
+  return swaps
+    .filter((swap) => swap.status === 'accepted')
+    .map((swap) => getSwapSide(swap, fromUserId))
+    .find(({ gives }) => gives?.id === shift.id && gives.version === shift.version)?.otherName;
+}
+
 export function OwnOfferCard({ offer, isOpen }: { offer: Offer; isOpen: boolean }) {
   const { t } = useTranslation();
   const formatter = useDateFormatter();
   const now = useNow();
   const today = useToday();
   const withdrawal = useWithdrawOffer();
-  const takerId = useOfferTakerId(offer);
+  const takerName = useTakerName(offer);
   const findRoster = useRosterFinder();
   const roster = findRoster(offer.shiftId);
   const colleagues = useMemo(
@@ -38,7 +49,7 @@ export function OwnOfferCard({ offer, isOpen }: { offer: Offer; isOpen: boolean 
   function getState(): keyof typeof stateChips {
     if (isOpen) return 'open';
     if (withdrawal.isSuccess) return 'withdrawn';
-    return takerId ? 'taken' : 'ended';
+    return takerName ? 'taken' : 'ended';
   }
   const state = getState();
 
@@ -52,9 +63,9 @@ export function OwnOfferCard({ offer, isOpen }: { offer: Offer; isOpen: boolean 
           detail={t('notifications.stillYours')}
         />
       );
-    if (!takerId) return <CardOutcome icon={icon} title={t('offers.unavailable')} />;
+    if (!takerName) return <CardOutcome icon={icon} title={t('offers.unavailable')} />;
     const title = t('swaps.handedOver', { day: formatter.day(offer.shift.date, 'dayMonth') });
-    return <CardOutcome isSuccess icon={icon} title={title} detail={roster?.nameOf(takerId)} />;
+    return <CardOutcome isSuccess icon={icon} title={title} detail={takerName} />;
   }
 
   const header = (
@@ -78,7 +89,7 @@ export function OwnOfferCard({ offer, isOpen }: { offer: Offer; isOpen: boolean 
       isOpen={isOpen}
       stripe={isOpen ? 'waiting' : state === 'taken' && 'yours'}
       header={header}
-      exchange={{ gives: offer.shift, giveKind: isOpen || takerId ? 'give' : 'yourShift' }}
+      exchange={{ gives: offer.shift, giveKind: isOpen || takerName ? 'give' : 'yourShift' }}
       message={offer.message}
     >
       {isOpen ? (
