@@ -140,6 +140,19 @@ test('month totals are sorted by the chosen column', async ({ phone: { tap, radi
     .toBe(true);
 });
 
+test('the average leaves out members with no shift that month', async ({
+  testServer,
+  groupFixture: { group, officer },
+  phone: { tap, text },
+}) => {
+  const newcomer = await testServer.member(await testServer.group('Group B'), 'Nadia Kaci');
+  await officer.post('/members/move', { memberIds: [newcomer.memberId], groupId: group.id });
+  await tap('Month totals');
+  await text('4 members').waitFor();
+
+  await expect(text('Average 12 h each')).toBeVisible();
+});
+
 test('the month is shared as CSV', async ({ phone: { tap, page } }) => {
   await tap('Month totals');
   const downloadEvent = page.waitForEvent('download');

@@ -124,7 +124,9 @@ export function TotalsTable({ roster, month, onRefresh }: Props) {
     );
 
   const maximum = Math.max(1, ...rows.map((row) => row[sortKey]));
-  const averageHours = Math.round(groupTotals.duration / HOUR / rows.length);
+  // After a rotation, `rows` also has the newcomers, who were not in the group in `month`.
+  const assigneeCount = rows.filter((row) => row.shiftCount > 0).length;
+  const averageHours = Math.round(groupTotals.duration / HOUR / assigneeCount);
 
   function formatValue(totals: MonthTotals, key: keyof MonthTotals): string {
     const value = key === 'duration' ? Number((totals.duration / HOUR).toFixed(2)) : totals[key];
