@@ -169,7 +169,7 @@ test('Shift detail names the handover and the previous assignee', async ({
   await expect(text('Taken over from Bilal Toumi')).toBeVisible();
   await expect(all('handover-side')).toHaveText([
     'You relieve · 20:00Chaïma Ferhat',
-    'Relieved by · 08:00Walid Gharbi',
+    /Relieved by · .08:00 \+1.Walid Gharbi/,
   ]);
 });
 

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { findHandovers } from '@tanawub/shared/handover';
 import type { Shift } from '@tanawub/shared/roster';
+import { endsNextDay } from '@tanawub/shared/shift-rules';
+import { leftToRight } from '@tanawub/shared/spelling';
 import { useDateFormatter, useToday } from '@/hooks/time';
 import { joinWithDots } from '@/lib/names';
 import type { RosterIndex } from '@/lib/roster';
@@ -52,7 +54,7 @@ export function Handover({ shift, roster, isOwn }: Props & { isOwn: boolean }) {
     },
     {
       label: t(isOwn ? 'roster.relievesYou' : 'roster.relievedBy'),
-      time: shift.end,
+      time: endsNextDay(shift) ? leftToRight(`${shift.end} +1`) : shift.end,
       shifts: nextShifts,
     },
   ].filter((side) => side.shifts.length > 0);
@@ -71,8 +73,8 @@ export function Handover({ shift, roster, isOwn }: Props & { isOwn: boolean }) {
             <Text variant="small" tone="muted">
               {joinWithDots(label, time)}
             </Text>
-            {shifts.map(({ id, assigneeId }) => (
-              <Text key={id} weight="medium">
+            {[...new Set(shifts.map((other) => other.assigneeId))].map((assigneeId) => (
+              <Text key={assigneeId} weight="medium">
                 {roster.nameOf(assigneeId)}
               </Text>
             ))}
