@@ -17,3 +17,12 @@ export function useStableList<Item extends { id: string }>(items: Item[]): Item[
   if (!hasSameOrder) setShownItems(stableItems);
   return stableItems;
 }
+
+/** Returns the `texts` that were there when the screen gained focus or, if later, when they loaded. */
+export function useInitialTexts(texts: string[] | undefined): string[] {
+  const isFocused = useIsFocused();
+  const [initialTexts, setInitialTexts] = useState<string[]>();
+  if (isFocused && !initialTexts && texts) setInitialTexts(texts);
+  if (!isFocused && initialTexts) setInitialTexts(undefined);
+  return texts?.filter((text) => initialTexts?.includes(text) ?? true) ?? [];
+}

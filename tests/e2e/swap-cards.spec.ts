@@ -67,6 +67,66 @@ test('an arriving request moves no button', async ({
   expect(await button('Take it').boundingBox()).toEqual(expectedBox);
 });
 
+test.describe('when accepting one request makes another overlap', () => {
+  const overlapTest = test.extend({
+    /** Amina's phone, after she accepted the second of two requests for the same hours. */
+    async phone({ testServer, groupFixture: { amina, bilal, chaima }, openPhone }, provide) {
+      for (const requester of [bilal, chaima])
+        await askSwap(requester, await testServer.shift(requester, '2027-03-01'), amina);
+      const phone = await openPhone(amina);
+      await phone.tab('Swaps').click();
+      await expect(phone.all('swap')).toHaveCount(2);
+      const secondCard = phone.all('swap').last();
+      const initialBox = await secondCard.boundingBox();
+      await secondCard.getByRole('button', { name: 'Accept' }).click();
+      await expect(secondCard).toContainText('is now yours');
+      await provide({ ...phone, secondCard, initialBox });
+    },
+  });
+
+  overlapTest('no card moves', async ({ phone: { secondCard, initialBox } }) => {
+    expect(await secondCard.boundingBox()).toEqual(initialBox);
+  });
+
+  overlapTest('Accept warns before it commits', async ({ phone: { page, tap, all } }) => {
+    await tap('Accept');
+    const sheet = page.getByRole('dialog');
+    await expect(sheet).toContainText('This overlaps another of your shifts.');
+    await sheet.getByRole('button', { name: 'Accept' }).click();
+    await expect(all('swap').first()).toContainText('Accepted');
+  });
+});
+
+test('a warning that no longer applies moves no button', async ({
+  testServer,
+  groupFixture: { amina, aminaShift, bilal, officer },
+  openPhone,
+}) => {
+  const overlappingShift = await testServer.shift(bilal, aminaShift.date);
+  await askSwap(amina, aminaShift, bilal);
+  const { tab, text, button } = await openPhone(bilal);
+  await tab('Swaps').click();
+  await text('This overlaps').waitFor();
+  const expectedBox = await button('Accept').boundingBox();
+  await officer.delete(`/shifts/${overlappingShift.id}`);
+  await expect(text('This overlaps')).toBeHidden();
+  expect(await button('Accept').boundingBox()).toEqual(expectedBox);
+});
+
+test('an edit of its shift does not resize a request’s card', async ({
+  groupFixture: { amina, aminaShift, bilal, bilalShift, officer },
+  openPhone,
+}) => {
+  await askSwap(amina, aminaShift, bilal, bilalShift);
+  const { tab, all, button } = await openPhone(amina);
+  await tab('Swaps').click();
+  await tab('Outgoing').click();
+  const expectedBox = await all('swap').boundingBox();
+  await officer.patch(`/shifts/${aminaShift.id}`, { start: '09:00' });
+  await button('Ask again').waitFor();
+  expect(await all('swap').boundingBox()).toEqual(expectedBox);
+});
+
 test('an accepted swap is in the stored roster even if the network then drops', async ({
   groupFixture: { amina, aminaShift, bilal, bilalShift },
   openPhone,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { login, tour } from './tour';
 
 tour('finding cover', login('member'), async ({ shot, press, all, back, page }) => {
@@ -48,6 +49,9 @@ tour(
     const officer = await testServer.officer();
     for (const { id } of await testServer.sql('select shift_id as id from swap_holds'))
       await officer.patch(`/shifts/${id}`, { location: 'Bloc' });
+    await text(words('swaps.askAgain')).waitFor();
+    await open('swaps.incoming');
+    await open('swaps.outgoing');
     await text(words('swaps.outdatedText')).waitFor();
     await shot('swap-outdated');
     await cutNetwork();
@@ -55,6 +59,29 @@ tour(
     await shot('swaps-outgoing-offline');
   },
 );
+
+tour('a late overlap', login('member'), async ({ shot, open, words, all, page, testServer }) => {
+  await open('swaps.title');
+  const card = all('swap').first();
+  await card.waitFor();
+
+  const officer = await testServer.officer();
+  for (const swap of await testServer.sql("select * from swaps where status = 'pending'")) {
+    const id = randomUUID();
+    const values = { id, groupId: swap.group_id, assigneeId: swap.to_member_id };
+    await Promise.all([
+      page.waitForResponse(
+        async (response) =>
+          response.url().endsWith('/shifts') &&
+          response.ok() &&
+          (await response.text()).includes(id),
+      ),
+      officer.post('/shifts', { ...swap.from_shift, ...values }).expect(201),
+    ]);
+  }
+  await card.getByRole('button', { name: words('swaps.accept') }).click();
+  await shot('swap-accept-anyway');
+});
 
 tour('no swaps', login('member', 1), async ({ shot, open }) => {
   await open('swaps.title');

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Candidate } from '@tanawub/shared/shift-candidates';
+import { useConflictFormatter } from '@/hooks/schedule-conflicts';
 import { useDateFormatter } from '@/hooks/time';
 import { joinWithDots } from '@/lib/names';
 import { Avatar } from '../ui/avatar';
@@ -56,13 +57,7 @@ export function CandidateRow({ candidate, identity, isChosen, onPress }: Props) 
 
 /** Warns of the overlap or the short rest that the shift would give `candidate`. */
 export function CandidateWarning({ candidate }: { candidate: Candidate | undefined }) {
-  const { t } = useTranslation();
-  const formatter = useDateFormatter();
+  const formatConflict = useConflictFormatter();
   if (!candidate?.conflict) return null;
-
-  const { conflict, fullName: name } = candidate;
-  if (conflict.kind === 'overlap')
-    return <Notice icon="warning" text={t('swaps.theirOverlap', { name })} />;
-  const key = conflict.rest === 0 ? 'swaps.theirNoRest' : 'swaps.theirShortRest';
-  return <Notice icon="warning" text={t(key, { name, length: formatter.length(conflict.rest) })} />;
+  return <Notice icon="warning" text={formatConflict(candidate.conflict, candidate.fullName)} />;
 }

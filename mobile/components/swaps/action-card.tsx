@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,7 @@ interface ActionCardProps extends Pick<ComponentProps<typeof Card>, 'stripe' | '
   children: ReactNode;
 }
 
-/** The card of a request or an offer. It keeps its height when it closes, so no other card moves. */
+/** The card of a request or an offer. It keeps its height until the screen is left. */
 export function ActionCard({
   isOpen,
   header,
@@ -28,14 +29,16 @@ export function ActionCard({
   ...card
 }: ActionCardProps) {
   const { t } = useTranslation();
-  const [openHeight, setOpenHeight] = useState<number>();
+  const isFocused = useIsFocused();
+  const [wasOpen] = useState(isOpen);
+  const [height, setHeight] = useState<number>();
+  // A card that can have buttons gets no maximum height, which could clip them.
+  const stableSize = wasOpen && !isOpen ? { height } : { minHeight: height };
   return (
     <Card
       {...card}
-      onLayout={({ nativeEvent }) =>
-        isOpen && setOpenHeight(nativeEvent.layout.height || undefined)
-      }
-      style={{ height: isOpen ? undefined : openHeight }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || undefined)}
+      style={isFocused ? stableSize : undefined}
       className="mb-2 pt-1.5"
     >
       {header}

@@ -4,15 +4,16 @@ import type { Slot } from '@tanawub/shared/roster';
 import { getSwapSide, type Swap, type SwapSide } from '@tanawub/shared/swaps';
 import { useRosterFinder } from '@/hooks/rotation';
 import { useMember } from '@/hooks/runtime';
+import { useConflictWarnings } from '@/hooks/schedule-conflicts';
+import { useInitialTexts } from '@/hooks/stable-list';
 import { useDateFormatter, useToday } from '@/hooks/time';
 import { joinWithDots } from '@/lib/names';
 import type { RosterIndex } from '@/lib/roster';
 import { isSwapOutdated } from '@/lib/swaps';
 import { Notice } from '../ui/notice';
 import { ActionCard, CardOutcome } from './action-card';
-import { ConflictNotices } from './conflict-notices';
 import type { ExchangeProps } from './exchange';
-import { SwapActions } from './swap-actions';
+import { SwapActions, type SwapAction } from './swap-actions';
 import { statusChips, SwapHeader } from './swap-header';
 
 interface SwapProps {
@@ -55,22 +56,29 @@ function PendingFooter({
   hasLostShift,
 }: SwapProps & { isOutdated: boolean; hasLostShift: boolean }) {
   const { t } = useTranslation();
-  if (side.incoming || !isOutdated) {
-    return (
-      <>
-        <ConflictNotices side={side} />
-        <SwapActions
-          swap={swap}
-          actions={side.incoming ? ['decline', 'accept'] : ['cancel', 'askSomeoneElse']}
-        />
-      </>
-    );
+  const conflictWarnings = useConflictWarnings(side);
+  const outdatedWarnings = side.incoming ? [] : [t('swaps.outdatedText')];
+  const warnings = isOutdated ? outdatedWarnings : conflictWarnings;
+  // A warning that is added to a visible card would move buttons, so Accept shows it instead.
+  const inlineWarnings = useInitialTexts(warnings);
+
+  function getActions(): SwapAction[] {
+    if (side.incoming) return ['decline', 'accept'];
+    if (hasLostShift) return ['cancel'];
+    return ['cancel', isOutdated ? 'askAgain' : 'askSomeoneElse'];
   }
-  if (hasLostShift) return <SwapActions swap={swap} actions={['cancel']} />;
+
   return (
     <>
-      <Notice text={t('swaps.outdatedText')} />
-      <SwapActions swap={swap} actions={['cancel', 'askAgain']} />
+      {inlineWarnings.map((text) => (
+        <Notice key={text} icon="warning" text={text} />
+      ))}
+      <SwapActions
+        swap={swap}
+        side={side}
+        actions={getActions()}
+        confirmsAccept={warnings?.some((text) => !inlineWarnings.includes(text))}
+      />
     </>
   );
 }
@@ -120,7 +128,7 @@ export function SwapCard({ swap, isRetryable }: { swap: Swap; isRetryable?: bool
   function renderFooter() {
     const hasLostShift = exchange.giveKind === 'reassigned';
     if (isPending) return <PendingFooter {...{ swap, side, isOutdated, hasLostShift }} />;
-    if (isRetryable) return <SwapActions swap={swap} actions={['askSomeoneElse']} />;
+    if (isRetryable) return <SwapActions swap={swap} side={side} actions={['askSomeoneElse']} />;
     return wasPending && <SwapOutcome swap={swap} side={side} />;
   }
 

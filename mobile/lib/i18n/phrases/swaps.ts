@@ -116,6 +116,11 @@ export const swaps = {
     ar: '{{day}} مقابل {{other}}',
   },
   accept: { en: 'Accept', fr: 'Accepter', ar: 'قبول' },
+  acceptAnyway: {
+    en: 'Accept anyway?',
+    fr: 'Accepter quand même\u00A0?',
+    ar: 'هل تقبل رغم ذلك؟',
+  },
   decline: { en: 'Decline', fr: 'Refuser', ar: 'رفض' },
   cancel: { en: 'Cancel request', fr: 'Annuler la demande', ar: 'إلغاء الطلب' },
   request: { en: 'Request swap', fr: 'Demander un échange', ar: 'طلب تبادل' },
