@@ -39,9 +39,16 @@ const errorBody = z.object({
   details: z.record(z.string(), z.unknown()).optional(),
 });
 
-function parseApiError({ status, data }: AxiosResponse<unknown>): ApiError {
-  const { code = '', details } = errorBody.safeParse(data).data ?? {};
-  const fallbackCode = status === 401 ? 'signed_out' : 'invalid_input';
+/** axios leaves the JSON of an error undecoded if the request asked for bytes. */
+function readErrorBody({ config, headers, data }: AxiosResponse<unknown>): unknown {
+  const isJson = String(headers['content-type']).startsWith('application/json');
+  if (config.responseType !== 'arraybuffer' || !isJson) return data;
+  return JSON.parse(new TextDecoder().decode(data as ArrayBuffer));
+}
+
+function parseApiError(response: AxiosResponse<unknown>): ApiError {
+  const { code = '', details } = errorBody.safeParse(readErrorBody(response)).data ?? {};
+  const fallbackCode = response.status === 401 ? 'signed_out' : 'invalid_input';
   return new ApiError(isApiErrorCode(code) ? code : fallbackCode, details);
 }
 

@@ -1,5 +1,6 @@
 import { Router, type RequestHandler } from 'express';
 import { isOfficer } from '@tanawub/shared/accounts';
+import { ApiError } from '@tanawub/shared/api-errors';
 import {
   DOCUMENT_MAX_BYTES,
   IMAGE_MAX_BYTES,
@@ -38,14 +39,18 @@ export function mediaRoutes(context: Context): Router {
 
   router.get('/media/:id', async (req, res) => {
     const { size } = parseInput(mediaFilter, req.query);
-    const { name, mime } = await findReadableFile(context, req.caller?.user, requireId(req), size);
+    const file = await findReadableFile(context, req.caller?.user, requireId(req), size);
+    if (!file) {
+      requireAccount(req);
+      throw new ApiError('not_found');
+    }
     const headers = {
-      'Content-Type': mime,
+      'Content-Type': file.mime,
       'Cross-Origin-Resource-Policy': 'cross-origin',
       // What a guest could read is public, and a key's content never changes.
       ...(!req.caller && { 'Cache-Control': 'public, max-age=86400' }),
     };
-    await sendMediaFile(context, res, name, headers);
+    await sendMediaFile(context, res, file.name, headers);
   });
 
   return router;

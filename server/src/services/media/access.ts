@@ -1,6 +1,5 @@
 import { and, arrayContains, eq, lt, notExists, sql } from 'drizzle-orm';
 import { isActiveMember, isOfficer, type User } from '@tanawub/shared/accounts';
-import { ApiError } from '@tanawub/shared/api-errors';
 import type { ImageSize } from '@tanawub/shared/media';
 import { DAY } from '@tanawub/shared/time';
 import type { Context } from '../../context';
@@ -33,6 +32,7 @@ async function mayRead({ db }: Context, { key, purpose, uploaderId }: MediaRow, 
   }
 }
 
+/** Returns undefined if `viewer` may not read the file `key`. */
 export async function findReadableFile(
   context: Context,
   viewer: User | undefined,
@@ -40,8 +40,7 @@ export async function findReadableFile(
   size: ImageSize,
 ) {
   const row = getFirstOrThrow(await context.db.select().from(media).where(eq(media.key, key)));
-  if (!(await mayRead(context, row, viewer)))
-    throw new ApiError(viewer ? 'not_found' : 'signed_out');
+  if (!(await mayRead(context, row, viewer))) return undefined;
   return { name: getFileName(key, row.purpose === 'document' ? 'full' : size), mime: row.mime };
 }
 
