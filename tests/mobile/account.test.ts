@@ -1,7 +1,10 @@
 import { describe, expect } from 'vitest';
 import { DAY } from '@tanawub/shared/time';
 import { getAccount, signIn } from '@/lib/api/accounts';
+import { getInlineImage } from '@/lib/api/media';
+import { checkConnection } from '@/lib/refresh';
 import { PASSWORD } from '../support/builders';
+import { issueCard } from '../support/cards';
 import { networks, nodePhone } from '../support/node-phone';
 import { outcome, test } from '../support/server-test';
 
@@ -25,6 +28,23 @@ test('a sign-out ends the session and erases its token', async ({ testServer }) 
   await (await phone.start(user)).account.signOut();
   await waitForEmptyQueue(phone);
   expect(phone.dump()).not.toContain(user.session.token);
+  expect(outcome(await user.get('/account'))).toBe('401 signed_out');
+});
+
+test('a sign-out that met a server error is sent when the server recovers', async ({
+  testServer,
+}) => {
+  const [phone, user] = [nodePhone(testServer.url), await testServer.account()];
+  const app = await phone.start(user);
+  phone.network = async (request, send) => ({
+    ...(await send({ ...request, method: 'get', url: '/health' })),
+    status: 503,
+  });
+  await app.account.signOut();
+  await expect.poll(() => app.connection.getState().failure, POLL_OPTIONS).toBe('server_error');
+  phone.network = networks.good;
+  await checkConnection(app);
+  await waitForEmptyQueue(phone);
   expect(outcome(await user.get('/account'))).toBe('401 signed_out');
 });
 
@@ -73,6 +93,22 @@ describe('a phone with an unsent note', () => {
     await expect
       .poll(phone.dump, POLL_OPTIONS)
       .not.toMatch(new RegExp(`Unsent note|${amina.email}|${amina.id}|session-token`));
+  });
+
+  test('erases it when the first request after the deletion is for the card photo', async ({
+    testServer,
+    groupFixture,
+  }) => {
+    const { amina } = groupFixture;
+    await issueCard(amina, await testServer.officer());
+    const { photoKey } = (await amina.get('/cards/mine')).body.card;
+    const { phone, app } = await writeUnsentNote(testServer, groupFixture);
+    await amina.delete('/account').expect(204);
+    phone.network = networks.good;
+    await expect(getInlineImage(app.api, photoKey)).rejects.toMatchObject({
+      code: 'account_deleted',
+    });
+    await expect.poll(phone.dump, POLL_OPTIONS).not.toContain('Unsent note');
   });
 
   test('sends it after the session has expired and the user has signed in again', async ({

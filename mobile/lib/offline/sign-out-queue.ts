@@ -2,6 +2,9 @@ import { signOut } from '../api/accounts';
 import type { Core } from '../core';
 import { logError } from '../log';
 import { oneAtATime } from '../one-at-a-time';
+import type { Connection } from '../stores/connection';
+
+const isAvailable = ({ offline, failure }: Connection) => !offline && !failure;
 
 /** Keeps the token of each sign-out in the keychain until the server has ended its session. */
 export function createSignOutQueue({ api, connection, ports: { secureStore } }: Core) {
@@ -24,7 +27,9 @@ export function createSignOutQueue({ api, connection, ports: { secureStore } }: 
     }
   });
 
-  connection.subscribe(({ offline }, previous) => previous.offline && !offline && void flush());
+  connection.subscribe((current, previous) => {
+    if (isAvailable(current) && !isAvailable(previous)) void flush();
+  });
   void flush();
 
   return {
