@@ -26,7 +26,7 @@ function readLiteralAsterisks(state: InlineState, silent: boolean): boolean {
   if (end === pos) return false;
 
   const isInsideWord = OPERAND_END.test(src.charAt(pos - 1)) && OPERAND_START.test(src.charAt(end));
-  const isMultiplier = end === pos + 1 && /\d/.test(src.charAt(end));
+  const isMultiplier = end === pos + 1 && /\p{N}/u.test(src.charAt(end));
   if (!isInsideWord && !isMultiplier) return false;
 
   if (!silent) state.pending += src.slice(pos, end);
@@ -36,7 +36,7 @@ function readLiteralAsterisks(state: InlineState, silent: boolean): boolean {
 
 /** Escapes the sign of a line such as `> 38 °C`, which would otherwise start a quotation. */
 function escapeComparisons(state: { src: string }): void {
-  state.src = state.src.replace(/^([ \t]*(?:[-*+] +|\d+[.)] +)?)>(?==? *\d)/gm, '$1\\>');
+  state.src = state.src.replace(/^([ \t]*(?:[-*+] +|\d+[.)] +)?)>(?==? *\p{N})/gmu, '$1\\>');
 }
 
 /** A markdown-it plugin that keeps doses, thresholds and indented paragraphs as they were typed. */

@@ -13,12 +13,17 @@ const DIRECTION_ISOLATES = { ltr: LEFT_TO_RIGHT_ISOLATE, rtl: '\u2067' };
 const ARABIC_LETTER = /[\u0621-\u064a]/;
 const LATIN_LETTER = /[a-zà-öø-ÿ]/i;
 
-const PHONE_NUMBER = /(?:\(\+?\d+\) ?|\+)?\d(?:[ \u00a0.-]?(?:\(0\) ?)?\d){7,}(?![\w:])/;
+/** Not inside a word, and not at a later group of another number. */
+const PHONE_NUMBER_START = /(?<![\w\p{Nd}][./*×-]?|\p{Nd}[ \u00a0])/u;
+const PHONE_NUMBER =
+  /(?:\(\+?\d+\) ?|\+)?\p{Nd}(?:[ \u00a0./-]?(?:\(0\) ?)?\p{Nd}){7,}(?![\w\p{Nd}:])/u;
+const QUANTITY_START = /(?<![\w./*×-])/;
 const GROUPED_THOUSANDS = /\d{1,3}(?:[ \u00a0]\d{3})+(?:[.,]\d+)?(?!\w)/;
 const RANGE_OR_PRODUCT = /\d[\w.,:/]*[-–*×][\w.,:/*×–-]*\w/;
 const COMPOUND_NUMBER = new RegExp(
-  `(?<![\\w./*×-])(?:${PHONE_NUMBER.source}|${GROUPED_THOUSANDS.source}|${RANGE_OR_PRODUCT.source})`,
-  'g',
+  `${PHONE_NUMBER_START.source}${PHONE_NUMBER.source}|` +
+    `${QUANTITY_START.source}(?:${GROUPED_THOUSANDS.source}|${RANGE_OR_PRODUCT.source})`,
+  'gu',
 );
 
 /**
@@ -33,8 +38,12 @@ export function getTextDirection(text: string, language?: Locale): TextDirection
   return language === 'ar' || arabicCount >= latinCount ? 'rtl' : 'ltr';
 }
 
+/** A space between Arabic-Indic digits runs right to left, even inside a left-to-right isolate. */
+const markDigitGroups = (number: string) => number.replace(/[٠-٩]+/g, `$&${DIRECTION_MARKS.ltr}`);
+
 /** Isolates each number of several groups, which right-to-left layout would otherwise reverse. */
-export const isolateNumbers = (text: string) => text.replace(COMPOUND_NUMBER, leftToRight);
+export const isolateNumbers = (text: string) =>
+  text.replace(COMPOUND_NUMBER, (number) => leftToRight(markDigitGroups(number)));
 
 /**
  * Returns the mark that `line` needs in front to be laid out in `direction`, or ''.

@@ -12,6 +12,8 @@ test.for([
   '2*(500 mg) ou 3*(250 mg)*j',
   '10**3 à 10**5 UFC',
   'قرص*3 ثم قرص*2',
+  'قرص *٣ ثم قرص* ٢',
+  '> ٣٨ درجة',
   '> 38 °C : hémocultures',
   '>= 65 ans',
 ])('"%s" is shown as typed', (source) => {

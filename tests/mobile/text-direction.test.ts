@@ -19,6 +19,10 @@ test.for([
   'اتصل بالرقم [06 61 23 45 67] مساء',
   'الهاتف ([+212 (0)5 22 48 20 20]).',
   'الهاتف: [(+216) 71 123 456]',
+  'الهاتف [06 61 23 45 67/06 62 33 44 55]',
+  'الهاتف/[06 61 23 45 67]',
+  'للاتصال:\n-[06 61 23 45 67]',
+  'الكتابة Tel.06 61 23 45 67',
   'منحة [12 500] درهم',
   'أيام [14-16] مارس 2027 10:00',
   'من [08:00–20:00]',
@@ -27,6 +31,12 @@ test.for([
   'لقاح COVID-19 متوفر',
 ])('isolates the bracketed numbers of "%s"', (expected) => {
   expect(showIsolates(isolateNumbers(expected.replace(/[[\]]/g, '')))).toBe(expected);
+});
+
+test('each group of a phone number in Arabic digits ends with a left-to-right mark', () => {
+  expect(showIsolates(isolateNumbers('الهاتف ٧١ ١٢٣ ٤٥٦'))).toBe(
+    'الهاتف [٧١\u200E ١٢٣\u200E ٤٥٦\u200E]',
+  );
 });
 
 test('each Arabic line with a Latin word starts with a right-to-left mark', () => {
