@@ -64,6 +64,20 @@ test.for(Object.keys(kinds))(
   },
 );
 
+test.for([
+  ['news', '/news'],
+  ['activity', '/activities'],
+  ['document', '/documents'],
+])(
+  'a repeated create of one %s does not undo an edit',
+  async ([kind, collectionPath], { testServer }) => {
+    const officer = await testServer.officer();
+    const { item, path, edits } = await kinds[kind](officer, await testServer.group());
+    await officer.put(path, { ...item, ...edits[0] }).expect(200);
+    expect(outcome(await officer.post(collectionPath, item))).toBe('409 item_changed');
+  },
+);
+
 test('expectedUpdatedAt protects a document’s new title', async ({ testServer }) => {
   const officer = await testServer.officer();
   const document = await publishDocument(officer, [await testServer.group()]);

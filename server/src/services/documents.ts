@@ -12,7 +12,7 @@ import { media } from '../db/schema/media';
 import { groups } from '../db/schema/members';
 import { cacheStatement } from '../db/statements';
 import { requireMedia } from './media/store';
-import { assertCurrent, hasChanges } from './versions';
+import { assertCurrent, FIRST_VERSION, hasChanges } from './versions';
 
 const selectDocuments = ({ db }: Pick<Context, 'db'>) =>
   db
@@ -83,13 +83,15 @@ export async function publishDocument(
   const isNew = await context.db.transaction(async (tx) => {
     const [insertedRow] = await tx
       .insert(documents)
-      .values({ ...values, id, version: 1, updatedAt: context.clock().toISOString() })
+      .values({ ...values, id, version: FIRST_VERSION, updatedAt: context.clock().toISOString() })
       .onConflictDoNothing()
       .returning();
     publishChanges(tx, ['documents'], { groupIds: insertedRow?.groupIds });
     return insertedRow !== undefined;
   });
-  return isNew ? requireDocument(context, id) : editDocument(context, id, input);
+  return isNew
+    ? requireDocument(context, id)
+    : editDocument(context, id, { ...input, version: FIRST_VERSION });
 }
 
 /**

@@ -8,7 +8,7 @@ import { publishChanges } from '../db/changes';
 import { getFirstOrThrow } from '../db/rows';
 import { news } from '../db/schema/news';
 import { requireMedia } from './media/store';
-import { assertCurrent, hasChanges } from './versions';
+import { assertCurrent, FIRST_VERSION, hasChanges } from './versions';
 
 export function listNews({ db }: Context, { kind, offset }: NewsFilter): Promise<NewsItem[]> {
   return db
@@ -39,7 +39,7 @@ export async function publishNews(
     .values({ ...values, id, publishedAt: context.clock().toISOString() })
     .onConflictDoNothing()
     .returning();
-  return insertedRow ?? editNews(context, id, values);
+  return insertedRow ?? editNews(context, id, { ...values, version: FIRST_VERSION });
 }
 
 export async function editNews(

@@ -1,6 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@tanawub/shared/api-errors';
 
+/** A repeated create is saved as an edit of this version, so it cannot undo a later edit. */
+export const FIRST_VERSION = 1;
+
 /**
  * Returns whether saving `values` would change `row`. An undefined value changes nothing.
  * Callers check this before the version, so that the retry of a successful save succeeds.

@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { lockRegisterShared } from '../../db/locks';
 import { activities } from '../../db/schema/activities';
 import { requireMedia } from '../media/store';
-import { assertCurrent, hasChanges } from '../versions';
+import { assertCurrent, FIRST_VERSION, hasChanges } from '../versions';
 import { notifyRegistrants } from './notifications';
 import { getActivity } from './read';
 import { hasStarted, lockSeats } from './seats';
@@ -27,7 +27,9 @@ export async function publishActivity(
     if (insertedRow && hasStarted(context, values)) throw new ApiError('activity_in_past');
     return insertedRow !== undefined;
   });
-  return isNew ? getActivity(context, officer, id) : editActivity(context, officer, id, values);
+  return isNew
+    ? getActivity(context, officer, id)
+    : editActivity(context, officer, id, { ...values, version: FIRST_VERSION });
 }
 
 /** A past activity can be corrected, but no activity can be moved into the past. */
