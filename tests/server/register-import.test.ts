@@ -52,6 +52,13 @@ describe('reading', () => {
         'الاسم,اللقب,رقم العضوية,الصفة,المجموعة\nSonia,Karoui,٢٦-٢,طبيبة مساعدة,Group B\nTarek,Ziani,٢٦-١,مقيم,Group A',
       ),
     ],
+    [
+      'the full name beside its parts',
+      Buffer.from(
+        'Nom,Prénom,Nom complet,Matricule,Statut,Groupe\n' +
+          `Karoui,Sonia,${SONIA}\nZiani,Tarek,${TAREK}`,
+      ),
+    ],
     ...['xlsx', 'xls', 'ods'].map((bookType) => [
       `an .${bookType} workbook with a sheet per group`,
       createWorkbook(
@@ -77,12 +84,42 @@ describe('reading', () => {
     expect(await dumpRegister(testServer)).toEqual([SONIA, TAREK]);
   });
 
-  test('a column that counts the rows is not taken for member numbers', async ({ officer }) => {
-    const { body } = await readRegisterFile(
-      officer,
-      Buffer.from('N°,Nom\n1,Sonia Karoui\n2,Tarek Ziani'),
-    );
+  test.for([
+    ['from 1', Buffer.from('N°,Nom\n1,Sonia Karoui\n2,Tarek Ziani')],
+    ['above a footer', Buffer.from('N°,Nom\n1,Sonia Karoui\n2,Tarek Ziani\nTotal : 2,')],
+    ['from 1 in each group', Buffer.from('N°,Nom,Groupe\n1,Sonia Karoui,B\n1,Tarek Ziani,A')],
+    [
+      'across sheets',
+      createWorkbook({
+        B: [
+          ['N°', 'Nom'],
+          [1, 'Sonia Karoui'],
+        ],
+        A: [
+          ['N°', 'Nom'],
+          [2, 'Tarek Ziani'],
+        ],
+      }),
+    ],
+  ])('a column that counts the rows %s gives no member numbers', async ([, file], { officer }) => {
+    const { body } = await readRegisterFile(officer, file);
     expect(body.fileRows).toMatchObject([{ memberNumber: '' }, { memberNumber: '' }]);
+  });
+
+  test('a column headed N° gives member numbers if it does not count', async ({ officer }) => {
+    const file = Buffer.from('N°,Nom\n1001,Sonia Karoui\n1002,Tarek Ziani');
+    const { body } = await readRegisterFile(officer, file);
+    expect(body.fileRows).toMatchObject([{ memberNumber: '1001' }, { memberNumber: '1002' }]);
+  });
+
+  test('a heading that is merged across split names adds no member', async ({ officer }) => {
+    const file = Buffer.from(
+      'N°,Nom,Prénom,Groupe\nGroup A,Group A,Group A,Group A\n1,Ziani,Tarek,Group A',
+    );
+    const { changes } = await previewRegister(officer, file, ({ kind }) =>
+      kind === 'status' ? 'resident' : 'skip',
+    );
+    expect(changes).toMatchObject([{ after: { fullName: 'Tarek Ziani', memberNumber: null } }]);
   });
 
   test('a sheet without a name column is reported', async ({ officer }) => {

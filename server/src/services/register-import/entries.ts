@@ -24,6 +24,10 @@ function removeTitles(name: string): string {
   return firstIndex < 0 ? '' : words.slice(firstIndex).join(' ');
 }
 
+/** A heading that is merged across the table repeats its text in each column, and each name part. */
+export const isHeading = ({ fullName, memberNumber, status, group }: RegisterRow) =>
+  [memberNumber, status, group].some((cell) => cell && fullName.replaceAll(cell, '').trim() === '');
+
 /** Returns the entries of the rows that are valid and have a group. */
 export function readEntries(
   fileRows: RegisterRow[],
@@ -50,9 +54,7 @@ export function readEntries(
 
   return fileRows.flatMap((row, rowIndex) => {
     const values = nameAndNumber.safeParse({ ...row, fullName: removeTitles(row.fullName) }).data;
-    // A heading that is merged across the table puts its text in every column.
-    const isHeading = [row.memberNumber, row.status, row.group].includes(row.fullName);
-    if (!values || isHeading) {
+    if (!values || isHeading(row)) {
       askQuestion(rowIndex, { kind: 'invalid', subject: rowIndex }, () => undefined);
       return [];
     }

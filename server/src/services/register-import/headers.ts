@@ -22,6 +22,9 @@ const TITLES = {
 
 export type Field = keyof typeof TITLES;
 
+/** The rank of the name titles whose column needs no first or last name added. */
+export const FULL_NAME_TITLE_RANK = 0;
+
 /** The rank of the number titles that often head a mere count of the rows. */
 export const COUNTER_TITLE_RANK = 2;
 

@@ -7,10 +7,17 @@ import {
 import { latinDigits } from '@tanawub/shared/spelling';
 import { toSingleLine, type Sheet, type SheetRow } from '../imports/decode/sheet';
 import { readSpreadsheet } from '../imports/worker-pool';
-import { COUNTER_TITLE_RANK, findTitledColumns, type Field } from './headers';
+import { isHeading } from './entries';
+import { COUNTER_TITLE_RANK, findTitledColumns, FULL_NAME_TITLE_RANK, type Field } from './headers';
 
 /** A title and notes can stand above the header. */
 const MAX_HEADER_INDEX = 20;
+
+interface Table {
+  rows: RegisterRow[];
+  /** The number column has a title such as "N°", so it may only count the rows. */
+  hasCounterTitle: boolean;
+}
 
 /** Returns the index of the row that names a name column and the most other fields, or -1. */
 function findHeaderIndex({ rows }: Sheet): number {
@@ -21,13 +28,9 @@ function findHeaderIndex({ rows }: Sheet): number {
   return fieldCounts.indexOf(Math.max(1, ...fieldCounts));
 }
 
-const countsRows = (rows: SheetRow[], column: number) =>
-  rows
-    .flatMap(({ cells }) => cells[column] || [])
-    .every((cell, index) => Number(latinDigits(cell)) === index + 1);
-
-function selectColumns(header: SheetRow, bodyRows: SheetRow[]): Map<string, number> {
-  const columnsByField = new Map<string, number>();
+/** Returns the column of each field, with the rank of its title. */
+function selectColumns(header: SheetRow, bodyRows: SheetRow[]) {
+  const columns = new Map<string, { column: number; rank: number }>();
   for (const [field, [best, next]] of findTitledColumns(header.cells)) {
     // A merged header cell repeats its title over columns that are merged too.
     const isAmbiguous =
@@ -35,24 +38,26 @@ function selectColumns(header: SheetRow, bodyRows: SheetRow[]): Map<string, numb
       bodyRows.some(({ cells }) => cells[best.column] !== cells[next.column]);
     if (isAmbiguous)
       throw new ApiError('columns_ambiguous', { first: best.title, second: next.title });
-    const isRowCounter =
-      field === 'number' && best.rank === COUNTER_TITLE_RANK && countsRows(bodyRows, best.column);
-    if (!isRowCounter) columnsByField.set(field, best.column);
+    columns.set(field, best);
   }
-  return columnsByField;
+  if (columns.get('name')?.rank === FULL_NAME_TITLE_RANK) {
+    columns.delete('firstName');
+    columns.delete('lastName');
+  }
+  return columns;
 }
 
 /** `sheetLabel` stands for the group in a sheet that has no column for it. */
-function extractRows(sheet: Sheet, sheetLabel: string): RegisterRow[] {
+function extractTable(sheet: Sheet, sheetLabel: string): Table {
   const [header, ...followingRows] = sheet.rows.slice(findHeaderIndex(sheet));
-  if (!header) return [];
+  if (!header) return { rows: [], hasCounterTitle: false };
   const bodyRows = followingRows.filter(({ cells }) => cells.join() !== header.cells.join());
   const columns = selectColumns(header, bodyRows);
   const hasGroupColumn = columns.has('group') || columns.has('service');
 
   const rows = bodyRows.map(({ line, cells }) => {
     const getCell = (field: Field) =>
-      toSingleLine(cells[columns.get(field) ?? -1] ?? '').replace(/^[-–—]+$/, '');
+      toSingleLine(cells[columns.get(field)?.column ?? -1] ?? '').replace(/^[-–—]+$/, '');
     return {
       sheet: sheetLabel,
       line,
@@ -64,15 +69,35 @@ function extractRows(sheet: Sheet, sheetLabel: string): RegisterRow[] {
       group: hasGroupColumn ? getCell('group') : sheetLabel,
     };
   });
-  return rows.filter((row) => row.fullName || row.memberNumber);
+  return { rows, hasCounterTitle: columns.get('number')?.rank === COUNTER_TITLE_RANK };
+}
+
+/** A count starts at 1. It can start again, or continue on the next sheet. */
+function hasRowCounter(rows: RegisterRow[]): boolean {
+  const numbers = rows
+    .filter((row) => row.fullName && row.memberNumber && !isHeading(row))
+    .map((row) => Number(latinDigits(row.memberNumber)));
+  return numbers.every((number, index) => number === 1 || number - 1 === numbers[index - 1]);
+}
+
+/** Returns the rows of `tables`, without the numbers that only count them. */
+function joinTables(tables: Table[]): RegisterRow[] {
+  const isCounted = hasRowCounter(
+    tables.flatMap((table) => (table.hasCounterTitle ? table.rows : [])),
+  );
+  return tables
+    .flatMap(({ rows, hasCounterTitle }) =>
+      isCounted && hasCounterTitle ? rows.map((row) => ({ ...row, memberNumber: '' })) : rows,
+    )
+    .filter((row) => row.fullName || row.memberNumber);
 }
 
 /** Reads the members listed in every visible sheet that has a name column. */
 export async function readRegisterFile(bytes: Uint8Array): Promise<RegisterFile> {
   const { sheets } = await readSpreadsheet(bytes);
   const listSheets = sheets.filter((sheet) => !sheet.hidden && findHeaderIndex(sheet) >= 0);
-  const fileRows = listSheets.flatMap((sheet) =>
-    extractRows(sheet, listSheets.length > 1 ? sheet.name : ''),
+  const fileRows = joinTables(
+    listSheets.map((sheet) => extractTable(sheet, listSheets.length > 1 ? sheet.name : '')),
   );
   if (fileRows.length === 0) throw new ApiError('register_no_names');
   if (fileRows.length > REGISTER_MAX_ROWS) throw new ApiError('register_too_long');
