@@ -95,13 +95,13 @@ describe('a phone with an unsent note', () => {
       .not.toMatch(new RegExp(`Unsent note|${amina.email}|${amina.id}|session-token`));
   });
 
-  test('erases it when the first request after the deletion is for the card photo', async ({
+  test('erases it when the first request after the deletion is for a file', async ({
     testServer,
     groupFixture,
   }) => {
-    const { amina } = groupFixture;
-    await issueCard(amina, await testServer.officer());
-    const { photoKey } = (await amina.get('/cards/mine')).body.card;
+    const { amina, bilal } = groupFixture;
+    await issueCard(bilal, await testServer.officer());
+    const { photoKey } = (await bilal.get('/cards/mine')).body.card;
     const { phone, app } = await writeUnsentNote(testServer, groupFixture);
     await amina.delete('/account').expect(204);
     phone.network = networks.good;
