@@ -14,10 +14,10 @@ const OFFERS = [
   {
     owner: 'Asma',
     shiftIndex: 3,
-    hoursAgo: 1.5,
+    hoursAgo: 0.15,
     message: 'Je présente mon mémoire ce jour-là. Merci\u00A0!',
   },
-  { owner: 'Yasmine', shiftIndex: 1, hoursAgo: 1, message: '' },
+  { owner: 'Yasmine', shiftIndex: 1, hoursAgo: 0.1, message: '' },
 ];
 
 const VISIT_DAY_OFFSETS = [14, 15];
