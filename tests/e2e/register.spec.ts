@@ -33,7 +33,7 @@ test('an officer finds and renames a member', async ({
   openPhone,
 }) => {
   const { tap, field, all, text } = await openOfficerScreen(await openPhone(officer), 'Members');
-  await field('Search').fill('chaima');
+  await field('Search by name or number').fill('chaima');
   await expect(all('member-row')).toHaveCount(1);
   await all('member-row').click();
   await tap(/^Edit$/);

@@ -14,7 +14,7 @@ export const notifications = {
   },
   unread: { en: 'Unread', fr: 'Non lue', ar: 'غير مقروء' },
   yesterday: { en: 'Yesterday', fr: 'Hier', ar: 'أمس' },
-  markAllRead: { en: 'Mark all read', fr: 'Tout marquer comme lu', ar: 'تعليم الكل كمقروء' },
+  markAllRead: { en: 'Mark all read', fr: 'Tout marquer comme lu', ar: 'تحديد الكل كمقروء' },
   empty: { en: 'No notifications yet', fr: 'Aucune notification', ar: 'لا إشعارات بعد' },
   emptyText: {
     en: 'Swap requests and changes to your shifts appear here, and stay for 90 days.',
