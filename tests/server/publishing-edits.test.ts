@@ -78,6 +78,13 @@ test.for([
   },
 );
 
+test('a repeated create of a document does not undo a new title', async ({ testServer }) => {
+  const officer = await testServer.officer();
+  const document = await publishDocument(officer, [await testServer.group()]);
+  await officer.put(`/documents/${document.id}`, { ...document, title: 'Renamed' }).expect(200);
+  expect(outcome(await officer.post('/documents', document))).toBe('409 item_changed');
+});
+
 test('expectedUpdatedAt protects a document’s new title', async ({ testServer }) => {
   const officer = await testServer.officer();
   const document = await publishDocument(officer, [await testServer.group()]);

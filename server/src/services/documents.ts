@@ -14,10 +14,12 @@ import { cacheStatement } from '../db/statements';
 import { requireMedia } from './media/store';
 import { assertCurrent, FIRST_VERSION, hasChanges } from './versions';
 
+const { publishedAt, ...responseColumns } = getTableColumns(documents);
+
 const selectDocuments = ({ db }: Pick<Context, 'db'>) =>
   db
     .select({
-      ...getTableColumns(documents),
+      ...responseColumns,
       groupId: sql<string>`${documents.groupIds}[1]`,
       mime: media.mime,
       sizeBytes: media.sizeBytes,
@@ -80,18 +82,21 @@ export async function publishDocument(
   { id = randomUUID(), ...input }: DocumentInput,
 ) {
   const values = await validateReferences(context, input);
+  const now = context.clock().toISOString();
   const isNew = await context.db.transaction(async (tx) => {
     const [insertedRow] = await tx
       .insert(documents)
-      .values({ ...values, id, version: FIRST_VERSION, updatedAt: context.clock().toISOString() })
+      .values({ ...values, id, version: FIRST_VERSION, publishedAt: now, updatedAt: now })
       .onConflictDoNothing()
       .returning();
     publishChanges(tx, ['documents'], { groupIds: insertedRow?.groupIds });
     return insertedRow !== undefined;
   });
-  return isNew
-    ? requireDocument(context, id)
-    : editDocument(context, id, { ...input, version: FIRST_VERSION });
+  if (isNew) return requireDocument(context, id);
+
+  const rows = await context.db.select({ publishedAt }).from(documents).where(eq(documents.id, id));
+  const expectedUpdatedAt = getFirstOrThrow(rows).publishedAt;
+  return editDocument(context, id, { ...input, expectedUpdatedAt });
 }
 
 /**

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../columns';
 import { media } from './media';
@@ -13,6 +14,10 @@ export const documents = pgTable(
       .notNull()
       .references(() => media.key),
     version: integer().notNull(),
+    /** Equals `updatedAt` until the first edit. */
+    publishedAt: instant()
+      .notNull()
+      .default(sql`now()`),
     updatedAt: instant().notNull(),
   },
   (table) => [
