@@ -20,6 +20,27 @@ function createGrid(dayCount) {
   );
 }
 
+/** Builds an .ods file of one shift, followed by a million rows of 1,024 copies of a cell. */
+function createRepeatingOds(cellEnd) {
+  const rows = [
+    ['Date', 'Bloc 8h-20h'],
+    ['2027-03-01', 'Amina Benali'],
+  ];
+  const archive = CFB.read(createWorkbook({ Gardes: rows }, { bookType: 'ods' }), {
+    type: 'buffer',
+  });
+  const repeatedRows =
+    '<table:table-row table:number-rows-repeated="1000000">' +
+    `<table:table-cell table:number-columns-repeated="1024" ${cellEnd}</table:table-row>`;
+  const content = Buffer.from(CFB.find(archive, 'content.xml').content).toString();
+  CFB.utils.cfb_add(
+    archive,
+    'content.xml',
+    Buffer.from(content.replace('</table:table>', `${repeatedRows}$&`)),
+  );
+  return CFB.write(archive, { type: 'buffer', fileType: 'zip', compression: true });
+}
+
 test('300,000 blank rows under a title are previewed', async ({ team }) => {
   const file = `Gardes\n${csv('2027-03-01,8,20,Bloc,Amina Benali')}${'\n,,,,,'.repeat(300_000)}`;
   expect((await team.preview(file)).rows).toHaveLength(1);
@@ -38,6 +59,24 @@ test('a workbook that unpacks to more than 64 MB is refused', async ({ team }) =
   CFB.utils.cfb_add(archive, 'padding.xml', Buffer.alloc(64 * 2 ** 20, ' '));
   const file = CFB.write(archive, { type: 'buffer', fileType: 'zip', compression: true });
   expect(outcome(await team.upload(file))).toBe('413 file_unpacks_too_large');
+});
+
+test('an .ods file that repeats a filled cell a billion times is refused', async ({ team }) => {
+  const file = createRepeatingOds(
+    'office:value-type="string"><text:p>x</text:p></table:table-cell>',
+  );
+  expect(outcome(await team.upload(file))).toBe('413 file_too_many_cells');
+});
+
+test('an .ods file that repeats an empty cell a billion times is previewed', async ({ team }) => {
+  const file = createRepeatingOds('table:style-name="ce1"/>');
+  expect((await team.preview(file)).rows).toHaveLength(1);
+});
+
+test('a merged range that covers too many cells is refused', async ({ team }) => {
+  const rows = [Array(16_384).fill('x'), ...Array(400).fill(['x'])];
+  const file = createWorkbook({ Gardes: rows }, { merges: ['A1:XFD401'] });
+  expect(outcome(await team.upload(file))).toBe('413 file_too_many_cells');
 });
 
 test('a truncated workbook is refused as damaged', async ({ team }) => {

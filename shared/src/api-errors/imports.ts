@@ -5,6 +5,10 @@ export const importErrors = {
     413,
     'The workbook is over 64 MB once unpacked. Copy the sheet into a new workbook',
   ],
+  file_too_many_cells: [
+    413,
+    'The workbook has over 3 million cells. Copy the roster alone into a new workbook',
+  ],
   file_too_complex: [
     413,
     'Reading the file takes over 45 seconds or 512 MB of memory. Copy the sheet into a new workbook',

@@ -16,6 +16,11 @@ export const importErrors = {
     fr: 'Le classeur dépasse 64 Mo une fois décompressé. Copiez la feuille dans un nouveau classeur.',
     ar: 'يتجاوز المصنّف 64 ميغابايت بعد فك ضغطه. انسخ الورقة إلى مصنّف جديد.',
   },
+  file_too_many_cells: {
+    en: 'The workbook has over 3 million cells. Copy the roster alone into a new workbook.',
+    fr: 'Le classeur dépasse 3 millions de cellules. Copiez uniquement le planning dans un nouveau classeur.',
+    ar: 'يتجاوز المصنّف 3 ملايين خلية. انسخ الجدول وحده إلى مصنّف جديد.',
+  },
   file_too_complex: {
     en: 'Reading the file takes over 45 seconds or 512 MB of memory. Copy the sheet into a new workbook.',
     fr: 'La lecture du fichier dépasse 45 secondes ou 512 Mo de mémoire. Copiez la feuille dans un nouveau classeur.',

@@ -1,4 +1,6 @@
 import { inflateRawSync } from 'node:zlib';
+import { ApiError } from '@tanawub/shared/api-errors';
+import { IMPORT_MAX_UNPACKED_BYTES } from '@tanawub/shared/imports';
 
 const END_OF_DIRECTORY = Buffer.from('504b0506', 'hex');
 const DEFLATE_METHOD = 8;
@@ -19,20 +21,25 @@ function* listDeflatedEntries(archive: Buffer): Generator<Buffer> {
   }
 }
 
-/**
- * Inflates the entries, since their declared sizes can be false. SheetJS has no such limit, and
- * its buffers are outside the heap that a worker's memory cap covers.
- */
-export function exceedsUnpackedSize(archive: Buffer, maxBytes: number): boolean {
-  let remainingBytes = maxBytes;
-  for (const data of listDeflatedEntries(archive)) {
-    try {
-      remainingBytes -= inflateRawSync(data, { maxOutputLength: remainingBytes + 1 }).length;
-    } catch (error) {
-      if (error instanceof RangeError) return true;
-      throw error;
-    }
-    if (remainingBytes < 0) return true;
+function inflateEntry(data: Buffer, maxBytes: number): Buffer | undefined {
+  try {
+    return inflateRawSync(data, { maxOutputLength: maxBytes });
+  } catch (error) {
+    if (error instanceof RangeError) return undefined;
+    throw error;
   }
-  return false;
+}
+
+/**
+ * Yields the inflated entries, and throws once they exceed the limit: their declared sizes can be
+ * false. SheetJS has no such limit, and its buffers are outside a worker's capped heap.
+ */
+export function* inflateEntries(archive: Buffer): Generator<Buffer> {
+  let remainingBytes = IMPORT_MAX_UNPACKED_BYTES;
+  for (const data of listDeflatedEntries(archive)) {
+    const entry = inflateEntry(data, remainingBytes);
+    if (!entry) throw new ApiError('file_unpacks_too_large');
+    remainingBytes -= entry.length;
+    yield entry;
+  }
 }
