@@ -60,6 +60,8 @@ const fileRow = cells.extend({
   cell: text(20).optional(),
   /** Its post or its code, which supplies the hours and the location that the row lacks. */
   label: cell.optional(),
+  /** It is in a column of comments, so its label is not a shift by default. */
+  isComment: z.boolean().optional(),
   /** Absent for a list. */
   layout: layout.optional(),
 });
@@ -167,7 +169,7 @@ export type MissingShift = z.infer<typeof missingShift>;
  * A row as the import would write it: ISO date and `HH:mm`, or the cell as typed where it could not
  * be read. `memberName` is always the file's text.
  */
-const previewRow = fileRow.omit({ label: true, layout: true }).extend({
+const previewRow = fileRow.omit({ label: true, isComment: true, layout: true }).extend({
   /** Its `line`, with a suffix for each further part of a row that was split. */
   key: z.string(),
   /** What blocks the import. */
@@ -240,6 +242,8 @@ export const importPreview = z.object({
   fileRows: z.array(fileRow),
   /** Only in the response to an upload. */
   source: importSource.optional(),
+  /** Only in the response to an upload: another group that knows most of the file's names. */
+  suggestedGroupId: id.optional(),
   period: z.object({ first: day, last: day }).optional(),
   /** Absent while the officer must choose. */
   relation: z.enum(relations).optional(),

@@ -43,7 +43,8 @@ const WEEKDAY_NAMES = parseNameLists([
 ]);
 
 const FILLER_WORDS = ['le', 'er', 'the', 'of', 'يوم'];
-const ORDINAL_SUFFIX = /(?<=\d)(st|nd|rd|th)\b/g;
+/** An ordinal's suffix, or the Arabic mark of a Gregorian year. */
+const NUMBER_SUFFIX = /(?<=\d)(st|nd|rd|th)\b|م$(?<=\d{4}[\d ]*م)/g;
 
 /** A time of day after the date. With a zone, only midnight is sure to stay on that day. */
 const TRAILING_TIME =
@@ -82,7 +83,7 @@ export function splitDateTime(cell: string): { date: string; time: string } {
 export function parseDateParts(cell: string, prefersWeekday = false): DateParts | undefined {
   const { date } = splitDateTime(cell);
   if (/\p{N}:\p{N}/u.test(date)) return undefined;
-  const text = plainText(date).replace(ORDINAL_SUFFIX, '');
+  const text = plainText(date).replace(NUMBER_SUFFIX, '');
   const numbers = text.match(/\d+/g) ?? [];
   const words = (text.match(/\p{L}+/gu) ?? []).filter((word) => !FILLER_WORDS.includes(word));
   if (words.length === 0) return { numbers };

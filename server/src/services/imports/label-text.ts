@@ -2,7 +2,7 @@ import type { Hours } from '@tanawub/shared/shift-rules';
 import { latinDigits, plainText, plainWords } from '@tanawub/shared/spelling';
 import { readEndTime, readStartTime } from '@tanawub/shared/typed-time';
 
-const TIME = String.raw`(?:\d{3,4}h?|\d\d?(?:[:.]\d\d(?::00)?h?| ?h(?:eures?| ?\d\d)?)?)(?: ?(?:[ap]\.?m\.?|صباح\S*|مساء\S*|[صم]))?|midi|minuit|noon|midnight`;
+const TIME = String.raw`(?:\d{3,4}h?|\d\d?(?:[:.]\d\d(?::00)?h?| ?h(?:eures?| ?\d\d)?)?)(?: ?(?:[ap]\.?m\.?|(?:صباح|مساء)[\p{L}\p{M}]*|[صم]))?|midi|minuit|noon|midnight`;
 const RANGE = new RegExp(
   String.raw`(?<![\p{L}\d])(?:(?:de|from|من) )?(${TIME})\s*(?:->|[-‐‑–—−→>/]|à|au?|to|[إا]لى)\s*(${TIME})(?![\p{L}\d])`,
   'giu',
@@ -16,6 +16,7 @@ const PERIOD_WORDS = new Set(
       'نهارية ليلية صباحية مسائية مناوبة',
   ),
 );
+const PERIOD_QUALIFIERS = new Set(['de', 'du', 'on', 'long', 'short', 'shift']);
 const COMMENT_WORDS = new Set(
   plainWords(
     'observation observations obs remarque remarques commentaire commentaires note notes comment ' +
@@ -30,6 +31,10 @@ export const hasPeriodWord = (text: string) =>
 /** True for the title of a column of comments, totals, signatures or telephone numbers. */
 export const isCommentTitle = (text: string) =>
   [plainWords(text).at(0), plainWords(text).at(-1)].some((word) => COMMENT_WORDS.has(word ?? ''));
+
+/** Unlike `isCommentTitle`, false for "Obs & Gynae" and "Astreinte téléphone". */
+export const hasOnlyCommentWords = (text: string) =>
+  isCommentTitle(text) && plainWords(text).every((word) => COMMENT_WORDS.has(word));
 
 /** Symbols distinguish short codes, such as "N" and "N*". */
 export const getLabelKey = (label: string) =>
@@ -62,10 +67,13 @@ export function parseLabel(label: string): { hours?: Hours; location?: string } 
   const [previous, last] = [words.at(-2), words.at(-1)].map((word) => plainText(word ?? ''));
   if (PERIOD_WORDS.has(last ?? '') && previous !== 'de' && previous !== 'on') words.pop();
   const location = words.join(' ');
-  const isCode = location.replace(/\d/g, '').length <= 2 || /^(de garde|on.call)$/i.test(location);
+  const isCode = location.replace(/\d/g, '').length <= 2;
+  const isPeriodName = plainWords(location).every(
+    (word) => PERIOD_WORDS.has(word) || PERIOD_QUALIFIERS.has(word),
+  );
 
   return {
     hours: ranges.length === 1 ? ranges.map(readRange)[0] : undefined,
-    location: isCode ? undefined : location,
+    location: isCode || isPeriodName ? undefined : location,
   };
 }

@@ -1,7 +1,7 @@
 import { groupBy } from '@tanawub/shared/collections';
 import type { ImportDraft, LabelChoice, PreviewLabel } from '@tanawub/shared/imports';
 import { shiftValues } from '@tanawub/shared/roster';
-import { getLabelKey, isCommentTitle, parseLabel } from './label-text';
+import { getLabelKey, parseLabel } from './label-text';
 import { memoize } from './memoize';
 import type { Memory } from './memory';
 
@@ -17,17 +17,18 @@ export function resolveLabels(
   const chosen = new Map(Object.entries(choices.labels ?? {}));
   const remembered = new Map(Object.entries(template?.choices.labels ?? {}));
   const getKey = memoize(getLabelKey);
-  const labelled = fileRows.flatMap(({ label, start, end, location }) =>
+  const labelled = fileRows.flatMap(({ label, start, end, location, isComment }) =>
     label === undefined
       ? []
-      : { text: label, hasHours: Boolean(start || end), hasLocation: location !== '' },
+      : { text: label, hasHours: Boolean(start || end), hasLocation: location !== '', isComment },
   );
 
   const labelsByText = new Map<string, PreviewLabel>();
   for (const [key, rows] of groupBy(labelled, ({ text }) => getKey(text))) {
     const [{ text }] = rows;
     const { hours, location } = parseLabel(text);
-    const fromFile: LabelChoice = { action: isCommentTitle(text) ? 'skip' : 'import', hours };
+    const areComments = rows.every(({ isComment }) => isComment);
+    const fromFile: LabelChoice = { action: areComments ? 'skip' : 'import', hours };
     const choice = chosen.get(key) ?? remembered.get(key) ?? fromFile;
     const label: PreviewLabel = {
       key,

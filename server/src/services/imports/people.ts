@@ -12,7 +12,7 @@ import { selectMembers } from '../members/read';
 import { addDerivedColumns } from '../members/search';
 import type { InputRow } from './input-rows';
 import type { Memory } from './memory';
-import { isPlaceholder, isProse, splitNames } from './name-text';
+import { isPlaceholder, isProse, removeAnnotations, splitNames } from './name-text';
 
 /** A file with more unknown names was read in the wrong layout. Comparing them all would be slow. */
 const MAX_COMPARED_NAMES = 300;
@@ -110,7 +110,7 @@ export async function identifyPeople(
     }
     const { fits, similar } = member
       ? { fits: [member, ...namesakes], similar: [] }
-      : matchName(open.size < MAX_COMPARED_NAMES ? name : '');
+      : matchName(open.size < MAX_COMPARED_NAMES ? removeAnnotations(name) : '');
     const inOtherGroups = member ? [] : exact;
     const candidates = [...inOtherGroups.slice(0, 3), ...(fits.length > 0 ? fits : similar)];
     const openName: OpenName = {
@@ -138,7 +138,7 @@ export async function identifyPeople(
       assigneeIds.set(key, choice.memberId);
     const record =
       choice?.action === 'create' &&
-      memberInput.safeParse({ ...choice, groupId, fullName: name }).data;
+      memberInput.safeParse({ ...choice, groupId, fullName: removeAnnotations(name) }).data;
     if (record && key) {
       const id = randomUUID();
       created.set(id, addDerivedColumns({ ...record, id }));

@@ -11,8 +11,14 @@ export function findHeaderRows(rowsAbove: SheetRow[], dateColumn: number): Sheet
   const headerRows: SheetRow[] = [];
   for (const row of rowsAbove.toReversed()) {
     const texts = getDistinct(row.cells);
-    const leadingTexts = getDistinct(row.cells.slice(0, dateColumn + 1));
     const [below] = headerRows;
+    // An Arabic table on a left-to-right sheet has its posts before its dates.
+    const hasPostsFirst = below?.cells
+      .slice(dateColumn + 1)
+      .every((cell) => getTitleField(cell) === 'date');
+    const leadingTexts = getDistinct(
+      hasPostsFirst ? row.cells.slice(dateColumn) : row.cells.slice(0, dateColumn + 1),
+    );
     if (!below) {
       if (texts.length > 1 || leadingTexts.length === 0) headerRows.push(row);
       continue;

@@ -4,16 +4,9 @@ import { getWeekday, parseDateParts } from '../dates';
 import { toSingleLine } from '../decode/sheet';
 import { memoize } from '../memoize';
 import { isMostly } from './cells';
+import { expandDayRanges } from './day-ranges';
 import { findTitleMonth, findTitleYear, type TitleMonth } from './title-months';
-import type { AssumedMonth, ExtractionContext } from './types';
-
-export interface DateCell {
-  text: string;
-  /** The text of a separate weekday cell. */
-  weekday: string;
-  /** The text between the previous date and this one, which may name a month. */
-  titles: string[];
-}
+import type { AssumedMonth, DateCell, ExtractionContext } from './types';
 
 /** A date without a year. */
 interface PartialDate {
@@ -70,7 +63,8 @@ function assignOffsets({ title, dates }: Section): void {
   for (const [index, date] of dates.entries()) {
     const previous = dates[index - 1];
     const continuesRun =
-      previous && (date.month ? date.month === previous.month : date.day > previous.day - 15);
+      previous &&
+      (date.month && previous.month ? date.month === previous.month : date.day > previous.day - 15);
     if (continuesRun) runs.at(-1)?.push(date);
     else runs.push([date]);
   }
@@ -94,7 +88,7 @@ function assignOffsets({ title, dates }: Section): void {
 function getTitleOffset({ title, dates }: Section): number {
   const namedDate = dates.find(({ month }) => month && month === title?.month);
   if (namedDate) return namedDate.offset;
-  if (title?.startsRange || title?.isFromDate || dates[0]?.month) return 0;
+  if (title?.startsRange || title?.day || dates[0]?.month) return 0;
   const runs = [...groupBy(dates, ({ offset }) => offset)];
   return runs.sort(([, a], [, b]) => b.length - a.length)[0]?.[0] ?? 0;
 }
@@ -120,30 +114,44 @@ function resolveMonth({ title, dates }: Section, titleOffset: number, origin: st
   );
 }
 
+/** A title's whole date gives the month of a day number only if it is that day, and not a signing date. */
+function findMonthOfDate(titles: string[], date?: PartialDate) {
+  const isAboutDate = (title: string) => {
+    const day = findTitleMonth([title])?.day;
+    return !day || !date || date.month || day === date.day;
+  };
+  return findTitleMonth(titles.filter(isAboutDate));
+}
+
 /** Finds the month of the first dates. A title that contradicts the sheet's name gives none. */
 function findFirstTitle(titles: string[], sheetName: string, firstDate?: PartialDate) {
-  const [fromTitles, fromName] = [findTitleMonth(titles), findTitleMonth([sheetName])];
-  const preferred = fromTitles?.isFromDate ? (fromName ?? fromTitles) : (fromTitles ?? fromName);
+  const [fromTitles, fromName] = [titles, [sheetName]].map((texts) =>
+    findMonthOfDate(texts, firstDate),
+  );
+  const preferred = fromTitles?.day ? (fromName ?? fromTitles) : (fromTitles ?? fromName);
   const isContradicted = fromName && !preferred?.startsRange && preferred?.month !== fromName.month;
   const title = isContradicted ? undefined : preferred;
   const month = title?.month ?? firstDate?.month;
   if (!month) return undefined;
   const year = title?.year ?? findTitleYear([...titles, sheetName]);
-  return { startsRange: false, isFromDate: false, ...title, month, year };
+  return { startsRange: false, ...title, month, year };
 }
 
 /**
- * Completes the dates of `cells` that lack a month or a year, from the titles, the sheet's name or
+ * Completes the dates of `axisCells` that lack a month or a year, from the titles, the sheet's name or
  * the officer's choice. Each date keeps its weekday, which the planner checks.
  */
-export function completeDates(cells: DateCell[], context: ExtractionContext) {
+export function completeDates(axisCells: DateCell[], context: ExtractionContext) {
+  const ranges = expandDayRanges(axisCells);
+  const listDays = (cell: DateCell) => ranges.get(cell) ?? [cell];
+  const cells = axisCells.flatMap(listDays);
   const partialDates = parsePartialDates(cells);
   const sections: Section[] = [];
   for (const cell of cells) {
     const date = partialDates.get(cell);
     const section = sections.at(-1);
     const title = section
-      ? findTitleMonth(cell.titles)
+      ? findMonthOfDate(cell.titles, date)
       : findFirstTitle(cell.titles, context.sheetName, date);
     if (!section || (title && title.month !== section.title?.month))
       sections.push({ title, dates: [] });
@@ -175,5 +183,5 @@ export function completeDates(cells: DateCell[], context: ExtractionContext) {
     return toSingleLine(cell.weekday && parseDateParts(withWeekday) ? withWeekday : text).trim();
   }
 
-  return { getDate, month };
+  return { getDates: (cell: DateCell) => listDays(cell).map(getDate), month };
 }

@@ -15,10 +15,10 @@ import {
   isPeriod,
   joinDistinct,
 } from './cells';
-import { completeDates, type DateCell } from './date-axis';
+import { completeDates } from './date-axis';
 import { getTitleField } from './headers';
 import { findTitleMonth } from './title-months';
-import type { ExtractionContext, Grid, GridCell } from './types';
+import type { DateCell, ExtractionContext, Grid, GridCell } from './types';
 
 const LEGEND = /[=:]\s|^l[eé]gende?\b|^key$/i;
 
@@ -169,9 +169,11 @@ export function scanDatesAcross(rows: SheetRow[], context: ExtractionContext): G
     }
   }
 
-  const { getDate, month } = completeDates(allDateCells, context);
+  const { getDates, month } = completeDates(allDateCells, context);
   return {
-    cells: cells.map(({ dateCell, ...cell }) => ({ ...cell, date: getDate(dateCell) })),
+    cells: cells.flatMap(({ dateCell, ...cell }) =>
+      getDates(dateCell).map((date) => ({ ...cell, date })),
+    ),
     headingTitles,
     month,
     ignored,

@@ -17,9 +17,10 @@ import {
   isPeriod,
 } from './cells';
 import { findHeaderRows, getPost, readHeadings } from './column-headings';
-import { completeDates, type DateCell } from './date-axis';
+import { completeDates } from './date-axis';
 import { getTitleField, getTitleMeaning } from './headers';
-import type { ExtractionContext, Grid, GridCell } from './types';
+import type { DateCell, ExtractionContext, Grid, GridCell } from './types';
+import { applyWeekdayColumns } from './weekday-columns';
 
 const PERIOD_FIELDS = ['start', 'end', 'hours', 'location'];
 
@@ -71,8 +72,12 @@ function splitBlocks(
   // A date above the first header is part of the title.
   const header = rows.find((row) => getTitleField(getCell(row, dateColumn)) === 'date');
   const headerLine = header && header.line < (datedRows[2]?.line ?? 0) ? header.line : 0;
+  // Under that header, a first date such as "1 (férié)" is not one more header row.
+  const startsBody = (row: SheetRow) =>
+    isDatedRow(row) || (headerLine > 0 && /\p{N}/u.test(getCell(row, dateColumn)));
   const firstLine =
-    datedRows.find((row) => row.line > headerLine && hasContent(row))?.line ?? Infinity;
+    rows.find((row) => row.line > headerLine && startsBody(row) && hasContent(row))?.line ??
+    Infinity;
   const lastLine = datedRows.at(-1)?.line ?? 0;
   const bodyTexts = new Set(datedRows.flatMap(({ cells }) => cells));
 
@@ -190,7 +195,8 @@ function readBlock(
       });
     }
   }
-  return { cells, dateCells, hasWeekdays: weekdayColumn !== undefined };
+  const columnHeadings = [...headingsByColumn.values()].flat();
+  return { cells, dateCells, columnHeadings, hasWeekdays: weekdayColumn !== undefined };
 }
 
 /** Reads a grid that has one date per row. */
@@ -217,13 +223,17 @@ export function scanDatesDown(rows: SheetRow[], context: ExtractionContext): Gri
   });
 
   const blocks = tables.flatMap((table) => table.blocks);
-  const { getDate, month } = completeDates(
+  const { getDates, month } = completeDates(
     blocks.flatMap(({ dateCells }) => dateCells),
     context,
   );
+  const datedCells = blocks
+    .flatMap(({ cells }) => cells)
+    .flatMap(({ dateCell, ...cell }) => getDates(dateCell).map((date) => ({ ...cell, date })));
   return {
-    cells: blocks.flatMap(({ cells }) =>
-      cells.map(({ dateCell, ...cell }) => ({ ...cell, date: getDate(dateCell) })),
+    cells: applyWeekdayColumns(
+      datedCells,
+      blocks.flatMap(({ columnHeadings }) => columnHeadings),
     ),
     headingTitles: [],
     month,

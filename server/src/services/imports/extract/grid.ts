@@ -1,24 +1,35 @@
 import { groupBy } from '@tanawub/shared/collections';
 import type { FileRow, Layout } from '@tanawub/shared/imports';
 import { toSingleLine } from '../decode/sheet';
-import { isCommentTitle } from '../label-text';
+import { hasOnlyCommentWords, isCommentTitle } from '../label-text';
 import { memoize } from '../memoize';
-import { isPlaceholder, splitNames } from '../name-text';
+import { isPlaceholder } from '../name-text';
 import { getDistinct, isMostly, isNumeric, isPeriod, joinDistinct, measureFraction } from './cells';
 import { getTitleField } from './headers';
+import { createNameSplitter } from './name-cells';
 import type { RegisterIndex } from './register-index';
 import type { Extraction, Grid, GridCell } from './types';
 
 const isNameTitle = (title = '') =>
   ['memberName', 'firstName'].includes(getTitleField(title) ?? '');
 
-/** Removes the rows and columns that hold only numbers, unless the grid's codes are numbers. */
+/** Removes the rows and columns that hold only numbers, unless those numbers are codes. */
 function removeTotals(grid: Grid, { hasKnownName }: RegisterIndex): Grid {
   const hasNumericCodes = measureFraction(grid.cells, ({ text }) => isNumeric(text)) > 0.8;
-  const totals = [...groupBy(grid.cells, ({ post }) => post)]
-    .filter(([, cells]) => cells.every(({ text }) => isNumeric(text)))
-    .map(([post]) => post)
-    .filter((post) => (hasNumericCodes ? isCommentTitle(post) : !hasKnownName(post)));
+  const cellsByPost = [...groupBy(grid.cells, ({ post }) => post)];
+  const numericPosts = cellsByPost.filter(
+    ([post, cells]) => !hasKnownName(post) && cells.every(({ text }) => isNumeric(text)),
+  );
+  const codes = new Set(
+    cellsByPost
+      .filter((entry) => !numericPosts.includes(entry))
+      .flatMap(([, cells]) => cells.map(({ text }) => text)),
+  );
+  const areCodes = (cells: GridCell[]) =>
+    hasNumericCodes || cells.every(({ text }) => codes.has(text));
+  const totals = numericPosts
+    .filter(([post, cells]) => isCommentTitle(post) || !areCodes(cells))
+    .map(([post]) => post);
   return {
     ...grid,
     cells: grid.cells.filter(({ post }) => !totals.includes(post)),
@@ -26,8 +37,18 @@ function removeTotals(grid: Grid, { hasKnownName }: RegisterIndex): Grid {
   };
 }
 
-/** Returns the function that takes a name from headings that also hold a grade or a number. */
-function createNameReader({ cells, headingTitles }: Grid, { hasKnownName }: RegisterIndex) {
+/** Finds the rows and columns of comments. "Observation" above members' names is a ward. */
+function findCommentPosts({ cells }: Grid, { fitsOneMember }: RegisterIndex): Set<string> {
+  return new Set(
+    [...groupBy(cells, ({ post }) => post)]
+      .filter(([post]) => hasOnlyCommentWords(post))
+      .filter(([, postCells]) => !isMostly(postCells, ({ text }) => fitsOneMember(text)))
+      .map(([post]) => post),
+  );
+}
+
+/** Returns the function that reads a name and its period from headings, which can also hold a grade. */
+function createHeadingReader({ cells, headingTitles }: Grid, { hasKnownName }: RegisterIndex) {
   const allHeadings = [...new Set(cells.map(({ headings }) => headings))];
   const depth = allHeadings.reduce((most, { length }) => Math.max(most, length), 0);
   const positions = Array.from({ length: depth }, (_, index) => ({
@@ -41,8 +62,13 @@ function createNameReader({ cells, headingTitles }: Grid, { hasKnownName }: Regi
       positions.filter(({ texts }) => isMostly(texts, hasKnownName)),
       positions.toSorted((a, b) => b.texts.length - a.texts.length).slice(0, 1),
     ].find(({ length }) => length > 0) ?? [];
-  return ({ headings }: GridCell) =>
-    joinDistinct(namePositions.map(({ index }) => headings[index] ?? ''));
+  const periodPositions = positions.filter(
+    (position) => !namePositions.includes(position) && isMostly(position.texts, isPeriod),
+  );
+  return ({ headings }: GridCell) => ({
+    name: joinDistinct(namePositions.map(({ index }) => headings[index] ?? '')),
+    period: joinDistinct(periodPositions.map(({ index }) => headings[index] ?? '')),
+  });
 }
 
 /** True if the cells are codes and the headings are names, rather than names under posts. */
@@ -92,9 +118,13 @@ export function extractGrid(
 ): Extraction[] {
   const grid = removeTotals(scanned, register);
   const { cells, month, ignored } = grid;
-  const readName = createNameReader(grid, register);
-  const getNames = memoize((text) => splitNames(text, register.areDifferentPeople));
-  const isComment = memoize(isCommentTitle);
+  const readHeadings = createHeadingReader(grid, register);
+  const getNames = createNameSplitter(
+    cells.map(({ text }) => text),
+    register,
+  );
+  const commentPosts = findCommentPosts(grid, register);
+  const hasCommentTitle = memoize(isCommentTitle);
   const isCodeGrid = hasCodeCells(grid, register);
 
   const createExtraction = (layout: Layout, isLikely: boolean, entries: FileRow[]) => ({
@@ -104,15 +134,22 @@ export function extractGrid(
     ignored,
     confidence: grid.confidence * (isLikely ? 1 : 0.05),
   });
+  const readComment = (cell: GridCell): FileRow => ({
+    ...createEntry(cell, cell.text, cell.post),
+    isComment: true,
+  });
   const readNameCell = (cell: GridCell) =>
-    (isComment(cell.post) ? [cell.text] : getNames(cell.text)).map((name) =>
-      createEntry(cell, name, cell.post),
-    );
-  const readCodeCell = (cell: GridCell) =>
-    isComment(cell.post) ? readNameCell(cell) : createEntry(cell, readName(cell), cell.text);
+    commentPosts.has(cell.post)
+      ? readComment(cell)
+      : getNames(cell.text).map((name) => createEntry(cell, name, cell.post));
+  function readCodeCell(cell: GridCell): FileRow {
+    if (hasCommentTitle(cell.post)) return readComment(cell);
+    const { name, period } = readHeadings(cell);
+    return createEntry(cell, name, joinDistinct([cell.text, period]));
+  }
 
   return [
     createExtraction(layouts.nameCells, !isCodeGrid, cells.flatMap(readNameCell)),
-    createExtraction(layouts.codeCells, isCodeGrid, cells.flatMap(readCodeCell)),
+    createExtraction(layouts.codeCells, isCodeGrid, cells.map(readCodeCell)),
   ];
 }

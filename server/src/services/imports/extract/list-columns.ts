@@ -77,7 +77,12 @@ export function findListColumns(
 
   if (!isMostly(getCells(columns.start), isDate))
     columns.date ??= takeMostly(isOnlyDate) ?? takeMostly(isDate);
-  if (!header) columns.endDate = takeMostly(isOnlyDate);
+  // Away from the hours, a date under an unknown title can be that of the row's last edit.
+  const isEndDate = (column: number) =>
+    (!header || (column > (columns.date ?? Infinity) && column <= (columns.end ?? -1) + 1)) &&
+    isMostly(getCells(column), isOnlyDate) &&
+    body.some((row) => getCell(row, column) !== getCell(row, columns.date));
+  columns.endDate ??= takeColumn([...unassigned].find(isEndDate));
   columns.month = takeMostly(isMonthName);
   // "Horaires" can be merged over a start column and an end column.
   if (columns.start === undefined && isMostly(getCells(columns.hours), readStartTime))

@@ -4,12 +4,12 @@ import { splitDateTime } from '../dates';
 import { toSingleLine, type SheetRow } from '../decode/sheet';
 import { parseLabel } from '../label-text';
 import { memoize } from '../memoize';
-import { splitNames } from '../name-text';
 import { getCell, getDistinct, isDate, isDayNumber, isDaySequence, joinDistinct } from './cells';
-import { completeDates, type DateCell } from './date-axis';
+import { completeDates } from './date-axis';
 import { findTitledColumns, getTitleField } from './headers';
 import { findListColumns, type ListColumns } from './list-columns';
-import type { Extraction, ExtractionContext } from './types';
+import { createNameSplitter } from './name-cells';
+import type { DateCell, Extraction, ExtractionContext } from './types';
 
 const MAX_ROWS_ABOVE_HEADER = 30;
 
@@ -111,23 +111,29 @@ export function extractList(rows: SheetRow[], context: ExtractionContext): Extra
     if (wideRow) throw new ApiError('row_too_wide', { line: wideRow.row.line });
   }
 
-  const { getDate, month } = completeDates(
+  const { getDates, month } = completeDates(
     items.map(({ dateCell }) => dateCell),
     context,
   );
   // A row with its own start and end is one shift, so several names in it are a question.
-  const getNames = memoize((cell) =>
-    columns.start === undefined ? splitNames(cell, register.areDifferentPeople) : [cell],
-  );
+  const getNames =
+    columns.start === undefined
+      ? createNameSplitter(
+          items.map(({ name }) => name),
+          register,
+        )
+      : (cell: string) => [cell];
   const entries = items.flatMap(({ row, timing, name, dateCell }) =>
-    getNames(name).map((memberName): FileRow => ({
-      ...timing,
-      line: row.line,
-      date: getDate(dateCell),
-      location: toSingleLine(getCell(row, columns.location)),
-      memberName: toSingleLine(memberName),
-      label: getLabel(row, columns, Boolean(timing.start || timing.end)),
-    })),
+    getDates(dateCell).flatMap((date) =>
+      getNames(name).map((memberName): FileRow => ({
+        ...timing,
+        line: row.line,
+        date,
+        location: toSingleLine(getCell(row, columns.location)),
+        memberName: toSingleLine(memberName),
+        label: getLabel(row, columns, Boolean(timing.start || timing.end)),
+      })),
+    ),
   );
 
   const hasUnknownHeader = getDistinct(rowsAbove.at(-1)?.cells ?? []).length > 1;

@@ -6,19 +6,16 @@ export function createRegisterIndex(memberNames: string[]) {
   const wordsByMember = memberNames.map(getSignificantWords);
   const knownWords = new Set(wordsByMember.flat());
   const getWords = memoize(getSignificantWords);
-  const hasKnownName = (text: string) => getWords(text).some((word) => knownWords.has(word));
 
   return {
-    hasKnownName,
-    areDifferentPeople(parts: string[]): boolean {
-      const words = parts.flatMap(getWords);
-      const isOneMember = (memberWords: string[]) =>
-        words.length > 0 && words.every((word) => memberWords.includes(word));
-      if (wordsByMember.some(isOneMember)) return false;
-      return (
-        parts.length > 2 || parts.every((part) => hasKnownName(part) || getWords(part).length !== 1)
-      );
-    },
+    hasKnownName: (text: string) => getWords(text).some((word) => knownWords.has(word)),
+    /** True if all the words of `text` are in the name of one member. */
+    fitsOneMember: memoize((text) => {
+      const words = getWords(text);
+      const hasAllWords = (memberWords: string[]) =>
+        words.every((word) => memberWords.includes(word));
+      return words.length > 0 && wordsByMember.some(hasAllWords);
+    }),
   };
 }
 

@@ -26,6 +26,14 @@ export interface Extraction {
   isDefinite?: boolean;
 }
 
+export interface DateCell {
+  text: string;
+  /** The text of a separate weekday cell. */
+  weekday: string;
+  /** The text between the previous date and this one, which may name a month. */
+  titles: string[];
+}
+
 /** A filled cell in the body of a grid. */
 export interface GridCell {
   reference: string;
