@@ -69,7 +69,7 @@ export const importRowChoices = pgTable(
   {
     groupId: owningGroupId(),
     rowKey: text().notNull(),
-    choice: jsonb().$type<RowChoice>().notNull(),
+    choice: jsonb().$type<RowChoice & Pick<ImportChoices, 'dateOrder'>>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.groupId, table.rowKey] })],
 );

@@ -1,5 +1,5 @@
 import { and, desc, eq, like } from 'drizzle-orm';
-import type { ImportChoices, ImportDraft, RowChoice } from '@tanawub/shared/imports';
+import type { DateOrder, ImportChoices, ImportDraft, RowChoice } from '@tanawub/shared/imports';
 import type { Executor } from '../../db/connection';
 import { importRowChoices, importSpellings, importTemplates } from '../../db/schema/imports';
 import { getContentKeys, getMainMonth } from './row-keys';
@@ -12,23 +12,27 @@ export const listTemplates = (executor: Executor, groupId: string) =>
     .where(eq(importTemplates.groupId, groupId))
     .orderBy(desc(importTemplates.updatedAt));
 
-/** Returns the remembered choices for the draft's unchanged rows, by `PreviewRow.key`. */
+/** Returns the choices for the draft's unchanged rows, by `PreviewRow.key`, and their date order. */
 async function loadRowChoices(executor: Executor, { groupId, fileRows }: ImportDraft) {
   const month = getMainMonth(fileRows);
   const stored = await executor
     .select()
     .from(importRowChoices)
     .where(and(eq(importRowChoices.groupId, groupId), like(importRowChoices.rowKey, `${month}:%`)));
-  const choices = new Map<string, RowChoice>();
-  if (stored.length === 0) return choices;
+  const rowChoices = new Map<string, RowChoice>();
+  let dateOrder: DateOrder | undefined;
+  if (stored.length === 0) return { rowChoices, dateOrder };
 
   const lines = new Map([...getContentKeys(fileRows, month)].map(([line, key]) => [key, line]));
   for (const { rowKey, choice } of stored) {
     const [contentKey = '', ...parts] = rowKey.split('.');
     const line = lines.get(contentKey);
-    if (line) choices.set([line, ...parts].join('.'), choice);
+    if (!line) continue;
+    const { dateOrder: rowDateOrder, ...rowChoice } = choice;
+    dateOrder ??= rowDateOrder;
+    rowChoices.set([line, ...parts].join('.'), rowChoice);
   }
-  return choices;
+  return { rowChoices, dateOrder };
 }
 
 /** Loads the answers of the group's earlier imports that may apply to `draft`. */
@@ -55,7 +59,7 @@ export async function loadMemory(executor: Executor, draft: ImportDraft) {
     template,
     confirmedHours,
     spellings: new Map(spellings.map((spelling) => [spelling.nameKey, spelling])),
-    rowChoices: await loadRowChoices(executor, draft),
+    ...(await loadRowChoices(executor, draft)),
   };
 }
 

@@ -44,8 +44,9 @@ export async function planImport(executor: Executor, draft: ImportDraft, now: st
   const inputRows = buildInputRows(draft.fileRows, labels, getChoice);
   const people = await identifyPeople(executor, draft, inputRows, memory);
 
+  const dateOrder = choices.dateOrder ?? memory.dateOrder;
   const readRows = readInputRows(inputRows, {
-    dates: createDateReader(inputRows, choices.dateOrder, now),
+    dates: createDateReader(inputRows, dateOrder, now),
     readHours: createHoursReader([choices, memory.confirmedHours], weekendDays),
     getChoice,
     people,
@@ -58,7 +59,7 @@ export async function planImport(executor: Executor, draft: ImportDraft, now: st
     JSON.stringify([
       histories.map(({ shift, listings }) => [shift.id, shift.version, shift.imported, listings]),
       readRows.map(({ row }) => row.memberId),
-      [memory.template?.choices.labels ?? {}, memory.confirmedHours],
+      [memory.template?.choices.labels ?? {}, memory.confirmedHours, memory.dateOrder],
       readRows.flatMap(({ row }) => memory.rowChoices.get(row.key) ?? []),
       [service, weekendDays],
     ]),
@@ -72,6 +73,7 @@ export async function planImport(executor: Executor, draft: ImportDraft, now: st
     ...comparison,
     basis,
     period,
+    dateOrder,
     memory,
     histories,
     people,

@@ -22,6 +22,7 @@ export type CompleteRow = ReadRow & { values: ShiftValues };
 interface Readers {
   dates: ReturnType<typeof createDateReader>;
   readHours: ReturnType<typeof createHoursReader>;
+  readLocation: (text: string) => string | undefined;
   getChoice: ChoiceReader;
   people: People;
 }
@@ -35,34 +36,22 @@ export const isSkipped = ({ row }: ReadRow) => row.outcome === 'skipped';
 
 const skipRow = (row: PreviewRow): PreviewRow => ({ ...row, problems: [], outcome: 'skipped' });
 
-/** Checks a row against its end date, and splits it into days if the officer chose to. */
-function applyEndDate(
-  readRow: ReadRow,
-  areDaily: boolean | undefined,
-  readers: Readers,
-): ReadRow[] {
+/** Returns the shifts that a row with an end date covers, or flags the row and returns none. */
+function checkEndDate(readRow: ReadRow, areDaily: boolean | undefined, { dates }: Readers) {
   const { row, choice, values } = readRow;
   const { date, start, end } = values;
-  if (!row.endDate || !date || !start || !end) return [readRow];
+  if (!row.endDate || !date || !start || !end) return [];
 
-  const { date: endDate, readings } = readers.dates.readText(row.endDate);
+  const { date: endDate, readings } = dates.readText(row.endDate);
   const days = endDate ? splitIntoDays(date, endDate, { start, end }, areDaily) : [];
   row.endDate = endDate ?? row.endDate;
   row.readings ??= readings;
-  if (days.length === 0 || (days.length > 1 && !choice.splitDays)) {
-    const unreadProblem = !endDate && readings ? 'date_order' : 'bad_end_date';
-    row.problems.push(days.length > 1 ? 'long_shift' : unreadProblem);
-    return [{ ...readRow, values: { ...values, end: undefined } }];
-  }
-  return days.map((day, index) => {
-    const key = index === 0 ? row.key : `${row.key}.d${index}`;
-    return {
-      ...readRow,
-      row: { ...row, ...day, key, endDate: undefined, problems: [...row.problems] },
-      choice: index === 0 ? choice : readers.getChoice(key, row.nameKey),
-      values: { ...values, ...day },
-    };
-  });
+  if (days.length === 1 || (days.length > 1 && choice.splitDays)) return days;
+
+  const unreadProblem = !endDate && readings ? 'date_order' : 'bad_end_date';
+  row.problems.push(days.length > 1 ? 'long_shift' : unreadProblem);
+  values.end = undefined;
+  return [];
 }
 
 function flagRepeatedRows(readRows: ReadRow[]): void {
@@ -76,59 +65,77 @@ function flagRepeatedRows(readRows: ReadRow[]): void {
   }
 }
 
-/** Reads each row's values, with the officer's corrections, and flags what cannot be trusted. */
-export function readInputRows(inputRows: InputRow[], readers: Readers): ReadRow[] {
-  const { dates, readHours, people } = readers;
-  const readLocation = memoize((text) => shiftValues.shape.location.safeParse(text).data);
-  const readRows: ReadRow[] = [];
+/** Reads a row's values, with the officer's corrections, and flags what cannot be trusted. */
+function readInputRow(inputRow: InputRow, readers: Readers): ReadRow[] {
+  const { dates, readHours, readLocation, getChoice, people } = readers;
+  const { key, fileRow, nameKey, label, choice } = inputRow;
+  const cells = { ...fileRow, ...choice };
+  const { date, readings, problem: dateProblem } = dates.readRow(inputRow);
+  const { start, end, hoursKey, areDaily, problem: hoursProblem } = readHours(inputRow, date);
+  const labelLocation = label?.choice.action === 'import' ? label.choice.location : undefined;
+  const location = readLocation(cells.location || (labelLocation ?? ''));
+  const person = people.identify(nameKey, choice.memberId);
+  const { assigneeId } = person;
 
-  for (const inputRow of inputRows) {
-    const { key, fileRow, nameKey, label } = inputRow;
-    const cells = { ...fileRow, ...inputRow.choice };
-    // The date order is remembered row by row, since the next file may use the other one.
-    const choice = { ...inputRow.choice, ...dates.getOrderedDates(inputRow) };
-    const { date, readings, problem: dateProblem } = dates.readRow(inputRow);
-    const { start, end, hoursKey, areDaily, problem: hoursProblem } = readHours(inputRow, date);
-    const labelLocation = label?.choice.action === 'import' ? label.choice.location : undefined;
-    const location = readLocation(cells.location || (labelLocation ?? ''));
-    const person = people.identify(nameKey, choice.memberId);
-    const { assigneeId } = person;
+  const row: PreviewRow = {
+    key,
+    line: fileRow.line,
+    cell: fileRow.cell,
+    date: date ?? cells.date,
+    start: start ?? cells.start,
+    end: end ?? cells.end,
+    endDate: cells.endDate,
+    location: location ?? cells.location,
+    memberName: fileRow.memberName,
+    problems: [dateProblem ?? [], hoursProblem ?? []].flat(),
+    nameKey,
+    labelKey: label?.key,
+    hoursKey,
+    readings,
+    memberId: assigneeId && people.known.has(assigneeId) ? assigneeId : undefined,
+  };
+  if (!location) row.problems.push('bad_location');
+  const areNamesakes = people.open.get(nameKey)?.kind === 'namesakes';
+  if (!assigneeId) row.problems.push(areNamesakes ? 'ambiguous_name' : 'unknown_name');
 
-    const row: PreviewRow = {
-      key,
-      line: fileRow.line,
-      cell: fileRow.cell,
-      date: date ?? cells.date,
-      start: start ?? cells.start,
-      end: end ?? cells.end,
-      endDate: cells.endDate,
-      location: location ?? cells.location,
-      memberName: fileRow.memberName,
-      problems: [dateProblem ?? [], hoursProblem ?? []].flat(),
-      nameKey,
-      labelKey: label?.key,
-      hoursKey,
-      readings,
-      memberId: assigneeId && people.known.has(assigneeId) ? assigneeId : undefined,
-    };
-    if (!location) row.problems.push('bad_location');
-    const areNamesakes = people.open.get(nameKey)?.kind === 'namesakes';
-    if (!assigneeId) row.problems.push(areNamesakes ? 'ambiguous_name' : 'unknown_name');
-
-    const values = {
-      assigneeId,
-      location,
-      ...(!dateProblem && { date }),
-      ...(!hoursProblem && { start, end }),
-    };
-    const isExcluded = inputRow.isExcluded || (person.isVacant && !choice.skip);
-    for (const part of applyEndDate({ row, choice, values, isExcluded }, areDaily, readers)) {
-      const isPartSkipped = isExcluded || person.isSkipped || part.choice.skip;
-      readRows.push(isPartSkipped ? { ...part, row: skipRow(part.row) } : part);
-    }
-    if (readRows.length > IMPORT_MAX_ROWS) throw new ApiError('file_too_long');
+  const values = {
+    assigneeId,
+    location,
+    ...(!dateProblem && { date }),
+    ...(!hoursProblem && { start, end }),
+  };
+  const isExcluded = inputRow.isExcluded || (person.isVacant && !choice.skip);
+  const readRow = { row, choice, values, isExcluded };
+  const [firstDay, ...laterDays] = checkEndDate(readRow, areDaily, readers);
+  if (firstDay) {
+    Object.assign(row, firstDay, { endDate: undefined });
+    Object.assign(values, firstDay);
   }
 
+  // Each later day is a row of its own, with the person and the location of the first.
+  const laterRows = laterDays.flatMap((day, index) => {
+    const dayKey = `${key}.d${index + 1}`;
+    const dayChoice = getChoice(dayKey, nameKey);
+    const inherited = {
+      ...day,
+      endDate: undefined,
+      location: row.location,
+      memberId: choice.memberId,
+    };
+    const dayRow = { ...inputRow, key: dayKey, choice: { ...inherited, ...dayChoice } };
+    return readInputRow(dayRow, readers).map((each) => ({ ...each, choice: dayChoice }));
+  });
+  const isRowSkipped = isExcluded || person.isSkipped || choice.skip;
+  return [isRowSkipped ? { ...readRow, row: skipRow(row) } : readRow, ...laterRows];
+}
+
+export function readInputRows(inputRows: InputRow[], readers: Omit<Readers, 'readLocation'>) {
+  const readLocation = memoize((text) => shiftValues.shape.location.safeParse(text).data);
+  const readRows: ReadRow[] = [];
+  for (const inputRow of inputRows) {
+    readRows.push(...readInputRow(inputRow, { ...readers, readLocation }));
+    if (readRows.length > IMPORT_MAX_ROWS) throw new ApiError('file_too_long');
+  }
   flagRepeatedRows(readRows);
   return readRows;
 }

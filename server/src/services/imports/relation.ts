@@ -50,11 +50,15 @@ function findEqualSeries(allSeries: Series[], paired: Set<ShiftHistory>, rowCoun
 /** Finds the imports that the officer means: not the next month's, and not another ward's. */
 function findIntendedSeries(allSeries: Series[], rows: CompleteRow[], inPeriod: Set<ShiftHistory>) {
   const locations = new Set(rows.map(({ values }) => values.location));
+  const assigneeIds = new Set(rows.map(({ values }) => values.assigneeId));
+  const hasAssigneeInFile = ({ shift }: ShiftHistory) =>
+    assigneeIds.has((shift.imported ?? shift).assigneeId);
   const countInPeriod = ({ histories }: Series) =>
     histories.filter((each) => inPeriod.has(each)).length;
   const preferences = [
     (series: Series) => 2 * countInPeriod(series) >= Math.min(series.histories.length, rows.length),
     ({ histories }: Series) => histories.some(({ shift }) => locations.has(shift.location)),
+    ({ histories }: Series) => 2 * histories.filter(hasAssigneeInFile).length >= histories.length,
   ];
   return preferences.reduce(
     (remaining, isPreferred) =>

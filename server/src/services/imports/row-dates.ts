@@ -1,10 +1,5 @@
 import { groupBy } from '@tanawub/shared/collections';
-import {
-  transposeDate,
-  type DateOrder,
-  type RowChoice,
-  type RowProblem,
-} from '@tanawub/shared/imports';
+import { transposeDate, type DateOrder, type RowProblem } from '@tanawub/shared/imports';
 import { DAY, getMonth } from '@tanawub/shared/time';
 import { detectDateOrder, getWeekday, readDate } from './dates';
 import type { InputRow } from './input-rows';
@@ -90,16 +85,6 @@ export function createDateReader(
 
   return {
     readText,
-    /** Returns the row's dates that depend on `chosenOrder`. */
-    getOrderedDates({ fileRow, choice }: InputRow): RowChoice {
-      const cells = { ...fileRow, ...choice };
-      const ordered: RowChoice = {};
-      for (const field of ['date', 'endDate'] as const) {
-        const { date, readings } = readText(cells[field] ?? '');
-        if (readings) ordered[field] = date;
-      }
-      return ordered;
-    },
     readRow: (row: InputRow) => ({ ...readText(getText(row)), problem: findProblem(row) }),
   };
 }

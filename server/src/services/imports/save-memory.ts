@@ -4,6 +4,7 @@ import type { ImportDraft, RowChoice } from '@tanawub/shared/imports';
 import { ROWS_PER_STATEMENT } from '../../db/rows';
 import { importRowChoices, importSpellings, importTemplates } from '../../db/schema/imports';
 import type { RosterWrite } from '../roster/write';
+import { removeAnnotations } from './name-text';
 import { isSpellingRemembered } from './people';
 import type { Plan } from './plan';
 import type { ReadRow } from './read-rows';
@@ -34,7 +35,9 @@ async function saveSpellings({ tx, now }: RosterWrite, draft: ImportDraft, plan:
 
   for (const [nameKey, { action }] of Object.entries(choices.names ?? {})) {
     const name = people.open.get(nameKey);
-    if (!name || action === 'create' || !isSpellingRemembered(name.kind, action)) continue;
+    if (!name || !isSpellingRemembered(name.kind, action)) continue;
+    // The new member has exactly this name.
+    if (action === 'create' && removeAnnotations(name.name) === name.name) continue;
     const { assigneeId: memberId = null, isSkipped } = people.identify(nameKey);
     const member = people.known.get(memberId ?? '');
     if (!isSkipped && !member && !createdIds.includes(memberId ?? '')) continue;
@@ -71,8 +74,13 @@ function getRowMemory(readRow: ReadRow, { people, shieldingRows }: Plan): RowCho
 }
 
 async function saveRowChoices({ tx }: RosterWrite, { groupId, fileRows }: ImportDraft, plan: Plan) {
+  const { dateOrder } = plan;
   const answered = plan.readRows
-    .map((readRow) => ({ row: readRow.row, choice: getRowMemory(readRow, plan) }))
+    .map((readRow) => ({
+      row: readRow.row,
+      // The date order is stored with the rows, since another file may use the other one.
+      choice: { ...getRowMemory(readRow, plan), ...(readRow.row.readings && { dateOrder }) },
+    }))
     .filter(
       ({ row, choice }) => Object.keys(choice).length > 0 || plan.memory.rowChoices.has(row.key),
     );
