@@ -3,12 +3,18 @@ import { randomUUID } from 'expo-crypto';
 import { useMemo, useRef, useState } from 'react';
 import { isApiError } from '@tanawub/shared/api-errors';
 import { byId } from '@tanawub/shared/collections';
-import type { ImportChoices, ImportPreview, ReadOptions } from '@tanawub/shared/imports';
+import type {
+  ImportBatch,
+  ImportChoices,
+  ImportPreview,
+  ReadOptions,
+} from '@tanawub/shared/imports';
 import { applyImport, getImports, previewDraft, previewFile } from '@/lib/api/imports';
 import type { PickedFile } from '@/lib/api/upload';
 import { triggerOutcomeHaptic } from '@/lib/feedback';
 import { mergeChoices } from '@/lib/imports/choices';
 import { listQuestions } from '@/lib/imports/questions';
+import { countOutcomes } from '@/lib/imports/summary';
 import { useRuntime } from './runtime';
 import { useApiMutation, useLiveQuery, useNewId } from './server';
 
@@ -24,6 +30,8 @@ export function useImport(file: PickedFile, groupId: string, options: ReadOption
   const [choices, setChoices] = useState<ImportChoices>({});
   // Keeping or cancelling a missing shift changes no row, so it needs no new preview.
   const [missing, setMissing] = useState<MissingChoices>({});
+  /** The preview of a request that got no response, and that may have been applied. */
+  const [unacknowledged, setUnacknowledged] = useState<ImportPreview>();
   const upload = useRef<ImportPreview>(undefined);
 
   const query = useQuery({
@@ -33,8 +41,9 @@ export function useImport(file: PickedFile, groupId: string, options: ReadOption
         upload.current = await previewFile(api, file, groupId, options);
         return upload.current;
       }
-      const { fileName, fileRows, source } = upload.current;
-      return { ...(await previewDraft(api, { groupId, fileName, fileRows, choices })), source };
+      const { fileName, fileRows, source, suggestedGroupId } = upload.current;
+      const answered = await previewDraft(api, { groupId, fileName, fileRows, choices });
+      return { ...answered, source, suggestedGroupId };
     },
     placeholderData: keepPreviousData,
     structuralSharing: false,
@@ -59,8 +68,19 @@ export function useImport(file: PickedFile, groupId: string, options: ReadOption
     },
   );
 
-  function renewUsedId(error: unknown) {
-    if (isApiError(error, 'import_already_applied')) setBatchId(randomUUID());
+  function handleError(error: unknown, sent: ImportPreview) {
+    if (!isApiError(error)) setUnacknowledged(unacknowledged ?? sent);
+    if (!isApiError(error, 'import_already_applied')) return;
+    setBatchId(randomUUID());
+    setUnacknowledged(undefined);
+  }
+
+  /** After a lost response, the retry's preview shows no change, and so nobody to tell. */
+  function getAppliedPreview(batch: ImportBatch, sent: ImportPreview): ImportPreview {
+    const { added, changed } = countOutcomes(sent.rows);
+    const describesBatch =
+      batch.added === added && batch.changed === changed && batch.cancelled <= sent.missing.length;
+    return describesBatch ? sent : (unacknowledged ?? sent);
   }
 
   return {
@@ -70,6 +90,7 @@ export function useImport(file: PickedFile, groupId: string, options: ReadOption
     choices,
     missing,
     cancelled,
+    getAppliedPreview,
     questions: useMemo(() => listQuestions(preview?.rows ?? []), [preview]),
     members: useMemo(() => byId(preview?.members ?? []), [preview]),
     hasChoices: Object.keys({ ...choices, ...missing }).length > 0,
@@ -83,7 +104,7 @@ export function useImport(file: PickedFile, groupId: string, options: ReadOption
       setChoices({});
       setMissing({});
     },
-    submitImport: () => preview && mutation.mutate(preview, { onError: renewUsedId }),
+    submitImport: () => preview && mutation.mutate(preview, { onError: handleError }),
   };
 }
 

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { buildSampleRoster } from '../../dev/server/sample-roster';
 import { test } from '../support/browser-test';
 import { swapShifts } from '../support/builders';
-import { csv, sample, sampleGroup, samplePath } from '../support/imports';
+import { csv, importerFor, sample, sampleGroup, samplePath } from '../support/imports';
 
 const toUpload = (content, name = 'roster.csv') => ({
   name,
@@ -88,13 +88,9 @@ test('a corrected workbook keeps a swap', async ({ testServer, openPhone }) => {
   expect((await roster()).find(({ id }) => id === shift.id).assigneeId).toBe(amina.memberId);
 });
 
-test('the next month imports in at most 6 taps from the Officer area', async ({
-  testServer,
-  openPhone,
-}) => {
-  const { officer, importFile, names } = await createWorkbookGroup(testServer);
-  await importFile(sample('layouts/dates-by-posts.xlsx'), fullDay);
-  const { page, openOfficerArea, tap, pick, text } = await openPhone(officer);
+/** Imports April's workbook from the Officer area, and returns the number of taps. */
+async function countImportTaps(phone, names, extraTaps: string[] = []) {
+  const { page, openOfficerArea, tap, pick, text } = phone;
   await openOfficerArea();
   // The tap on the file in the system's picker is outside the page.
   let tapCount = 1;
@@ -103,10 +99,50 @@ test('the next month imports in at most 6 taps from the Officer area', async ({
 
   await tap('Import a roster');
   await pick('Choose a file', toUpload(buildSampleRoster('2027-04', names), 'avril.xlsx'));
-  await tap('Continue');
-  await tap('Import and tell');
+  for (const name of [...extraTaps, 'Continue', 'Import and tell']) await tap(name);
   await expect(text('90 shifts imported')).toBeVisible();
-  expect(tapCount).toBe(5);
+  return tapCount;
+}
+
+test('the next month imports in 5 taps from the Officer area', async ({
+  testServer,
+  openPhone,
+}) => {
+  const { officer, importFile, names } = await createWorkbookGroup(testServer);
+  await importFile(sample('layouts/dates-by-posts.xlsx'), fullDay);
+  expect(await countImportTaps(await openPhone(officer), names)).toBe(5);
+});
+
+test('it takes a new officer 6 taps after an import into another group', async ({
+  testServer,
+  openPhone,
+}) => {
+  const { officer, importFile, names } = await createWorkbookGroup(testServer);
+  await importFile(sample('layouts/dates-by-posts.xlsx'), fullDay);
+  await testServer.sql("update import_batches set created_at = created_at - interval '1 day'");
+  const otherGroup = await testServer.group('Group C');
+  await testServer.record(otherGroup, 'Zoé Martin');
+  await importerFor(officer, otherGroup).importFile(csv('2027-03-01,8,20,Bloc,Zoé Martin'));
+
+  const phone = await openPhone(await testServer.officer());
+  expect(await countImportTaps(phone, names, ['Switch to that group?'])).toBe(6);
+});
+
+test('a retry after a lost response still says whom to tell', async ({ testServer, openPhone }) => {
+  const { officer } = await createWorkbookGroup(testServer);
+  const file = toUpload(csv('2027-03-02,8,20,Bloc,Bilal Toumi'));
+  const { page, tap, text, all } = await openFile(await openPhone(officer), file);
+  await tap('Continue');
+  await page.route('**/imports', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await tap(/^Import$/);
+  await expect(all('import-unchanged')).toContainText('1');
+  await page.unrouteAll({ behavior: 'wait' });
+
+  await tap(/^Import$/);
+  await expect(text('Tell Bilal Toumi yourself')).toBeVisible();
 });
 
 test('unreadable values are corrected in place', async ({ testServer, openPhone }) => {

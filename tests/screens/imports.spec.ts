@@ -9,24 +9,27 @@ const toUpload = (name, content) => ({
   buffer: Buffer.from(content),
 });
 
-async function openImport({ openOfficerArea, press, radio }) {
+async function openImport({ openOfficerArea, press }) {
   await openOfficerArea();
   await press('imports.title');
-  await press('members.chooseGroup');
-  await radio('Groupe B').click();
 }
 
 tour('import', login('officer'), async (phone) => {
   const { shot, press, pick, radio, tap, words, page, button } = phone;
   const tapLast = () => page.getByRole('button').last().click();
   await openImport(phone);
+  await press('members.chooseGroup');
+  await radio('Groupe B').click();
   await shot('import');
   await pick(words('common.chooseFile'), samplePath('windows-1252.csv'));
   await page.getByRole('alert').waitFor();
   await shot('import-refused');
+  const otherRoster = csv('2027-04-01,8,20,Bloc,Yasmine Belkacem');
+  await pick('windows-1252.csv', toUpload('groupe-a.csv', otherRoster));
+  await shot('import-other-group');
   const names = ['BENALI A.', 'Dr IDRISSI', 'ALAOUI M.', 'OUAZZANI', 'Hélène Traoré'];
   await pick(
-    'windows-1252.csv',
+    'groupe-a.csv',
     toUpload('gardes-avril.xlsx', buildSampleRoster('2027-04', names)),
   );
   await shot('import-file');

@@ -180,6 +180,15 @@ describe('another file for the same period', () => {
     const preview = await team.preview(corrected, { relation: 'correct' });
     expect([getVerdicts(preview), preview.missing]).toEqual([['changed', 'changed'], []]);
   });
+
+  test('at the same location corrects only the import of its own people', async ({ team }) => {
+    await team.importFile(createFile());
+    const createDays = (end) =>
+      csv(...['02', '20'].map((day) => `2027-03-${day},8,${end},Réa,${AMINA}`));
+    await team.importFile(createDays(20), { relation: 'add' });
+    const preview = await team.preview(createDays(18), { relation: 'correct' });
+    expect([getVerdicts(preview), preview.missing]).toEqual([['changed', 'changed'], []]);
+  });
 });
 
 describe('a change made by hand', () => {
@@ -256,6 +265,13 @@ describe('an end date', () => {
     ).toEqual(['05T18 06T18', '06T18 07T18', '07T18 08T08']);
   });
 
+  test('that is split can give one of its days to another member', async ({ team }) => {
+    const { memberId } = team.helene;
+    const rows = { 3: { splitDays: true }, '3.d2': { memberId, end: '07:00' }, 4: { skip: true } };
+    await team.importFile(file, { rows });
+    expect((await team.roster()).at(-1)).toMatchObject({ assigneeId: memberId, end: '07:00' });
+  });
+
   test('before the start is flagged', async ({ team }) => {
     const preview = await team.preview(file.toString().replace('2027-03-03', '2027-03-02'));
     expect(getVerdicts(preview)[0]).toBe('bad_end_date');
@@ -275,6 +291,15 @@ test('a repeated request with a changed choice is refused', async ({ team }) => 
   expect(outcome(await team.confirm(preview, { rows: { 3: { skip: true } } }, id))).toBe(
     '409 import_already_applied',
   );
+});
+
+test('a retry succeeds without confirming its cancellations again', async ({ team }) => {
+  await team.importFile(createFile(dayRow('02-01', AMINA)));
+  const [preview, id] = [await team.preview(createFile()), randomUUID()];
+  const missing = { [preview.missing[0].id]: 'cancel' };
+  await team.confirm(preview, { missing, confirmedCancellations: 1 }, id).expect(201);
+  const retry = await team.confirm(await team.preview(createFile()), { missing }, id);
+  expect(retry.body).toMatchObject({ id, cancelled: 1 });
 });
 
 test('an import made by release 1.0 is corrected, and keeps its swap', async () => {

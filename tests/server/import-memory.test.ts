@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { test } from '../support/import-test';
-import { csv, getVerdicts } from '../support/imports';
+import { csv, getVerdicts, importerFor } from '../support/imports';
 
 const NIGHT = { start: '20:00', end: '08:00' };
 const createList = (month, ...names) =>
@@ -56,10 +56,27 @@ test('confirmed hours apply in the next month', async ({ team }) => {
   expect(rows).toMatchObject([{ start: '08:30', end: '17:00', problems: [] }]);
 });
 
-test('a date order applies to the same rows again, and not to new ones', async ({ team }) => {
-  const [first, second] = ['03/04', '05/04'].map((date) => `${date}/2027,8,20,Bloc,Amina Benali`);
-  await team.importFile(csv(first), { dateOrder: 'month-first' });
-  expect(getVerdicts(await team.preview(csv(first, second)))).toEqual(['unchanged', 'date_order']);
+describe('a date order', () => {
+  const [first, second] = ['03/04', '03/05'].map((date) => `${date}/2027,8,20,Bloc,Amina Benali`);
+
+  test('holds for a file that repeats a row', async ({ team }) => {
+    await team.importFile(csv(first), { dateOrder: 'month-first' });
+    expect((await team.preview(csv(first, second))).rows).toMatchObject([
+      { date: '2027-03-04', outcome: 'unchanged' },
+      { date: '2027-03-05', outcome: 'added' },
+    ]);
+  });
+
+  test('is asked again for a file of other rows', async ({ team }) => {
+    await team.importFile(csv(first), { dateOrder: 'month-first' });
+    expect(getVerdicts(await team.preview(csv(second)))).toEqual(['date_order']);
+  });
+
+  test('can be changed in a second import', async ({ team }) => {
+    await team.importFile(csv(first), { dateOrder: 'month-first' });
+    const { rows } = await team.preview(csv(first), { dateOrder: 'day-first' });
+    expect(rows[0].date).toBe('2027-04-03');
+  });
 });
 
 test('a layout that the officer chose is picked in the next month', async ({ team }) => {
@@ -168,4 +185,28 @@ test('several names in a row of a list can be split, once', async ({ team }) => 
   const file = createList('03', 'Amina Benali / Hélène Traoré');
   await team.importFile(file, { rows: { 2: { splitNames: true } } });
   expect(getVerdicts(await team.preview(file))).toEqual(['unchanged', 'unchanged']);
+});
+
+describe('a file that is uploaded to another group', () => {
+  async function previewElsewhere(testServer, team, file) {
+    return importerFor(team.officer, await testServer.group()).preview(file);
+  }
+
+  test('suggests the group that has its names', async ({ team, testServer }) => {
+    for (const name of ['Sara Kettani', 'Omar Jebali']) await testServer.record(team.group, name);
+    const file = createList('03', 'Sara Kettani', 'Dr Omar Jebali', 'Zoé');
+    expect((await previewElsewhere(testServer, team, file)).suggestedGroupId).toBe(team.group.id);
+  });
+
+  test('suggests the group that remembers its spellings', async ({ team, testServer }) => {
+    await team.importFile(createList('03', 'Mina'), assignName('mina', team.amina.memberId));
+    const preview = await previewElsewhere(testServer, team, createList('04', 'Mina'));
+    expect(preview.suggestedGroupId).toBe(team.group.id);
+  });
+
+  test('does not suggest the group of one visitor', async ({ team, testServer }) => {
+    await testServer.record(team.group, 'Lina Saadi');
+    const file = createList('03', 'Lina Saadi', 'Zoé', 'Yanis');
+    expect((await previewElsewhere(testServer, team, file)).suggestedGroupId).toBeUndefined();
+  });
 });

@@ -14,7 +14,8 @@ import type { PickedFile } from '@/lib/api/upload';
 export function ImportScreen() {
   const { t } = useTranslation();
   const userId = useUser()?.id;
-  const lastBatch = usePastImports().data?.find(({ createdBy }) => createdBy === userId);
+  const batches = usePastImports().data;
+  const lastBatch = batches?.find(({ createdBy }) => createdBy === userId) ?? batches?.[0];
   const [state, setState] = useState<{
     file?: PickedFile;
     groupId?: string;

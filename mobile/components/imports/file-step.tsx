@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { isApiError } from '@tanawub/shared/api-errors';
 import type { ImportPreview } from '@tanawub/shared/imports';
 import type { ImportSession } from '@/hooks/imports';
+import { useGroup } from '@/hooks/members';
 import { formatError } from '@/lib/i18n';
-import { joinWithDots } from '@/lib/names';
+import { groupTitle, joinWithDots } from '@/lib/names';
 import { Button } from '../ui/button';
 import { Hint, Notice } from '../ui/notice';
 import { Scroll } from '../ui/page';
@@ -24,6 +25,7 @@ export function FileStep({ session, preview, selection }: Props) {
   const { t } = useTranslation();
   const { hasChoices, groupId, query } = session;
   const source = preview?.source;
+  const suggestedGroup = useGroup(preview?.suggestedGroupId);
 
   return (
     <Scroll>
@@ -36,6 +38,15 @@ export function FileStep({ session, preview, selection }: Props) {
         />
       ) : (
         <SourceCard selection={selection} source={source} />
+      )}
+      {suggestedGroup && !hasChoices && (
+        <Notice
+          text={t('imports.otherGroupFile', {
+            group: joinWithDots(groupTitle(suggestedGroup), suggestedGroup.hospital),
+          })}
+          onPress={() => selection.onGroupChange(suggestedGroup.id)}
+          className="mt-3"
+        />
       )}
       {!preview && !query.error && <Skeleton className="mt-4" />}
       {query.error && <Notice tint="red" text={formatError(query.error)} className="mt-4" />}

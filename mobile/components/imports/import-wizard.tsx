@@ -48,8 +48,10 @@ export function ImportWizard({ file, groupId, options, selection }: Props) {
   const [isConfirming, setIsConfirming] = useState(false);
   const isSettled = useIsSettled(chosenStep);
 
-  if (mutation.isSuccess)
-    return <ImportResult session={session} preview={mutation.variables} batch={mutation.data} />;
+  if (mutation.isSuccess) {
+    const applied = session.getAppliedPreview(mutation.data, mutation.variables);
+    return <ImportResult session={session} preview={applied} batch={mutation.data} />;
+  }
 
   const step = preview ? chosenStep : 'file';
   const previousStep = importSteps[importSteps.indexOf(step) - 1];

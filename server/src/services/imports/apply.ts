@@ -49,7 +49,9 @@ export function applyImport(
   officer: Officer,
   input: ImportInput,
 ): Promise<ImportBatch> {
-  const requestHash = digest(JSON.stringify([input.groupId, input.fileRows, input.choices]));
+  // Once the import is applied, a retry that follows a new preview has nothing left to confirm.
+  const { confirmedCancellations, ...answers } = input.choices;
+  const requestHash = digest(JSON.stringify([input.groupId, input.fileRows, answers]));
 
   return writeImport(context, input.groupId, async (write) => {
     const { tx, now } = write;

@@ -17,6 +17,7 @@ import { isVisible } from '../roster/store';
 import { decodeSpreadsheet } from './decode';
 import { findDoubleBookings } from './double-bookings';
 import { extractRoster } from './extract';
+import { findBetterGroup } from './group-suggestion';
 import { listTemplates } from './memory';
 import { planImport, type Plan } from './plan';
 
@@ -115,8 +116,8 @@ export async function previewUpload(
     templates: await listTemplates(db, groupId),
     today: zone.dayOf(clock()),
   });
-  return {
-    ...(await previewImport(context, { groupId, fileName, fileRows, choices: {} })),
-    source,
-  };
+  const preview = await previewImport(context, { groupId, fileName, fileRows, choices: {} });
+  const suggestedGroupId =
+    preview.names.length > 0 ? await findBetterGroup(db, groupId, fileRows) : undefined;
+  return { ...preview, source, suggestedGroupId };
 }

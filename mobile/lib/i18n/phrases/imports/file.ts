@@ -51,6 +51,11 @@ export const filePhrases = {
     fr: 'Vos choix pour ce fichier sont effacés. Vous pourrez alors changer de fichier, de groupe ou de mode de lecture.',
     ar: 'تُمحى اختياراتك لهذا الملف، ثم يمكنك تغيير الملف أو المجموعة أو طريقة القراءة.',
   },
+  otherGroupFile: {
+    en: 'Most of these names are in {{group}}. Switch to that group?',
+    fr: 'La plupart de ces noms sont dans {{group}}. Choisir ce groupe ?',
+    ar: 'معظم هذه الأسماء في {{group}}. هل تريد اختيار تلك المجموعة؟',
+  },
   leave: { en: 'Leave the import', fr: 'Quitter l’import', ar: 'مغادرة الاستيراد' },
   fileStep: { en: 'File', fr: 'Fichier', ar: 'الملف' },
   shiftsStep: { en: 'Shifts', fr: 'Gardes', ar: 'المناوبات' },
