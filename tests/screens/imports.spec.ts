@@ -28,10 +28,7 @@ tour('import', login('officer'), async (phone) => {
   await pick('windows-1252.csv', toUpload('groupe-a.csv', otherRoster));
   await shot('import-other-group');
   const names = ['BENALI A.', 'Dr IDRISSI', 'ALAOUI M.', 'OUAZZANI', 'Hélène Traoré'];
-  await pick(
-    'groupe-a.csv',
-    toUpload('gardes-avril.xlsx', buildSampleRoster('2027-04', names)),
-  );
+  await pick('groupe-a.csv', toUpload('gardes-avril.xlsx', buildSampleRoster('2027-04', names)));
   await shot('import-file');
   await press('common.continue');
   await shot('import-shifts');

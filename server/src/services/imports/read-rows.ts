@@ -116,13 +116,9 @@ function readInputRow(inputRow: InputRow, readers: Readers): ReadRow[] {
   const laterRows = laterDays.flatMap((day, index) => {
     const dayKey = `${key}.d${index + 1}`;
     const dayChoice = getChoice(dayKey, nameKey);
-    const inherited = {
-      ...day,
-      endDate: undefined,
-      location: row.location,
-      memberId: choice.memberId,
-    };
-    const dayRow = { ...inputRow, key: dayKey, choice: { ...inherited, ...dayChoice } };
+    const inherited = { ...day, location: row.location, memberId: choice.memberId };
+    const merged = { ...inherited, ...dayChoice, endDate: undefined };
+    const dayRow = { ...inputRow, key: dayKey, choice: merged };
     return readInputRow(dayRow, readers).map((each) => ({ ...each, choice: dayChoice }));
   });
   const isRowSkipped = isExcluded || person.isSkipped || choice.skip;
