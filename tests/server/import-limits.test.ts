@@ -20,25 +20,26 @@ function createGrid(dayCount) {
   );
 }
 
+/** Replaces text in one XML entry of a workbook. */
+function replaceXml(workbook, entryName, pattern, replacement) {
+  const archive = CFB.read(workbook, { type: 'buffer' });
+  const entry = CFB.find(archive, entryName);
+  entry.content = Buffer.from(Buffer.from(entry.content).toString().replace(pattern, replacement));
+  entry.size = entry.content.length;
+  return CFB.write(archive, { type: 'buffer', fileType: 'zip', compression: true });
+}
+
 /** Builds an .ods file of one shift, followed by a million rows of 1,024 copies of a cell. */
 function createRepeatingOds(cellEnd) {
   const rows = [
     ['Date', 'Bloc 8h-20h'],
     ['2027-03-01', 'Amina Benali'],
   ];
-  const archive = CFB.read(createWorkbook({ Gardes: rows }, { bookType: 'ods' }), {
-    type: 'buffer',
-  });
   const repeatedRows =
     '<table:table-row table:number-rows-repeated="1000000">' +
     `<table:table-cell table:number-columns-repeated="1024" ${cellEnd}</table:table-row>`;
-  const content = Buffer.from(CFB.find(archive, 'content.xml').content).toString();
-  CFB.utils.cfb_add(
-    archive,
-    'content.xml',
-    Buffer.from(content.replace('</table:table>', `${repeatedRows}$&`)),
-  );
-  return CFB.write(archive, { type: 'buffer', fileType: 'zip', compression: true });
+  const workbook = createWorkbook({ Gardes: rows }, { bookType: 'ods' });
+  return replaceXml(workbook, 'content.xml', '</table:table>', `${repeatedRows}$&`);
 }
 
 test('300,000 blank rows under a title are previewed', async ({ team }) => {
@@ -74,8 +75,9 @@ test('an .ods file that repeats an empty cell a billion times is previewed', asy
 });
 
 test('a merged range that covers too many cells is refused', async ({ team }) => {
-  const rows = [Array(16_384).fill('x'), ...Array(400).fill(['x'])];
-  const file = createWorkbook({ Gardes: rows }, { merges: ['A1:XFD401'] });
+  const rows = Array(400).fill(['x', 'x']);
+  const workbook = createWorkbook({ Gardes: rows }, { merges: ['A2:XFD400'] });
+  const file = replaceXml(workbook, 'sheet1.xml', 'r="B1"', 'r="XFD1"');
   expect(outcome(await team.upload(file))).toBe('413 file_too_many_cells');
 });
 
