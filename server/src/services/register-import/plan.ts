@@ -1,15 +1,22 @@
+import { or } from 'drizzle-orm';
 import { ApiError } from '@tanawub/shared/api-errors';
 import { chunks } from '@tanawub/shared/collections';
-import { memberStatus as memberStatusSchema, type Member } from '@tanawub/shared/members';
+import { id as idSchema } from '@tanawub/shared/fields';
+import {
+  memberInput,
+  memberStatus as memberStatusSchema,
+  type Member,
+} from '@tanawub/shared/members';
 import type {
   RegisterChange,
   RegisterDraft,
   RegisterImportInput,
   RegisterPreview,
+  RegisterRow,
 } from '@tanawub/shared/register-import';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/connection';
-import { ROWS_PER_STATEMENT } from '../../db/rows';
+import { matchAny, ROWS_PER_STATEMENT } from '../../db/rows';
 import { groups, members } from '../../db/schema/members';
 import { digest } from '../digest';
 import { nameKey } from '../members/names';
@@ -45,20 +52,46 @@ function resolveValues(
   };
 }
 
-async function planImport(executor: Executor, { fileRows, answers }: RegisterDraft) {
+async function loadEntries(executor: Executor, rows: RegisterRow[], questionnaire: Questionnaire) {
+  const numbers = rows.flatMap(
+    (row) => memberInput.shape.memberNumber.safeParse(row.memberNumber).data ?? [],
+  );
   const register = {
     groups: await executor
       .select()
       .from(groups)
       .orderBy(groups.hospital, groups.service, groups.name),
-    records: await selectMembers(executor).orderBy(members.searchText, members.id),
+    records: await selectMembers(executor).where(matchAny(members.memberNumber, numbers)),
   };
+  return removeRepeats(readEntries(rows, register, questionnaire), questionnaire);
+}
+
+/** Loads the records that share a group or a name with one of `entries`, or that an answer names. */
+function loadCandidates(executor: Executor, entries: Entry[], answers: RegisterDraft['answers']) {
+  const groupIds = new Set(entries.map((entry) => entry.groupId));
+  const nameKeys = new Set(entries.map((entry) => entry.nameKey));
+  const answeredIds = Object.values(answers).flatMap(
+    (answer) => idSchema.safeParse(answer).data ?? [],
+  );
+  return selectMembers(executor)
+    .where(
+      or(
+        matchAny(members.groupId, groupIds),
+        matchAny(members.nameKey, nameKeys),
+        matchAny(members.id, answeredIds),
+      ),
+    )
+    .orderBy(members.searchText, members.id);
+}
+
+async function planImport(executor: Executor, { fileRows, answers }: RegisterDraft) {
   const questionnaire = createQuestionnaire(answers);
-  const entries = removeRepeats(readEntries(fileRows, register, questionnaire), questionnaire);
+  const entries = await loadEntries(executor, fileRows, questionnaire);
+  const candidates = await loadCandidates(executor, entries, answers);
 
   const changesById = new Map<string, RegisterChange>();
   let unchangedCount = 0;
-  for (const [entry, identity] of identifyEntries(entries, register.records, questionnaire)) {
+  for (const [entry, identity] of identifyEntries(entries, candidates, questionnaire)) {
     const after = identity && resolveValues(entry, identity.record, questionnaire);
     if (!after) continue;
     if (identity.record && hasSameValues(identity.record, after)) unchangedCount += 1;
