@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import logins from '../../dev/logins.json' with { type: 'json' };
 
-const MAX_BUNDLE_BYTES = 6_600_000;
+const MAX_BUNDLE_BYTES = 5_900_000;
 
 const readExportedFile = (file) => readFileSync(`mobile/dist/${file}`);
 
