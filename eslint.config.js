@@ -51,6 +51,7 @@ export default defineConfig([
           alphabetize: { order: 'asc' },
         },
       ],
+      'import/no-extraneous-dependencies': ['error', { includeTypes: true }],
       // Metro's configuration generates viewer.html, so a fresh clone does not have it.
       'import/no-unresolved': ['error', { ignore: ['/viewer\\.html$'] }],
       // TypeScript checks these, and far faster.
