@@ -22,7 +22,7 @@ export async function seedNotifications(context: Context, { named }: People): Pr
     .orderBy(desc(shifts.date));
   if (!cancelledShift || !movedShift) throw new Error(`memberId=${memberId} needs two free shifts`);
 
-  const newDate = plusDays(zone.dayOf(clock()), 2);
+  const newDate = plusDays(zone.getDay(clock()), 2);
   await writeRoster(earlier(context, 0.2), groupId, (write) =>
     publishShifts(write, [
       { before: movedShift, after: { ...movedShift, date: plusDays(movedShift.date, 1) } },

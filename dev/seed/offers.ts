@@ -30,7 +30,7 @@ async function seedRotation(context: Context, { named, teams }: People): Promise
       id: randomUUID(),
       groupId,
       assigneeId: named('Yasmine').memberId,
-      date: plusDays(context.zone.dayOf(context.clock()), offset),
+      date: plusDays(context.zone.getDay(context.clock()), offset),
       start: '08:00',
       end: '14:00',
       location: 'Néonatologie',

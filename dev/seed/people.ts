@@ -34,7 +34,7 @@ const REGISTER = [
 // Maha signs up as a resident, and the register has her as an assistant.
 const APPLICANTS = ['Ines Rahmani', 'Maha Chraïbi', 'Othmane Sefrioui'];
 
-const emailOf = (fullName: string) => `${plainWords(fullName).join('.')}@tanawub.test`;
+const getEmail = (fullName: string) => `${plainWords(fullName).join('.')}@tanawub.test`;
 
 export async function seedPeople({ db, clock }: Context) {
   const account = {
@@ -63,7 +63,7 @@ export async function seedPeople({ db, clock }: Context) {
       .returning();
     await db.insert(users).values(
       records.slice(0, withAccount.split(', ').length).map(({ id: memberId, fullName }) => {
-        const email = emailOf(fullName);
+        const email = getEmail(fullName);
         const officer = logins.some((login) => login.email === email && login.role === 'officer');
         return {
           ...account,
@@ -85,7 +85,7 @@ export async function seedPeople({ db, clock }: Context) {
   await db.insert(users).values(
     APPLICANTS.map((fullName) => ({
       ...account,
-      email: emailOf(fullName),
+      email: getEmail(fullName),
       fullName,
       groupId,
       hospital,

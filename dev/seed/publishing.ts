@@ -23,7 +23,7 @@ export async function seedPublishing(context: Context, { named, officer }: Peopl
     await Promise.all([...new Set(news.flatMap(({ covers }) => covers))].map(upload)),
   );
 
-  const today = context.zone.dayOf(context.clock());
+  const today = context.zone.getDay(context.clock());
 
   await saveAssociation(context, association);
   for (const { daysAgo, inDays, covers, ...item } of news) {

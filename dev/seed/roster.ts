@@ -19,7 +19,7 @@ const DAYS_BEFORE = 21;
 
 /** Each group's members take its duties in turn, starting with the first member tonight. */
 export async function seedRoster(context: Context, { teams }: People): Promise<void> {
-  const today = context.zone.dayOf(context.clock());
+  const today = context.zone.getDay(context.clock());
   for (const { groupId, memberIds } of teams) {
     const duties = DUTIES.slice(0, Math.ceil(memberIds.length / 6));
     // The small groups are due for their next import.

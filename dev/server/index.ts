@@ -5,9 +5,9 @@ import { launchServer, openContext } from '@tanawub/server/launch';
 import logins from '../logins.json' with { type: 'json' };
 import { seedOnce } from '../seed';
 import { startFakeAppleServer } from './apple';
+import { localEnvironment, wrapApiForBrowser } from './environment';
 import { openMailbox } from './mailbox';
 import { createDatabaseIfMissing, findPostgres } from './postgres';
-import { localEnvironment, wrapApiForBrowser } from './surroundings';
 
 try {
   const databaseUrl = await findPostgres();

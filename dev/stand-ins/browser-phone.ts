@@ -6,7 +6,7 @@ import type { Ports } from '@/lib/ports';
 import { createFakeAppleModule } from './apple-authentication';
 import { createTabCalendar } from './calendar/tab-calendar';
 import { prepareCamera } from './camera';
-import { downloadsThrough, fileSystemOver } from './file-system';
+import { downloadsThrough, createFileSystemModule } from './file-system';
 import { createPollingPush, type DevPorts, type LocalNotification } from './polling-push';
 import { downloadSharedFile } from './share-file';
 import { openTabDatabase, tabDisk, tabSecureStore, tabStore } from './tab-storage';
@@ -48,7 +48,9 @@ export function createBrowserPhone() {
     openDatabase: openTabDatabase,
     secureStore: tabSecureStore,
     calendar: calendar.port,
-    files: createFileAdapter(fileSystemOver({ ...tabDisk(), fetch: downloadsThrough(server) })),
+    files: createFileAdapter(
+      createFileSystemModule({ ...tabDisk(), fetch: downloadsThrough(server) }),
+    ),
     shareFile: downloadSharedFile,
     DocumentViewer: FrameViewer,
     brightness: createBrightnessAdapter(

@@ -17,7 +17,11 @@ interface Disk {
 }
 
 /** expo-file-system, with Android's way of destroying the target of a download that fails. */
-export function fileSystemOver({ index, contents, fetch }: Disk): FileSystemModule<NativeFile> {
+export function createFileSystemModule({
+  index,
+  contents,
+  fetch,
+}: Disk): FileSystemModule<NativeFile> {
   const all = () => index.getState().files;
 
   function take(uri: string) {

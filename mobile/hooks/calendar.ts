@@ -35,7 +35,7 @@ export function useUpcomingShifts() {
   const { data: roster } = useRoster();
   const now = useNow();
   if (!member || !roster) return [];
-  return roster.shiftsOf(member.memberId).filter((shift) => !hasEnded(shift, now));
+  return roster.getMemberShifts(member.memberId).filter((shift) => !hasEnded(shift, now));
 }
 
 /** Runs a pass on each new roster, and keeps the background task scheduled for a member. */

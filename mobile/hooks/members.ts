@@ -78,10 +78,10 @@ export function useNamesakeDetail() {
 /** The groups and a search over them, as a searched list takes them. */
 export function useGroupSearch() {
   const { data: groups, error, refetch } = useGroups();
-  const [typed, setTyped] = useState('');
+  const [input, setInput] = useState('');
   const search = useMemo(() => groups && createSearch(groups, formatGroupWithHospital), [groups]);
   return {
-    search: { value: typed, onChange: setTyped },
-    query: { data: search?.(typed), error, refetch },
+    search: { value: input, onChange: setInput },
+    query: { data: search?.(input), error, refetch },
   };
 }

@@ -3,12 +3,12 @@ import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { RosterFilter } from '@tanawub/shared/roster';
-import { indexRoster, rosterQuery } from '@/lib/roster';
+import { indexRoster, createRosterQuery } from '@/lib/roster';
 import { useMember, useRuntime } from './runtime';
 
 export function useRoster(filter?: RosterFilter) {
   const enabled = useMember() !== undefined || filter?.groupId !== undefined;
-  return useQuery({ ...rosterQuery(useRuntime(), filter), enabled, select: indexRoster });
+  return useQuery({ ...createRosterQuery(useRuntime(), filter), enabled, select: indexRoster });
 }
 
 export const useNote = (shiftId: string) =>

@@ -1,7 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 import type { RosterFilter } from '@tanawub/shared/roster';
 import { hasEnded } from '@tanawub/shared/shift-rules';
-import { indexRoster, rosterQuery, type RosterIndex } from '@/lib/roster';
+import { indexRoster, createRosterQuery, type RosterIndex } from '@/lib/roster';
 import { useRoster } from './roster';
 import { useMember, useRuntime } from './runtime';
 import { useNow } from './time';
@@ -15,7 +15,9 @@ export function useRosterGroupIds(): string[] {
   const member = useMember();
   const { data: roster } = useRoster();
   if (!member || !roster) return [];
-  const heldShifts = roster.shiftsOf(member.memberId).filter((shift) => !hasEnded(shift, now));
+  const heldShifts = roster
+    .getMemberShifts(member.memberId)
+    .filter((shift) => !hasEnded(shift, now));
   return [...new Set([roster.groupId, ...heldShifts.map((shift) => shift.groupId)])];
 }
 
@@ -23,7 +25,7 @@ export function useRosterGroupIds(): string[] {
 export function useRosters(): RosterIndex[] {
   const runtime = useRuntime();
   const queries = useRosterGroupIds().map((groupId, index) => ({
-    ...rosterQuery(runtime, index === 0 ? {} : { groupId }),
+    ...createRosterQuery(runtime, index === 0 ? {} : { groupId }),
     select: indexRoster,
   }));
   return useQueries({ queries, combine: collectRosters });

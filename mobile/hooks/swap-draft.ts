@@ -70,7 +70,7 @@ export function useNamesakeDetails(roster: RosterIndex) {
   const formatDetails = useMemberDetails(roster.groupId);
   return ({ memberStatus, memberNumber = null, ...member }: RosterMember): string => {
     if (!memberStatus) return '';
-    const nextShift = roster.shiftsOf(member.id).find((shift) => !hasStarted(shift, now));
+    const nextShift = roster.getMemberShifts(member.id).find((shift) => !hasStarted(shift, now));
     return joinWithDots(
       formatDetails({ ...member, memberStatus, memberNumber, groupId: roster.groupId }),
       nextShift && t('swaps.nextShiftOn', { day: formatter.day(nextShift.date, 'dayMonth') }),

@@ -7,7 +7,7 @@ import { hasStarted } from '@tanawub/shared/shift-rules';
 import type { Swap } from '@tanawub/shared/swaps';
 import { requestSwap, respondToSwap } from '@/lib/api/swaps';
 import { storeSwap } from '@/lib/swap-results';
-import { expireIfStarted, isSwapOutdated, swapsQuery } from '@/lib/swaps';
+import { expireIfStarted, isSwapOutdated, createSwapsQuery } from '@/lib/swaps';
 import { useOffers } from './offers';
 import { useRoster } from './roster';
 import { useRosterFinder } from './rotation';
@@ -22,7 +22,7 @@ export function useSwaps() {
     ({ swaps }: { swaps: Swap[] }) => swaps.map((swap) => expireIfStarted(swap, now)),
     [now],
   );
-  return useQuery({ ...swapsQuery(useRuntime()), enabled, select });
+  return useQuery({ ...createSwapsQuery(useRuntime()), enabled, select });
 }
 
 export function usePendingSwaps() {

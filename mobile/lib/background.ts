@@ -2,9 +2,9 @@ import { isActiveMember } from '@tanawub/shared/accounts';
 import { createInboxQuery } from './notifications';
 import { createOffersQuery } from './offers';
 import type { Ports } from './ports';
-import { rosterQuery } from './roster';
+import { createRosterQuery } from './roster';
 import { runtimeFor } from './runtime';
-import { swapsQuery } from './swaps';
+import { createSwapsQuery } from './swaps';
 
 /** The background task. With the keychain locked it fails, and has changed nothing. */
 export async function refreshInBackground(ports: Ports): Promise<void> {
@@ -13,8 +13,8 @@ export async function refreshInBackground(ports: Ports): Promise<void> {
   await Promise.all([
     runtime.calendar.sync(),
     runtime.notes.flush(),
-    runtime.queries.prefetchQuery(rosterQuery(runtime)),
-    runtime.queries.prefetchQuery(swapsQuery(runtime)),
+    runtime.queries.prefetchQuery(createRosterQuery(runtime)),
+    runtime.queries.prefetchQuery(createSwapsQuery(runtime)),
     runtime.queries.prefetchQuery(createOffersQuery(runtime)),
     runtime.queries.prefetchQuery(createInboxQuery(runtime)),
   ]);

@@ -6,7 +6,7 @@ import { getRoster } from './api/roster';
 import type { Core } from './core';
 import { createPersistedQuery } from './offline/persisted-query';
 
-export const rosterQuery = (core: Core, filter: RosterFilter = {}) =>
+export const createRosterQuery = (core: Core, filter: RosterFilter = {}) =>
   createPersistedQuery<Tagged<Roster>>(core, {
     key: ['roster', filter.groupId, filter.month],
     fetch: (previous) => getRoster(core.api, filter, previous),
@@ -23,8 +23,8 @@ function buildIndex(roster: Roster) {
     ...roster,
     /** The group's own shifts, by start. */
     service,
-    nameOf: (memberId: string) => members.get(memberId)?.fullName ?? '',
-    shiftsOf: (memberId: string): Shift[] => byAssignee.get(memberId) ?? [],
+    getName: (memberId: string) => members.get(memberId)?.fullName ?? '',
+    getMemberShifts: (memberId: string): Shift[] => byAssignee.get(memberId) ?? [],
     find: (shiftId: string) => shifts.get(shiftId),
     alongside: (shift: Shift) =>
       service.filter(

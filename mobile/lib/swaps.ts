@@ -13,7 +13,7 @@ import type { Core } from './core';
 import { createPersistedQuery } from './offline/persisted-query';
 import type { RosterIndex } from './roster';
 
-export const swapsQuery = (core: Core) =>
+export const createSwapsQuery = (core: Core) =>
   createPersistedQuery<Tagged<{ swaps: Swap[] }>>(core, {
     key: ['swaps'],
     fetch: (previous) => getSwaps(core.api, previous),
@@ -36,14 +36,16 @@ export function getMemberConflict(
 ): ScheduleConflict | undefined {
   if (!takes) return undefined;
   return getScheduleConflict(takes, [
-    ...roster.shiftsOf(memberId).filter(({ id }) => id !== gives?.id && id !== takes.id),
+    ...roster.getMemberShifts(memberId).filter(({ id }) => id !== gives?.id && id !== takes.id),
     ...roster.busy.filter((duty) => duty.assigneeId === memberId),
   ]);
 }
 
 export function canMemberTake(roster: RosterIndex, memberId: string, shift: Slot, now: number) {
   const member = roster.members.find(({ id }) => id === memberId);
-  const shifts = roster.shiftsOf(memberId).filter(({ groupId }) => groupId === roster.groupId);
+  const shifts = roster
+    .getMemberShifts(memberId)
+    .filter(({ groupId }) => groupId === roster.groupId);
   return member !== undefined && canTakeShift({ ...member, shifts }, shift, now);
 }
 
@@ -54,7 +56,7 @@ export function listSwappableShifts(
   now: number,
 ): Shift[] {
   return roster
-    .shiftsOf(giverId)
+    .getMemberShifts(giverId)
     .filter((shift) => shift.groupId === roster.groupId && !hasStarted(shift, now))
     .filter((shift) => canMemberTake(roster, takerId, shift, now));
 }

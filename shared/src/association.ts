@@ -26,7 +26,7 @@ export const associationInput = z.object({
   about: localizedInput(ABOUT_MAX).prefault({}),
   email: text(254)
     .trim()
-    .refine((typed) => typed === '' || z.email().safeParse(typed).success)
+    .refine((input) => input === '' || z.email().safeParse(input).success)
     .default(''),
   phone: text(40).trim().default(''),
   address: text(300).trim().default(''),

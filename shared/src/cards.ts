@@ -90,7 +90,7 @@ export function academicYearEnd(today: string): string {
 }
 
 /** A card expires by its date alone, on the server and on a phone that is offline. */
-export function statusOn(
+export function getCardStatus(
   { status, validUntil }: Pick<MemberCard, 'status' | 'validUntil'>,
   today: string,
 ): CardStatus {

@@ -6,7 +6,7 @@ import { pageFilter } from './paging';
 export const newsKinds = ['announcement', 'event', 'gallery'] as const;
 export type NewsKind = (typeof newsKinds)[number];
 
-export const MOST_IMAGES = 30;
+export const MAX_IMAGE_COUNT = 30;
 export const BODY_MAX = 20_000;
 
 export const newsItem = z.object({
@@ -34,7 +34,7 @@ export const newsInput = z.object({
   kind: z.enum(newsKinds),
   title: localizedTitle,
   body: localizedInput(BODY_MAX).prefault({}),
-  imageKeys: z.array(id).max(MOST_IMAGES).default([]),
+  imageKeys: z.array(id).max(MAX_IMAGE_COUNT).default([]),
   /** An edit that omits `date` or `place` keeps the stored value. */
   date: day.nullable().optional(),
   place: text(160).trim().optional(),

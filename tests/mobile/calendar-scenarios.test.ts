@@ -2,7 +2,7 @@ import { expect, vi } from 'vitest';
 import { createZone } from '@tanawub/server/config/zone';
 import { DAY, HOUR } from '@tanawub/shared/time';
 import { refreshInBackground } from '@/lib/background';
-import { rosterQuery } from '@/lib/roster';
+import { createRosterQuery } from '@/lib/roster';
 import { addEvent, deleteEvent, editEvent } from '../../dev/stand-ins/calendar/device';
 import { createGoogle } from '../../dev/stand-ins/calendar/google';
 import { askSwap, swapShifts } from '../support/builders';
@@ -250,7 +250,7 @@ describeEachPlatform((test, platform) => {
   }) => {
     const [fresh, stale] = [await createSyncedPhone(amina), await createSyncedPhone(amina)];
     const google = createGoogle();
-    await stale.app.queries.fetchQuery(rosterQuery(stale.app));
+    await stale.app.queries.fetchQuery(createRosterQuery(stale.app));
     syncWithGoogle(google, fresh, stale);
     await swapShifts(amina, aminaShift, bilal, bilalShift);
     await fresh.sync();

@@ -1,7 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { expect, onTestFinished } from 'vitest';
 import { followChanges } from '@/lib/changes';
-import { rosterQuery } from '@/lib/roster';
+import { createRosterQuery } from '@/lib/roster';
 import { networks, nodePhone } from '../support/node-phone';
 import { test } from '../support/server-test';
 
@@ -16,7 +16,7 @@ async function openApp(testServer, user) {
     requests.push(request);
     return send(request);
   };
-  const observer = new QueryObserver(app.queries, rosterQuery(app));
+  const observer = new QueryObserver(app.queries, createRosterQuery(app));
   observer.subscribe(() => {});
   const controller = new AbortController();
   const following = followChanges(app, user.id, controller.signal);

@@ -3,7 +3,7 @@ import { signIn } from '@/lib/api/accounts';
 import { NetworkError, ServerError } from '@/lib/api/client';
 import { getRoster } from '@/lib/api/roster';
 import { getSwaps } from '@/lib/api/swaps';
-import { rosterQuery } from '@/lib/roster';
+import { createRosterQuery } from '@/lib/roster';
 import { askSwap, PASSWORD, swapShifts } from '../support/builders';
 import { nodePhone } from '../support/node-phone';
 import { test } from '../support/server-test';
@@ -81,7 +81,7 @@ test('a 500 is a server error, and the app stays online', async ({
 test('a failed query is logged', async ({ testServer, groupFixture: { amina } }) => {
   const warn = vi.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const app = await startApp(testServer, amina, () => ({ status: 500 }));
-  await app.queries.prefetchQuery(rosterQuery(app));
+  await app.queries.prefetchQuery(createRosterQuery(app));
   expect(warn).toHaveBeenCalledWith(expect.any(String), expect.any(ServerError));
 });
 

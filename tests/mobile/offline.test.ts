@@ -1,14 +1,14 @@
 import { describe, expect } from 'vitest';
 import { signIn } from '@/lib/api/accounts';
 import { NetworkError } from '@/lib/api/client';
-import { rosterQuery } from '@/lib/roster';
+import { createRosterQuery } from '@/lib/roster';
 import { PASSWORD } from '../support/builders';
 import { networks, nodePhone } from '../support/node-phone';
 import { test } from '../support/server-test';
 
 const notesOf = async (user) => (await user.get('/notes')).body.notes.map(({ text }) => text);
-const fetchRoster = (app) => app.queries.fetchQuery({ ...rosterQuery(app), staleTime: 0 });
-const keptRoster = (app) => rosterQuery(app).initialData();
+const fetchRoster = (app) => app.queries.fetchQuery({ ...createRosterQuery(app), staleTime: 0 });
+const keptRoster = (app) => createRosterQuery(app).initialData();
 const enter = async (app, { email }) =>
   app.account.enter(await signIn(app.api, { email, password: PASSWORD }));
 

@@ -5,7 +5,7 @@ import { createCalendarAdapter } from '@/lib/device/calendar';
 import { createFileAdapter } from '@/lib/device/files';
 import { createCalendarDevice } from '../../dev/stand-ins/calendar/device';
 import { createFakeCalendarModule } from '../../dev/stand-ins/calendar/module';
-import { downloadsThrough, fileSystemOver } from '../../dev/stand-ins/file-system';
+import { downloadsThrough, createFileSystemModule } from '../../dev/stand-ins/file-system';
 
 /** Returns the release ports, with fakes for the native modules that jest-expo does not mock. */
 export function createNativeTestPorts(baseURL) {
@@ -13,7 +13,7 @@ export function createNativeTestPorts(baseURL) {
     createCalendarDevice(Platform.OS),
     (_call, effect) => effect(),
   );
-  const fileSystem = fileSystemOver({
+  const fileSystem = createFileSystemModule({
     index: createStore(() => ({ files: {} })),
     contents: new Map(),
     fetch: downloadsThrough({ baseURL }),

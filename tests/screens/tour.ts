@@ -40,7 +40,7 @@ function layoutFaults() {
   const scrollsSideways = (node) =>
     node &&
     (/auto|scroll/.test(getComputedStyle(node).overflowX) || scrollsSideways(node.parentElement));
-  const nameOf = (node) => node.ariaLabel ?? node.textContent;
+  const getName = (node) => node.ariaLabel ?? node.textContent;
   // Seven days share the width of the narrowest phone.
   const narrowest = Math.min(43.5, (innerWidth - 48) / 7);
 
@@ -59,7 +59,7 @@ function layoutFaults() {
     /^[a-z]+\.[a-z]+[A-Z_]\w*$|{{|undefined|NaN/.test(node.textContent),
   );
   return Object.entries({ small, clipped, raw }).flatMap(([fault, nodes]) =>
-    nodes.map((node) => `${fault}: ${nameOf(node)}`),
+    nodes.map((node) => `${fault}: ${getName(node)}`),
   );
 }
 

@@ -11,7 +11,7 @@ test('every missing or wrong setting is named', () => {
 });
 
 test('Morocco’s rules are current, whatever Node’s are', () => {
-  expect(createZone('Africa/Casablanca').instantOf('2027-01-15', '08:00').toISOString()).toBe(
+  expect(createZone('Africa/Casablanca').getInstant('2027-01-15', '08:00').toISOString()).toBe(
     '2027-01-15T08:00:00.000Z',
   );
 });
@@ -22,10 +22,10 @@ test('instants agree with moment’s own parser, across clock changes too', () =
   fc.assert(
     fc.property(days, fc.nat(47), (day, halfHours) => {
       const time = new Date(halfHours * 1_800_000).toISOString().slice(11, 16);
-      expect(zone.instantOf(day, time)).toEqual(
+      expect(zone.getInstant(day, time)).toEqual(
         moment.tz(`${day} ${time}`, 'Europe/Paris').toDate(),
       );
-      expect(zone.dayOf(zone.instantOf(day, time))).toBe(day);
+      expect(zone.getDay(zone.getInstant(day, time))).toBe(day);
     }),
     { seed: 1, numRuns: 500 },
   );
@@ -33,7 +33,7 @@ test('instants agree with moment’s own parser, across clock changes too', () =
 
 test('a shift inside the skipped hour keeps its length', () => {
   const shift = { date: '2027-03-28', start: '02:30', end: '03:00' };
-  expect(createZone('Europe/Paris').spanOf(shift)).toEqual({
+  expect(createZone('Europe/Paris').getSpan(shift)).toEqual({
     startsAt: '2027-03-28T01:30:00.000Z',
     endsAt: '2027-03-28T02:00:00.000Z',
   });
@@ -50,6 +50,6 @@ test.for([
   const times = Array.from({ length: 96 }, (_, index) =>
     new Date(index * 900_000).toISOString().slice(11, 16),
   );
-  const spans = times.flatMap((start) => times.map((end) => zone.spanOf({ date, start, end })));
+  const spans = times.flatMap((start) => times.map((end) => zone.getSpan({ date, start, end })));
   expect(spans.filter((span) => span.endsAt <= span.startsAt)).toEqual([]);
 });

@@ -30,10 +30,10 @@ test('two shifts overlap exactly when they share an hour', () => {
   const hours = fc
     .tuple(fc.nat(48), fc.integer({ min: 1, max: 24 }))
     .map(([start, length]) => Array.from({ length }, (_, at) => start + at));
-  const spanOf = (worked) => span(worked[0], worked.at(-1) + 1);
+  const getSpan = (worked) => span(worked[0], worked.at(-1) + 1);
   fc.assert(
     fc.property(hours, hours, (a, b) => {
-      expect(overlaps(spanOf(a), spanOf(b))).toBe(a.some((hour) => b.includes(hour)));
+      expect(overlaps(getSpan(a), getSpan(b))).toBe(a.some((hour) => b.includes(hour)));
     }),
     { seed: 2 },
   );

@@ -8,6 +8,7 @@ import { createLog } from '@tanawub/server/config/log';
 import { readSettings } from '@tanawub/server/config/settings';
 import { launchServer, openContext } from '@tanawub/server/launch';
 import { startFakeAppleServer } from '../../dev/server/apple';
+import { localEnvironment, wrapApiForBrowser } from '../../dev/server/environment';
 import { openMailbox } from '../../dev/server/mailbox';
 import {
   createDatabaseIfMissing,
@@ -15,7 +16,6 @@ import {
   findPostgres,
   withDatabase,
 } from '../../dev/server/postgres';
-import { localEnvironment, wrapApiForBrowser } from '../../dev/server/surroundings';
 import { createBuilders } from './builders';
 
 /** A Wednesday. Every test server's clock starts here, and runs. */

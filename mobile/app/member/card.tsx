@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ActiveMember } from '@tanawub/shared/accounts';
-import { statusOn } from '@tanawub/shared/cards';
+import { getCardStatus } from '@tanawub/shared/cards';
 import { MembersOnly } from '@/components/account/members-only';
 import { TabPage } from '@/components/account/tab-page';
 import { InactiveCard } from '@/components/cards/inactive-card';
@@ -17,7 +17,7 @@ function OwnCard({ member }: { member: ActiveMember }) {
   const today = useToday();
   const { query, photo, secret } = useOwnCard();
   const card = query.data?.card;
-  const status = card && statusOn(card, today);
+  const status = card && getCardStatus(card, today);
   useRefreshOnFocus('cards');
 
   function renderBody() {

@@ -34,7 +34,7 @@ function Summary({ shift, roster, own }: { shift: Shift; roster: RosterIndex; ow
     <>
       <LargeTitle
         title={words.day(shift.date, 'heading')}
-        subtitle={joinWithDots(roster.nameOf(shift.assigneeId), group?.service)}
+        subtitle={joinWithDots(roster.getName(shift.assigneeId), group?.service)}
       />
       <ShiftHero
         shift={shift}
@@ -74,7 +74,7 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>) {
     <View className="flex-row flex-wrap gap-2">
       <RequestSwapButton shift={shift} className="min-w-[48%] max-w-full grow" />
       <View className="min-w-[48%] max-w-full grow">
-        <AddToCalendarButton shift={shift} assigneeName={roster.nameOf(shift.assigneeId)} />
+        <AddToCalendarButton shift={shift} assigneeName={roster.getName(shift.assigneeId)} />
       </View>
     </View>
   );

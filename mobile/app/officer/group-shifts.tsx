@@ -53,7 +53,7 @@ export function GroupShiftsScreen({ navigation, route }: ScreenProps<'GroupShift
   const [replaced, setReplaced] = useState<{ shift: Shift; assigneeName: string }>();
   const selection = useDaySelection(route.params?.date);
   const openShift = (shift: Shift, roster: RosterIndex) =>
-    setReplaced({ shift, assigneeName: roster.nameOf(shift.assigneeId) });
+    setReplaced({ shift, assigneeName: roster.getName(shift.assigneeId) });
 
   const footer = groupId && (
     <View className="flex-row flex-wrap gap-2">

@@ -4,7 +4,7 @@ import { ApiError } from '@tanawub/shared/api-errors';
 import { TITLE_MAX, unwritten } from '@tanawub/shared/localized';
 import {
   BODY_MAX,
-  MOST_IMAGES,
+  MAX_IMAGE_COUNT,
   newsInput,
   type NewsItem,
   type NewsKind,
@@ -108,7 +108,7 @@ function NewsForm({ kind, initialItem }: { kind: NewsKind; initialItem?: NewsIte
           <FormField control={control} name="place" label={t('roster.location')} />
         </FormSection>
       )}
-      <ImagesField control={control} name="images" picker={picker} maxCount={MOST_IMAGES} />
+      <ImagesField control={control} name="images" picker={picker} maxCount={MAX_IMAGE_COUNT} />
     </PublishPage>
   );
 }

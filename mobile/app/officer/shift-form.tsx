@@ -51,7 +51,7 @@ export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>) {
   const isDuplicate =
     values &&
     roster
-      ?.shiftsOf(values.assigneeId)
+      ?.getMemberShifts(values.assigneeId)
       .some((other) => other.id !== shiftId && sameValues(other, values));
 
   return (

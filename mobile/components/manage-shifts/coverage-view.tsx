@@ -28,7 +28,7 @@ function DoubleBookingHeader({ shift, roster }: { shift: Shift; roster: RosterIn
       <Hint
         icon="alert-circle"
         tone="danger"
-        text={t(key, { name: roster.nameOf(shift.assigneeId) })}
+        text={t(key, { name: roster.getName(shift.assigneeId) })}
       />
       <Stripe kind="danger" />
     </View>

@@ -34,7 +34,7 @@ export function GroupSwitch({ groupIds, value, onChange }: Props) {
   const formatter = useDateFormatter();
   const currentMonth = getMonth(useToday());
   const memberId = useMember()?.memberId ?? '';
-  const ownShifts = useRoster().data?.shiftsOf(memberId) ?? [];
+  const ownShifts = useRoster().data?.getMemberShifts(memberId) ?? [];
   const { data: allGroups = [] } = useGroups();
   const groups = groupIds.flatMap((id) => allGroups.find((group) => group.id === id) ?? []);
 

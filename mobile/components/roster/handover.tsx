@@ -75,7 +75,7 @@ export function Handover({ shift, roster, isOwn }: Props & { isOwn: boolean }) {
             </Text>
             {[...new Set(shifts.map((other) => other.assigneeId))].map((assigneeId) => (
               <Text key={assigneeId} weight="medium">
-                {roster.nameOf(assigneeId)}
+                {roster.getName(assigneeId)}
               </Text>
             ))}
           </View>

@@ -33,7 +33,7 @@ export function MonthView({ memberId, groupId, onlyOwn, onOpen }: Props) {
   const selection = useDaySelection();
   const { filter, query } = useMonthRoster(groupId, selection.month);
   const notedShifts = useNotedShifts();
-  const listedShifts = onlyOwn ? query.data?.shiftsOf(memberId) : query.data?.service;
+  const listedShifts = onlyOwn ? query.data?.getMemberShifts(memberId) : query.data?.service;
   const shiftsByDate = useMemo(
     () => groupBy(listedShifts ?? [], (shift) => shift.date),
     [listedShifts],
@@ -80,7 +80,9 @@ export function MonthView({ memberId, groupId, onlyOwn, onOpen }: Props) {
       <Loaded query={query} className="mt-4">
         {(roster) => (
           <>
-            {onlyOwn && <MonthSummary shifts={roster.shiftsOf(memberId)} month={selection.month} />}
+            {onlyOwn && (
+              <MonthSummary shifts={roster.getMemberShifts(memberId)} month={selection.month} />
+            )}
             <DayShifts
               day={selection.selected}
               shiftsByDate={shiftsByDate}

@@ -25,7 +25,9 @@ export function NextShiftCard({ memberId }: { memberId: string }) {
   const now = useNow();
   const today = useToday();
   const query = useRoster();
-  const shift = query.data?.shiftsOf(memberId).find((candidate) => !hasEnded(candidate, now));
+  const shift = query.data
+    ?.getMemberShifts(memberId)
+    .find((candidate) => !hasEnded(candidate, now));
   if (!shift) return null;
 
   function formatStartDay(slot: Slot): string {

@@ -24,8 +24,8 @@ export function OwnList({
   const { t } = useTranslation();
   const now = useNow();
   const today = useToday();
-  const holderOf = useSwapHolding();
-  const allShifts = roster.shiftsOf(memberId);
+  const findHoldingSwap = useSwapHolding();
+  const allShifts = roster.getMemberShifts(memberId);
   const shifts = allShifts.filter((shift) => shift.date >= today || !hasEnded(shift, now));
   const next = shifts.find((shift) => !hasEnded(shift, now));
 
@@ -38,7 +38,7 @@ export function OwnList({
       apart: true,
       heading: () => <MonthSummary shifts={allShifts} month={month} />,
       draw: (shift) => (
-        <OwnShiftRow {...{ shift, roster, onOpen }} held={holderOf(shift) !== undefined} />
+        <OwnShiftRow {...{ shift, roster, onOpen }} held={findHoldingSwap(shift) !== undefined} />
       ),
     }),
   );

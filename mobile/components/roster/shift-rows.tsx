@@ -52,7 +52,7 @@ export function OwnShiftRow({ shift, roster, held, onOpen }: RowProps & { held: 
             {offer && <Chip tint="gold" label={t('offers.offered')} />}
           </View>
           <Text variant="small" tone="muted">
-            {joinWithDots(shift.location, shortName(roster.nameOf(shift.assigneeId)))}
+            {joinWithDots(shift.location, shortName(roster.getName(shift.assigneeId)))}
           </Text>
         </View>
         {hasNote && (
@@ -75,7 +75,7 @@ interface ServiceRowProps extends RowProps {
 export function ServiceRow({ shift, roster, doubleBookings, onOpen }: ServiceRowProps) {
   const { t } = useTranslation();
   const own = useMember()?.memberId === shift.assigneeId && !doubleBookings;
-  const name = roster.nameOf(shift.assigneeId);
+  const name = roster.getName(shift.assigneeId);
   const { fontScale } = useWindowDimensions();
 
   return (

@@ -29,9 +29,9 @@ export function Avatar({ name, kind = 'plain' }: { name: string; kind?: keyof ty
 }
 
 export function IconTile({ icon, tint = 'green' }: { icon: IconName; tint?: Tint }) {
-  const [ground, tone] = tints[tint];
+  const [background, tone] = tints[tint];
   return (
-    <View className={clsx('h-9 w-9 items-center justify-center rounded-tile', ground)}>
+    <View className={clsx('h-9 w-9 items-center justify-center rounded-tile', background)}>
       <Icon name={icon} tone={tone} />
     </View>
   );

@@ -19,10 +19,12 @@ interface EmptyProps {
 }
 
 export function EmptyState({ icon, tint = 'green', title, text, action }: EmptyProps) {
-  const [ground, tone] = tints[tint];
+  const [background, tone] = tints[tint];
   return (
     <View className="items-center gap-2 px-6 py-10">
-      <View className={`mb-2 h-[72px] w-[72px] items-center justify-center rounded-full ${ground}`}>
+      <View
+        className={`mb-2 h-[72px] w-[72px] items-center justify-center rounded-full ${background}`}
+      >
         <Icon name={icon} size={32} tone={tone} />
       </View>
       <Text variant="headline" align="center">

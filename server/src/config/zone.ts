@@ -12,14 +12,14 @@ export function createZone(name: string) {
 
   const minutesAheadOfUtc = (at: Date) => -rules.utcOffset(at.getTime());
 
-  const instantOf = (day: string, time: string) => {
+  const getInstant = (day: string, time: string) => {
     const wall = Date.parse(`${day}T${time}Z`);
     return new Date(wall + rules.parse(wall) * MINUTE);
   };
 
-  function spanOf(shift: Hours & { date: string }): Span {
-    const start = instantOf(shift.date, shift.start);
-    const end = instantOf(plusDays(shift.date, endsNextDay(shift) ? 1 : 0), shift.end);
+  function getSpan(shift: Hours & { date: string }): Span {
+    const start = getInstant(shift.date, shift.start);
+    const end = getInstant(plusDays(shift.date, endsNextDay(shift) ? 1 : 0), shift.end);
     // A start inside the hour that the clocks skip moves forward, and can pass the end. The end
     // then moves with it.
     const validEnd = end > start ? end : new Date(start.getTime() + getWallDuration(shift));
@@ -29,10 +29,10 @@ export function createZone(name: string) {
   return {
     name: rules.name,
     minutesAheadOfUtc,
-    instantOf,
-    dayOf: (at: Date) =>
+    getInstant,
+    getDay: (at: Date) =>
       new Date(at.getTime() + minutesAheadOfUtc(at) * MINUTE).toISOString().slice(0, 10),
-    spanOf,
+    getSpan,
   };
 }
 

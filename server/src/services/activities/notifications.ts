@@ -21,7 +21,7 @@ export async function notifyRegistrants(
 ): Promise<void> {
   const now = clock();
   const isUpcoming = (state: ActivityState | null) =>
-    state !== null && zone.instantOf(state.date, state.time) > now;
+    state !== null && zone.getInstant(state.date, state.time) > now;
   if (!isUpcoming(before) && !isUpcoming(after)) return;
   if (after && isDeepStrictEqual(activitySchedule.parse(before), activitySchedule.parse(after)))
     return;

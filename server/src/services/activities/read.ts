@@ -31,13 +31,13 @@ function toResponse(
   return rows.map(({ ownSeats, ...row }) => ({
     ...row,
     registered: ownSeats > 0,
-    startsAt: zone.instantOf(row.date, row.time).toISOString(),
+    startsAt: zone.getInstant(row.date, row.time).toISOString(),
   }));
 }
 
 /** From today on, soonest first. */
 export async function listActivities(context: Context, viewer?: User): Promise<Activity[]> {
-  const coming = gte(activities.date, context.zone.dayOf(context.clock()));
+  const coming = gte(activities.date, context.zone.getDay(context.clock()));
   return toResponse(
     context,
     await selectActivities(context, viewer)
@@ -76,7 +76,7 @@ export async function getActivity(
 /** Returns each of today's activities, with whether the user is registered for it. */
 export async function listTodaysSeats(context: Context, userId: string): Promise<ActivitySeat[]> {
   const rows = await selectActivities(context, { id: userId })
-    .where(eq(activities.date, context.zone.dayOf(context.clock())))
+    .where(eq(activities.date, context.zone.getDay(context.clock())))
     .orderBy(activities.time, activities.id);
   return rows.map(({ id, title, time, ownSeats }) => ({
     id,

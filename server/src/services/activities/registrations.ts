@@ -44,7 +44,7 @@ export async function exportRegistrations(context: Context, activityId: string, 
       group.hospital,
       group.service,
       group.name,
-      context.zone.dayOf(new Date(createdAt)),
+      context.zone.getDay(new Date(createdAt)),
     ],
   );
   return formatCsv([CSV_HEADERS[locale], ...rows]);

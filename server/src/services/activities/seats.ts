@@ -11,7 +11,7 @@ import type { RosterWrite } from '../roster/write';
 import { getActivity } from './read';
 
 export const hasStarted = ({ clock, zone }: Context, start: Pick<Activity, 'date' | 'time'>) =>
-  zone.instantOf(start.date, start.time) <= clock();
+  zone.getInstant(start.date, start.time) <= clock();
 
 /** Locks the activity's row, so that `taken` cannot rise until `tx` ends. */
 export async function lockSeats(tx: Transaction, id: string) {
@@ -64,7 +64,7 @@ export async function releaseSeats({ tx, zone, now }: RosterWrite, userId: strin
     .innerJoin(activities, eq(activities.id, registrations.activityId))
     .where(eq(registrations.userId, userId));
   const upcomingIds = seats
-    .filter(({ date, time }) => zone.instantOf(date, time) > new Date(now))
+    .filter(({ date, time }) => zone.getInstant(date, time) > new Date(now))
     .map(({ id }) => id);
   await tx.delete(registrations).where(matchAny(registrations.id, upcomingIds));
 }

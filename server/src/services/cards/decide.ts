@@ -24,7 +24,7 @@ async function issueCards(
   officer: Officer,
   requests: Pick<CardRow, 'id' | 'memberNumber'>[],
 ): Promise<CardRow[]> {
-  const validUntil = academicYearEnd(write.zone.dayOf(new Date(write.now)));
+  const validUntil = academicYearEnd(write.zone.getDay(new Date(write.now)));
   const issues = requests.map(({ id, memberNumber }) => ({
     id,
     number: memberNumber,

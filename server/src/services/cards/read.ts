@@ -2,7 +2,7 @@ import { and, count, desc, eq, gte, ilike, isNotNull, min, sql } from 'drizzle-o
 import type { ActiveMember } from '@tanawub/shared/accounts';
 import {
   MAX_RENEWAL_BATCH_SIZE,
-  statusOn,
+  getCardStatus,
   type CardFilter,
   type MemberCard,
   type ReviewedCard,
@@ -42,7 +42,7 @@ export function toResponse(
   { clock, zone }: Context,
   { secret, hasDuplicateNumber, ...card }: CardRow,
 ): MemberCard {
-  return { ...card, status: statusOn(card, zone.dayOf(clock())) };
+  return { ...card, status: getCardStatus(card, zone.getDay(clock())) };
 }
 
 /** Selects the cards of linked accounts, each with its holder. */
@@ -64,7 +64,7 @@ export function selectHeldCards(executor: Executor) {
 }
 
 function buildStatusCondition({ clock, zone }: Context, status: CardFilter['status']) {
-  const isValid = and(eq(cards.status, 'active'), gte(cards.validUntil, zone.dayOf(clock())));
+  const isValid = and(eq(cards.status, 'active'), gte(cards.validUntil, zone.getDay(clock())));
   const conditions = {
     requested: eq(cards.status, 'requested'),
     active: isValid,

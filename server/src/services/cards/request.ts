@@ -23,7 +23,7 @@ async function insertRequest(
   values: Omit<typeof cards.$inferInsert, 'requestedAt'> & { userId: string },
 ): Promise<MemberCard> {
   const now = context.clock();
-  const isExpired = and(eq(cards.status, 'active'), lt(cards.validUntil, context.zone.dayOf(now)));
+  const isExpired = and(eq(cards.status, 'active'), lt(cards.validUntil, context.zone.getDay(now)));
   await tx
     .update(cards)
     .set({ status: 'expired' })

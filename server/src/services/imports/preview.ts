@@ -65,7 +65,7 @@ export async function previewImport(
   const changes = [...plan.results].map(([{ row }, { before, after }]) => ({
     row,
     before,
-    after: { ...after, ...zone.spanOf(after) },
+    after: { ...after, ...zone.getSpan(after) },
   }));
 
   const planned = changes.map(({ after }) => after);
@@ -114,7 +114,7 @@ export async function previewUpload(
     ...options,
     memberNames: groupMembers.map(({ fullName }) => fullName),
     templates: await listTemplates(db, groupId),
-    today: zone.dayOf(clock()),
+    today: zone.getDay(clock()),
   });
   const preview = await previewImport(context, { groupId, fileName, fileRows, choices: {} });
   const suggestedGroupId =

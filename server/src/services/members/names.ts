@@ -92,40 +92,40 @@ const isNearSpelling = ({ normalized: a }: Segment, { normalized: b }: Segment) 
 const hasSingleWord = (...segments: Segment[]) =>
   segments.some(({ indexes }) => indexes.length === 1);
 
-/** How a typed segment can match a recorded one, from the most certain way to the least. */
+/** How an input segment can match a recorded one, from the most certain way to the least. */
 const SEGMENT_MATCHERS = {
-  equal: (typed: Segment, recorded: Segment) => typed.text === recorded.text,
-  transcribed: (typed: Segment, recorded: Segment) => typed.normalized === recorded.normalized,
-  near: (typed: Segment, recorded: Segment) =>
-    hasSingleWord(typed, recorded) && isNearSpelling(typed, recorded),
-  abbreviated: (typed: Segment, recorded: Segment) =>
-    typed.text.length <= 3 && recorded.text.startsWith(typed.text),
-  shortened: (typed: Segment, recorded: Segment) =>
-    recorded.text.startsWith(typed.text) || recorded.text.endsWith(`l${typed.text}`),
+  equal: (input: Segment, recorded: Segment) => input.text === recorded.text,
+  transcribed: (input: Segment, recorded: Segment) => input.normalized === recorded.normalized,
+  near: (input: Segment, recorded: Segment) =>
+    hasSingleWord(input, recorded) && isNearSpelling(input, recorded),
+  abbreviated: (input: Segment, recorded: Segment) =>
+    input.text.length <= 3 && recorded.text.startsWith(input.text),
+  shortened: (input: Segment, recorded: Segment) =>
+    recorded.text.startsWith(input.text) || recorded.text.endsWith(`l${input.text}`),
 };
 const MATCH_WEIGHTS = { equal: 1, transcribed: 0.9, near: 0.7, abbreviated: 0.5, shortened: 0.6 };
 type MatchKind = keyof typeof SEGMENT_MATCHERS;
 
 /**
- * `fits` means that `typed` is a correct, if partial, way to write `recorded`. `score` is from 0 to
+ * `fits` means that `input` is a correct, if partial, way to write `recorded`. `score` is from 0 to
  * 1, and is 0 for names that are not similar.
  */
-function compareNames(typed: ParsedName, recorded: ParsedName): { fits: boolean; score: number } {
-  const [typedIndexes, recordedIndexes] = [new Set<number>(), new Set<number>()];
+function compareNames(input: ParsedName, recorded: ParsedName): { fits: boolean; score: number } {
+  const [inputIndexes, recordedIndexes] = [new Set<number>(), new Set<number>()];
   const isUnmatched = ({ indexes }: Segment, matched: Set<number>) =>
     indexes.every((index) => !matched.has(index));
   const matches: { kind: MatchKind; text: string }[] = [];
   let weight = 0;
 
   for (const kind of Object.keys(SEGMENT_MATCHERS) as MatchKind[]) {
-    for (const segment of typed.segments) {
+    for (const segment of input.segments) {
       const other =
-        isUnmatched(segment, typedIndexes) &&
+        isUnmatched(segment, inputIndexes) &&
         recorded.segments.find(
           (each) => isUnmatched(each, recordedIndexes) && SEGMENT_MATCHERS[kind](segment, each),
         );
       if (!other) continue;
-      for (const index of segment.indexes) typedIndexes.add(index);
+      for (const index of segment.indexes) inputIndexes.add(index);
       for (const index of other.indexes) recordedIndexes.add(index);
       weight += MATCH_WEIGHTS[kind] * (segment.indexes.length + other.indexes.length);
       matches.push({ kind, text: segment.text });
@@ -135,13 +135,13 @@ function compareNames(typed: ParsedName, recorded: ParsedName): { fits: boolean;
   const significantCount = matches.filter(
     ({ kind, text }) => kind !== 'abbreviated' && isSignificant(text),
   ).length;
-  const isComplete = typedIndexes.size === typed.words.length;
+  const isComplete = inputIndexes.size === input.words.length;
   const isWholeName = matches.length > 0 && recordedIndexes.size === recorded.words.length;
   if (isComplete ? significantCount === 0 && !isWholeName : significantCount < 2)
     return { fits: false, score: 0 };
   return {
     fits: isComplete && matches.every(({ kind }) => kind === 'equal' || kind === 'abbreviated'),
-    score: weight / (typed.words.length + recorded.words.length),
+    score: weight / (input.words.length + recorded.words.length),
   };
 }
 
@@ -164,9 +164,9 @@ export function createNameMatcher<Person extends { fullName: string }>(people: P
   const findEntries = (key: string) => index.get(key)?.map(({ entry }) => entry) ?? [];
 
   return (name: string): { fits: Person[]; similar: Person[] } => {
-    const typed = parseName(name);
-    const results = [...new Set(getIndexKeys(typed).flatMap(findEntries))]
-      .map((entry) => ({ person: entry.person, ...compareNames(typed, entry.name) }))
+    const input = parseName(name);
+    const results = [...new Set(getIndexKeys(input).flatMap(findEntries))]
+      .map((entry) => ({ person: entry.person, ...compareNames(input, entry.name) }))
       .filter(({ score }) => score > 0)
       .sort((a, b) => b.score - a.score);
     const byWords = results.filter(({ fits }) => fits);

@@ -23,7 +23,7 @@ async function hasRosterHistory({ db }: Context, memberId: string): Promise<bool
 
 async function summarizeShifts({ db, clock, zone }: Context, memberId: string) {
   const now = clock();
-  const month = getMonth(zone.dayOf(now));
+  const month = getMonth(zone.getDay(now));
   // A shift from the last day of the previous month can still be running.
   const firstDay = plusDays(`${month}-01`, -1);
   const rows = await db

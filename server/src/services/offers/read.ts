@@ -20,7 +20,7 @@ async function findOffers(executor: Executor, zone: Zone, filter: SQL | undefine
     .where(filter)
     .orderBy(offers.createdAt, offers.id);
   return rows.map(({ offer: { swapId, remindAt, shift, ...offer }, fromName }): Offer => {
-    return { ...offer, fromName, shift: { ...shift, ...zone.spanOf(shift) } };
+    return { ...offer, fromName, shift: { ...shift, ...zone.getSpan(shift) } };
   });
 }
 

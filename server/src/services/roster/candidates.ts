@@ -48,7 +48,7 @@ export async function listCandidates(
   filter: CandidateFilter,
 ): Promise<Candidate[]> {
   const month = getMonth(filter.date);
-  const plannedSpan = context.zone.spanOf(filter);
+  const plannedSpan = context.zone.getSpan(filter);
   const foundMembers = await findMembers(context, filter);
   const memberIds = foundMembers.map((member) => member.id);
 

@@ -49,7 +49,7 @@ async function assertAssignable(
     );
   if (nearbyShifts.some((other) => other.groupId === values.groupId && sameValues(other, values)))
     throw new ApiError('shift_duplicate');
-  if (!allowOverlap && nearbyShifts.some((other) => overlaps(other, zone.spanOf(values))))
+  if (!allowOverlap && nearbyShifts.some((other) => overlaps(other, zone.getSpan(values))))
     throw new ApiError('shift_overlap');
 }
 

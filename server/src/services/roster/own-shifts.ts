@@ -12,7 +12,7 @@ export function readOwnShifts(
   const { id, date, start, end, startsAt, endsAt, location, version } = shifts;
   const now = clock();
   const isOwn = and(eq(shifts.assigneeId, user.memberId), not(shifts.cancelled));
-  const unended = and(gte(date, plusDays(zone.dayOf(now), -1)), gt(endsAt, now.toISOString()));
+  const unended = and(gte(date, plusDays(zone.getDay(now), -1)), gt(endsAt, now.toISOString()));
 
   return db.transaction(
     async (tx) => {

@@ -93,7 +93,7 @@ export function createRosterReader(context: Context) {
     const scope = await requireRosterScope(context, caller, filter.groupId);
     const { groupId, memberId = '' } = scope;
     const now = context.clock();
-    const firstMonth = filter.month ?? plusMonths(getMonth(context.zone.dayOf(now)), -1);
+    const firstMonth = filter.month ?? plusMonths(getMonth(context.zone.getDay(now)), -1);
     const visitorCutoff = getEarliestUnendedDate(now.toISOString());
     const cacheKey = `${groupId} ${filter.month}`;
     const cacheRevision = `${scope.revision} ${firstMonth} ${visitorCutoff}`;

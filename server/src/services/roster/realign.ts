@@ -13,13 +13,13 @@ import { writeRoster } from './write';
 export async function realignShifts(context: Context): Promise<void> {
   const { db, clock, zone } = context;
   const { date, start, end, startsAt, endsAt } = shifts;
-  const isCandidate = or(gte(date, plusDays(zone.dayOf(clock()), -1)), lte(endsAt, startsAt));
+  const isCandidate = or(gte(date, plusDays(zone.getDay(clock()), -1)), lte(endsAt, startsAt));
   const storedSpans = await db
     .selectDistinct({ date, start, end, startsAt, endsAt })
     .from(shifts)
     .where(isCandidate);
   const outdatedSpans = storedSpans.filter((stored) => {
-    const span = zone.spanOf(stored);
+    const span = zone.getSpan(stored);
     return span.startsAt !== stored.startsAt || span.endsAt !== stored.endsAt;
   });
   if (outdatedSpans.length === 0) return;

@@ -52,7 +52,7 @@ export async function storeShifts(
         ? { version: before.version, updatedAt: before.updatedAt }
         : { version: (before?.version ?? 0) + 1, updatedAt: now };
     touchedMemberIds.add(after.assigneeId).add((before ?? after).assigneeId);
-    return { before, after: { ...after, ...zone.spanOf(after), ...stamp } };
+    return { before, after: { ...after, ...zone.getSpan(after), ...stamp } };
   });
 
   for (const part of chunks(stored, ROWS_PER_STATEMENT)) {

@@ -44,7 +44,7 @@ export function isOutdated(pending: PendingSwap): boolean {
 }
 
 function hasStartedShift({ request, held }: PendingSwap, zone: Zone, now: string): boolean {
-  const spans = [...held, ...getRecordedShifts(request).map(zone.spanOf)];
+  const spans = [...held, ...getRecordedShifts(request).map(zone.getSpan)];
   return spans.some((span) => span.startsAt <= now);
 }
 

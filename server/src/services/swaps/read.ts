@@ -30,7 +30,7 @@ function toResponse(
   zone: Zone,
   { request: { groupId, remindedAt, ...request }, ...names }: Row,
 ): Swap {
-  const toSlot = (shift: RecordedShift) => ({ ...shift, ...zone.spanOf(shift) });
+  const toSlot = (shift: RecordedShift) => ({ ...shift, ...zone.getSpan(shift) });
   return {
     ...request,
     ...names,
