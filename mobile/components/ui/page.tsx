@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { ConnectionBanner } from './banner';
 import { IconButton } from './button';
 import { TapShield } from './tap-shield';
 import { Text, type TextProps } from './text';
+import { useToastOffset } from './toasts';
 
 /** Keeps a screen clear of the status bar and the keyboard, and says when it is offline. */
 export function Page({ children }: { children: ReactNode }) {
@@ -41,6 +42,8 @@ export function StackPage({ title, modal, onBack, action, footer, children }: St
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastOffset(footer ? footerHeight : 0);
   return (
     <Page>
       <View className="min-h-12 flex-row items-center px-1">
@@ -63,7 +66,14 @@ export function StackPage({ title, modal, onBack, action, footer, children }: St
         className={footer ? 'border-t border-border bg-surface' : 'bg-bg'}
         style={{ paddingBottom: bottom }}
       >
-        {footer ? <View className="gap-2 px-4 py-3">{footer}</View> : null}
+        {footer ? (
+          <View
+            className="gap-2 px-4 py-3"
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        ) : null}
       </View>
     </Page>
   );
