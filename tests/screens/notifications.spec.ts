@@ -19,7 +19,7 @@ tour('notifications', login('member'), async ({ shot, press, open, all }) => {
 
 tour('other notifications', login('member', 1), async ({ shot, press, all, testServer }) => {
   await press('notifications.title');
-  await shot('notifications-empty');
+  await shot('notifications-offers');
 
   const { body: session } = await testServer.guest.post('/auth/signin', login('member', 1));
   const member = testServer.as(session.token);

@@ -58,7 +58,7 @@ export const members = {
   },
   search: {
     en: 'Search by name or number',
-    fr: 'Rechercher un nom ou un numéro',
+    fr: 'Nom ou numéro de membre',
     ar: 'ابحث بالاسم أو الرقم',
   },
 } as const satisfies Phrases;

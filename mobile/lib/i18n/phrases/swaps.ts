@@ -32,7 +32,7 @@ export const swaps = {
   awaitingAnswer: { en: 'Awaiting an answer', fr: 'En attente de réponse', ar: 'في انتظار الرد' },
   reconnect: {
     en: 'Reconnect to answer or cancel',
-    fr: 'Il faut du réseau pour répondre',
+    fr: 'En attente du réseau',
     ar: 'اتصل بالإنترنت للرد أو الإلغاء',
   },
   incoming: { en: 'Incoming', fr: 'Reçues', ar: 'الواردة' },

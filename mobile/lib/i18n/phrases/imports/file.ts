@@ -10,7 +10,7 @@ export const filePhrases = {
   },
   noPreview: {
     en: 'Importing needs a preview first',
-    fr: 'Vérifiez l’aperçu avant d’importer',
+    fr: 'Un aperçu est nécessaire pour importer',
     ar: 'يتطلّب الاستيراد معاينة أولًا',
   },
   startOver: { en: 'Start over', fr: 'Recommencer', ar: 'البدء من جديد' },
