@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MemberOverview } from '@tanawub/shared/register';
+import { isolateLatin } from '@/hooks/import-text';
 import { useDeleteSpelling } from '@/hooks/register';
 import { useDateFormatter } from '@/hooks/time';
 import { IconButton } from '../ui/button';
@@ -29,7 +30,7 @@ export function Spellings({ memberId, spellings }: Props) {
           <View key={spelling} className="min-h-12 flex-row items-center pe-1 ps-4">
             <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 py-2">
               <Text weight="medium" className="shrink">
-                {t('common.quoted', { text: spelling })}
+                {t('common.quoted', { text: isolateLatin(spelling) })}
               </Text>
               <Text variant="small" tone="muted">
                 {t('register.since', {
@@ -48,7 +49,7 @@ export function Spellings({ memberId, spellings }: Props) {
       </RowCard>
       {spellingToRemove && (
         <ConfirmSheet
-          title={t('common.quoted', { text: spellingToRemove })}
+          title={t('common.quoted', { text: isolateLatin(spellingToRemove) })}
           text={t('register.removeSpellingText')}
           actions={[
             {

@@ -5,6 +5,7 @@ import {
   type RegisterQuestion,
   type RegisterRow,
 } from '@tanawub/shared/register-import';
+import { isolateLatin } from '@/hooks/import-text';
 import { joinWithDots } from '@/lib/names';
 import { RowCard } from '../ui/card';
 import { ChoiceRow } from '../ui/row';
@@ -34,7 +35,9 @@ export function RegisterQuestionCard(props: AnswerProps) {
     >
       <View className="gap-0.5 px-4 py-3">
         <Text weight="bold">
-          {subject ? t('common.quoted', { text: subject }) : t('registerImport.emptyCell')}
+          {subject
+            ? t('common.quoted', { text: isolateLatin(subject) })
+            : t('registerImport.emptyCell')}
         </Text>
         <Text variant="small" tone="muted">
           {rows.length > 1

@@ -25,7 +25,7 @@ export const common = {
   reveal: { en: 'Show what I typed', fr: 'Afficher la saisie', ar: 'إظهار النص' },
   conceal: { en: 'Hide what I typed', fr: 'Masquer la saisie', ar: 'إخفاء النص' },
   comma: { en: ', ', fr: ', ', ar: '، ' },
-  quoted: { en: '“{{text}}”', fr: '« {{text}} »', ar: '«\u2068{{text}}\u2069»' },
+  quoted: { en: '“{{text}}”', fr: '« {{text}} »', ar: '«{{text}}»' },
   loading: { en: 'Loading', fr: 'Chargement', ar: 'جارٍ التحميل' },
   offline: { en: 'Offline', fr: 'Hors ligne', ar: 'غير متصل' },
   serverError: { en: 'Server error', fr: 'Erreur du serveur', ar: 'خلل في الخادم' },
