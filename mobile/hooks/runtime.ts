@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isActiveMember } from '@tanawub/shared/accounts';
 import type { Runtime } from '@/lib/runtime';
@@ -20,3 +21,12 @@ export function useMember() {
 }
 
 export const useOffline = () => useStore(useRuntime().connection, (state) => state.offline);
+
+/** Returns why writes are disabled, or undefined while the app is online. */
+export function useOfflineReason(): string | undefined {
+  const { t } = useTranslation();
+  const isOffline = useOffline();
+  const failure = useStore(useRuntime().connection, (state) => state.failure);
+  if (!isOffline) return undefined;
+  return t(failure === 'update_required' ? 'common.updateRequired' : 'common.needsNetwork');
+}

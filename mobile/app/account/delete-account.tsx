@@ -8,7 +8,7 @@ import { Scroll, StackPage } from '@/components/ui/page';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { useDeleteAccount } from '@/hooks/account';
-import { useOffline } from '@/hooks/runtime';
+import { useOfflineReason } from '@/hooks/runtime';
 
 const erasedItems = [
   { key: 'profile', icon: 'person-outline' },
@@ -20,13 +20,13 @@ const erasedItems = [
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
-  const isOffline = useOffline();
+  const offlineReason = useOfflineReason();
   const calendarRemoval = useRemovalOffer();
   const deleteMutation = useDeleteAccount(calendarRemoval.removeIfAsked);
 
   const footer = (
     <>
-      {isOffline && <DisabledReason text={t('common.needsNetwork')} />}
+      {offlineReason && <DisabledReason text={offlineReason} />}
       <ConfirmedButton
         icon="trash-outline"
         label={t('deletion.submit')}

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useOffline, useRuntime } from '@/hooks/runtime';
+import { useOfflineReason, useRuntime } from '@/hooks/runtime';
 import { useDateFormatter } from '@/hooks/time';
 import type { CopyReport, OrphanedEvent } from '@/lib/calendar/state';
 import { joinWithDots } from '@/lib/names';
@@ -41,7 +41,7 @@ function ProblemCard({ icon, title, text, children }: ProblemCardProps) {
 export function CopiesCard({ report }: { report: CopyReport }) {
   const { t } = useTranslation();
   const { calendar } = useRuntime();
-  const isOffline = useOffline();
+  const offlineReason = useOfflineReason();
   const removeMutation = useMutation({ mutationFn: () => calendar.removeCopies(report.calendar) });
   const { state, title } = report.calendar;
   const values = { count: report.shiftCount, name: title };
@@ -55,12 +55,12 @@ export function CopiesCard({ report }: { report: CopyReport }) {
     >
       {state === 'usable' && (
         <>
-          {isOffline && <DisabledReason text={t('common.needsNetwork')} />}
+          {offlineReason && <DisabledReason text={offlineReason} />}
           <Button
             compact
             kind="outlined"
             label={t('calendar.removeCopies', values)}
-            disabled={isOffline}
+            disabled={Boolean(offlineReason)}
             busy={removeMutation.isPending}
             onPress={removeMutation.mutate}
           />

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ActiveMember } from '@tanawub/shared/accounts';
 import type { MemberCard } from '@tanawub/shared/cards';
 import { useRenewCard, useWithdrawCardRequest } from '@/hooks/cards';
-import { useOffline } from '@/hooks/runtime';
+import { useOfflineReason } from '@/hooks/runtime';
 import { useDateFormatter } from '@/hooks/time';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -30,7 +30,7 @@ interface Props {
 export function InactiveCard({ member, card, status }: Props) {
   const { t } = useTranslation();
   const dateFormatter = useDateFormatter();
-  const isOffline = useOffline();
+  const offlineReason = useOfflineReason();
   const renewMutation = useRenewCard();
   const withdrawMutation = useWithdrawCardRequest();
   const [isFormOpen, setIsFormOpen] = useState(false);
@@ -43,7 +43,7 @@ export function InactiveCard({ member, card, status }: Props) {
   const text = card.rejectReason
     ? t('cards.because', { reason: card.rejectReason })
     : t(`cards.${status}Text`, { day });
-  const offlineReason = isOffline && <DisabledReason text={t('common.needsNetwork')} />;
+  const offlineNotice = offlineReason && <DisabledReason text={offlineReason} />;
 
   return (
     <Card stripe={status === 'requested' && 'waiting'}>
@@ -51,7 +51,7 @@ export function InactiveCard({ member, card, status }: Props) {
       <View className="-mt-4 gap-2 px-4 pb-4">
         {status === 'requested' && (
           <>
-            {offlineReason}
+            {offlineNotice}
             <ConfirmedButton
               kind="soft"
               label={t('cards.withdraw')}
@@ -63,11 +63,11 @@ export function InactiveCard({ member, card, status }: Props) {
         )}
         {status === 'expired' && (
           <>
-            {offlineReason || <Hint text={t('cards.unchanged')} className="justify-center" />}
+            {offlineNotice || <Hint text={t('cards.unchanged')} className="justify-center" />}
             <Button
               icon="refresh-outline"
               label={t('cards.renew')}
-              disabled={isOffline}
+              disabled={Boolean(offlineReason)}
               busy={renewMutation.isPending}
               onPress={() => renewMutation.mutate(card.id)}
             />

@@ -7,7 +7,7 @@ import { useRequestCard } from '@/hooks/cards';
 import { attachment, useCheckedForm } from '@/hooks/form';
 import { useImagePicker, type ImagePicker } from '@/hooks/media';
 import { useGroup } from '@/hooks/members';
-import { useOffline } from '@/hooks/runtime';
+import { useOfflineReason } from '@/hooks/runtime';
 import type { Attachment } from '@/lib/api/upload';
 import { formatError } from '@/lib/i18n';
 import { groupTitle } from '@/lib/names';
@@ -74,7 +74,7 @@ export function RequestForm({
   memberNumber?: string;
 }) {
   const { t } = useTranslation();
-  const offline = useOffline();
+  const offlineReason = useOfflineReason();
   const group = useGroup(member.groupId);
   const { request, progress } = useRequestCard();
   const { control, handleSubmit } = useCheckedForm(typedRequest, { memberNumber });
@@ -101,11 +101,11 @@ export function RequestForm({
       </Field>
       <UploadProgress share={progress} />
       {request.error && <Notice tint="red" text={formatError(request.error)} />}
-      {offline && <Hint text={t('common.needsNetwork')} className="justify-center" />}
+      {offlineReason && <Hint text={offlineReason} className="justify-center" />}
       <Button
         icon="id-card-outline"
         label={t(request.error ? 'common.retry' : 'cards.request')}
-        disabled={offline}
+        disabled={Boolean(offlineReason)}
         busy={picker.isWaiting || request.isPending || request.isSuccess}
         onPress={() => picker.runWhenReady(handleSubmit((values) => request.mutate(values)))}
       />

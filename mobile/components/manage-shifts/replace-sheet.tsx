@@ -5,7 +5,7 @@ import { Keyboard, View } from 'react-native';
 import type { Shift } from '@tanawub/shared/roster';
 import type { Candidate } from '@tanawub/shared/shift-candidates';
 import { useCandidate, useReassignShift } from '@/hooks/manage-shifts';
-import { useOffline } from '@/hooks/runtime';
+import { useOfflineReason } from '@/hooks/runtime';
 import { useDateFormatter } from '@/hooks/time';
 import { formatError } from '@/lib/i18n';
 import { Hours } from '../roster/hours';
@@ -28,7 +28,7 @@ export function ReplaceSheet({ shift, assigneeName, onClose }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useDateFormatter();
-  const isOffline = useOffline();
+  const offlineReason = useOfflineReason();
   const { id: shiftId, groupId, date, start, end } = shift;
   const plannedShift = { shiftId, date, start, end };
   const [listedCandidate, setListedCandidate] = useState<Candidate>();
@@ -67,11 +67,11 @@ export function ReplaceSheet({ shift, assigneeName, onClose }: Props) {
         ) : (
           <CandidateWarning candidate={candidate} />
         )}
-        {candidate && isOffline && <DisabledReason text={t('common.needsNetwork')} />}
+        {candidate && offlineReason && <DisabledReason text={offlineReason} />}
         {candidate ? (
           <Button
             label={t('manageShifts.giveTo', { name: candidate.fullName })}
-            disabled={isOffline}
+            disabled={Boolean(offlineReason)}
             busy={reassign.isPending}
             onPress={() => reassign.mutate(candidate, { onSuccess: onClose })}
           />

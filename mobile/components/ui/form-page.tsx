@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOffline } from '@/hooks/runtime';
+import { useOfflineReason } from '@/hooks/runtime';
 import { Button, type ButtonProps } from './button';
 import { DisabledReason } from './notice';
 import { StackPage, type StackPageProps } from './page';
@@ -33,9 +33,9 @@ export function FormPage({
 }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const offline = useOffline();
+  const offlineReason = useOfflineReason();
   const [exit, setExit] = useState<NavigationAction>();
-  const reason = offline ? t('common.needsNetwork') : blocked;
+  const reason = offlineReason ?? blocked;
 
   usePreventRemove(dirty && !done, ({ data }) => setExit(data.action));
   const finish = useEffectEvent(() => (onDone ? onDone() : navigation.goBack()));
