@@ -72,6 +72,10 @@
   color: #1b5e3f;
   text-align: start;
 }
+.panel a {
+  color: #1b5e3f;
+  text-decoration: underline;
+}
 .panel label {
   display: flex;
   align-items: center;
