@@ -139,6 +139,7 @@ export type ImportChoices = z.infer<typeof importChoices>;
 
 export const rowProblems = [
   'unknown_hours',
+  'doubtful_label',
   'date_order',
   'bad_date',
   'wrong_weekday',
@@ -207,6 +208,8 @@ const previewLabel = z.object({
   /** The answer in effect, and where it comes from. */
   choice: labelChoice,
   origin: z.enum(['file', 'remembered', 'chosen']),
+  /** Its rows have hours, but its text suggests leave or a cancellation. */
+  isDoubtful: z.boolean(),
 });
 export type PreviewLabel = z.infer<typeof previewLabel>;
 

@@ -51,6 +51,19 @@ tour('import', login('officer'), async (phone) => {
   await shot('import-done');
 });
 
+tour('import with leave', login('officer'), async (phone) => {
+  const { shot, press, pick, radio, tap, words } = phone;
+  await openImport(phone);
+  await press('members.chooseGroup');
+  await radio('Groupe B').click();
+  const file = csv('2027-04-20,8,20,Bloc,Hélène Traoré', '2027-04-21,8,20,Congé,Hélène Traoré');
+  await pick(words('common.chooseFile'), toUpload('avril.csv', file));
+  await press('common.continue');
+  await shot('import-leave');
+  await tap('Congé');
+  await shot('import-leave-answer');
+});
+
 tour('corrected import', login('officer'), async (phone) => {
   const { shot, press, pick, radio, words, all, testServer } = phone;
   const [group] = await testServer.sql("select id from groups where name = 'Groupe B'");

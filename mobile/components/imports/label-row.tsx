@@ -23,12 +23,14 @@ export function LabelRow({ session, label, cellCount }: Props) {
   const { t } = useTranslation();
   const { formatHours } = useImportFormatter();
   const [isEditing, setIsEditing] = useState(false);
-  const { choice, origin, suppliesHours, suppliesLocation } = label;
+  const { choice, origin, suppliesHours, suppliesLocation, isDoubtful } = label;
   const title = label.text || t('imports.allShifts');
   const needsHours = suppliesHours && choice.action === 'import' && !choice.hours;
+  const needsAnswer = needsHours || isDoubtful;
 
   function describeChoice(): string {
     if (choice.action === 'skip') return t('imports.notShift');
+    if (isDoubtful) return t('imports.mayBeAbsence');
     if (needsHours) return t('imports.noHours');
     return joinWithDots(
       suppliesHours && choice.hours && formatHours(choice.hours),
@@ -43,13 +45,17 @@ export function LabelRow({ session, label, cellCount }: Props) {
         title={title}
         titleAccessory={<CountText text={t('imports.cellCount', { count: cellCount })} />}
         detail={
-          <Text variant="small" tone={needsHours ? 'accentText' : 'text'}>
+          <Text variant="small" tone={needsAnswer ? 'accentText' : 'text'}>
             {t('imports.becomes', { text: describeChoice() })}
           </Text>
         }
         trailing={
-          needsHours ? (
-            <Chip tint="gold" icon="alert-circle" label={t('imports.needsHours')} />
+          needsAnswer ? (
+            <Chip
+              tint="gold"
+              icon="alert-circle"
+              label={t(isDoubtful ? 'imports.needsCheck' : 'imports.needsHours')}
+            />
           ) : (
             <Text variant="caption" tone="muted" align="end" className="max-w-[100px] shrink">
               {t(`imports.${origin}Origin`)}
@@ -58,7 +64,7 @@ export function LabelRow({ session, label, cellCount }: Props) {
         }
         onPress={() => setIsEditing(true)}
       />
-      {needsHours && <Stripe kind="waiting" />}
+      {needsAnswer && <Stripe kind="waiting" />}
       {isEditing && (
         <LabelSheet
           {...{ label, title, cellCount }}

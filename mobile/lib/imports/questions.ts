@@ -18,6 +18,7 @@ export interface Question {
 /** For each problem: the step that asks about it, and what the rows of one question share. */
 const GROUPINGS: Record<RowProblem, [ImportStep, (row: PreviewRow) => string | undefined]> = {
   unknown_hours: ['shifts', (row) => row.labelKey],
+  doubtful_label: ['shifts', (row) => row.labelKey],
   date_order: ['shifts', () => ''],
   bad_date: ['shifts', (row) => row.date || row.key],
   wrong_weekday: ['shifts', (row) => row.date],

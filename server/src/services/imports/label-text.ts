@@ -24,6 +24,21 @@ const COMMENT_WORDS = new Set(
       'ملاحظة ملاحظات الملاحظات المجموع التوقيع الهاتف',
   ),
 );
+const ABSENCE_WORDS = new Set(
+  plainWords(
+    'congé congés absent absente absence maladie repos récup récupération annulé annulée leave ' +
+      'off sick cancelled canceled إجازة راحة غياب غائب غائبة ملغى ملغاة',
+  ),
+);
+
+export const hasAbsenceWord = (text: string) =>
+  plainWords(text).some((word) => ABSENCE_WORDS.has(word));
+
+/** Unlike `hasAbsenceWord`, false for "Salle de récupération" and "remplace Benali en congé". */
+export function isAbsenceMark(text: string): boolean {
+  const words = plainWords(text);
+  return (words.length > 2 ? words.slice(0, 1) : words).some((word) => ABSENCE_WORDS.has(word));
+}
 
 export const hasPeriodWord = (text: string) =>
   plainWords(text).some((word) => PERIOD_WORDS.has(word));

@@ -1,7 +1,7 @@
 import { groupBy } from '@tanawub/shared/collections';
 import type { ImportDraft, LabelChoice, PreviewLabel } from '@tanawub/shared/imports';
 import { shiftValues } from '@tanawub/shared/roster';
-import { getLabelKey, parseLabel } from './label-text';
+import { getLabelKey, hasAbsenceWord, parseLabel } from './label-text';
 import { memoize } from './memoize';
 import type { Memory } from './memory';
 
@@ -30,6 +30,9 @@ export function resolveLabels(
     const areComments = rows.every(({ isComment }) => isComment);
     const fromFile: LabelChoice = { action: areComments ? 'skip' : 'import', hours };
     const choice = chosen.get(key) ?? remembered.get(key) ?? fromFile;
+    const origin = chosen.has(key) ? 'chosen' : remembered.has(key) ? 'remembered' : 'file';
+    const importsUnasked =
+      origin === 'file' && !areComments && rows.some(({ hasHours }) => hasHours || hours);
     const label: PreviewLabel = {
       key,
       text,
@@ -43,7 +46,8 @@ export function resolveLabels(
               location: shiftValues.shape.location.safeParse(location).data ?? defaultLocation,
               ...choice,
             },
-      origin: chosen.has(key) ? 'chosen' : remembered.has(key) ? 'remembered' : 'file',
+      origin,
+      isDoubtful: importsUnasked && hasAbsenceWord(text),
     };
     for (const row of rows) labelsByText.set(row.text, label);
   }

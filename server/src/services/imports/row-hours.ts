@@ -37,6 +37,7 @@ export function createHoursReader(answers: ImportChoices[], weekendDays: number[
   }
 
   return ({ fileRow, choice, label }: InputRow, date?: string): RowHours => {
+    if (label?.isDoubtful) return { problem: 'doubtful_label' };
     const { start: startText, end: endText, endDate } = { ...fileRow, ...choice };
     if (!startText && !endText && label?.choice.action === 'import') {
       const isWeekend = date && weekendDays.includes(getWeekday(date));

@@ -106,6 +106,12 @@ export const shiftsPhrases = {
     fr: 'Pas d’horaires dans le fichier',
     ar: 'لا توقيت في الملف',
   },
+  needsCheck: { en: 'To check', fr: 'À vérifier', ar: 'للمراجعة' },
+  mayBeAbsence: {
+    en: 'A shift, or an absence?',
+    fr: 'Une garde, ou une absence ?',
+    ar: 'مناوبة أم غياب؟',
+  },
   notShift: { en: 'Not a shift', fr: 'Pas une garde', ar: 'ليست مناوبة' },
   atWeekend: { en: 'weekend {{hours}}', fr: 'week-end {{hours}}', ar: 'نهاية الأسبوع {{hours}}' },
   hoursFor: {

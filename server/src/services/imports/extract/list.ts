@@ -2,7 +2,7 @@ import { ApiError } from '@tanawub/shared/api-errors';
 import type { FileRow } from '@tanawub/shared/imports';
 import { splitDateTime } from '../dates';
 import { toSingleLine, type SheetRow } from '../decode/sheet';
-import { parseLabel } from '../label-text';
+import { isAbsenceMark, parseLabel } from '../label-text';
 import { memoize } from '../memoize';
 import { getCell, getDistinct, isDate, isDayNumber, isDaySequence, joinDistinct } from './cells';
 import { completeDates } from './date-axis';
@@ -123,6 +123,7 @@ export function extractList(rows: SheetRow[], context: ExtractionContext): Extra
           register,
         )
       : (cell: string) => [cell];
+  const readLabel = createLabelReader(columns);
   const entries = items.flatMap(({ row, timing, name, dateCell }) =>
     getDates(dateCell).flatMap((date) =>
       getNames(name).map((memberName): FileRow => ({
@@ -131,7 +132,7 @@ export function extractList(rows: SheetRow[], context: ExtractionContext): Extra
         date,
         location: toSingleLine(getCell(row, columns.location)),
         memberName: toSingleLine(memberName),
-        label: getLabel(row, columns, Boolean(timing.start || timing.end)),
+        label: readLabel(row, Boolean(timing.start || timing.end)),
       })),
     ),
   );
@@ -146,11 +147,21 @@ export function extractList(rows: SheetRow[], context: ExtractionContext): Extra
 const joinNameCells = (row: SheetRow, { firstName, memberName }: ListColumns) =>
   getDistinct([getCell(row, firstName), getCell(row, memberName)]).join(' ');
 
-/** A row needs a label only if the list does not give its hours or its location. */
-function getLabel(row: SheetRow, columns: ListColumns, hasHours: boolean): string | undefined {
+/** Returns undefined if the list gives both the row's hours and its location. */
+function getPost(row: SheetRow, columns: ListColumns, hasHours: boolean): string | undefined {
   const label = getCell(row, columns.label);
   if (hasHours) return columns.location === undefined ? toSingleLine(label) : undefined;
   const period = joinDistinct([label, getCell(row, columns.hours)]);
   const hasHoursColumns = columns.start !== undefined && columns.date !== undefined;
   return period || (hasHoursColumns ? undefined : toSingleLine(getCell(row, columns.location)));
+}
+
+/** A row's label is its post, with the cell that marks it as leave or as cancelled, if any. */
+function createLabelReader(columns: ListColumns) {
+  const isMark = memoize(isAbsenceMark);
+  return (row: SheetRow, hasHours: boolean): string | undefined => {
+    const post = getPost(row, columns, hasHours);
+    const mark = row.cells.find((cell, column) => column !== columns.memberName && isMark(cell));
+    return mark && !post?.includes(mark) ? joinDistinct([post ?? '', mark]) : post;
+  };
 }
