@@ -276,6 +276,57 @@ test.for([
     ['03-14 الإنعاش @A', '03-14 الجراحة @H', '03-15 الجراحة @A'],
   ],
   [
+    'day numbers from right to left',
+    ['مارس 2027', 'المجموع;4;3;2;1;الاسم', '1;;;;8h-20h;@A', '1;20h-8h;;;;@H'],
+    ['03-01 08:00-20:00 Cardiology @A', '03-04 20:00-08:00 Cardiology @H'],
+  ],
+  [
+    'day numbers from right to left, across two months',
+    ['Mars 2027', '3;2;1;28;27;', '@A;;;;@H;Bloc'],
+    ['03-03 Bloc @A', '02-27 Bloc @H'],
+  ],
+  [
+    'totals that count down',
+    ['Mars 2027', 'Nom;1;2;3', '@A;8h-20h;;', 'Total;3;2;1'],
+    ['03-01 08:00-20:00 Cardiology @A'],
+  ],
+  [
+    'weekdays with day numbers from right to left, across two months',
+    ['Mars 2027', 'Mer 3;Mar 2;Lun 1;Dim 28;Sam 27;', '@A;;;;@H;Bloc'],
+    ['03-03 Bloc @A', '02-27 Bloc @H'],
+  ],
+  [
+    'dates as section headings',
+    [
+      'Lieu;Début;Fin;Nom',
+      'Dimanche 14 mars 2027;;;',
+      'Bloc;8h;20h;@A',
+      'Réa;20h;8h;@H',
+      '',
+      'Lundi 15 mars 2027;;;',
+      'Bloc;8h;20h;@H',
+    ],
+    ['03-14 08:00-20:00 Bloc @A', '03-14 20:00-08:00 Réa @H', '03-15 08:00-20:00 Bloc @H'],
+  ],
+  [
+    'a header under each date heading',
+    [
+      'Gardes de mars 2027',
+      'Dimanche 14',
+      'Poste;Horaires;Nom',
+      'Bloc;8h-20h;@A',
+      'Lundi 15',
+      'Poste;Horaires;Nom',
+      'Réa;20h-8h;@H',
+    ],
+    ['03-14 08:00-20:00 Bloc @A', '03-15 20:00-08:00 Réa @H'],
+  ],
+  [
+    'date headings, no header and a signature',
+    ['14/03/2027', 'Bloc;@A', 'Réa;@H', '15/03/2027', 'Bloc;@H', '', 'Le chef de service'],
+    ['03-14 Bloc @A', '03-14 Réa @H', '03-15 Bloc @H'],
+  ],
+  [
     'Arabic hours in brackets',
     ['التاريخ;الإنعاش (8 مساءً - 8 صباحاً)', '14/03/2027;@A'],
     ['03-14 20:00-08:00 الإنعاش @A'],

@@ -24,19 +24,26 @@ const LEGEND = /[=:]\s|^l[eé]gende?\b|^key$/i;
 
 const isDayOrDate = (cell: string) => isDayNumber(cell) || isDate(cell);
 
+const keepDigits = (cell: string) => cell.replace(/\P{N}/gu, '');
+
 /** Finds the rows of dates, and the range of columns that they cover. */
 function findDateRows(rows: SheetRow[]) {
   const isDated = memoize(isDayOrDate);
   const getDatedRange = ({ cells }: SheetRow) =>
     [cells.findIndex(isDated), cells.findLastIndex(isDated) + 1] as const;
-  const fullRows = rows.filter((row) => {
-    const cells = row.cells.slice(...getDatedRange(row)).filter(Boolean);
+  const getDatedCells = (row: SheetRow) => row.cells.slice(...getDatedRange(row)).filter(Boolean);
+  const datedRows = rows.filter((row) => {
+    const cells = getDatedCells(row);
     // Codes such as "J1" and "S2" read as a weekday with a number, but they recur.
     const changeCount = cells.filter((cell, index) => cell !== cells[index - 1]).length;
     const areDistinct = changeCount > 1 && getDistinct(cells).length > 0.8 * changeCount;
     const hasDates = isMostly(cells, (cell) => isDated(cell) && !isDayNumber(cell));
     return isDaySequence(cells) || (areDistinct && hasDates);
   });
+  const hasDescendingDays = (row: SheetRow) =>
+    isDaySequence(getDatedCells(row).map(keepDigits).toReversed());
+  // Below a row of dates, bare numbers in descending order are totals.
+  const fullRows = datedRows.length > 0 ? datedRows : rows.filter(hasDescendingDays);
   const countDates = ({ cells }: SheetRow) => getDistinct(cells).filter(isDated).length;
   const longestCount = fullRows.reduce((most, row) => Math.max(most, countDates(row)), 0);
   const longRows = new Set(fullRows.filter((row) => countDates(row) > longestCount / 2));
@@ -63,16 +70,20 @@ function findDateRows(rows: SheetRow[]) {
     );
   };
   const dateRows = new Set(rows.filter((row) => longRows.has(row) || isShortWeek(row)));
-  return { dateRows, firstColumn, endColumn, longestCount };
+  const isRightToLeft = [...longRows].every(hasDescendingDays);
+  return { dateRows, firstColumn, endColumn, longestCount, isRightToLeft };
 }
 
 /** Reads a grid that has one date per column, in one block or in several. */
 export function scanDatesAcross(rows: SheetRow[], context: ExtractionContext): Grid {
-  const { dateRows, firstColumn, endColumn, longestCount } = findDateRows(rows);
+  const { dateRows, firstColumn, endColumn, longestCount, isRightToLeft } = findDateRows(rows);
   const allColumns = [...collectColumns(dateRows.size > 0 ? rows : []).keys()];
   const dateColumns = allColumns.filter((column) => column >= firstColumn && column < endColumn);
-  const leadingColumns = allColumns.filter((column) => column < firstColumn);
-  const trailingColumns = allColumns.filter((column) => column >= endColumn);
+  const leftColumns = allColumns.filter((column) => column < firstColumn);
+  const rightColumns = allColumns.filter((column) => column >= endColumn);
+  const [leadingColumns, chronologicalColumns, trailingColumns] = isRightToLeft
+    ? [rightColumns.toReversed(), dateColumns.toReversed(), leftColumns]
+    : [leftColumns, dateColumns, rightColumns];
   const [headingColumns, unreadColumns] =
     leadingColumns.length > 0 ? [leadingColumns, trailingColumns] : [trailingColumns, []];
   const getCells = (row: SheetRow | undefined, columns: number[]) =>
@@ -126,7 +137,7 @@ export function scanDatesAcross(rows: SheetRow[], context: ExtractionContext): G
         titles.unshift(...[...dateCells.values()].flatMap((cell) => cell.titles));
       titles.push(...getDistinct(headings));
       dateCells = new Map();
-      for (const column of dateColumns.filter((each) => getCell(row, each))) {
+      for (const column of chronologicalColumns.filter((each) => getCell(row, each))) {
         const weekday = getCell(weekdayRow, column);
         dateCells.set(column, { text: getCell(row, column), weekday, titles });
         titles = [];

@@ -6,6 +6,7 @@ import { isAbsenceMark, parseLabel } from '../label-text';
 import { memoize } from '../memoize';
 import { getCell, getDistinct, isDate, isDayNumber, isDaySequence, joinDistinct } from './cells';
 import { completeDates } from './date-axis';
+import { flattenDateHeadings } from './date-headings';
 import { findTitledColumns, getTitleField } from './headers';
 import { findListColumns, type ListColumns } from './list-columns';
 import { createNameSplitter } from './name-cells';
@@ -63,7 +64,7 @@ function createTimingReader(columns: ListColumns) {
 /** Reads one shift per row. */
 export function extractList(rows: SheetRow[], context: ExtractionContext): Extraction | undefined {
   const { register } = context;
-  const { header, rowsAbove, body } = splitAtHeader(rows);
+  const { header, rowsAbove, body } = splitAtHeader(flattenDateHeadings(rows));
   const found = findListColumns(header, body, register);
   const { columns } = found;
   if (columns.memberName === undefined) return undefined;
