@@ -169,6 +169,12 @@ describe('a second import', () => {
       ['Omar Tazi,26-3,resident,Group A', 'Nada Brahimi,26-3,resident,Group A'],
       'conflict',
     ],
+    [
+      'one name with and without a number',
+      ['Omar Tazi,26-3,resident,Group A', 'Omar Tazi,,resident,Group A'],
+      'conflict',
+    ],
+    ['a known member again without a number', [TAREK, 'Tarek Ziani,,resident,Group A'], 'conflict'],
     ['a number without a name', [',26-3,resident,Group A'], 'invalid'],
   ])('with %s asks one question', async ([, lines, kind], { officer }) => {
     await importRegister(officer, createRegisterCsv(TAREK));

@@ -76,14 +76,22 @@ export const getNameInGroup = (person: Pick<Entry, 'groupId' | 'nameKey'>) =>
   `${person.groupId} ${person.nameKey}`;
 
 const getValuesKey = (entry: Entry) =>
-  `${getNameInGroup(entry)} ${parseStatus(entry.statusLabel) ?? entry.statusLabel}`;
+  `${getNameInGroup(entry)} ${entry.memberNumber} ${parseStatus(entry.statusLabel) ?? entry.statusLabel}`;
 
-/** Keeps one entry per number or, without a number, per name in a group. */
+/** Keeps one entry per number. An entry without a number repeats any other of its name and group. */
 export function removeRepeats(
   entries: Entry[],
   { askQuestion, skippedIndexes }: Questionnaire,
 ): Entry[] {
-  const entriesByMember = groupBy(entries, (entry) => entry.memberNumber ?? getNameInGroup(entry));
+  const numbersByName = new Map(
+    entries
+      .filter((entry) => entry.memberNumber)
+      .map((entry) => [getNameInGroup(entry), entry.memberNumber]),
+  );
+  const entriesByMember = groupBy(entries, (entry) => {
+    const name = getNameInGroup(entry);
+    return entry.memberNumber ?? numbersByName.get(name) ?? name;
+  });
   return [...entriesByMember].flatMap(([subject, repeats]) => {
     const areEqual = new Set(repeats.map(getValuesKey)).size === 1;
     const repeatsByIndex = new Map(repeats.map((entry) => [String(entry.rowIndex), entry]));
