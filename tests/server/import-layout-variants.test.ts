@@ -286,6 +286,11 @@ test.for([
     ['03-03 Bloc @A', '02-27 Bloc @H'],
   ],
   [
+    'titled times before an untitled date',
+    [';Lieu;Fin;Début;', '@A;Bloc;20h;8h;14/03/2027'],
+    ['03-14 08:00-20:00 Bloc @A'],
+  ],
+  [
     'totals that count down',
     ['Mars 2027', 'Nom;1;2;3', '@A;8h-20h;;', 'Total;3;2;1'],
     ['03-01 08:00-20:00 Cardiology @A'],
@@ -338,6 +343,11 @@ test.for([
   ],
 ])('a file with %s is read', async ([, lines, expected], { team }) => {
   expect(summarizeRows(await team.preview(createFile(...lines)))).toEqual(expected);
+});
+
+test('a list column without a title is reported as not read', async ({ team }) => {
+  const file = createFile('Date;;Début;Fin;Nom', '14/03/2027;Bloc;8h;20h;@A');
+  expect((await team.preview(file)).source.ignored).toEqual(['Bloc']);
 });
 
 test('a weekday that contradicts its date is flagged', async ({ team }) => {

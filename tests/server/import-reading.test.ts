@@ -91,6 +91,7 @@ test('a file that cannot be trusted is refused, with the cause', async ({ testSe
     ['422 file_no_dates', 'Urgences,Bloc\nAmina Benali,Hélène Traoré'],
     ['422 file_no_dates', 'start,end,name\n08:00,20:00,Amina Benali'],
     ['422 columns_ambiguous', `date,start,end,location,name,nom\n${row},Hélène Traoré`],
+    ['422 hours_order_ambiguous', row.split(',').reverse().join()],
     ['422 row_too_wide', csv('2027-03-01,08:00,20:00,Bloc, salle 2,Amina Benali')],
     ['422 file_bad_quote', csv(row, '2027-03-02,08:00,20:00,"Bloc,Amina Benali', row)],
     [

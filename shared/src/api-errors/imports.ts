@@ -38,6 +38,10 @@ export const importErrors = {
     422,
     'The columns "{{first}}" and "{{second}}" mean the same. Keep one of them',
   ],
+  hours_order_ambiguous: [
+    422,
+    'The two columns of times do not say which is the start. Title them "Start" and "End"',
+  ],
   file_no_dates: [422, 'No dates were found. A roster needs a column or a row of dates'],
   file_no_names: [422, 'Dates were found, but no names beside them'],
   import_already_applied: [

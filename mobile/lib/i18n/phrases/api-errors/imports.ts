@@ -76,6 +76,11 @@ export const importErrors = {
     fr: 'Les colonnes « {{first}} » et « {{second}} » ont le même sens. Gardez-en une seule.',
     ar: 'للعمودين «{{first}}» و«{{second}}» المعنى نفسه. أبقِ أحدهما.',
   },
+  hours_order_ambiguous: {
+    en: 'The two columns of times do not say which is the start. Title them “Start” and “End”.',
+    fr: 'Impossible de distinguer l’heure de début de l’heure de fin. Intitulez ces deux colonnes « Début » et « Fin ».',
+    ar: 'تعذّر التمييز بين وقت البداية ووقت النهاية. ضع للعمودين العنوانين «البداية» و«النهاية».',
+  },
   file_no_dates: {
     en: 'No dates were found. A roster needs a column or a row of dates.',
     fr: 'Aucune date trouvée. Un planning doit avoir une colonne ou une ligne de dates.',

@@ -127,11 +127,17 @@ export function findListColumns(
     : [...unreadColumns, columns.location, columns.label].some(hasNames) ||
       (!hasHours && unreadColumns.length > 0);
   const hasHoursInTitle = Boolean(parseLabel(getCell(header, columns.memberName)).hours);
+  const hasUntitledTimes = columns.end !== undefined && !titled.has('start') && !titled.has('end');
   return {
     columns,
     hasHours,
     hasNameTitle,
-    unreadColumns,
+    /** The title of each column that is not read, or its first cell if it has no title. */
+    unreadTitles: unreadColumns.map(
+      (column) => getCell(header, column) || (getCells(column)[0] ?? ''),
+    ),
+    /** A date after the times can mean that the columns run from right to left. */
+    hasAmbiguousTimeOrder: hasUntitledTimes && (columns.date ?? -1) > (columns.end ?? -1),
     /** Reading the sheet as a list could lose shifts or hours. */
     resemblesGrid: hasSecondTable || hasOtherPosts || hasHoursInTitle,
   };

@@ -78,7 +78,7 @@ export function extractList(rows: SheetRow[], context: ExtractionContext): Extra
   const blankCount = timedRows.filter(({ timing }) => !timing.date).length;
   const inheritsDates = blankCount >= Math.max(2, body.length / 4);
 
-  const ignored = found.unreadColumns.map((column) => getCell(header ?? body[0], column));
+  const ignored = [...found.unreadTitles];
   const items: ((typeof timedRows)[number] & { name: string; dateCell: DateCell })[] = [];
   let titles = rowsAbove.flatMap(({ cells }) => getDistinct(cells));
   let previousDate = '';
@@ -107,6 +107,7 @@ export function extractList(rows: SheetRow[], context: ExtractionContext): Extra
   const hasDatesAcross = topCells.filter(isDate).length > 2 || isDaySequence(topCells);
   const resemblesGrid = found.resemblesGrid || hasNamesAcross || hasDatesAcross;
   const isCertain = !resemblesGrid && (found.hasHours || found.hasNameTitle);
+  if (isCertain && found.hasAmbiguousTimeOrder) throw new ApiError('hours_order_ambiguous');
   if (isCertain && header && context.isCsv) {
     const wideRow = items.find(({ row }) => row.cells.slice(header.cells.length).some(Boolean));
     if (wideRow) throw new ApiError('row_too_wide', { line: wideRow.row.line });
@@ -141,7 +142,7 @@ export function extractList(rows: SheetRow[], context: ExtractionContext): Extra
   const hasUnknownHeader = getDistinct(rowsAbove.at(-1)?.cells ?? []).length > 1;
   const isLikely = isCertain || (!resemblesGrid && (header || !hasUnknownHeader));
   const isDefinite =
-    isCertain && found.hasHours && found.hasNameTitle && found.unreadColumns.length === 0;
+    isCertain && found.hasHours && found.hasNameTitle && found.unreadTitles.length === 0;
   return { layout: 'list', entries, month, ignored, isDefinite, confidence: isLikely ? 1 : 0.1 };
 }
 
