@@ -6,7 +6,7 @@ import type { Settings } from './config/settings';
 import type { Context } from './context';
 import { stampAnswers } from './middleware/answers';
 import { requireAppVersion } from './middleware/app-version';
-import { identifyCaller } from './middleware/caller';
+import { identifyCaller, reportDeletedCaller } from './middleware/caller';
 import { createErrorHandler } from './middleware/failures';
 import { parseJsonBody } from './middleware/input';
 import { isLoopbackPeer } from './middleware/proxy';
@@ -69,6 +69,6 @@ export function buildApp(
   app.use(createPrivacyRouter(context));
   app.use(createAppLinkRouter());
   app.use((_req, _res, next) => next(new ApiError('not_found')));
-  app.use(createErrorHandler(context));
+  app.use(reportDeletedCaller(context), createErrorHandler(context));
   return app;
 }

@@ -49,6 +49,18 @@ const startEdit = (officer, shift) =>
 describe('while a lock is held', () => {
   test.override({ settings: { LOCK_TIMEOUT_MS: '600000' } });
 
+  test('a write that outlasts its account reports the deletion', async ({
+    testServer,
+    groupFixture: { amina, aminaShift },
+  }) => {
+    const release = await holdLock(testServer, 'lock table released_shifts');
+    const save = amina.put(`/shifts/${aminaShift.id}/note`, { text: 'Bed 4' }).then(outcome);
+    await waitForBlockedQueries(testServer, 1);
+    await amina.delete('/account').expect(204);
+    await release();
+    expect(await save).toBe('401 account_deleted');
+  });
+
   test('a link that waits for an import does not block a swap in another group', async ({
     testServer,
     groupFixture: { officer, amina, aminaShift, bilal },

@@ -34,7 +34,7 @@ export function mapConstraintError(error: unknown): ApiError | undefined {
   const constraint = getDatabaseError(error)?.constraint ?? '';
   const code = errorCodesByConstraint[constraint];
   if (code) return new ApiError(code);
-  // The caller's account was deleted while the request was running.
+  // The account was deleted during a sign-in or an import.
   if (constraint.endsWith('_users_id_fk')) return new ApiError('signed_out');
   return constraint.endsWith('_pkey') ? new ApiError('id_taken') : undefined;
 }

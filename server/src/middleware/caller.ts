@@ -1,4 +1,4 @@
-import type { Request, RequestHandler } from 'express';
+import type { ErrorRequestHandler, Request, RequestHandler } from 'express';
 import {
   isActiveMember,
   isOfficer,
@@ -7,6 +7,7 @@ import {
 } from '@tanawub/shared/accounts';
 import { ApiError } from '@tanawub/shared/api-errors';
 import type { Context } from '../context';
+import { isForeignKeyViolation } from '../db/constraints';
 import {
   createCallerFinder,
   isDeletedAccountToken,
@@ -35,6 +36,17 @@ export function identifyCaller(context: Context): RequestHandler {
       req.isAccountDeleted = !req.caller && (await isDeletedAccountToken(context, token));
     }
     next();
+  };
+}
+
+/** A write violates a foreign key if the caller's account is deleted while it runs. */
+export function reportDeletedCaller(context: Context): ErrorRequestHandler {
+  return async (error: unknown, { caller }, _res, next) => {
+    const isDeleted =
+      caller &&
+      isForeignKeyViolation(error) &&
+      (await isDeletedAccountToken(context, caller.token));
+    next(isDeleted ? new ApiError('account_deleted') : error);
   };
 }
 
