@@ -155,10 +155,11 @@ test('only namesakes have their status and number in the roster', async ({
   testServer,
   groupFixture: { group, amina, bilal },
 }) => {
-  await testServer.record(group, 'Toumi Bilal');
+  const record = await testServer.record(group, 'Toumi Bilal', { memberStatus: 'assistant' });
   const { members } = (await amina.get('/shifts')).body;
   expect(members.filter((member) => 'memberNumber' in member)).toMatchObject([
     { id: bilal.memberId, memberStatus: 'resident' },
+    { id: record.id, memberStatus: 'assistant' },
   ]);
 });
 

@@ -134,7 +134,8 @@ export function TotalsTable({ roster, month, onRefresh }: Props) {
   }
 
   function renderRow(row: (typeof rows)[number], index: number) {
-    const name = joinWithDots(row.fullName, row.memberNumber);
+    const status = row.memberStatus && t(`members.${row.memberStatus}Short`);
+    const name = joinWithDots(row.fullName, row.memberNumber ?? status);
     const figures = COLUMNS.map(({ key, labelKey }) => `${t(labelKey)} ${formatValue(row, key)}`);
     const label = (
       <>

@@ -49,8 +49,9 @@ async function listPeople(db: Executor, query: RosterQuery, groupShifts: Shift[]
 
 function toRosterMembers(people: Awaited<ReturnType<typeof listPeople>>): RosterMember[] {
   const peopleByName = groupBy(people, (person) => person.nameKey);
-  return people.map(({ id, fullName, userId, isVisitor, nameKey, memberStatus, memberNumber }) => {
-    const isAmbiguous = userId !== null && peopleByName.get(nameKey)?.length !== 1;
+  return people.map((person) => {
+    const { id, fullName, userId, isVisitor, memberStatus, memberNumber } = person;
+    const isAmbiguous = !person.hasLeft && peopleByName.get(person.nameKey)?.length !== 1;
     return {
       id,
       fullName,
