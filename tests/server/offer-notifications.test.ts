@@ -43,6 +43,31 @@ describe('colleagues', () => {
     },
   );
 
+  test('have nothing unread once someone has taken the offer', async ({
+    groupFixture: { amina, aminaShift, bilal, chaima },
+  }) => {
+    const { id } = await offerShift(amina, aminaShift);
+    await bilal.post(`/offers/${id}/take`).expect(200);
+    expect(await listInbox(chaima, 'offer')).toMatchObject([{ readAt: expect.any(String) }]);
+  });
+
+  test('have nothing unread once the offer has expired', async ({
+    groupFixture: { amina, aminaShift, chaima, officer },
+  }) => {
+    await offerShift(amina, aminaShift);
+    await officer.delete(`/shifts/${aminaShift.id}`).expect(204);
+    expect(await listInbox(chaima, 'offer')).toMatchObject([{ readAt: expect.any(String) }]);
+  });
+
+  test('still have the offer unread when it is withdrawn and made again', async ({
+    groupFixture: { amina, aminaShift, chaima },
+  }) => {
+    const { id } = await offerShift(amina, aminaShift);
+    await amina.post(`/offers/${id}/withdraw`).expect(200);
+    await offerShift(amina, aminaShift);
+    expect(await listInbox(chaima, 'offer')).toMatchObject([{ readAt: null }]);
+  });
+
   test('are not mailed again when the shift is offered again', async ({
     testServer,
     groupFixture: { group, amina, aminaShift },

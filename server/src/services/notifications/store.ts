@@ -1,4 +1,4 @@
-import { and, eq, isNull, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { chunks } from '@tanawub/shared/collections';
 import { notificationContent, type NotificationContent } from '@tanawub/shared/notifications';
 import { DAY } from '@tanawub/shared/time';
@@ -9,6 +9,7 @@ import { addJobs } from '../../db/queue';
 import { matchAny, ROWS_PER_STATEMENT } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
 import { notifications, notificationType } from '../../db/schema/notifications';
+import type { OfferRow } from '../../db/schema/offers';
 import type { SwapRow } from '../../db/schema/swaps';
 
 export const MAIL_NOTIFICATION_TASK = 'mail_notification';
@@ -75,24 +76,37 @@ export async function notifyMembers(
   );
 }
 
-/** Marks as read the notifications that asked for a response to `requests`. */
-export async function markRequestsRead(
-  { tx, now }: NotificationWrite,
-  requests: SwapRow[],
-): Promise<void> {
-  const userIds = requests.flatMap(({ toUserId }) => toUserId ?? []);
-  const swapIds = requests.map(({ id }) => id);
-  await tx
+async function markRead({ tx, now }: NotificationWrite, ...conditions: SQL[]): Promise<void> {
+  const rows = await tx
     .update(notifications)
     .set({ readAt: now })
-    .where(
-      and(
-        matchAny(notifications.userId, userIds),
-        isNull(notifications.readAt),
-        sql`${notifications.content}->>'swapId' = any(${sql.param(swapIds)})`,
-      ),
-    );
-  publishChanges(tx, ['notifications'], { userIds });
+    .where(and(isNull(notifications.readAt), ...conditions))
+    .returning({ userId: notifications.userId });
+  publishChanges(tx, ['notifications'], { userIds: rows.map(({ userId }) => userId) });
+}
+
+/** Marks as read the notifications that asked for a response to `requests`. */
+export function markRequestsRead(write: NotificationWrite, requests: SwapRow[]): Promise<void> {
+  const userIds = requests.flatMap(({ toUserId }) => toUserId ?? []);
+  const swapIds = requests.map(({ id }) => id);
+  return markRead(
+    write,
+    matchAny(notifications.userId, userIds),
+    sql`${notifications.content}->>'swapId' = any(${sql.param(swapIds)})`,
+  );
+}
+
+/** Marks as read the notifications that told colleagues of `closedOffers`. */
+export async function markOffersRead(write: NotificationWrite, closedOffers: OfferRow[]) {
+  if (closedOffers.length === 0) return;
+  const authorIds = closedOffers.map(({ fromUserId }) => fromUserId);
+  const shiftIds = closedOffers.map(({ shiftId }) => shiftId);
+  await markRead(
+    write,
+    matchAny(notifications.authorId, authorIds),
+    eq(notificationType, 'offer'),
+    sql`${notifications.content}->'shift'->>'id' = any(${sql.param(shiftIds)})`,
+  );
 }
 
 /** Erases the messages of `authorId` from other users' notifications. */

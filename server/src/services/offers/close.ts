@@ -10,6 +10,7 @@ import { getFirstOrThrow } from '../../db/rows';
 import { offers, type OfferRow } from '../../db/schema/offers';
 import { shifts } from '../../db/schema/roster';
 import { swaps } from '../../db/schema/swaps';
+import { markOffersRead } from '../notifications/store';
 import { expireDependents } from '../roster/dependents';
 import { loadParticipants } from '../roster/participants';
 import { storeShifts } from '../roster/store';
@@ -73,6 +74,7 @@ async function takeIfOpen(write: RosterWrite, taker: ActiveMember, id: string): 
   if (!canTakeShift(to, shift, Date.parse(now))) throw new ApiError('after_your_rotation');
 
   const takenOffer = await handOverShift(write, offer, { from, to, fromShift: shift });
+  await markOffersRead(write, [takenOffer]);
   await notifyOwners(write, [takenOffer], { event: 'taken', takerName: taker.fullName });
 }
 

@@ -6,6 +6,7 @@ import { publishChanges } from '../../db/changes';
 import { matchAny } from '../../db/rows';
 import { offers } from '../../db/schema/offers';
 import { shifts, type ShiftRow } from '../../db/schema/roster';
+import { markOffersRead } from '../notifications/store';
 import type { ShiftChange } from '../roster/store';
 import { writeRoster, type RosterWrite } from '../roster/write';
 import { notifyOwners } from './notifications';
@@ -19,6 +20,7 @@ export async function expireOffers(write: RosterWrite, filter: SQL, reason: Offe
     .where(and(isOpenOffer, filter))
     .returning();
   publishChanges(write.tx, ['offers'], { groupIds: expiredOffers.map((offer) => offer.groupId) });
+  await markOffersRead(write, expiredOffers);
   await notifyOwners(write, expiredOffers, { event: 'expired' });
 }
 
