@@ -10,6 +10,8 @@ const casing = 'snake_case';
 const DEFAULT_POOL_SIZE = 12;
 /** Transactions can wait for locks, so they leave the rest of the pool to reads. */
 const MAX_TRANSACTION_COUNT = 8;
+/** At the default of 4, which suits rotating disks, a join to one group's rows scans whole tables. */
+const RANDOM_PAGE_COST = 1.1;
 
 export interface DatabaseOptions {
   connectionString: string;
@@ -28,9 +30,12 @@ export function connectDatabase(
     connectionTimeoutMillis: 10 * SECOND,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
-    // Not the `lock_timeout` option, which is a startup parameter that a pooler can refuse.
+    // Not startup parameters, which a pooler can refuse.
     onConnect: (client) =>
-      client.query("select set_config('lock_timeout', $1, false)", [lockTimeout]),
+      client.query(
+        "select set_config('lock_timeout', $1, false), set_config('random_page_cost', $2, false)",
+        [lockTimeout, RANDOM_PAGE_COST],
+      ),
   });
   // Without these listeners, a connection that PostgreSQL drops would end the process.
   const logConnectionError = (error: Error) => log.warn({ error }, 'database connection lost');
