@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect } from 'vitest';
 import { buildApp } from '@tanawub/server/app';
 import { askSwap } from '../support/builders';
+import { fileKey } from '../support/publishing';
 import { test } from '../support/server-test';
 import { clientFor } from '../support/test-server';
 
@@ -79,6 +80,28 @@ test('cached rosters and swap lists equal uncached ones after every write', asyn
           expectedResponse.body,
         );
       }
+    }
+  }
+});
+
+test('cached document lists follow the writes of another server', async ({ testServer }) => {
+  const officer = await testServer.officer();
+  const otherServerOfficer = clientFor(buildApp(testServer.context), officer.session.token);
+  const groups = [await testServer.group('A'), await testServer.group('B')];
+  const users = await Promise.all(groups.map((group) => testServer.member(group, 'Amina Benali')));
+  const groupIds = groups.map((group) => group.id);
+  const document = { folder: 'Medicines', fileKey: await fileKey(officer) };
+  const { id } = (await officer.post('/documents', { ...document, title: 'List', groupIds })).body;
+  const editArbitrary = fc.record({
+    title: fc.constantFrom('List', 'Protocol'),
+    groupIds: fc.subarray(groupIds, { minLength: 1 }),
+  });
+
+  for (const edit of fc.sample(editArbitrary, { seed: 8, numRuns: 20 })) {
+    await otherServerOfficer.put(`/documents/${id}`, { ...document, ...edit }).expect(200);
+    for (const user of users) {
+      const expected = edit.groupIds.includes(user.groupId) ? [{ title: edit.title }] : [];
+      expect((await user.get('/documents')).body.documents).toMatchObject(expected);
     }
   }
 });

@@ -3,21 +3,23 @@ import { documentEdit, documentInput } from '@tanawub/shared/documents';
 import { pageFilter } from '@tanawub/shared/paging';
 import type { Context } from '../context';
 import { requireAccount, requireMember, requireOfficer, createGuard } from '../middleware/caller';
+import { sendTagged } from '../middleware/etag';
 import { parseInput, requireId } from '../middleware/input';
 import {
+  createDocumentListReader,
   editDocument,
   getDocument,
   listAllDocuments,
-  listDocuments,
   publishDocument,
   removeDocument,
 } from '../services/documents';
 
 export function documentRoutes(context: Context): Router {
   const router = Router();
+  const readDocumentList = createDocumentListReader(context);
 
   router.get('/documents', async (req, res) => {
-    res.json({ documents: await listDocuments(context, requireMember(req)) });
+    await sendTagged(req, res, await readDocumentList(requireMember(req)));
   });
 
   router.get('/documents/all', createGuard(requireOfficer), async (req, res) => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { arrayContains, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { isActiveMember, isOfficer, type ActiveMember, type User } from '@tanawub/shared/accounts';
 import { ApiError } from '@tanawub/shared/api-errors';
 import type { DocumentEdit, DocumentInput, GroupDocument } from '@tanawub/shared/documents';
@@ -10,9 +10,12 @@ import { matchAny, getFirstOrThrow } from '../db/rows';
 import { documents } from '../db/schema/documents';
 import { media } from '../db/schema/media';
 import { groups } from '../db/schema/members';
-import { cacheStatement } from '../db/statements';
+import { getTopicRevision } from './changes/revision';
 import { requireMedia } from './media/store';
+import { createRevisionCache, encodeResponse, type TaggedResponse } from './revision-cache';
 import { assertCurrent, FIRST_VERSION, hasChanges } from './versions';
+
+const CACHE_MEGABYTES = 8;
 
 const { publishedAt, ...responseColumns } = getTableColumns(documents);
 
@@ -33,20 +36,22 @@ const requireDocument = async (context: Context, id: string): Promise<GroupDocum
 export const sharedWith = ({ groupId }: ActiveMember) =>
   arrayContains(documents.groupIds, [groupId]);
 
-// Every open app runs it at once when a document is published to all groups.
-const getGroupDocumentsStatement = cacheStatement((db) =>
-  selectDocuments({ db })
-    .where(arrayContains(documents.groupIds, sql`array[${sql.placeholder('groupId')}::uuid]`))
-    .orderBy(documents.folder, documents.title)
-    .prepare('list_group_documents'),
-);
+async function listDocuments(context: Context, viewer: ActiveMember, filter?: SQL) {
+  const rows = await selectDocuments(context)
+    .where(and(sharedWith(viewer), filter))
+    .orderBy(documents.folder, documents.title);
+  return rows.map((document): GroupDocument => ({ ...document, groupId: viewer.groupId }));
+}
 
-export async function listDocuments(
-  context: Context,
-  viewer: ActiveMember,
-): Promise<GroupDocument[]> {
-  const shared = await getGroupDocumentsStatement(context.db).execute({ groupId: viewer.groupId });
-  return shared.map((document) => ({ ...document, groupId: viewer.groupId }));
+/** A group's members share one cached body, since all open apps read it after a publication. */
+export function createDocumentListReader(context: Context) {
+  const cache = createRevisionCache<TaggedResponse & { size: number }>(CACHE_MEGABYTES);
+  return async (viewer: ActiveMember): Promise<TaggedResponse> => {
+    const revision = await getTopicRevision(context.db, viewer.groupId, 'documents');
+    return cache.loadValue(viewer.groupId, revision, async () =>
+      encodeResponse({ documents: await listDocuments(context, viewer) }),
+    );
+  };
 }
 
 export function listAllDocuments(context: Context, offset: number): Promise<GroupDocument[]> {
@@ -63,9 +68,7 @@ export async function getDocument(
 ): Promise<GroupDocument> {
   if (isOfficer(viewer)) return requireDocument(context, id);
   if (!isActiveMember(viewer)) throw new ApiError('members_only');
-  return getFirstOrThrow(
-    (await listDocuments(context, viewer)).filter((document) => document.id === id),
-  );
+  return getFirstOrThrow(await listDocuments(context, viewer, eq(documents.id, id)));
 }
 
 /** Checks that the groups and the file exist, and returns `input` without repeated groups. */

@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import { digest } from './digest';
 
 const MAX_TAG_COUNT = 30_000;
 
@@ -7,6 +8,11 @@ export interface TaggedResponse {
   tag: string;
   /** The JSON body. It can be absent when `tag` equals the tag that the client sent. */
   body?: Buffer;
+}
+
+export function encodeResponse(value: object) {
+  const json = JSON.stringify(value);
+  return { tag: digest(json), size: json.length, body: Buffer.from(json) };
 }
 
 /**

@@ -8,8 +8,7 @@ import { getFirstOrThrow, matchAny } from '../../db/rows';
 import { members } from '../../db/schema/members';
 import { swaps, type RecordedShift } from '../../db/schema/swaps';
 import type { Caller } from '../accounts/sessions';
-import { digest } from '../digest';
-import { createRevisionCache, type TaggedResponse } from '../revision-cache';
+import { createRevisionCache, encodeResponse, type TaggedResponse } from '../revision-cache';
 
 const CACHE_MEGABYTES = 1;
 const MAX_SWAP_COUNT = 200;
@@ -60,8 +59,7 @@ export function createSwapsReader(context: Context) {
 
   async function encodeSwaps(userId: string) {
     const rows = await statement.execute({ userId });
-    const json = JSON.stringify({ swaps: rows.map((row) => toResponse(context.zone, row)) });
-    return { tag: digest(json), size: json.length, body: Buffer.from(json) };
+    return encodeResponse({ swaps: rows.map((row) => toResponse(context.zone, row)) });
   }
 
   return async ({ user, revision }: Caller, clientTag?: string): Promise<TaggedResponse> => {
