@@ -1,7 +1,7 @@
 import { and, eq, inArray, sql, type Column } from 'drizzle-orm';
 import { matchAny } from '../../db/rows';
 import { importedShifts } from '../../db/schema/imported-shifts';
-import { importRowChoices, importSpellings } from '../../db/schema/imports';
+import { importBatches, importRowChoices, importSpellings } from '../../db/schema/imports';
 import { members, type MemberRow } from '../../db/schema/members';
 import { shifts } from '../../db/schema/roster';
 import { getSpellingKey } from '../imports/name-text';
@@ -23,19 +23,21 @@ async function rewriteImportedValues(
     sql`${column} ->> ${key}::text = ${source.id}`;
   const withTarget = (column: Column, key: string) =>
     sql`${column} || ${JSON.stringify({ [key]: target.id })}::jsonb`;
-  const isInGroups = matchAny(shifts.groupId, groupIds);
-  const groupShiftIds = tx.select({ id: shifts.id }).from(shifts).where(isInGroups);
+  const batchIds = tx
+    .select({ id: importBatches.id })
+    .from(importBatches)
+    .where(matchAny(importBatches.groupId, groupIds));
 
   await tx
     .update(shifts)
     .set({ imported: withTarget(shifts.imported, 'assigneeId') })
-    .where(and(isInGroups, namesSource(shifts.imported, 'assigneeId')));
+    .where(and(matchAny(shifts.groupId, groupIds), namesSource(shifts.imported, 'assigneeId')));
   await tx
     .update(importedShifts)
     .set({ values: withTarget(importedShifts.values, 'assigneeId') })
     .where(
       and(
-        inArray(importedShifts.shiftId, groupShiftIds),
+        inArray(importedShifts.seriesId, batchIds),
         namesSource(importedShifts.values, 'assigneeId'),
       ),
     );
