@@ -51,22 +51,27 @@ test('a name that matches two members blocks the import until it is resolved @ch
   expect(await roster()).toMatchObject([{ assigneeId: namesakes[1].id }]);
 });
 
-test('a row that is marked as leave is left out after one question', async ({
-  testServer,
-  openPhone,
-}) => {
-  const { officer, roster } = await sampleGroup(testServer);
-  const file = csv('2027-03-14,8h,20h,Bloc,Amina Benali', '2027-03-15,8h,20h,Congé,Amina Benali');
-  const { tap, text } = await openFile(await openPhone(officer), toUpload(file));
+for (const [answer, expectedLocations] of [
+  ['Not a shift', ['Bloc']],
+  ['It is a shift', ['Bloc', 'Congé']],
+]) {
+  test(`a row that is marked as leave takes the answer "${answer}"`, async ({
+    testServer,
+    openPhone,
+  }) => {
+    const { officer, roster } = await sampleGroup(testServer);
+    const file = csv('2027-03-14,8h,20h,Bloc,Amina Benali', '2027-03-15,8h,20h,Congé,Amina Benali');
+    const { tap, text } = await openFile(await openPhone(officer), toUpload(file));
 
-  await tap('Continue');
-  await tap('A shift, or an absence?');
-  await tap('Not a shift');
-  await tap('Continue');
-  await tap(/^Import$/);
-  await expect(text('1 shift imported')).toBeVisible();
-  expect(await roster()).toMatchObject([{ location: 'Bloc' }]);
-});
+    await tap('Continue');
+    await tap('A shift, or an absence?');
+    await tap(answer);
+    await tap('Continue');
+    await tap(/^Import$/);
+    await expect(text(/shifts? imported/)).toBeVisible();
+    expect((await roster()).map((shift) => shift.location)).toEqual(expectedLocations);
+  });
+}
 
 test('a workbook imports after one question', async ({ testServer, openPhone }) => {
   const { officer, roster } = await createWorkbookGroup(testServer);

@@ -32,6 +32,7 @@ export function LabelRow({ session, label, cellCount }: Props) {
     if (choice.action === 'skip') return t('imports.notShift');
     if (isDoubtful) return t('imports.mayBeAbsence');
     if (needsHours) return t('imports.noHours');
+    if (!suppliesHours && !suppliesLocation) return t('imports.isShift');
     return joinWithDots(
       suppliesHours && choice.hours && formatHours(choice.hours),
       choice.weekendHours && t('imports.atWeekend', { hours: formatHours(choice.weekendHours) }),

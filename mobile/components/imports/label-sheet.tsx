@@ -55,6 +55,7 @@ export function LabelSheet({ label, title, cellCount, onAnswer, onClose }: Props
     !hours || (hours.start === current?.hours?.start && hours.end === current.hours.end);
   const [preset, setPreset] = useState(current?.hours && PRESETS.find(isCurrent));
   const needsPreset = label.suppliesHours && !preset;
+  const isConfirmation = label.isDoubtful || !(label.suppliesHours || label.suppliesLocation);
 
   function selectPreset(selected: Preset) {
     setPreset(selected);
@@ -125,7 +126,7 @@ export function LabelSheet({ label, title, cellCount, onAnswer, onClose }: Props
       <View className="gap-2 pt-2">
         {needsPreset && <DisabledReason text={t('imports.chooseHours')} />}
         <Button
-          label={t('imports.applyTo', { count: cellCount })}
+          label={isConfirmation ? t('imports.isShift') : t('imports.applyTo', { count: cellCount })}
           disabled={needsPreset}
           onPress={submitForm}
         />

@@ -112,6 +112,7 @@ export const shiftsPhrases = {
     fr: 'Une garde, ou une absence ?',
     ar: 'مناوبة أم غياب؟',
   },
+  isShift: { en: 'It is a shift', fr: 'C’est une garde', ar: 'هذه مناوبة' },
   notShift: { en: 'Not a shift', fr: 'Pas une garde', ar: 'ليست مناوبة' },
   atWeekend: { en: 'weekend {{hours}}', fr: 'week-end {{hours}}', ar: 'نهاية الأسبوع {{hours}}' },
   hoursFor: {
