@@ -33,7 +33,7 @@ export function MatchedNameRow(props: NameProps) {
     <View className="flex-row items-center pe-3">
       <Row
         title={quoteText(name)}
-        titleAccessory={<CountText text={t('imports.shiftCount', { count: rows.length })} />}
+        titleAccessory={<CountText text={t('roster.shifts', { count: rows.length })} />}
         detail={
           <Text variant="small">
             {t('imports.becomes', { text: describeChoice(choice) })}{' '}
@@ -102,7 +102,7 @@ export function NamesakesQuestion(props: NameProps) {
     <>
       <QuestionCard
         title={quoteText(item.name)}
-        countText={t('imports.shiftCount', { count: rows.length })}
+        countText={t('roster.shifts', { count: rows.length })}
         detail={answer && t('imports.becomes', { text: describeChoice(answer) })}
         trailing={isOpen && <Chip tint="gold" icon="alert-circle" label={t('imports.whichOne')} />}
         isOpen={isOpen}
@@ -138,7 +138,7 @@ export function UnknownNameQuestion(props: NameProps) {
     <>
       <QuestionCard
         title={quoteText(item.name)}
-        countText={t('imports.shiftCount', { count: rows.length })}
+        countText={t('roster.shifts', { count: rows.length })}
         detail={
           <Text variant="small" tone={answer ? 'text' : 'accentText'}>
             {answer

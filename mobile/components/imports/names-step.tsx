@@ -87,7 +87,7 @@ function RecognizedNames({ items, ...step }: Props) {
           <Row
             key={key}
             title={rows[0].memberName}
-            titleAccessory={<CountText text={t('imports.shiftCount', { count: rows.length })} />}
+            titleAccessory={<CountText text={t('roster.shifts', { count: rows.length })} />}
           />
         ))}
     </RowCard>

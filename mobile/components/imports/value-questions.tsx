@@ -76,7 +76,7 @@ export function HoursQuestion({ session, rows }: Props) {
     <>
       <QuestionCard
         title={t('imports.whichHours')}
-        countText={t('imports.shiftCount', { count: rows.length })}
+        countText={t('roster.shifts', { count: rows.length })}
         detail={
           isOpen || session.choices.ends?.[hoursKey]
             ? formatReferences(rows)

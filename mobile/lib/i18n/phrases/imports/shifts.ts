@@ -59,16 +59,6 @@ export const shiftsPhrases = {
     fr: { one: '{{count}} case', other: '{{count}} cases' },
     ar: { one: 'خانة واحدة', two: 'خانتان', few: '{{count}} خانات', other: '{{count}} خانة' },
   },
-  shiftCount: {
-    en: { one: '{{count}} shift', other: '{{count}} shifts' },
-    fr: { one: '{{count}} garde', other: '{{count}} gardes' },
-    ar: {
-      one: 'مناوبة واحدة',
-      two: 'مناوبتان',
-      few: '{{count}} مناوبات',
-      other: '{{count}} مناوبة',
-    },
-  },
   atLines: {
     en: { one: 'Line {{list}}', other: 'Lines {{list}}' },
     fr: { one: 'Ligne {{list}}', other: 'Lignes {{list}}' },
