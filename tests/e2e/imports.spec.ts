@@ -67,7 +67,7 @@ for (const [answer, expectedLocations] of [
     await tap('A shift, or an absence?');
     await tap(answer);
     await tap('Continue');
-    await tap(/^Import$/);
+    await tap('Import and tell 1 member');
     await expect(text(/shifts? imported/)).toBeVisible();
     expect((await roster()).map((shift) => shift.location)).toEqual(expectedLocations);
   });
