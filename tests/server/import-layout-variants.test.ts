@@ -332,6 +332,19 @@ test.for([
     ['03-14 Bloc @A', '03-14 Réa @H', '03-15 Bloc @H'],
   ],
   [
+    'day numbers between a date as its title and a signing date',
+    [
+      '01/03/2027',
+      'Date;Début;Fin;Lieu;Nom',
+      '1;8h;20h;Bloc;@A',
+      '2;8h;20h;Bloc;@H',
+      '3;8h;20h;Bloc;@A',
+      '',
+      ';;;25/02/2027;',
+    ],
+    ['03-01 08:00-20:00 Bloc @A', '03-02 08:00-20:00 Bloc @H', '03-03 08:00-20:00 Bloc @A'],
+  ],
+  [
     'Arabic hours in brackets',
     ['التاريخ;الإنعاش (8 مساءً - 8 صباحاً)', '14/03/2027;@A'],
     ['03-14 20:00-08:00 الإنعاش @A'],

@@ -72,6 +72,13 @@ export function isDaySequence(cells: string[]): boolean {
   );
 }
 
+/** True if `rows` contain a date, or a row or a column of day numbers. */
+export function containsDates(rows: SheetRow[]): boolean {
+  return [...rows.map(({ cells }) => cells), ...collectColumns(rows).values()].some(
+    (cells) => cells.some(isDate) || isDaySequence(cells),
+  );
+}
+
 /** True for weekday names. "Sam" and codes such as J and M look alike, but vary less. */
 export function areWeekdays(cells: string[]): boolean {
   const isWeekday = (cell: string) => {

@@ -1,5 +1,5 @@
 import type { SheetRow } from '../decode/sheet';
-import { getDistinct, isDate, isMostly } from './cells';
+import { containsDates, getDistinct, isDate, isMostly } from './cells';
 import { findTitledColumns } from './headers';
 
 const hasSeveralTexts = ({ cells }: SheetRow) => getDistinct(cells).length > 1;
@@ -14,7 +14,7 @@ export function flattenDateHeadings(rows: SheetRow[]): SheetRow[] {
   const body = rows
     .slice(rows.findIndex((row) => headings.has(row)))
     .filter((row) => !headings.has(row));
-  if (body.some(({ cells }) => cells.some(isDate))) return rows;
+  if (containsDates(body)) return rows;
 
   const hasSeveralColumns = isMostly(body, hasSeveralTexts);
   const isShiftRow = (row: SheetRow) =>

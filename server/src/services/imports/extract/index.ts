@@ -9,7 +9,7 @@ import {
 } from '@tanawub/shared/imports';
 import type { Sheet, SheetRow, Spreadsheet } from '../decode/sheet';
 import { findTemplate, getTemplateSignature, type TemplateSignature } from '../templates';
-import { collectColumns, getDistinct, isDate, isDaySequence } from './cells';
+import { containsDates, getDistinct } from './cells';
 import { scanDatesAcross } from './dates-across';
 import { scanDatesDown } from './dates-down';
 import { extractGrid } from './grid';
@@ -69,10 +69,7 @@ function extractSheet(sheet: Sheet, context: ExtractionContext): Extraction[] {
 function explainNoEntries(sheets: Sheet[]): ApiError {
   const rows = sheets.flatMap((sheet) => sheet.rows);
   if (findTitledColumns(rows.at(-1)?.cells ?? []).size > 1) return new ApiError('file_empty');
-  const hasDates = [...rows.map(({ cells }) => cells), ...collectColumns(rows).values()].some(
-    (cells) => cells.some(isDate) || isDaySequence(cells),
-  );
-  return new ApiError(hasDates ? 'file_no_names' : 'file_no_dates');
+  return new ApiError(containsDates(rows) ? 'file_no_names' : 'file_no_dates');
 }
 
 /** Gives each entry its own `line`, which identifies it in the officer's choices. */
