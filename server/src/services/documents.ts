@@ -19,7 +19,7 @@ const CACHE_MEGABYTES = 8;
 
 const { publishedAt, ...responseColumns } = getTableColumns(documents);
 
-const selectDocuments = ({ db }: Pick<Context, 'db'>) =>
+const selectDocuments = ({ db }: Context) =>
   db
     .select({
       ...responseColumns,
@@ -45,7 +45,7 @@ async function listDocuments(context: Context, viewer: ActiveMember, filter?: SQ
 
 /** A group's members share one cached body, since all open apps read it after a publication. */
 export function createDocumentListReader(context: Context) {
-  const cache = createRevisionCache<TaggedResponse & { size: number }>(CACHE_MEGABYTES);
+  const cache = createRevisionCache(CACHE_MEGABYTES);
   return async (viewer: ActiveMember): Promise<TaggedResponse> => {
     const revision = await getTopicRevision(context.db, viewer.groupId, 'documents');
     return cache.loadValue(viewer.groupId, revision, async () =>

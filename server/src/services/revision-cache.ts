@@ -10,7 +10,12 @@ export interface TaggedResponse {
   body?: Buffer;
 }
 
-export function encodeResponse(value: object) {
+interface CachedResponse extends TaggedResponse {
+  /** Its weight in the cache, in approximate bytes. */
+  size: number;
+}
+
+export function encodeResponse(value: object): CachedResponse {
   const json = JSON.stringify(value);
   return { tag: digest(json), size: json.length, body: Buffer.from(json) };
 }
@@ -19,7 +24,7 @@ export function encodeResponse(value: object) {
  * Caches a value per key until its revision changes. Callers read the revision from the database
  * on each request, so the cache is consistent across servers. A tag outlives its evicted value.
  */
-export function createRevisionCache<Value extends { tag: string; size: number }>(
+export function createRevisionCache<Value extends CachedResponse = CachedResponse>(
   maxMegabytes: number,
 ) {
   const tags = new LRUCache<string, { revision: string; tag: string }>({ max: MAX_TAG_COUNT });

@@ -80,9 +80,7 @@ function encodeMemberRoster(groupBody: Buffer, otherGroupShifts: Shift[]): Buffe
 export function createRosterReader(context: Context) {
   const groupCache =
     createRevisionCache<Awaited<ReturnType<typeof encodeGroupRoster>>>(GROUP_CACHE_MEGABYTES);
-  const memberCache = createRevisionCache<TaggedResponse & { size: number }>(
-    MEMBER_CACHE_MEGABYTES,
-  );
+  const memberCache = createRevisionCache(MEMBER_CACHE_MEGABYTES);
 
   /** Reads `filter.month`, or by default everything from the first day of last month. */
   return async (

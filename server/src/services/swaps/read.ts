@@ -48,7 +48,7 @@ export async function getSwap({ db, zone }: Context, id: string): Promise<Swap> 
 }
 
 export function createSwapsReader(context: Context) {
-  const cache = createRevisionCache<TaggedResponse & { size: number }>(CACHE_MEGABYTES);
+  const cache = createRevisionCache(CACHE_MEGABYTES);
   const viewerId = sql.placeholder('userId');
   const statement = selectSwaps(context.db)
     .where(or(eq(swaps.fromUserId, viewerId), eq(swaps.toUserId, viewerId)))
