@@ -17,7 +17,7 @@ import { associationRoutes } from './routes/association';
 import { createAuthRouter } from './routes/auth';
 import { cardRoutes } from './routes/cards';
 import { createChangeRouter } from './routes/changes';
-import { documentRoutes } from './routes/documents';
+import { createDocumentRouter } from './routes/documents';
 import { createGroupRouter } from './routes/groups';
 import { healthRoutes } from './routes/health';
 import { createImportRouter } from './routes/imports';
@@ -63,7 +63,7 @@ export function buildApp(
   app.use(cardRoutes(context));
   app.use(mediaRoutes(context));
   app.use(newsRoutes(context));
-  app.use(documentRoutes(context));
+  app.use(createDocumentRouter(context));
   app.use(activityRoutes(context));
   app.use(associationRoutes(context));
   app.use(createPrivacyRouter(context));

@@ -4,9 +4,9 @@ import { importPreview } from '@tanawub/shared/imports';
 import { csv, sample, sampleGroup } from '../support/imports';
 import { outcome, test } from '../support/server-test';
 
-const valuesOf = ({ rows }) =>
+const getRowValues = ({ rows }) =>
   rows.map(({ date, start, end, location }) => [date, start, end, location]);
-const flagsOf = ({ rows }) =>
+const getProblemsByLine = ({ rows }) =>
   Object.fromEntries(
     rows.filter((row) => row.problems.length > 0).map((row) => [row.line, row.problems.join()]),
   );
@@ -19,17 +19,17 @@ test('every sample file gives its expected result', async ({ testServer }) => {
     const { body } = await upload(sample(name), name).expect(refused ? 422 : 200);
     if (refused) expect(body.message, name).toContain(refused);
     else
-      expect(Object.keys(flagsOf(importPreview.parse(body))), name).toEqual(
+      expect(Object.keys(getProblemsByLine(importPreview.parse(body))), name).toEqual(
         Object.keys(flagged ?? {}),
       );
-    if (rows) expect(valuesOf(body), name).toEqual(rows);
+    if (rows) expect(getRowValues(body), name).toEqual(rows);
   }
   expect(await testServer.sql('select * from shifts')).toEqual([]);
 });
 
 test('each problem has its name', async ({ testServer }) => {
   const { preview } = await sampleGroup(testServer);
-  expect(flagsOf(await preview(sample('needs-choices.csv')))).toEqual({
+  expect(getProblemsByLine(await preview(sample('needs-choices.csv')))).toEqual({
     3: 'ambiguous_name',
     4: 'unknown_name',
     5: 'doubtful_hours',
@@ -119,17 +119,17 @@ test('line numbers count titles, blank lines and line breaks within cells', asyn
 
 test('one date order holds for a file', async ({ testServer }) => {
   const { preview } = await sampleGroup(testServer);
-  const datesOf = async (dateOrder) =>
+  const previewDates = async (dateOrder) =>
     (await preview(sample('unsure-date-order.csv'), { dateOrder })).rows.map((row) => row.date);
-  expect(await datesOf('day-first')).toEqual(['2027-04-03', '2027-05-04']);
-  expect(await datesOf('month-first')).toEqual(['2027-03-04', '2027-04-05']);
+  expect(await previewDates('day-first')).toEqual(['2027-04-03', '2027-05-04']);
+  expect(await previewDates('month-first')).toEqual(['2027-03-04', '2027-04-05']);
 
   const mixed = csv(
     ...['14/03/2027', '15/03/2027', '03/16/2027', '02/03/2027'].map(
       (date) => `${date},8,20,Urgences,Amina Benali`,
     ),
   );
-  expect(flagsOf(await preview(mixed))).toEqual({ 4: 'bad_date', 5: 'date_order' });
+  expect(getProblemsByLine(await preview(mixed))).toEqual({ 4: 'bad_date', 5: 'date_order' });
 });
 
 test('a name that is less than sure is only suggested', async ({ testServer }) => {
@@ -145,7 +145,7 @@ test('a name that is less than sure is only suggested', async ({ testServer }) =
     'Benali et Traoré',
   ];
   const found = await preview(csv(...names.map((name) => `2027-03-01,8,20,Urgences,${name}`)));
-  expect(Object.values(flagsOf(found))).toEqual(names.map(() => 'unknown_name'));
+  expect(Object.values(getProblemsByLine(found))).toEqual(names.map(() => 'unknown_name'));
   expect(found.names.slice(0, 5).map(({ candidateIds }) => candidateIds)).toEqual([
     [amina.memberId],
     [amina.memberId],

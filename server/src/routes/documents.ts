@@ -14,7 +14,7 @@ import {
   removeDocument,
 } from '../services/documents';
 
-export function documentRoutes(context: Context): Router {
+export function createDocumentRouter(context: Context): Router {
   const router = Router();
   const readDocumentList = createDocumentListReader(context);
 

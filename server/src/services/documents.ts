@@ -33,12 +33,12 @@ const selectDocuments = ({ db }: Context) =>
 const requireDocument = async (context: Context, id: string): Promise<GroupDocument> =>
   getFirstOrThrow(await selectDocuments(context).where(eq(documents.id, id)));
 
-export const sharedWith = ({ groupId }: ActiveMember) =>
+export const matchSharedDocuments = ({ groupId }: ActiveMember) =>
   arrayContains(documents.groupIds, [groupId]);
 
 async function listDocuments(context: Context, viewer: ActiveMember, filter?: SQL) {
   const rows = await selectDocuments(context)
-    .where(and(sharedWith(viewer), filter))
+    .where(and(matchSharedDocuments(viewer), filter))
     .orderBy(documents.folder, documents.title);
   return rows.map((document): GroupDocument => ({ ...document, groupId: viewer.groupId }));
 }

@@ -10,7 +10,7 @@ import { documents } from '../../db/schema/documents';
 import { media, type MediaRow } from '../../db/schema/media';
 import { news } from '../../db/schema/news';
 import { visibleTo } from '../activities/read';
-import { sharedWith } from '../documents';
+import { matchSharedDocuments } from '../documents';
 import { eraseMedia, getFileName } from './store';
 
 /** A key is no permission: a file is for those who may read a record that names it. */
@@ -22,7 +22,10 @@ async function mayRead({ db }: Context, { key, purpose, uploaderId }: MediaRow, 
     case 'document':
       return (
         isActiveMember(viewer) &&
-        (await db.$count(documents, and(eq(documents.fileKey, key), sharedWith(viewer)))) > 0
+        (await db.$count(
+          documents,
+          and(eq(documents.fileKey, key), matchSharedDocuments(viewer)),
+        )) > 0
       );
     case 'image':
       return (
